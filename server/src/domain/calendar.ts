@@ -1,0 +1,59 @@
+import { tz } from '@date-fns/tz';
+import { addDays, differenceInCalendarDays, eachDayOfInterval, format, lastDayOfMonth, parseISO } from 'date-fns';
+
+// Calendar dates are `YYYY-MM-DD` strings, which compare correctly with `<` and `>`. Ranges include both ends.
+
+const DATE_FORMAT = 'yyyy-MM-dd';
+const SEOUL_TIME_ZONE = tz('Asia/Seoul');
+
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+export function formatInSeoul(instant: Date, pattern: string): string {
+  return format(instant, pattern, { in: SEOUL_TIME_ZONE });
+}
+
+export function getSeoulDate(instant: Date): string {
+  return formatInSeoul(instant, DATE_FORMAT);
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return format(addDays(parseISO(date), dayCount), DATE_FORMAT);
+}
+
+/** Negative when `toDate` is before `fromDate`. */
+export function countDaysBetween(fromDate: string, toDate: string): number {
+  return differenceInCalendarDays(parseISO(toDate), parseISO(fromDate));
+}
+
+export function countDays({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+/** Empty when `endDate` is before `startDate`. */
+export function listDates({ startDate, endDate }: DateRange): string[] {
+  if (endDate < startDate) return [];
+  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map((day) =>
+    format(day, DATE_FORMAT),
+  );
+}
+
+/** Returns the `YYYY-MM` month of `date`. */
+export function getMonth(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function getMonthRange(month: string): DateRange {
+  const startDate = `${month}-01`;
+  return { startDate, endDate: format(lastDayOfMonth(parseISO(startDate)), DATE_FORMAT) };
+}
+
+export function getEarlierDate(firstDate: string, secondDate: string): string {
+  return firstDate < secondDate ? firstDate : secondDate;
+}
+
+export function getLaterDate(firstDate: string, secondDate: string): string {
+  return firstDate > secondDate ? firstDate : secondDate;
+}
