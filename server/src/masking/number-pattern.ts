@@ -1,0 +1,14 @@
+/** The hyphen and the characters that keyboards, fonts and OCR substitute for it. */
+export const DASH = '[-‐‑‒–—―−－ㅡ一]';
+
+/** A birth date as YYMMDD. */
+export const BIRTH_DATE = String.raw`\d{2}(?:0[1-9]|1[0-2])(?:0[1-9]|[12]\d|3[01])`;
+
+/**
+ * The seven digits that stay readable. Without a dash, a valid date and a seventh digit of 1 to 8
+ * distinguish them from other 13-digit numbers. There is no checksum test: numbers issued since
+ * October 2020 have none.
+ */
+export const READABLE_PREFIX = String.raw`(?:\d{6}\s*${DASH}\s*\d|${BIRTH_DATE}\s*[1-8])`;
+
+export const MASK_TEXT = '******';
