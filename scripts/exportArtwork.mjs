@@ -1,0 +1,23 @@
+// Renders each SVG in src/assets/artwork to src/assets/images at the three densities that Metro selects from.
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import sharp from 'sharp';
+
+const sourceDirectory = 'src/assets/artwork';
+const outputDirectory = 'src/assets/images';
+const DENSITY_SUFFIXES = { 1: '', 2: '@2x', 3: '@3x' };
+/** Widths in points. Other artwork uses the width of its viewBox. */
+const POINT_WIDTHS = { app_icon: 72 };
+const SVG_DPI = 72;
+
+for (const fileName of await readdir(sourceDirectory)) {
+  const { name } = path.parse(fileName);
+  const sourcePath = path.join(sourceDirectory, fileName);
+  const pointWidth = POINT_WIDTHS[name] ?? (await sharp(sourcePath).metadata()).width;
+  for (const [scale, suffix] of Object.entries(DENSITY_SUFFIXES)) {
+    await sharp(sourcePath, { density: SVG_DPI * Number(scale) })
+      .resize(pointWidth * Number(scale))
+      .png({ compressionLevel: 9 })
+      .toFile(path.join(outputDirectory, `${name}${suffix}.png`));
+  }
+}
