@@ -1,0 +1,24 @@
+const UNTRANSPILED_PACKAGES = [
+  '@react-native[^/]*',
+  'react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@notifee',
+  '@dr.pogodin',
+  'nanoid',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/jest/setup.ts'],
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  testTimeout: 30_000,
+};
