@@ -20,7 +20,7 @@ export function createTestAdapters(): TestAdapters {
     camera: { requestPermission: jest.fn(async () => 'granted'), Viewfinder: TestViewfinder },
     connectivity: new FakeConnectivity(),
     dateTimePicker: { Picker: TestDateTimePicker },
-    documentPicker: { pickDocument: jest.fn(async () => ({ status: 'picked', file: TEST_PHOTO })) },
+    documentPicker: { pickDocument: jest.fn(async () => ({ status: 'picked' as const, file: TEST_PHOTO })) },
     fileSystem: {
       writeCacheFile: jest.fn(async ({ name, mimeType }) => ({ uri: `file:///cache/${name}`, name, mimeType })),
       persistFile: jest.fn(async (file) => ({ ...file, uri: `file:///documents/${file.name}` })),
@@ -29,7 +29,7 @@ export function createTestAdapters(): TestAdapters {
       saveCopy: jest.fn(async () => 'saved'),
       clearCache: jest.fn(async () => {}),
     },
-    imagePicker: { pickImage: jest.fn(async () => ({ status: 'picked', file: TEST_PHOTO })) },
+    imagePicker: { pickImage: jest.fn(async () => ({ status: 'picked' as const, file: TEST_PHOTO })) },
     keychain: new FakeKeychain(new MemoryStorage()),
     linking: {
       openSettings: jest.fn(async () => {}),
@@ -42,8 +42,8 @@ export function createTestAdapters(): TestAdapters {
     notifications: new FakeNotifications(),
     pdf: { PdfView: TestPdfView },
     share: {
-      shareFile: jest.fn(async () => ({ status: 'shared', target: 'com.kakao.talk' })),
-      shareText: jest.fn(async () => ({ status: 'shared', target: 'com.kakao.talk' })),
+      shareFile: jest.fn(async () => ({ status: 'shared' as const, target: 'com.kakao.talk' })),
+      shareText: jest.fn(async () => ({ status: 'shared' as const, target: 'com.kakao.talk' })),
     },
     storage: new MemoryStorage(),
     upload: { appendFile: jest.fn(async (formData, fieldName, file) => formData.append(fieldName, file.uri)) },
