@@ -1,0 +1,7 @@
+export type AccountParams = {
+  SignIn: undefined;
+  SignUp: { invitationCode?: string } | undefined;
+  ResetPassword: undefined;
+  JoinCompany: { code?: string } | undefined;
+  About: undefined;
+};

@@ -1,0 +1,6 @@
+export type BrowseParams = {
+  RegionMap: undefined;
+  EquipmentDetail: { equipmentId: string };
+  Sites: undefined;
+  SiteForm: { siteId?: string } | undefined;
+};

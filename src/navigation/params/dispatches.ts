@@ -1,0 +1,4 @@
+export type DispatchesParams = {
+  DispatchDetail: { dispatchId: string; tab?: 'overview' | 'documents' | 'reports' };
+  DocumentViewer: { documentId: string };
+};

@@ -1,0 +1,3 @@
+export type SharingParams = {
+  FileViewer: { path: string; title: string };
+};
