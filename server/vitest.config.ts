@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     // Worker threads load TypeScript source outside Vitest's transform pipeline.
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--import', './register-tsx.js'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,0 +1,57 @@
+import type { Table } from './form.js';
+import { CONTENT, type PageCursor } from './page.js';
+import { drawRow, measureRow, splitRow, sumLengths, wrapRow, type Grid, type WrappedRow } from './row.js';
+
+const DEFAULT_FONT_SIZE = 9;
+const MIN_FONT_SIZE = 8;
+const DEFAULT_MIN_ROW_HEIGHT = 21;
+/** A row up to this height moves to the next page whole. A taller one is split between its lines. */
+const MAX_UNSPLIT_ROW_HEIGHT = 90;
+
+export interface TableLayout {
+  grid: Grid;
+  headerRow: WrappedRow | null;
+  rows: WrappedRow[];
+  /** The height that must be free on a page for the table to start there. */
+  leadingHeight: number;
+}
+
+export function layOutTable(table: Table, fontSize = table.fontSize ?? DEFAULT_FONT_SIZE): TableLayout {
+  const totalWeight = sumLengths(table.columnWeights);
+  const grid = {
+    left: CONTENT.left,
+    columnWidths: table.columnWeights.map((weight) => (CONTENT.width * weight) / totalWeight),
+    fontSize,
+    minRowHeight: table.minRowHeight ?? DEFAULT_MIN_ROW_HEIGHT,
+  };
+  const headerRow = table.headerRow ? wrapRow(table.headerRow, grid) : null;
+  const rows = table.rows.map((cells) => wrapRow(cells, grid));
+  const headerHeight = headerRow ? measureRow(headerRow, grid) : 0;
+  const rowHeights = rows.map((row) => measureRow(row, grid));
+  const height = headerHeight + sumLengths(rowHeights);
+  if (height > (table.maxHeight ?? Infinity) && fontSize > MIN_FONT_SIZE) return layOutTable(table, fontSize - 1);
+
+  const firstRowHeight = Math.min(rowHeights[0] ?? 0, MAX_UNSPLIT_ROW_HEIGHT);
+  return { grid, headerRow, rows, leadingHeight: table.keepTogether ? height : headerHeight + firstRowHeight };
+}
+
+export function drawTable(cursor: PageCursor, { grid, headerRow, rows }: TableLayout): void {
+  function appendRow(row: WrappedRow): void {
+    cursor.y = drawRow(cursor.pdf, row, grid, cursor.y);
+  }
+
+  if (headerRow) appendRow(headerRow);
+  for (const row of rows) {
+    let remainder = row;
+    while (measureRow(remainder, grid) > cursor.remainingHeight) {
+      if (cursor.remainingHeight >= MAX_UNSPLIT_ROW_HEIGHT) {
+        const [fittingPart, overflow] = splitRow(remainder, grid, cursor.remainingHeight);
+        appendRow(fittingPart);
+        remainder = overflow;
+      }
+      cursor.addPage();
+      if (headerRow) appendRow(headerRow);
+    }
+    appendRow(remainder);
+  }
+}

@@ -1,0 +1,103 @@
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
+import { FONT_FILES } from '../font-files.js';
+import type { Alignment } from './form.js';
+import type { Pdf } from './page.js';
+
+export interface TextStyle {
+  weight: keyof typeof FONT_FILES;
+  size: number;
+  color: string;
+}
+
+export interface TextBox {
+  x: number;
+  y: number;
+  width: number;
+  alignment: Alignment;
+}
+
+const LINE_HEIGHT_RATIO = 1.45;
+/** The distance from the middle of a Hangul syllable to the baseline, relative to the font size. */
+const BASELINE_OFFSET_RATIO = 0.37;
+const INVISIBLE_OR_EMOJI = /[\p{C}\p{Emoji_Modifier}\p{Extended_Pictographic}\p{M}\p{Regional_Indicator}]/u;
+const REPLACEMENT_CHARACTER = '□';
+
+function parseFont(fontFile: string): Font {
+  const font = create(readFileSync(fontFile));
+  if ('fonts' in font) throw new Error(`Expected a single font, but ${fontFile} is a collection`);
+  return font;
+}
+
+// Parsed once per thread. Given a path, pdfkit would parse the 6 MB file again for every document.
+const FONTS = { regular: parseFont(FONT_FILES.regular), bold: parseFont(FONT_FILES.bold) };
+
+export function getLineHeight({ size }: Pick<TextStyle, 'size'>): number {
+  return size * LINE_HEIGHT_RATIO;
+}
+
+/** Sums advance widths without kerning, which only narrows a line. */
+export function measureText(text: string, { weight, size }: TextStyle): number {
+  const font = FONTS[weight];
+  let width = 0;
+  for (const character of text) width += font.glyphForCodePoint(getCodePoint(character)).advanceWidth;
+  return (width * size) / font.unitsPerEm;
+}
+
+function getCodePoint(character: string): number {
+  return character.codePointAt(0) ?? 0;
+}
+
+/** Drops emoji and control characters that the font lacks, and marks any other unsupported character. */
+function replaceUnsupportedCharacters(text: string): string {
+  return text.normalize('NFC').replace(/[^ -~가-힣]/gu, (character) => {
+    if (/\s/.test(character)) return ' ';
+    if (FONTS.regular.hasGlyphForCodePoint(getCodePoint(character))) return character;
+    return INVISIBLE_OR_EMOJI.test(character) ? '' : REPLACEMENT_CHARACTER;
+  });
+}
+
+function wrapParagraph(paragraph: string, style: TextStyle, maxWidth: number): string[] {
+  const lines: string[] = [];
+  let line = '';
+  let lineWidth = 0;
+  for (const word of paragraph.split(/(?<= )/)) {
+    const segments = measureText(word.trimEnd(), style) > maxWidth ? [...word] : [word];
+    for (const segment of segments) {
+      if (line !== '' && lineWidth + measureText(segment.trimEnd(), style) > maxWidth) {
+        lines.push(line.trimEnd());
+        line = '';
+        lineWidth = 0;
+      }
+      line += segment;
+      lineWidth += measureText(segment, style);
+    }
+  }
+  return [...lines, line.trimEnd()];
+}
+
+/** Breaks between words, and inside a word only when it is wider than `maxWidth`. Returns at least one line. */
+export function wrapText(text: string, style: TextStyle, maxWidth: number): string[] {
+  return text
+    .split(/\r\n?|\n/)
+    .flatMap((paragraph) => wrapParagraph(replaceUnsupportedCharacters(paragraph), style, maxWidth));
+}
+
+const ALIGNMENT_RATIOS: Record<Alignment, number> = { left: 0, center: 0.5, right: 1 };
+
+/** Draws lines from `wrapText` downwards from the top of `box`, and returns the y coordinate below them. */
+export function drawLines(pdf: Pdf, lines: string[], style: TextStyle, box: TextBox): number {
+  const lineHeight = getLineHeight(style);
+  pdf.font(FONTS[style.weight], style.size).fillColor(style.color);
+  lines.forEach((line, lineIndex) => {
+    const x = box.x + (box.width - measureText(line, style)) * ALIGNMENT_RATIOS[box.alignment];
+    const baselineY = box.y + (lineIndex + 0.5) * lineHeight + style.size * BASELINE_OFFSET_RATIO;
+    pdf.text(line, x, baselineY, { lineBreak: false, baseline: 'alphabetic' });
+  });
+  return box.y + lines.length * lineHeight;
+}
+
+/** Wraps and draws text that does not continue on another page. Returns the y coordinate below it. */
+export function drawText(pdf: Pdf, text: string, style: TextStyle, box: TextBox): number {
+  return drawLines(pdf, wrapText(text, style, box.width), style, box);
+}
