@@ -1,6 +1,7 @@
 import { account } from './en/account';
 import { api } from './en/api';
 import { billing } from './en/billing';
+import { common } from './en/common';
 import { dispatches } from './en/dispatches';
 import { fleet } from './en/fleet';
 import { home } from './en/home';
@@ -14,6 +15,7 @@ export const englishText = {
   account,
   api,
   billing,
+  common,
   dispatches,
   fleet,
   home,

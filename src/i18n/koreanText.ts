@@ -1,6 +1,7 @@
 import { account } from './ko/account';
 import { api } from './ko/api';
 import { billing } from './ko/billing';
+import { common } from './ko/common';
 import { dispatches } from './ko/dispatches';
 import { fleet } from './ko/fleet';
 import { home } from './ko/home';
@@ -14,6 +15,7 @@ export const koreanText = {
   account,
   api,
   billing,
+  common,
   dispatches,
   fleet,
   home,

@@ -114,18 +114,5 @@ export const common = {
     unknown: 'Not known yet',
   },
 
-  fieldErrors: {
-    required: 'This is required.',
-    invalid: 'Check this entry.',
-    tooShort: 'This is too short.',
-    tooLong: 'This is too long.',
-    tooSmall: 'This number is too small.',
-    tooLarge: 'This number is too large.',
-    invalidPhone: 'Enter a phone number such as 010-1234-5678.',
-    invalidEmail: 'Enter an e-mail address such as name@company.com.',
-    invalidBizRegNo: 'Enter the 10 digits of the business number.',
-    outsideKorea: 'Choose a point in Korea.',
-    dateInPast: 'Choose today or a later date.',
-    endBeforeStart: 'The end cannot be before the start.',
-  },
+  errors: {},
 };

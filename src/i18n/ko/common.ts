@@ -1,6 +1,7 @@
 import type { common as englishCommon } from '../en/common';
+import type { Translation } from '../translation';
 
-export const common: typeof englishCommon = {
+export const common: Translation<typeof englishCommon> = {
   appName: '장비로',
   wordmark: '장비로',
 
@@ -60,7 +61,6 @@ export const common: typeof englishCommon = {
   perDay: '/일',
   noExpiry: '기한 없음',
   until: '{{date}}까지',
-  dayCount_one: '{{count}}일',
   dayCount_other: '{{count}}일',
 
   location: {
@@ -116,18 +116,5 @@ export const common: typeof englishCommon = {
     unknown: '아직 모름',
   },
 
-  fieldErrors: {
-    required: '필수 항목이에요.',
-    invalid: '입력한 내용을 확인해 주세요.',
-    tooShort: '너무 짧아요.',
-    tooLong: '너무 길어요.',
-    tooSmall: '숫자가 너무 작아요.',
-    tooLarge: '숫자가 너무 커요.',
-    invalidPhone: '010-1234-5678처럼 입력해 주세요.',
-    invalidEmail: 'name@company.com처럼 입력해 주세요.',
-    invalidBizRegNo: '사업자등록번호 10자리를 입력해 주세요.',
-    outsideKorea: '국내 위치를 선택해 주세요.',
-    dateInPast: '오늘이나 이후 날짜를 선택해 주세요.',
-    endBeforeStart: '종료가 시작보다 빠를 수 없어요.',
-  },
+  errors: {},
 };
