@@ -1,11 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { create, type Font } from 'fontkit';
-import { FONT_FILES } from '../font-files.js';
+import { FONTS } from './fonts.js';
 import type { Alignment } from './form.js';
 import type { Pdf } from './page.js';
 
 export interface TextStyle {
-  weight: keyof typeof FONT_FILES;
+  weight: keyof typeof FONTS;
   size: number;
   color: string;
 }
@@ -23,36 +21,26 @@ const BASELINE_OFFSET_RATIO = 0.37;
 const INVISIBLE_OR_EMOJI = /[\p{C}\p{Emoji_Modifier}\p{Extended_Pictographic}\p{M}\p{Regional_Indicator}]/u;
 const REPLACEMENT_CHARACTER = '□';
 
-function parseFont(fontFile: string): Font {
-  const font = create(readFileSync(fontFile));
-  if ('fonts' in font) throw new Error(`Expected a single font, but ${fontFile} is a collection`);
-  return font;
-}
-
-// Parsed once per thread. Given a path, pdfkit would parse the 6 MB file again for every document.
-const FONTS = { regular: parseFont(FONT_FILES.regular), bold: parseFont(FONT_FILES.bold) };
-
 export function getLineHeight({ size }: Pick<TextStyle, 'size'>): number {
   return size * LINE_HEIGHT_RATIO;
 }
 
-/** Sums advance widths without kerning, which only narrows a line. */
-export function measureText(text: string, { weight, size }: TextStyle): number {
-  const font = FONTS[weight];
-  let width = 0;
-  for (const character of text) width += font.glyphForCodePoint(getCodePoint(character)).advanceWidth;
-  return (width * size) / font.unitsPerEm;
+/** Each word keeps its trailing space, as in pdfkit, so that measuring and drawing share shaped words. */
+function splitWords(text: string): string[] {
+  return text.split(/(?<= )/);
 }
 
-function getCodePoint(character: string): number {
-  return character.codePointAt(0) ?? 0;
+function measureText(text: string, { weight, size }: TextStyle): number {
+  const font = FONTS[weight];
+  const width = splitWords(text).reduce((total, word) => total + font.layout(word).advanceWidth, 0);
+  return (width * size) / font.unitsPerEm;
 }
 
 /** Drops emoji and control characters that the font lacks, and marks any other unsupported character. */
 function replaceUnsupportedCharacters(text: string): string {
   return text.normalize('NFC').replace(/[^ -~가-힣]/gu, (character) => {
     if (/\s/.test(character)) return ' ';
-    if (FONTS.regular.hasGlyphForCodePoint(getCodePoint(character))) return character;
+    if (FONTS.regular.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) return character;
     return INVISIBLE_OR_EMOJI.test(character) ? '' : REPLACEMENT_CHARACTER;
   });
 }
@@ -61,7 +49,7 @@ function wrapParagraph(paragraph: string, style: TextStyle, maxWidth: number): s
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
-  for (const word of paragraph.split(/(?<= )/)) {
+  for (const word of splitWords(paragraph)) {
     const segments = measureText(word.trimEnd(), style) > maxWidth ? [...word] : [word];
     for (const segment of segments) {
       if (line !== '' && lineWidth + measureText(segment.trimEnd(), style) > maxWidth) {
