@@ -48,3 +48,7 @@ export const KOREAN_KIND_NAMES: Record<EquipmentKind, string> = {
   dump: '덤프트럭',
   other: '기타 건설기계',
 };
+
+export function formatCapacity(tonnage: number): string {
+  return `${tonnage} t`;
+}

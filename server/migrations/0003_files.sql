@@ -1,0 +1,19 @@
+-- Up Migration
+
+create type file_purpose as enum ('qualDoc', 'workPhoto', 'generatedDoc');
+create type mask_status as enum ('masked', 'needsReview', 'notApplicable');
+
+create table files (
+  key uuid primary key default gen_random_uuid(),
+  -- Null for a generated document.
+  owner_user_id uuid references users,
+  purpose file_purpose not null,
+  -- The name in the file store. Masking more of a file replaces the blob and keeps the key.
+  blob_id uuid not null unique,
+  file_name text not null,
+  content_type text not null,
+  sha256 text not null,
+  mask_status mask_status not null,
+  created_at timestamptz(3) not null
+);
+create index on files (owner_user_id);

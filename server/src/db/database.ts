@@ -1,0 +1,45 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DB } from './generated/schema.js';
+
+/** The connection pool or an open transaction. */
+export type Database = Kysely<DB>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// By default pg parses `date` as local midnight, and returns `bigint` and `numeric` as strings.
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(pg.types.builtins.DATE, String);
+typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
+typeParsers.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function createConnectionPool(databaseUrl: string, poolSize: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: typeParsers,
+  });
+  // Without both listeners, a dropped connection raises an unhandled `error` event and ends the process.
+  const logConnectionError = (error: Error): void => logger.warn({ error }, 'PostgreSQL connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+/** Joins the enclosing transaction when `db` is one, as it is for a request with an `Idempotency-Key`. */
+export function runInTransaction<Result>(
+  db: Database,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.isTransaction ? operation(db) : db.transaction().execute(operation);
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraintName;
+}

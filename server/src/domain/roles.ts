@@ -1,0 +1,4 @@
+import { z } from 'zod';
+
+export const roleSchema = z.enum(['requester', 'supplier', 'approver']).meta({ id: 'Role' });
+export type Role = z.infer<typeof roleSchema>;

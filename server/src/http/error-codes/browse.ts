@@ -1,0 +1,1 @@
+export const browseErrorStatuses = {} as const;

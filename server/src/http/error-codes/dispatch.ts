@@ -1,0 +1,1 @@
+export const dispatchErrorStatuses = {} as const;

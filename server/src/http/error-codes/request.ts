@@ -1,0 +1,1 @@
+export const requestErrorStatuses = {} as const;

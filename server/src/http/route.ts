@@ -1,0 +1,105 @@
+import { promisify } from 'node:util';
+import type { Request, RequestHandler, Response } from 'express';
+import { z } from 'zod';
+import type { AppContext } from '../context.js';
+import type { Role } from '../domain/roles.js';
+import { authenticateRequest, requireAnyRole, type CurrentUser } from './authentication.js';
+import { runIdempotently, type KeyRetention } from './idempotency.js';
+import { parseInput } from './validation.js';
+
+export const idParamsSchema = z.object({ id: z.uuid() });
+
+/** One declaration gives a route its validation, its handler's types and its OpenAPI operation. */
+interface RouteDeclaration<Params = unknown, Query = unknown, Body = unknown, Result = unknown> {
+  operationId: string;
+  summary: string;
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** In OpenAPI form: `/offers/{id}/accept`. */
+  path: string;
+  params?: z.ZodType<Params> & z.ZodObject;
+  query?: z.ZodType<Query> & z.ZodObject;
+  body?: z.ZodType<Body>;
+  /** Reads a `multipart/form-data` body after authentication, and describes that body for OpenAPI. */
+  multipart?: { parser: RequestHandler; schema: z.ZodType };
+  /** Properties that the schema does not list are removed from the result. Without a schema the status is 204. */
+  response?: z.ZodType<unknown, Result>;
+  status?: 201;
+}
+
+interface HandlerInput<Params, Query, Body> {
+  context: AppContext;
+  request: Request;
+  params: Params;
+  query: Query;
+  body: Body;
+}
+
+interface PublicRouteDefinition<Params, Query, Body, Result> extends RouteDeclaration<Params, Query, Body, Result> {
+  handler(input: HandlerInput<Params, Query, Body>): Promise<NoInfer<Result>>;
+}
+
+interface RouteDefinition<Params, Query, Body, Result> extends RouteDeclaration<Params, Query, Body, Result> {
+  /** The caller needs one of these roles. Operations check access to the row itself. */
+  access: 'signedIn' | Role[];
+  /** Honours `Idempotency-Key`. With that header, the handler's `context.db` is a transaction. */
+  idempotency?: KeyRetention;
+  handler(input: HandlerInput<Params, Query, Body> & { user: CurrentUser }): Promise<NoInfer<Result>>;
+}
+
+export interface Route extends RouteDeclaration {
+  access: 'public' | 'signedIn' | Role[];
+  idempotency?: KeyRetention;
+  /** Returns the response body. */
+  execute(context: AppContext, request: Request, response: Response): Promise<unknown>;
+}
+
+function parseRequest<Params, Query, Body>(
+  declaration: RouteDeclaration<Params, Query, Body>,
+  request: Request,
+): Omit<HandlerInput<Params, Query, Body>, 'context'> {
+  // A part without a schema is not readable by the handler: its type parameter is inferred as `unknown`.
+  return {
+    request,
+    params: parseInput<Params>(declaration.params ?? z.custom(), request.params),
+    query: parseInput<Query>(declaration.query ?? z.custom(), request.query),
+    body: parseInput<Body>(declaration.body ?? z.custom(), request.body ?? {}),
+  };
+}
+
+export function definePublicRoute<Params, Query, Body, Result = void>(
+  definition: PublicRouteDefinition<Params, Query, Body, Result>,
+): Route {
+  return {
+    ...definition,
+    access: 'public',
+    async execute(context, request) {
+      const result = await definition.handler({ ...parseRequest(definition, request), context });
+      return definition.response?.parse(result);
+    },
+  };
+}
+
+export function defineRoute<Params, Query, Body, Result = void>(
+  definition: RouteDefinition<Params, Query, Body, Result>,
+): Route {
+  return {
+    ...definition,
+    async execute(context, request, response) {
+      const user = await authenticateRequest(context, request);
+      if (definition.access !== 'signedIn') requireAnyRole(user, definition.access);
+      if (definition.multipart) await promisify(definition.multipart.parser)(request, response);
+      const input = parseRequest(definition, request);
+
+      const runHandler = async (handlerContext: AppContext): Promise<unknown> => {
+        const result = await definition.handler({ ...input, context: handlerContext, user });
+        return definition.response?.parse(result);
+      };
+      if (!definition.idempotency) return runHandler(context);
+      return runIdempotently(context, { request, userId: user.id, retention: definition.idempotency }, runHandler);
+    },
+  };
+}
+
+export function getSuccessStatus(route: Route): number {
+  return route.response ? (route.status ?? 200) : 204;
+}

@@ -1,0 +1,3 @@
+import type { ModuleJobs } from '../../jobs/job.js';
+
+export const catalogJobs: ModuleJobs = {};

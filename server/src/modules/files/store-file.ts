@@ -1,0 +1,23 @@
+import type { AppContext } from '../../context.js';
+import type { FilePurpose, MaskStatus } from '../../db/generated/schema.js';
+import { computeSha256 } from '../../domain/hash.js';
+
+export interface NewFile {
+  ownerUserId: string | null;
+  purpose: FilePurpose;
+  fileName: string;
+  contentType: string;
+  maskStatus: MaskStatus;
+  content: Uint8Array;
+}
+
+/** Encrypts and stores `content`, and returns the file's key. */
+export async function storeFile(context: AppContext, { content, ...metadata }: NewFile): Promise<string> {
+  const blobId = await context.fileStore.writeBlob(content);
+  const { key } = await context.db
+    .insertInto('files')
+    .values({ ...metadata, blobId, sha256: computeSha256(content), createdAt: context.clock.getNow() })
+    .returning('key')
+    .executeTakeFirstOrThrow();
+  return key;
+}

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { createAccount } from '../../dev/factories/accounts.js';
+import {
+  DAILY_LIMIT_PER_RECIPIENT,
+  DAILY_LIMIT_PER_SENDER,
+  enqueueSystemMail,
+  enqueueUserMail,
+} from '../../src/mail/outbox.js';
+import { setUpTestServer } from '../support/test-server.js';
+
+const server = setUpTestServer();
+
+function createMail(paragraph = 'Hello') {
+  const content = { subject: '서류 공유', paragraphs: [paragraph] };
+  return { template: 'test', recipient: `${randomUUID()}@example.com`, content };
+}
+
+function listRows(recipient: string) {
+  return server.context.db.selectFrom('mailMessages').selectAll().where('recipient', '=', recipient).execute();
+}
+
+async function sendMail(mail = createMail()) {
+  await enqueueSystemMail(server.context, server.context.db, mail);
+  await server.runQueuedJobs();
+  return mail;
+}
+
+test('a queued message is delivered once, and its content is then deleted', async () => {
+  const { recipient } = await sendMail();
+  await server.advanceClock(1);
+
+  expect(server.inbox.messages).toMatchObject([{ to: recipient, subject: '서류 공유' }]);
+  expect(await listRows(recipient)).toMatchObject([{ status: 'sent', encryptedContent: null }]);
+});
+
+test('a message stays queued during an SMTP outage, and is delivered after it', async () => {
+  server.inbox.failureCode = 451;
+  const { recipient } = await sendMail();
+  expect(await listRows(recipient)).toMatchObject([{ status: 'queued' }]);
+
+  server.inbox.failureCode = undefined;
+  await server.runQueuedJobs();
+
+  expect(server.inbox.messages).toMatchObject([{ to: recipient }]);
+});
+
+test('a permanently refused recipient marks the message as failed', async () => {
+  server.inbox.failureCode = 550;
+  const { recipient } = await sendMail();
+
+  expect(await listRows(recipient)).toMatchObject([{ status: 'failed' }]);
+});
+
+test("markup in a user's text is escaped in the HTML part", async () => {
+  await sendMail(createMail('<img src=x>'));
+
+  expect(server.inbox.messages[0]?.html).toContain('&lt;img');
+});
+
+test('a sender is refused after the daily limit', async () => {
+  const sender = await createAccount(server.context, { roles: ['requester'] });
+  const enqueueMail = () => enqueueUserMail(server.context, server.context.db, sender.id, createMail());
+  await Promise.all(Array.from({ length: DAILY_LIMIT_PER_SENDER }, enqueueMail));
+
+  await expect(enqueueMail()).rejects.toMatchObject({ code: 'mailLimitReached' });
+});
+
+test("automatic messages stop at the recipient's daily limit", async () => {
+  const mail = createMail();
+  for (let index = 0; index <= DAILY_LIMIT_PER_RECIPIENT; index++) {
+    await enqueueSystemMail(server.context, server.context.db, mail);
+  }
+
+  expect(await listRows(mail.recipient)).toHaveLength(DAILY_LIMIT_PER_RECIPIENT);
+});

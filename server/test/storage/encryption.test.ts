@@ -1,0 +1,31 @@
+import { randomBytes } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { decryptContent, encryptContent, rewrapDataKey } from '../../src/storage/encryption.js';
+
+const content = Buffer.from('900101-1******');
+const oldKeys = new Map([[1, randomBytes(32)]]);
+const newKeys = new Map([[2, randomBytes(32)]]);
+
+test('an envelope decrypts to its content', () => {
+  expect(decryptContent(oldKeys, encryptContent(oldKeys, content))).toEqual(content);
+});
+
+test('an envelope does not contain its content', () => {
+  expect(encryptContent(oldKeys, content).includes(content)).toBe(false);
+});
+
+test('altering any byte of an envelope fails decryption', () => {
+  const envelope = encryptContent(oldKeys, content);
+
+  for (const [index, byte] of envelope.entries()) {
+    const alteredEnvelope = Buffer.from(envelope);
+    alteredEnvelope[index] = byte ^ 1;
+    expect(() => decryptContent(oldKeys, alteredEnvelope)).toThrow();
+  }
+});
+
+test('a rewrapped envelope no longer needs the old master key', () => {
+  const envelope = rewrapDataKey(new Map([...oldKeys, ...newKeys]), encryptContent(oldKeys, content));
+
+  expect(decryptContent(newKeys, envelope)).toEqual(content);
+});
