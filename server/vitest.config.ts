@@ -7,7 +7,7 @@ export default defineConfig({
     // Test files in one process share loaded modules and worker threads; each file still has its own database.
     isolate: false,
     // Worker threads load TypeScript source outside Vitest's transform pipeline.
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--import', './register-tsx.js'],
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -20,7 +20,8 @@ export function createControlRoutes(clock: AdjustableClock, inbox: MailInbox): R
       method: 'get',
       path: '/dev/logins',
       response: z.unknown(),
-      handler: () => Promise.resolve(Object.values(TEST_LOGINS).map((login) => ({ ...login, password: TEST_PASSWORD }))),
+      handler: () =>
+        Promise.resolve(Object.values(TEST_LOGINS).map((login) => ({ ...login, password: TEST_PASSWORD }))),
     }),
     definePublicRoute({
       operationId: 'listInboxMessages',

@@ -7,7 +7,11 @@ const blankPage = await sharp({ create: { width: 210, height: 297, channels: 3, 
   .toBuffer();
 
 /** Stores a masked upload without running OCR, and returns its key. */
-export function createFile(context: AppContext, owner: { id: string }, overrides: Partial<NewFile> = {}): Promise<string> {
+export function createFile(
+  context: AppContext,
+  owner: { id: string },
+  overrides: Partial<NewFile> = {},
+): Promise<string> {
   return storeFile(context, {
     ownerUserId: owner.id,
     purpose: 'qualDoc',

@@ -37,6 +37,7 @@ export function applyTransition<Action extends string, Status extends string, Ac
   if (!by.some((actor) => actors.includes(actor))) {
     throw new ApiError('forbidden', `Action ${action} requires one of these actors: ${by.join(', ')}.`);
   }
-  if (!from.includes(status)) throw new ApiError('invalidTransition', `Action ${action} is invalid in status ${status}.`);
+  if (!from.includes(status))
+    throw new ApiError('invalidTransition', `Action ${action} is invalid in status ${status}.`);
   return to;
 }

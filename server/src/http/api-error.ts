@@ -10,7 +10,17 @@ import { requestErrorStatuses } from './error-codes/request.js';
 import { sharingErrorStatuses } from './error-codes/sharing.js';
 
 /** The HTTP status of each error code. The codes are stable: the app maps each to the user's words. */
-const ERROR_STATUSES = { ...commonErrorStatuses, ...accountErrorStatuses, ...browseErrorStatuses, ...fileErrorStatuses, ...fleetErrorStatuses, ...requestErrorStatuses, ...dispatchErrorStatuses, ...sharingErrorStatuses, ...billingErrorStatuses, };
+const ERROR_STATUSES = {
+  ...commonErrorStatuses,
+  ...accountErrorStatuses,
+  ...browseErrorStatuses,
+  ...fileErrorStatuses,
+  ...fleetErrorStatuses,
+  ...requestErrorStatuses,
+  ...dispatchErrorStatuses,
+  ...sharingErrorStatuses,
+  ...billingErrorStatuses,
+};
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 

@@ -85,8 +85,14 @@ export const capacitySchema = createTypedNumberSchema(
   z.number('invalidCapacity').min(0.1).max(MAX_TONNAGE),
 );
 
-export const latitudeSchema = createTypedNumberSchema(/°$/g, z.number().min(33, 'outsideKorea').max(38.7, 'outsideKorea'));
-export const longitudeSchema = createTypedNumberSchema(/°$/g, z.number().min(124.5, 'outsideKorea').max(132, 'outsideKorea'));
+export const latitudeSchema = createTypedNumberSchema(
+  /°$/g,
+  z.number().min(33, 'outsideKorea').max(38.7, 'outsideKorea'),
+);
+export const longitudeSchema = createTypedNumberSchema(
+  /°$/g,
+  z.number().min(124.5, 'outsideKorea').max(132, 'outsideKorea'),
+);
 
 export const provinceCodeSchema = z.string().refine(isProvinceCode);
 export const districtCodeSchema = z.string().refine(isDistrictCode);

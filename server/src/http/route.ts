@@ -60,9 +60,9 @@ function parseRequest<Params, Query, Body>(
   // A part without a schema is not readable by the handler: its type parameter is inferred as `unknown`.
   return {
     request,
-    params: parseInput<Params>(declaration.params ?? z.custom(), request.params),
-    query: parseInput<Query>(declaration.query ?? z.custom(), request.query),
-    body: parseInput<Body>(declaration.body ?? z.custom(), request.body ?? {}),
+    params: parseInput<Params>(declaration.params ?? z.custom<Params>(), request.params),
+    query: parseInput<Query>(declaration.query ?? z.custom<Query>(), request.query),
+    body: parseInput(declaration.body ?? z.custom<Body>(), request.body ?? {}),
   };
 }
 

@@ -9,7 +9,18 @@ import { offerJobs } from '../modules/offers/jobs.js';
 import { qualDocJobs } from '../modules/qual-docs/jobs.js';
 import { requestJobs } from '../modules/requests/jobs.js';
 
-const moduleJobs = [ accountJobs, catalogJobs, dispatchJobs, documentJobs, fileJobs, offerJobs, qualDocJobs, requestJobs, idempotencyJobs, mailJobs];
+const moduleJobs = [
+  accountJobs,
+  catalogJobs,
+  dispatchJobs,
+  documentJobs,
+  fileJobs,
+  offerJobs,
+  qualDocJobs,
+  requestJobs,
+  idempotencyJobs,
+  mailJobs,
+];
 
 export const queuedJobs = moduleJobs.flatMap((jobs) => jobs.queued ?? []);
 export const scheduledJobs = moduleJobs.flatMap((jobs) => jobs.scheduled ?? []);

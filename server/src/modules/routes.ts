@@ -20,4 +20,25 @@ import { statementRoutes } from './statements/routes.js';
 import { taskRoutes } from './tasks/routes.js';
 import { workReportRoutes } from './work-reports/routes.js';
 
-export const apiRoutes: Route[] = [ ...accountRoutes, ...availabilityRoutes, ...cardRoutes, ...catalogRoutes, ...companyRoutes, ...dispatchRoutes, ...documentRoutes, ...equipmentRoutes, ...fileRoutes, ...guaranteeRoutes, ...healthRoutes, ...offerRoutes, ...operatorRoutes, ...qualDocRoutes, ...requestRoutes, ...sharingRoutes, ...siteRoutes, ...statementRoutes, ...taskRoutes, ...workReportRoutes,];
+export const apiRoutes: Route[] = [
+  ...accountRoutes,
+  ...availabilityRoutes,
+  ...cardRoutes,
+  ...catalogRoutes,
+  ...companyRoutes,
+  ...dispatchRoutes,
+  ...documentRoutes,
+  ...equipmentRoutes,
+  ...fileRoutes,
+  ...guaranteeRoutes,
+  ...healthRoutes,
+  ...offerRoutes,
+  ...operatorRoutes,
+  ...qualDocRoutes,
+  ...requestRoutes,
+  ...sharingRoutes,
+  ...siteRoutes,
+  ...statementRoutes,
+  ...taskRoutes,
+  ...workReportRoutes,
+];

@@ -16,7 +16,10 @@ export type MasterKeys = Map<number, Buffer>;
 
 export const masterKeysSchema = z
   .string()
-  .regex(/^\d{1,9}:[\w+/]{43}=(,\d{1,9}:[\w+/]{43}=)*$/, 'Expected comma-separated version:key pairs of 32 base64 bytes')
+  .regex(
+    /^\d{1,9}:[\w+/]{43}=(,\d{1,9}:[\w+/]{43}=)*$/,
+    'Expected comma-separated version:key pairs of 32 base64 bytes',
+  )
   .transform((text): MasterKeys => {
     const pairs = text.split(',').map((pair) => pair.split(':'));
     return new Map(pairs.map(([version, key = '']) => [Number(version), Buffer.from(key, 'base64')]));

@@ -15,9 +15,12 @@ import {
 } from '../../src/http/input-schemas.js';
 import { parseInput } from '../../src/http/validation.js';
 
-test.each(['010-1234-5678', '01012345678', '+82 10 1234 5678', ' ０１０ 1234 5678 '])('phone %s is normalised', (text) => {
-  expect(phoneSchema.parse(text)).toBe('01012345678');
-});
+test.each(['010-1234-5678', '01012345678', '+82 10 1234 5678', ' ０１０ 1234 5678 '])(
+  'phone %s is normalised',
+  (text) => {
+    expect(phoneSchema.parse(text)).toBe('01012345678');
+  },
+);
 
 test.each([750_000, '750,000', '₩750,000', '750000원', '７５０，０００'])('amount %s is normalised', (value) => {
   expect(createWonSchema(1).parse(value)).toBe(750_000);

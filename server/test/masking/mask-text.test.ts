@@ -13,7 +13,7 @@ test.each([
 
 test.each(['010-1234-5678', '123-45-67890', '11-23-456789-01', '8809912345678', '90010112345678'])(
   'leaves %s readable',
-  text => {
+  (text) => {
     expect(maskResidentNumbers(text)).toBe(text);
   },
 );
