@@ -1,0 +1,43 @@
+import decodeHeic from 'heic-decode';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { toColorImage, type ColorImage } from '../image.js';
+import { MAX_MEGAPIXELS, MAX_PAGE_SIDE } from '../limits.js';
+import { UploadRefusal } from '../upload-refusal.js';
+import type { PageSource } from './page-source.js';
+
+async function readHeader(content: Uint8Array, pageIndex: number): Promise<Metadata> {
+  const header = await sharp(content, { page: pageIndex, limitInputPixels: false }).metadata();
+  if (header.width * header.height > MAX_MEGAPIXELS * 1e6) throw new UploadRefusal('tooManyPixels');
+  return header;
+}
+
+function limitPageSize(pipeline: Sharp): Promise<ColorImage> {
+  return toColorImage(pipeline.resize(MAX_PAGE_SIDE, MAX_PAGE_SIDE, { fit: 'inside', withoutEnlargement: true }));
+}
+
+export async function openImageSource(content: Uint8Array): Promise<PageSource> {
+  const { format, pages = 1 } = await readHeader(content, 0);
+  return {
+    isPdf: false,
+    // Only TIFF has pages; the frames of an animated WebP are not.
+    pageCount: format === 'tiff' ? pages : 1,
+    async decodePage(pageIndex) {
+      await readHeader(content, pageIndex);
+      // Phone cameras write JPEGs with harmless warnings, which sharp refuses by default.
+      return limitPageSize(sharp(content, { page: pageIndex, autoOrient: true, failOn: 'error' }));
+    },
+  };
+}
+
+/** sharp's prebuilt binary reads a HEIC header but has no HEVC decoder. */
+export async function openHeicSource(content: Uint8Array): Promise<PageSource> {
+  await readHeader(content, 0);
+  return {
+    isPdf: false,
+    pageCount: 1,
+    async decodePage() {
+      const { data, width, height } = await decodeHeic({ buffer: content });
+      return limitPageSize(sharp(data, { raw: { width, height, channels: 4 } }));
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { readFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
+import type { GreyImage } from '../image.js';
+import { OCR_DATA_PATHS } from '../ocr-data.js';
+
+export interface OcrModels {
+  detection: InferenceSession;
+  direction: InferenceSession;
+  recognition: InferenceSession;
+  /** The recognition model's classes. Index 0 is the CTC blank. */
+  alphabet: string[];
+  korean: Worker;
+  /** Milliseconds since the epoch. Native code cannot be interrupted safely, so each model call checks it first. */
+  deadline: number;
+}
+
+// The pool gives each page one thread, so the runtime must not start more.
+const SESSION_OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1, interOpNumThreads: 1 };
+
+async function loadKoreanModel(): Promise<Worker> {
+  const langPath = dirname(OCR_DATA_PATHS.koreanModel);
+  const worker = await createWorker('kor', OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.RAW_LINE, tessedit_do_invert: '0', user_defined_dpi: '300' });
+  return worker;
+}
+
+export async function loadModels(): Promise<Omit<OcrModels, 'deadline'>> {
+  const [korean, detection, direction, recognition, characters] = await Promise.all([
+    loadKoreanModel(),
+    InferenceSession.create(OCR_DATA_PATHS.detectionModel, SESSION_OPTIONS),
+    InferenceSession.create(OCR_DATA_PATHS.directionModel, SESSION_OPTIONS),
+    InferenceSession.create(OCR_DATA_PATHS.recognitionModel, SESSION_OPTIONS),
+    readFile(OCR_DATA_PATHS.alphabet, 'utf8'),
+  ]);
+  return { detection, direction, recognition, korean, alphabet: ['', ...characters.trimEnd().split('\n'), ' '] };
+}
+
+export function assertBeforeDeadline({ deadline }: OcrModels): void {
+  if (Date.now() > deadline) throw new Error(`The scan passed its deadline by ${Date.now() - deadline} ms.`);
+}
+
+/** Runs a PaddleOCR model, each of which takes three planes of values from -1 to 1 and has one output. */
+export async function runModel(
+  models: OcrModels,
+  name: 'detection' | 'direction' | 'recognition',
+  image: GreyImage,
+): Promise<Float32Array> {
+  assertBeforeDeadline(models);
+  const pixelCount = image.pixels.length;
+  const planes = new Float32Array(3 * pixelCount);
+  for (let index = 0; index < pixelCount; index++) planes[index] = (image.pixels[index] ?? 0) / 127.5 - 1;
+  planes.copyWithin(pixelCount, 0, pixelCount).copyWithin(2 * pixelCount, 0, pixelCount);
+
+  const [output] = Object.values(await models[name].run({ x: new Tensor(planes, [1, 3, image.height, image.width]) }));
+  if (!(output?.data instanceof Float32Array)) throw new Error(`The ${name} model returned no float32 output.`);
+  return output.data;
+}

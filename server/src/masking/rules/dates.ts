@@ -1,0 +1,29 @@
+import { isExists } from 'date-fns';
+
+export interface DocumentDate {
+  /** YYYY-MM-DD. */
+  date: string;
+  /** Whether the text around it marks it as the end of a period. */
+  isPeriodEnd: boolean;
+}
+
+const DATE = /(20\d{2})(?:\D{1,3}(\d{1,2})\D{1,3}(\d{1,2})|\D{0,3}(\d{2})\D{0,3}(\d{2}))/g;
+const PERIOD_MARKER = /~|까지|기간|만료|유효/;
+
+export function findDates(text: string): DocumentDate[] {
+  return [...text.matchAll(DATE)].flatMap((match, matchIndex) => {
+    const year = match[1] ?? '';
+    const month = match[2] ?? match[4] ?? '';
+    const day = match[3] ?? match[5] ?? '';
+    const isPartOfIdentifier = /^[-\d]{2}/.test(text.slice(match.index + match[0].length)) && !/24:/.test(text);
+    if (isPartOfIdentifier || !isExists(Number(year), Number(month) - 1, Number(day))) return [];
+    const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+    return [{ date, isPeriodEnd: matchIndex > 0 || PERIOD_MARKER.test(text) }];
+  });
+}
+
+/** The latest date that ends a period or lies ahead. Any other date is one of issue or inspection. */
+export function suggestExpiryDate(dates: DocumentDate[], today: string): string | null {
+  const candidates = dates.filter(({ date, isPeriodEnd }) => isPeriodEnd || date > today).map(({ date }) => date);
+  return candidates.sort().at(-1) ?? null;
+}
