@@ -1,5 +1,15 @@
+import sharp from 'sharp';
 import type { TermsSnapshot, WorkDetails } from '../../src/domain/terms.js';
-import type { Approval, RentalContractInput, StatementInput, WorkReportInput } from '../../src/pdf/inputs.js';
+import type {
+  Approval,
+  GeneratedDocumentInput,
+  RealNameCardInput,
+  SignalmanFormInput,
+  WorkPlanInput,
+  RentalContractInput,
+  StatementInput,
+  WorkReportInput,
+} from '../../src/pdf/inputs.js';
 
 export const TERMS: TermsSnapshot = {
   lessor: {
@@ -121,3 +131,31 @@ export const STATEMENT: StatementInput = {
   dueDate: '2027-07-18',
   unconfirmedReports: [{ ...UNIT, date: '2027-06-16', dayType: 'full', hours: 8, overtime: 0 }],
 };
+
+export const WORK_PLAN: WorkPlanInput = { ...CONTRACT, docType: 'workPlan', workDetails: WORK_DETAILS };
+
+export const SIGNALMAN_FORM: SignalmanFormInput = { ...WORK_PLAN, docType: 'signalmanForm' };
+
+export const REAL_NAME_CARD: RealNameCardInput = {
+  ...WORK_PLAN,
+  docType: 'realNameCard',
+  cardUrl: 'https://jangbiro.example/cards/3q2-7wABAgMEBQYHCAkKCw',
+};
+
+/** Returns `input` with some fields of its terms replaced. */
+export function overrideTerms<Input extends GeneratedDocumentInput>(
+  input: Input,
+  overrides: { [Section in keyof TermsSnapshot]?: Partial<TermsSnapshot[Section]> },
+): Input {
+  const sections = Object.entries(overrides).map(([name, fields]) => [
+    name,
+    { ...input.terms[name as keyof TermsSnapshot], ...fields },
+  ]);
+  return { ...input, terms: { ...input.terms, ...Object.fromEntries(sections) } };
+}
+
+export function createJpeg() {
+  return sharp({ create: { width: 64, height: 40, channels: 3, background: 'gray' } })
+    .jpeg()
+    .toBuffer();
+}
