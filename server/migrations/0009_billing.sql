@@ -34,15 +34,19 @@ create unique index generated_docs_version on generated_docs (dispatch_id, doc_t
 create unique index generated_docs_work_report_version on generated_docs (work_report_id, version)
   where work_report_id is not null;
 
-create table statement_payments (
+-- What has been billed and paid on each statement, including VAT. A statement's rows are derived from its reports.
+create table statement_balances (
   site_id uuid not null references sites,
   supplier_id uuid not null references users,
   month text not null,
-  -- The statement's total when it was marked paid. A later confirmation makes the difference outstanding.
-  amount bigint not null,
-  marked_at timestamptz(3) not null,
+  requester_company_id uuid not null references companies,
+  billed_amount bigint not null,
+  -- The billed amount when the statement was marked paid. A later confirmation makes the difference outstanding.
+  paid_amount bigint not null default 0,
   primary key (site_id, supplier_id, month)
 );
+create index on statement_balances (supplier_id, month, site_id) where paid_amount < billed_amount;
+create index on statement_balances (requester_company_id, month, site_id, supplier_id) where paid_amount < billed_amount;
 
 create table guarantee_filings (
   dispatch_id uuid primary key references dispatches,

@@ -1,1 +1,6 @@
-export const billingErrorStatuses = {} as const;
+export const billingErrorStatuses = {
+  reportExists: 409,
+  dateOutsideHire: 422,
+  photoUnavailable: 422,
+  hoursOnUnworkedDay: 422,
+} as const;
