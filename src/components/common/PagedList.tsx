@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '@/constants/theme';
+import { QueryPlaceholder } from './QueryPlaceholder';
+import { loadNextPage, type PagedQueryState } from './queryState';
+import { StaleDataBanner } from './StaleDataBanner';
+import { usePullToRefresh } from './usePullToRefresh';
+
+interface PagedListProps<Item> {
+  query: PagedQueryState<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  getKey: (item: Item) => string;
+  empty: ReactElement;
+  /** Scrolls with the list, inside its gutters. */
+  header?: ReactElement;
+  /** A value that `renderItem` reads besides the item, such as the selected id. */
+  extraData?: unknown;
+}
+
+export function PagedList<Item>({
+  query,
+  renderItem,
+  getKey,
+  empty,
+  header,
+  extraData,
+}: PagedListProps<Item>): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={styles.container}>
+      <StaleDataBanner query={query} />
+      <FlashList
+        data={query.data}
+        extraData={extraData}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
+        ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
+        ListEmptyComponent={<View style={styles.item}>{query.data ? empty : <QueryPlaceholder query={query} />}</View>}
+        ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.brand} /> : null}
+        onEndReached={() => loadNextPage(query)}
+        refreshControl={usePullToRefresh(query.refetch)}
+        // A refresh adds new rows at the top, where they must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingTop: spacing.lg, paddingBottom: bottom + spacing.xs }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  item: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '@/constants/theme';
+import { AppText } from './AppText';
+
+interface SectionHeaderProps {
+  title: string;
+  /** Quiet text at the right edge. */
+  detail?: string;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SectionHeader({ title, detail, trailing, style }: SectionHeaderProps): ReactElement {
+  return (
+    <View style={[styles.row, style]}>
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {detail ? (
+        <AppText variant="label" color="textSecondary" align="right" style={styles.detail}>
+          {detail}
+        </AppText>
+      ) : null}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  detail: { flexShrink: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { ChoiceRow } from './ChoiceRow';
+import { FieldMessage } from './FieldMessage';
+import { useField, type FieldProps } from './useField';
+
+interface CheckboxRowProps<Values extends FieldValues> extends FieldProps<Values> {
+  description?: string;
+  detail?: string;
+  disabled?: boolean;
+}
+
+export function CheckboxRow<Values extends FieldValues>({
+  description,
+  detail,
+  disabled,
+  ...fieldProps
+}: CheckboxRowProps<Values>): ReactElement {
+  const { field, label, errorMessage } = useField(fieldProps);
+  return (
+    <View>
+      <ChoiceRow
+        role="checkbox"
+        label={label}
+        description={description}
+        detail={detail}
+        disabled={disabled}
+        checked={Boolean(field.value)}
+        onPress={() => field.onChange(!field.value)}
+      />
+      <FieldMessage errorMessage={errorMessage} />
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Chip } from '@/components/common/Chip';
+import { ChipRow } from '@/components/common/ChipRow';
+import type { Option } from '@/components/overlay/OptionSheet';
+import { spacing } from '@/constants/theme';
+import { FieldMessage } from './FieldMessage';
+import { useChoices, type ChoicesProps } from './useChoices';
+
+interface ChipFieldProps<Values extends FieldValues> extends ChoicesProps<Values> {
+  options: readonly Option<string>[];
+  hint?: string;
+}
+
+export function ChipField<Values extends FieldValues>({
+  options,
+  hint,
+  ...choicesProps
+}: ChipFieldProps<Values>): ReactElement {
+  const { label, errorMessage, isChosen, chooseValue } = useChoices(choicesProps);
+  return (
+    <View role="group" aria-label={label}>
+      <AppText variant="label" color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
+      <ChipRow wrap>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            selected={isChosen(option.value)}
+            onPress={() => chooseValue(option.value)}
+          />
+        ))}
+      </ChipRow>
+      <FieldMessage errorMessage={errorMessage} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ label: { paddingBottom: spacing.sm } });

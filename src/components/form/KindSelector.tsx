@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { KindGrid } from '@/components/equipment/KindGrid';
+import { FieldMessage } from './FieldMessage';
+import { useChoices, type ChoicesProps } from './useChoices';
+
+interface KindSelectorProps<Values extends FieldValues> extends ChoicesProps<Values> {
+  /** Called after the form's value has changed. */
+  onSelect?: () => void;
+}
+
+export function KindSelector<Values extends FieldValues>({
+  onSelect,
+  ...choicesProps
+}: KindSelectorProps<Values>): ReactElement {
+  const { label, errorMessage, role, isChosen, chooseValue } = useChoices(choicesProps);
+  return (
+    <View role="group" aria-label={label}>
+      <KindGrid
+        role={role}
+        isChosen={isChosen}
+        onPress={(kind) => {
+          if (role === 'radio' && isChosen(kind)) return;
+          chooseValue(kind);
+          onSelect?.();
+        }}
+      />
+      <FieldMessage errorMessage={errorMessage} />
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { PortalProvider } from '@gorhom/portal';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConfirmSheet } from './ConfirmSheet';
+import {
+  OverlayContext,
+  SheetStackContext,
+  type ConfirmOptions,
+  type Overlay,
+  type SnackbarOptions,
+} from './overlayContext';
+import { Snackbar } from './Snackbar';
+
+interface Confirmation {
+  options: ConfirmOptions;
+  resolve: (isConfirmed: boolean) => void;
+  isOpen: boolean;
+}
+
+/** Hosts every sheet and the snackbar above the navigator. */
+export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+  const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
+  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
+
+  const overlay = useMemo<Overlay>(
+    () => ({
+      showSnackbar: (options) => setSnackbar({ ...options }),
+      confirm: (options) => new Promise((resolve) => setConfirmation({ options, resolve, isOpen: true })),
+    }),
+    [],
+  );
+  const hideSnackbar = useCallback(() => setSnackbar(null), []);
+
+  const pushSheet = useCallback((sheetId: string) => {
+    setSheetIds((ids) => [...ids, sheetId]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, []);
+  const topSheetId = sheetIds.at(-1);
+  const sheetStack = useMemo(() => ({ topSheetId, pushSheet }), [topSheetId, pushSheet]);
+
+  return (
+    <OverlayContext value={overlay}>
+      <SheetStackContext value={sheetStack}>
+        <PortalProvider>
+          <View aria-hidden={topSheetId !== undefined} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+          {confirmation && (
+            <ConfirmSheet
+              {...confirmation.options}
+              visible={confirmation.isOpen}
+              onAnswer={(isConfirmed) => {
+                setConfirmation({ ...confirmation, isOpen: false });
+                confirmation.resolve(isConfirmed);
+              }}
+            />
+          )}
+        </PortalProvider>
+        {snackbar && <Snackbar options={snackbar} onHide={hideSnackbar} />}
+      </SheetStackContext>
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

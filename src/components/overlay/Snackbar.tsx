@@ -1,0 +1,71 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import OctagonX from 'lucide-react-native/icons/octagon-x';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/common/AppText';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { colors, durations, iconSizes, radii, shadows, sizes, spacing } from '@/constants/theme';
+import type { SnackbarOptions } from './overlayContext';
+
+const ICONS = { success: CircleCheck, error: OctagonX, offline: CloudOff };
+/** Clears a tab bar or an action footer. */
+const BOTTOM_OFFSET = sizes.button + spacing.xxxl;
+
+interface SnackbarProps {
+  options: SnackbarOptions;
+  onHide: () => void;
+}
+
+export function Snackbar({ options, onHide }: SnackbarProps): ReactElement {
+  const { message, detail, variant = 'success' } = options;
+  const { bottom } = useSafeAreaInsets();
+  const Icon = ICONS[variant];
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(onHide, durations.snackbar);
+    return () => clearTimeout(timer);
+  }, [options, onHide]);
+
+  return (
+    <Animated.View
+      role="alert"
+      entering={FadeIn.duration(durations.transition)}
+      style={[styles.bar, { bottom: bottom + BOTTOM_OFFSET }]}
+    >
+      <Icon size={iconSizes.large} color={colors.accent} />
+      <View style={styles.texts}>
+        <AppText variant="strong" color="onInverse">
+          {message}
+        </AppText>
+        {detail ? (
+          <AppText variant="bodySmall" color="onInverseSecondary">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.inverse,
+    pointerEvents: 'none',
+    ...shadows.floating,
+  },
+  texts: { flex: 1 },
+});

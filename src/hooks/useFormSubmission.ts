@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { ApiError, hasErrorCode } from '@/services/apiError';
+import { useErrorMessage } from './useErrorMessage';
+
+interface FormSubmissionOptions<Values extends FieldValues> {
+  /** The form field for each server field whose name differs, such as `{ 'company.name': 'companyName' }`. */
+  fieldNames?: Record<string, Path<Values>>;
+}
+
+export interface FormSubmission {
+  submit: () => void;
+  isSubmitting: boolean;
+  /** For the inline error beside the submit button. */
+  errorMessage: string | undefined;
+}
+
+/**
+ * Submits a form at most once at a time. If `onSubmit` rejects, the server's field errors appear beside their fields,
+ * any other failure becomes `errorMessage`, and the typed values stay.
+ */
+export function useFormSubmission<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  onSubmit: (values: Values) => Promise<unknown>,
+  { fieldNames = {} }: FormSubmissionOptions<Values> = {},
+): FormSubmission {
+  const getErrorMessage = useErrorMessage();
+  // A ref, because a second press can arrive before the next render.
+  const isLocked = useRef(false);
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function showError(error: unknown): void {
+    if (hasErrorCode(error, 'cancelled')) return;
+    let message = getErrorMessage(error);
+    let shouldFocus = true;
+    for (const { field, code } of error instanceof ApiError ? error.fieldErrors : []) {
+      const name = fieldNames[field] ?? (field as Path<Values>);
+      if (form.getValues(name) === undefined) {
+        message = getErrorMessage(code);
+      } else {
+        form.setError(name, { type: 'server', message: getErrorMessage(code) }, { shouldFocus });
+        shouldFocus = false;
+      }
+    }
+    setErrorMessage(message);
+  }
+
+  async function submitOnce(): Promise<void> {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    setIsSubmitting(true);
+    setErrorMessage(undefined);
+    // A server error on a value that has no input of its own would otherwise block every later submission.
+    form.clearErrors();
+    try {
+      await form.handleSubmit(onSubmit)();
+    } catch (error) {
+      showError(error);
+    } finally {
+      isLocked.current = false;
+      setIsSubmitting(false);
+    }
+  }
+
+  return { submit: () => void submitOnce(), isSubmitting, errorMessage };
+}

@@ -1,0 +1,52 @@
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EquipmentKind } from '@/constants/equipment';
+import { getLanguage, type Language } from '@/i18n/i18n';
+import {
+  formatDate,
+  formatDateRange,
+  formatDateTime,
+  formatTimeRange,
+  type DateStyle,
+  type Instant,
+} from '@/utils/dates';
+import { formatTonnage, formatWon } from '@/utils/numbers';
+import { formatDistrict, formatProvince, formatRegion } from '@/utils/regions';
+
+export interface Formatters {
+  language: Language;
+  formatWon: (amount: number) => string;
+  formatTonnage: (tonnage: number) => string;
+  /** The kind and its tonnage, such as "Excavator 14 t". */
+  formatEquipment: (kind: EquipmentKind, tonnage: number) => string;
+  formatDate: (date: string, style?: DateStyle) => string;
+  formatDateTime: (instant: Instant, style?: DateStyle) => string;
+  formatDateRange: (startDate: string, endDate: string) => string;
+  formatTimeRange: (hours: string) => string;
+  formatProvince: (provinceCode: string) => string;
+  formatDistrict: (districtCode: string) => string;
+  formatRegion: (provinceCode: string, districtCode: string) => string;
+}
+
+function createFormatters(language: Language, t: TFunction): Formatters {
+  return {
+    language,
+    formatWon: (amount) => formatWon(amount, language),
+    formatTonnage: (tonnage) => formatTonnage(tonnage, language),
+    formatEquipment: (kind, tonnage) => `${t(`common.kinds.${kind}`)} ${formatTonnage(tonnage, language)}`,
+    formatDate: (date, style) => formatDate(date, language, style),
+    formatDateTime: (instant, style) => formatDateTime(instant, language, style),
+    formatDateRange: (startDate, endDate) => formatDateRange(startDate, endDate, language),
+    formatTimeRange: (hours) => formatTimeRange(hours, language),
+    formatProvince: (provinceCode) => formatProvince(provinceCode, language),
+    formatDistrict: (districtCode) => formatDistrict(districtCode, language),
+    formatRegion: (provinceCode, districtCode) => formatRegion(provinceCode, districtCode, language),
+  };
+}
+
+/** The formatting functions that depend on the language, bound to the current one. */
+export function useFormatters(): Formatters {
+  const { t } = useTranslation();
+  return useMemo(() => createFormatters(getLanguage(), t), [t]);
+}
