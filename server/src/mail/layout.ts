@@ -12,6 +12,7 @@ export type MailContent = z.infer<typeof mailContentSchema>;
 
 export const renderMailHtml = Handlebars.compile<MailContent>(`<!doctype html>
 <html>
+  <head><meta name="viewport" content="width=device-width, initial-scale=1"><title>{{subject}}</title></head>
   <body style="margin:0;padding:24px 16px;background:#F0F4F7;color:#1A1A2E;font:16px/1.6 sans-serif">
     <div style="max-width:480px;margin:auto;background:#FFFFFF;border-radius:16px;overflow:hidden">
       <div style="padding:16px 24px;background:#A0152D;color:#FFFFFF;font-weight:800">장비로 JANGBIRO</div>

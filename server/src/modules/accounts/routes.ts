@@ -1,3 +1,125 @@
-import type { Route } from '../../http/route.js';
+import { definePublicRoute, defineRoute, type Route } from '../../http/route.js';
+import { getAccount } from './get-account.js';
+import { changePassword, requestPasswordReset, resetPassword } from './passwords.js';
+import {
+  accountSchema,
+  addRoleSchema,
+  changePasswordSchema,
+  contactSchema,
+  profileSchema,
+  refreshSchema,
+  requestResetSchema,
+  resetPasswordSchema,
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+  tokensSchema,
+} from './schemas.js';
+import { deleteSession, refreshSession } from './sessions.js';
+import { signIn } from './sign-in.js';
+import { signUp } from './sign-up.js';
+import { addRole, updateContact, updateProfile } from './update-account.js';
 
-export const accountRoutes: Route[] = [];
+export const accountRoutes: Route[] = [
+  definePublicRoute({
+    operationId: 'signUp',
+    summary: 'Create an account, with its own company or by invitation',
+    method: 'post',
+    path: '/auth/signup',
+    body: signUpSchema,
+    response: sessionSchema,
+    status: 201,
+    handler: ({ context, body, request }) => signUp(context, body, request.ip),
+  }),
+  definePublicRoute({
+    operationId: 'signIn',
+    summary: 'Start a session with a phone number or e-mail address and a password',
+    method: 'post',
+    path: '/auth/signin',
+    body: signInSchema,
+    response: sessionSchema,
+    handler: ({ context, body, request }) => signIn(context, body, request.ip),
+  }),
+  definePublicRoute({
+    operationId: 'refreshSession',
+    summary: 'Exchange a refresh token for new tokens',
+    method: 'post',
+    path: '/auth/refresh',
+    body: refreshSchema,
+    response: tokensSchema,
+    handler: ({ context, body }) => refreshSession(context, body.refreshToken),
+  }),
+  defineRoute({
+    operationId: 'signOut',
+    summary: 'End the current session',
+    method: 'post',
+    path: '/auth/signout',
+    access: 'signedIn',
+    handler: ({ context, user }) => deleteSession(context.db, user.sessionId),
+  }),
+  definePublicRoute({
+    operationId: 'requestPasswordReset',
+    summary: 'E-mail a reset code, if an account has the address',
+    method: 'post',
+    path: '/auth/reset-code',
+    body: requestResetSchema,
+    handler: ({ context, body }) => requestPasswordReset(context, body.email),
+  }),
+  definePublicRoute({
+    operationId: 'resetPassword',
+    summary: 'Set a new password with a reset code, and start a session',
+    method: 'post',
+    path: '/auth/reset-password',
+    body: resetPasswordSchema,
+    response: sessionSchema,
+    handler: ({ context, body, request }) => resetPassword(context, body, request.ip),
+  }),
+  defineRoute({
+    operationId: 'getAccount',
+    summary: 'Get the signed-in account and its company',
+    method: 'get',
+    path: '/account',
+    access: 'signedIn',
+    response: accountSchema,
+    handler: ({ context, user }) => getAccount(context.db, user.id),
+  }),
+  defineRoute({
+    operationId: 'updateProfile',
+    summary: 'Change the name or the language of e-mail',
+    method: 'patch',
+    path: '/account',
+    access: 'signedIn',
+    body: profileSchema,
+    response: accountSchema,
+    handler: ({ context, user, body }) => updateProfile(context, user.id, body),
+  }),
+  defineRoute({
+    operationId: 'updateContact',
+    summary: 'Replace the phone number and the e-mail address',
+    method: 'put',
+    path: '/account/contact',
+    access: 'signedIn',
+    body: contactSchema,
+    response: accountSchema,
+    handler: ({ context, user, body }) => updateContact(context, user.id, body),
+  }),
+  defineRoute({
+    operationId: 'changePassword',
+    summary: 'Change the password and end all other sessions',
+    method: 'put',
+    path: '/account/password',
+    access: 'signedIn',
+    body: changePasswordSchema,
+    handler: ({ context, user, body }) => changePassword(context, user, body),
+  }),
+  defineRoute({
+    operationId: 'addRole',
+    summary: 'Add a role that the account’s allowedActions offer',
+    method: 'post',
+    path: '/account/roles',
+    access: 'signedIn',
+    body: addRoleSchema,
+    response: accountSchema,
+    handler: ({ context, user, body }) => addRole(context, user, body.role),
+  }),
+];
