@@ -14,6 +14,12 @@ create table files (
   content_type text not null,
   sha256 text not null,
   mask_status mask_status not null,
-  created_at timestamptz(3) not null
+  -- While mask_status is needsReview: the pages on which the scan had a doubt.
+  review_page_indexes integer[] not null default '{}',
+  can_confirm_no_number boolean not null default false,
+  created_at timestamptz(3) not null,
+  -- Set when the review deadline passed. The row remains for the rows that refer to it.
+  content_deleted_at timestamptz(3)
 );
 create index on files (owner_user_id);
+create index on files (created_at) where mask_status = 'needsReview' and content_deleted_at is null;

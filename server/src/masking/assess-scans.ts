@@ -1,22 +1,16 @@
+import { qualDocTypeSchema } from '../domain/equipment.js';
 import { suggestExpiryDate } from './rules/dates.js';
 import type { PageScan } from './scan-page.js';
 
 export const MASK_STATUSES = ['masked', 'needsReview', 'notApplicable'] as const;
 export type MaskStatus = (typeof MASK_STATUSES)[number];
 
-export const UPLOAD_PURPOSES = [
-  'registration',
-  'inspection',
-  'insurance',
-  'license',
-  'safetyTraining',
-  'idCard',
-  'workPhoto',
-] as const;
+export const UPLOAD_PURPOSES = [...qualDocTypeSchema.options, 'workPhoto'] as const;
 export type UploadPurpose = (typeof UPLOAD_PURPOSES)[number];
 
 export interface Assessment {
   maskStatus: MaskStatus;
+  reviewPageIndexes: number[];
   /** Whether the uploader may end the review by stating that the file shows no number. */
   canConfirmNoNumber: boolean;
   suggestedExpiresOn: string | null;
@@ -27,25 +21,25 @@ const PURPOSES_WITH_EXPIRY: UploadPurpose[] = ['registration', 'inspection', 'in
 /** A site photo's few lines are signs and logos at any angle, not a document that failed to read. */
 const MAX_INCIDENTAL_LINE_COUNT = 4;
 
-function isReadable(scans: PageScan[], purpose: UploadPurpose): boolean {
-  if (purpose === 'workPhoto')
-    return scans.every((scan) => scan.isLegible || scan.lineCount <= MAX_INCIDENTAL_LINE_COUNT);
-  const pagesWithText = scans.filter((scan) => scan.lineCount > 0);
-  return pagesWithText.length > 0 && pagesWithText.every((scan) => scan.isLegible);
+function isPageInDoubt(scan: PageScan | null, purpose: UploadPurpose): boolean {
+  if (!scan || scan.unresolvedCount > 0) return true;
+  return !scan.isLegible && scan.lineCount > (purpose === 'workPhoto' ? MAX_INCIDENTAL_LINE_COUNT : 0);
 }
 
 /** Decides for the whole upload. A null entry is a page whose scan failed or timed out. */
 export function assessScans(pageScans: (PageScan | null)[], purpose: UploadPurpose, today: string): Assessment {
   const scans = pageScans.filter((scan) => scan !== null);
+  const reviewPageIndexes = pageScans.flatMap((scan, index) => (isPageInDoubt(scan, purpose) ? [index] : []));
   const hasNumber = scans.some((scan) => scan.numbers.length > 0);
   const hasUnresolved = scans.some((scan) => scan.unresolvedCount > 0);
   const lacksExpectedNumber = PURPOSES_WITH_NUMBER.includes(purpose) && !hasNumber;
-  const needsReview =
-    scans.length < pageScans.length || hasUnresolved || lacksExpectedNumber || !isReadable(scans, purpose);
+  const lacksExpectedText = purpose !== 'workPhoto' && scans.every((scan) => scan.lineCount === 0);
+  const needsReview = reviewPageIndexes.length > 0 || lacksExpectedNumber || lacksExpectedText;
   const releasedStatus = hasNumber ? 'masked' : 'notApplicable';
   const dates = PURPOSES_WITH_EXPIRY.includes(purpose) ? scans.flatMap((scan) => scan.dates) : [];
   return {
     maskStatus: needsReview ? 'needsReview' : releasedStatus,
+    reviewPageIndexes,
     canConfirmNoNumber: needsReview && purpose !== 'idCard' && !hasNumber && !hasUnresolved,
     suggestedExpiresOn: suggestExpiryDate(dates, today),
   };

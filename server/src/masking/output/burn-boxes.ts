@@ -1,6 +1,5 @@
 import sharp from 'sharp';
 import { paintMasks, type PageImage } from './paint-masks.js';
-import { buildStoredDocument, extractPageJpegs, type StoredDocument } from './stored-document.js';
 
 /** A rectangle in fractions of the stored page's width and height. */
 export interface ManualBox {
@@ -11,9 +10,9 @@ export interface ManualBox {
   height: number;
 }
 
-async function burnPage(jpeg: Uint8Array, boxes: ManualBox[]): Promise<PageImage> {
-  const { width, height } = await sharp(jpeg).metadata();
-  if (boxes.length === 0) return { jpeg, width, height };
+async function burnPage(page: PageImage, boxes: ManualBox[]): Promise<PageImage> {
+  if (boxes.length === 0) return page;
+  const { jpeg, width, height } = page;
   const masks = boxes.map((box) => ({
     center: { x: (box.x + box.width / 2) * width, y: (box.y + box.height / 2) * height },
     // The extra pixel on each side keeps the anti-aliased edge outside the drawn box.
@@ -21,18 +20,16 @@ async function burnPage(jpeg: Uint8Array, boxes: ManualBox[]): Promise<PageImage
     height: box.height * height + 2,
     angle: 0,
   }));
-  return paintMasks(sharp(jpeg), { width, height }, masks);
+  return paintMasks(sharp(jpeg), page, masks);
 }
 
-export async function burnBoxes(document: StoredDocument, boxes: ManualBox[]): Promise<StoredDocument> {
-  const pages: PageImage[] = [];
-  for (const [pageIndex, jpeg] of (await extractPageJpegs(document)).entries()) {
-    pages.push(
-      await burnPage(
-        jpeg,
-        boxes.filter((box) => box.pageIndex === pageIndex),
+export function burnBoxes(pages: PageImage[], boxes: ManualBox[]): Promise<PageImage[]> {
+  return Promise.all(
+    pages.map((page, index) =>
+      burnPage(
+        page,
+        boxes.filter((box) => box.pageIndex === index),
       ),
-    );
-  }
-  return buildStoredDocument(pages, document.contentType === 'application/pdf');
+    ),
+  );
 }

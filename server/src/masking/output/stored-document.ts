@@ -1,10 +1,11 @@
 import { PDFDocument, PDFRawStream } from '@cantoo/pdf-lib';
+import sharp from 'sharp';
 import type { PageImage } from './paint-masks.js';
 
 /** What the file store holds: one JPEG, or a PDF with nothing but one JPEG on each page. */
 export interface StoredDocument {
   content: Uint8Array;
-  contentType: 'image/jpeg' | 'application/pdf';
+  contentType: string;
 }
 
 const A4_LONGER_SIDE_IN_POINTS = 842;
@@ -26,8 +27,7 @@ export async function buildStoredDocument(pages: PageImage[], prefersPdf: boolea
   return { content: await buildPdf(pages), contentType: 'application/pdf' };
 }
 
-/** The inverse of `buildStoredDocument`, so that no second copy of the pages is stored. */
-export async function extractPageJpegs({ content, contentType }: StoredDocument): Promise<Uint8Array[]> {
+async function extractJpegs({ content, contentType }: StoredDocument): Promise<Uint8Array[]> {
   if (contentType === 'image/jpeg') return [content];
   const pdf = await PDFDocument.load(content, { updateMetadata: false });
   return pdf.getPages().flatMap((page) => {
@@ -37,4 +37,15 @@ export async function extractPageJpegs({ content, contentType }: StoredDocument)
       .filter((image) => image instanceof PDFRawStream)
       .map((image) => image.contents);
   });
+}
+
+/** The inverse of `buildStoredDocument`, so that no second copy of the pages is stored. */
+export async function extractPages(document: StoredDocument): Promise<PageImage[]> {
+  const jpegs = await extractJpegs(document);
+  return Promise.all(
+    jpegs.map(async (jpeg) => {
+      const { width, height } = await sharp(jpeg).metadata();
+      return { jpeg, width, height };
+    }),
+  );
 }

@@ -9,6 +9,8 @@ export interface NewFile {
   contentType: string;
   maskStatus: MaskStatus;
   content: Uint8Array;
+  reviewPageIndexes?: number[];
+  canConfirmNoNumber?: boolean;
 }
 
 /** Encrypts and stores `content`, and returns the file's key. */

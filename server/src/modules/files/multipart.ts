@@ -1,0 +1,34 @@
+import type { Request, RequestHandler } from 'express';
+import multer, { MulterError } from 'multer';
+import { ApiError, createFieldError } from '../../http/api-error.js';
+import { MAX_FILE_MEGABYTES, MAX_PAGE_COUNT } from '../../masking/limits.js';
+import { UploadRefusal } from '../../masking/upload-refusal.js';
+
+const BUSY_RETRY_SECONDS = 5;
+
+// Memory storage keeps the unmasked original off the disk.
+const parseParts = multer({
+  storage: multer.memoryStorage(),
+  limits: { fileSize: MAX_FILE_MEGABYTES * 1024 * 1024, files: MAX_PAGE_COUNT, fields: 10, fieldSize: 4096 },
+}).array('file');
+
+export function convertRefusal({ code, message }: UploadRefusal): ApiError {
+  return new ApiError(code, message, { retryAfterSeconds: code === 'maskingBusy' ? BUSY_RETRY_SECONDS : undefined });
+}
+
+function convertParserError(error: unknown): ApiError {
+  const code = error instanceof MulterError ? error.code : undefined;
+  if (code === 'LIMIT_FILE_SIZE') return convertRefusal(new UploadRefusal('fileTooLarge'));
+  if (code === 'LIMIT_FILE_COUNT') return convertRefusal(new UploadRefusal('tooManyPages'));
+  return new ApiError('malformedRequest', 'The multipart body is malformed, or has a file part not named "file".');
+}
+
+export const parseUpload: RequestHandler = (request, response, next) => {
+  void parseParts(request, response, (error: unknown) => next(error ? convertParserError(error) : undefined));
+};
+
+export function getUploadedContents({ files }: Request): Buffer[] {
+  if (!Array.isArray(files) || files.length === 0)
+    throw createFieldError('file', 'required', 'The body has no "file" part.');
+  return files.map(({ buffer }) => buffer);
+}
