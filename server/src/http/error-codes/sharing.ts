@@ -1,1 +1,5 @@
-export const sharingErrorStatuses = {} as const;
+export const sharingErrorStatuses = {
+  fileNeedsReview: 403,
+  qualDocAccessEnded: 403,
+  documentNotRendered: 409,
+} as const;

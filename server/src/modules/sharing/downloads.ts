@@ -1,0 +1,43 @@
+import type { AppContext } from '../../context.js';
+import { ApiError } from '../../http/api-error.js';
+import { createPage, decodeCursor, timestampCursorSchema, type Page, type PageQuery } from '../../http/pagination.js';
+import { getSharedDispatch, type Viewer } from './access.js';
+import type { QualDocDownload } from './schemas.js';
+
+export async function recordDownload(
+  { db, clock }: AppContext,
+  download: { dispatchId: string; userId: string; shareLogId: string | null; qualDocIds: string[] },
+): Promise<void> {
+  await db
+    .insertInto('qualDocDownloads')
+    .values({ ...download, downloadedAt: clock.getNow() })
+    .execute();
+}
+
+export async function listDownloads(
+  context: AppContext,
+  viewer: Viewer,
+  dispatchId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<QualDocDownload>> {
+  const { supplierId } = await getSharedDispatch(context, viewer, dispatchId);
+  if (supplierId !== viewer.id) throw new ApiError('forbidden', 'Only the supplier can list the downloads.');
+
+  let query = context.db
+    .selectFrom('qualDocDownloads as downloads')
+    .innerJoin('users', 'users.id', 'downloads.userId')
+    .leftJoin('shareLogs', 'shareLogs.id', 'downloads.shareLogId')
+    .select(['downloads.id', 'users.displayName as userName', 'shareLogs.recipient as linkRecipient', 'downloadedAt'])
+    .select(({ fn }) => fn<number>('cardinality', ['qualDocIds']).as('docCount'))
+    .where('downloads.dispatchId', '=', dispatchId)
+    .orderBy('downloadedAt', 'desc')
+    .orderBy('downloads.id', 'desc')
+    .limit(limit + 1);
+  if (cursor) {
+    const sortKey = decodeCursor(timestampCursorSchema, cursor);
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('downloadedAt', 'downloads.id'), '<', tuple(...sortKey)),
+    );
+  }
+  return createPage(await query.execute(), limit, (download) => [download.downloadedAt, download.id]);
+}

@@ -1,0 +1,77 @@
+import { formatDate, formatSeoulDateTime } from '../../domain/korean-format.js';
+import { renderPublicPage, type PublicPage } from '../../http/public-page.js';
+import type { RawResponse } from '../../http/raw-response.js';
+import { isQualDoc, type SelectedDocument, type Selection } from './select-documents.js';
+
+const DOC_TYPE_NAMES: Record<SelectedDocument['docType'], string> = {
+  registration: '등록증',
+  inspection: '검사증',
+  insurance: '보험증권',
+  license: '면허증',
+  safetyTraining: '안전교육 이수증',
+  idCard: '신분증',
+  rentalContract: '임대차계약서',
+  workPlan: '작업계획서',
+  workReport: '작업일보',
+  realNameCard: '장비 실명제 카드',
+  signalmanForm: '신호수 지정서',
+};
+
+const RESEND_ADVICE = '서류가 필요하면 보낸 사람에게 다시 요청해 주세요.';
+
+const REFUSALS = {
+  unknown: {
+    status: 404,
+    icon: 'alert',
+    title: '찾을 수 없는 링크입니다',
+    description: '메일에 있는 주소를 끝까지 복사했는지 확인해 주세요.',
+  },
+  expired: { status: 410, icon: 'clock', title: '기한이 지난 링크입니다', description: RESEND_ADVICE },
+  revoked: { status: 410, icon: 'alert', title: '보낸 쪽에서 회수한 링크입니다', description: RESEND_ADVICE },
+  forbidden: {
+    status: 403,
+    icon: 'alert',
+    title: '지금은 열 수 없는 서류입니다',
+    description: '배차가 취소되었거나 공유할 수 없는 서류가 들어 있습니다. 보낸 사람에게 문의해 주세요.',
+  },
+  pending: {
+    status: 409,
+    icon: 'clock',
+    title: '서류를 만들고 있습니다',
+    description: '잠시 후 메일의 링크를 다시 열어 주세요.',
+  },
+} satisfies Record<string, Omit<PublicPage, 'tone'> & { status: number }>;
+
+export function renderRefusalPage(reason: keyof typeof REFUSALS): RawResponse {
+  const { status, ...page } = REFUSALS[reason];
+  return renderPublicPage({ ...page, tone: 'neutral' }, status);
+}
+
+function describeDocument(document: SelectedDocument): string {
+  if (!isQualDoc(document)) return `제${document.version}판`;
+  return document.expiresOn ? `${formatDate(document.expiresOn)}까지` : '기한 없음';
+}
+
+export function renderLinkPage(
+  { dispatch, documents }: Selection,
+  { token, senderName, expiresAt }: { token: string; senderName: string; expiresAt: Date },
+): RawResponse {
+  return renderPublicPage({
+    icon: 'document',
+    tone: 'success',
+    title: `장비 서류 ${documents.length}건이 도착했습니다`,
+    description: `${senderName} 님이 보낸 ${dispatch.siteName} 현장의 서류입니다.`,
+    // Relative to /links/{token}, so that it works behind any path prefix.
+    action: { label: 'PDF 내려받기', url: `${token}/bundle` },
+    sections: [
+      {
+        title: '들어 있는 서류',
+        rows: documents.map((document) => ({
+          label: DOC_TYPE_NAMES[document.docType],
+          value: describeDocument(document),
+        })),
+      },
+    ],
+    footnote: `이 링크는 ${formatSeoulDateTime(expiresAt)}까지 열 수 있습니다. 자격 서류를 내려받으면 장비 업체에 기록이 남습니다.`,
+  });
+}

@@ -1,0 +1,57 @@
+import type { AppContext } from '../../context.js';
+import { computeSha256 } from '../../domain/hash.js';
+import { ApiError } from '../../http/api-error.js';
+import type { RawResponse } from '../../http/raw-response.js';
+import type { Viewer } from './access.js';
+import { createBundle } from './create-bundle.js';
+import { renderLinkPage, renderRefusalPage } from './link-pages.js';
+import { getLink } from './link-status.js';
+import { selectDocuments } from './select-documents.js';
+
+interface ActiveLink {
+  shareLogId: string;
+  dispatchId: string;
+  docIds: string[];
+  sender: Viewer;
+  senderName: string;
+  expiresAt: Date;
+}
+
+/** Turns every refusal into a page, because the visitor is a browser. Opening a link never uses it up. */
+async function serveActiveLink(
+  context: AppContext,
+  token: string,
+  createResponse: (link: ActiveLink) => Promise<RawResponse>,
+): Promise<RawResponse> {
+  const row = await context.db
+    .selectFrom('shareLogs')
+    .innerJoin('users', 'users.id', 'shareLogs.senderId')
+    .select(['shareLogs.id as shareLogId', 'dispatchId', 'docIds', 'linkExpiresAt', 'linkRevokedAt'])
+    .select(['senderId', 'users.companyId', 'users.displayName as senderName'])
+    .where('linkTokenHash', '=', computeSha256(token))
+    .executeTakeFirst();
+  const link = row && getLink(context, row);
+  if (!link) return renderRefusalPage('unknown');
+  if (link.status !== 'active') return renderRefusalPage(link.status);
+
+  try {
+    return await createResponse({
+      ...row,
+      sender: { id: row.senderId, companyId: row.companyId },
+      expiresAt: link.expiresAt,
+    });
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    return renderRefusalPage(error.code === 'documentNotRendered' ? 'pending' : 'forbidden');
+  }
+}
+
+export function openLink(context: AppContext, token: string): Promise<RawResponse> {
+  return serveActiveLink(context, token, async (link) =>
+    renderLinkPage(await selectDocuments(context, link.sender, link), { ...link, token }),
+  );
+}
+
+export function downloadLinkBundle(context: AppContext, token: string): Promise<RawResponse> {
+  return serveActiveLink(context, token, (link) => createBundle(context, link.sender, link));
+}

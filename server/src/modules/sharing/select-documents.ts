@@ -1,0 +1,107 @@
+import type { AppContext } from '../../context.js';
+import type { GeneratedDocType, MaskStatus, QualDocType, SubjectType } from '../../db/generated/schema.js';
+import { qualDocTypeSchema } from '../../domain/equipment.js';
+import { createNotFoundError } from '../../http/api-error.js';
+import {
+  getQualDocAccess,
+  getSharedDispatch,
+  requireMaskingComplete,
+  requireQualDocAccess,
+  type SharedDispatch,
+  type Viewer,
+} from './access.js';
+import type { DispatchFiles } from './schemas.js';
+
+interface PinnedQualDoc {
+  id: string;
+  subjectType: SubjectType;
+  docType: QualDocType;
+  expiresOn: string | null;
+  fileKey: string;
+  maskStatus: MaskStatus;
+}
+
+interface GeneratedDoc {
+  id: string;
+  docType: GeneratedDocType;
+  version: number;
+  /** Null until the PDF has been rendered. */
+  fileKey: string | null;
+}
+
+export type SelectedDocument = PinnedQualDoc | GeneratedDoc;
+
+export interface Selection {
+  dispatch: SharedDispatch;
+  documents: SelectedDocument[];
+}
+
+export function isQualDoc(document: SelectedDocument): document is PinnedQualDoc {
+  return qualDocTypeSchema.safeParse(document.docType).success;
+}
+
+function listPinnedQualDocs({ db }: AppContext, dispatchId: string): Promise<PinnedQualDoc[]> {
+  return db
+    .selectFrom('pinnedQualDocs')
+    .innerJoin('qualDocs', 'qualDocs.id', 'pinnedQualDocs.qualDocId')
+    .innerJoin('files', 'files.key', 'qualDocs.fileKey')
+    .select(['qualDocs.id', 'subjectType', 'docType', 'expiresOn', 'fileKey', 'maskStatus'])
+    .where('dispatchId', '=', dispatchId)
+    .orderBy('docType')
+    .orderBy('uploadedAt', 'desc')
+    .execute();
+}
+
+export async function getDispatchFiles(
+  context: AppContext,
+  viewer: Viewer,
+  dispatchId: string,
+): Promise<DispatchFiles> {
+  const dispatch = await getSharedDispatch(context, viewer, dispatchId);
+  const qualDocAccess = getQualDocAccess(context, dispatch);
+  const qualDocs = qualDocAccess === 'open' ? await listPinnedQualDocs(context, dispatchId) : [];
+  // A version on terms that are only proposed, or were declined, is not what a site office should file.
+  const jobDocs = await context.db
+    .selectFrom('generatedDocs')
+    .innerJoin('dispatchTerms', 'dispatchTerms.id', 'generatedDocs.termsId')
+    .distinctOn('docType')
+    .select('generatedDocs.id')
+    .where('generatedDocs.dispatchId', '=', dispatchId)
+    .where('docType', '!=', 'workReport')
+    .where('dispatchTerms.status', '=', 'agreed')
+    .orderBy('docType')
+    .orderBy('version', 'desc')
+    .execute();
+  return {
+    qualDocAccess,
+    qualDocs: qualDocs.map((qualDoc) => ({ ...qualDoc, needsReview: qualDoc.maskStatus === 'needsReview' })),
+    jobDocIds: jobDocs.map(({ id }) => id),
+    allowedActions: dispatch.supplierId === viewer.id ? ['listDownloads'] : [],
+  };
+}
+
+/** Returns the documents in the order of `docIds`, or throws if `viewer` may not share one of them now. */
+export async function selectDocuments(
+  context: AppContext,
+  viewer: Viewer,
+  { dispatchId, docIds }: { dispatchId: string; docIds: string[] },
+): Promise<Selection> {
+  const dispatch = await getSharedDispatch(context, viewer, dispatchId);
+  const generatedDocs = await context.db
+    .selectFrom('generatedDocs')
+    .select(['id', 'docType', 'version', 'fileKey'])
+    .where('dispatchId', '=', dispatchId)
+    .execute();
+  const candidates = [...(await listPinnedQualDocs(context, dispatchId)), ...generatedDocs];
+
+  const documents = docIds.map((docId) => {
+    const document = candidates.find(({ id }) => id === docId);
+    if (!document) throw createNotFoundError('Document', docId);
+    return document;
+  });
+  for (const qualDoc of documents.filter(isQualDoc)) {
+    requireQualDocAccess(context, dispatch);
+    requireMaskingComplete(qualDoc);
+  }
+  return { dispatch, documents };
+}
