@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 /** The `response` of a route that returns a file or an HTML page instead of JSON. */
 export const rawResponseSchema = z.object({
-  content: z.union([z.string(), z.instanceof(Uint8Array)]),
+  content: z.union([z.string(), z.instanceof<new () => Uint8Array>(Uint8Array)]),
   contentType: z.string(),
   /** Makes a browser save the content instead of displaying it. */
   fileName: z.string().optional(),
