@@ -94,4 +94,11 @@ export const shadows = {
 } as const satisfies Record<string, ViewStyle>;
 
 /** In milliseconds. */
-export const durations = { press: 150, transition: 250, sheet: 400, skeleton: 1200, snackbar: 4000 } as const;
+export const durations = {
+  press: 150,
+  transition: 250,
+  sheet: 400,
+  skeleton: 1200,
+  snackbar: 4000,
+  snackbarWithAction: 8000,
+} as const;

@@ -5,6 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { colors, durations, iconSizes, radii, shadows, sizes, spacing } from '@/constants/theme';
@@ -20,13 +21,13 @@ interface SnackbarProps {
 }
 
 export function Snackbar({ options, onHide }: SnackbarProps): ReactElement {
-  const { message, detail, variant = 'success' } = options;
+  const { message, detail, variant = 'success', action } = options;
   const { bottom } = useSafeAreaInsets();
   const Icon = ICONS[variant];
   useAnnouncement(message);
 
   useEffect(() => {
-    const timer = setTimeout(onHide, durations.snackbar);
+    const timer = setTimeout(onHide, options.action ? durations.snackbarWithAction : durations.snackbar);
     return () => clearTimeout(timer);
   }, [options, onHide]);
 
@@ -34,7 +35,7 @@ export function Snackbar({ options, onHide }: SnackbarProps): ReactElement {
     <Animated.View
       role="alert"
       entering={FadeIn.duration(durations.transition)}
-      style={[styles.bar, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.bar, !action && styles.passive, { bottom: bottom + BOTTOM_OFFSET }]}
     >
       <Icon size={iconSizes.large} color={colors.accent} />
       <View style={styles.texts}>
@@ -47,6 +48,19 @@ export function Snackbar({ options, onHide }: SnackbarProps): ReactElement {
           </AppText>
         ) : null}
       </View>
+      {action && (
+        <AppPressable
+          onPress={() => {
+            onHide();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <AppText variant="strong" color="accent">
+            {action.label}
+          </AppText>
+        </AppPressable>
+      )}
     </Animated.View>
   );
 }
@@ -61,11 +75,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.inverse,
-    pointerEvents: 'none',
     ...shadows.floating,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: spacing.md },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  passive: { pointerEvents: 'none' },
 });

@@ -5,6 +5,8 @@ export interface SnackbarOptions {
   message: string;
   detail?: string;
   variant?: 'success' | 'error' | 'offline';
+  /** Pressing it also hides the snackbar. */
+  action?: { label: string; onPress: () => void };
 }
 
 export interface ConfirmOptions {

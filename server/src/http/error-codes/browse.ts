@@ -1,1 +1,3 @@
-export const browseErrorStatuses = {} as const;
+export const browseErrorStatuses = {
+  siteHasActiveDispatches: 409,
+} as const;

@@ -1,3 +1,51 @@
-import type { Route } from '../../http/route.js';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { defineRoute, idParamsSchema, type Route } from '../../http/route.js';
+import { getSite, listSites } from './read-sites.js';
+import { createSite, updateSite } from './save-site.js';
+import { siteInputSchema, siteSchema } from './schemas.js';
 
-export const siteRoutes: Route[] = [];
+export const siteRoutes: Route[] = [
+  defineRoute({
+    operationId: 'listSites',
+    summary: "List the company's sites, newest first",
+    method: 'get',
+    path: '/sites',
+    access: ['requester', 'approver'],
+    query: pageQuerySchema,
+    response: createPageSchema(siteSchema),
+    handler: ({ context, user, query }) => listSites(context.db, user, query),
+  }),
+  defineRoute({
+    operationId: 'createSite',
+    summary: 'Add a site',
+    method: 'post',
+    path: '/sites',
+    access: ['requester'],
+    idempotency: 'expiring',
+    body: siteInputSchema,
+    response: siteSchema,
+    status: 201,
+    handler: ({ context, user, body }) => createSite(context, user, body),
+  }),
+  defineRoute({
+    operationId: 'getSite',
+    summary: 'Get a site',
+    method: 'get',
+    path: '/sites/{id}',
+    access: ['requester', 'approver'],
+    params: idParamsSchema,
+    response: siteSchema,
+    handler: ({ context, user, params }) => getSite(context.db, user, params.id),
+  }),
+  defineRoute({
+    operationId: 'updateSite',
+    summary: "Replace a site's details",
+    method: 'put',
+    path: '/sites/{id}',
+    access: ['requester'],
+    params: idParamsSchema,
+    body: siteInputSchema,
+    response: siteSchema,
+    handler: ({ context, user, params, body }) => updateSite(context, user, params.id, body),
+  }),
+];
