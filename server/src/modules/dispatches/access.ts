@@ -1,0 +1,68 @@
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../db/database.js';
+import type { DB, Dispatches, DispatchSide } from '../../db/generated/schema.js';
+import { createNotFoundError } from '../../http/api-error.js';
+import type { CurrentUser } from '../../http/authentication.js';
+
+export type DispatchRow = Selectable<Dispatches>;
+export type DispatchActor = DispatchSide | 'approver';
+export type DispatchUser = Pick<CurrentUser, 'id' | 'companyId' | 'roles'>;
+
+export interface DispatchAccess {
+  /** Whose view the caller has. Every member of the requester's company has that side, and one account can have both. */
+  sides: DispatchSide[];
+  /** What the caller may act as: the requester's side acts only through its roles. */
+  actors: DispatchActor[];
+}
+
+export type AccessibleDispatch = DispatchRow & DispatchAccess;
+
+/** A predicate on the table `dispatches`: true for the rows that `user` may see. */
+export function isDispatchParty(user: Pick<CurrentUser, 'id' | 'companyId'>): RawBuilder<boolean> {
+  return sql`(dispatches.supplier_id = ${user.id} or dispatches.requester_company_id = ${user.companyId})`;
+}
+
+export function getDispatchAccess(
+  user: DispatchUser,
+  dispatch: Pick<DispatchRow, 'supplierId' | 'requesterCompanyId'>,
+): DispatchAccess {
+  const sides: DispatchSide[] = [];
+  const actors: DispatchActor[] = [];
+  if (dispatch.requesterCompanyId === user.companyId) {
+    sides.push('requester');
+    actors.push(...user.roles.filter((role) => role !== 'supplier'));
+  }
+  if (dispatch.supplierId === user.id) {
+    sides.push('supplier');
+    actors.push('supplier');
+  }
+  return { sides, actors };
+}
+
+export function getOppositeSide(side: DispatchSide): DispatchSide {
+  return side === 'requester' ? 'supplier' : 'requester';
+}
+
+async function loadDispatch(
+  query: SelectQueryBuilder<DB, 'dispatches', object>,
+  user: DispatchUser,
+  dispatchId: string,
+): Promise<AccessibleDispatch> {
+  const dispatch = await query.selectAll().where('id', '=', dispatchId).where(isDispatchParty(user)).executeTakeFirst();
+  if (!dispatch) throw createNotFoundError('Dispatch', dispatchId);
+  return { ...dispatch, ...getDispatchAccess(user, dispatch) };
+}
+
+/** Throws 404 unless `user` is a party. */
+export function getDispatchForUser(db: Database, user: DispatchUser, dispatchId: string): Promise<AccessibleDispatch> {
+  return loadDispatch(db.selectFrom('dispatches'), user, dispatchId);
+}
+
+/** Throws 404 unless `user` is a party. The lock serialises changes to the dispatch's terms, documents and reports. */
+export function lockDispatchForUser(
+  transaction: Database,
+  user: DispatchUser,
+  dispatchId: string,
+): Promise<AccessibleDispatch> {
+  return loadDispatch(transaction.selectFrom('dispatches').forNoKeyUpdate(), user, dispatchId);
+}

@@ -1,0 +1,32 @@
+import type { Database } from '../../db/database.js';
+import type { DispatchStatus } from '../../db/generated/schema.js';
+import type { StatusMachine } from '../../domain/status-machine.js';
+import type { DispatchActor } from './access.js';
+
+export const ACTIVE_STATUSES: DispatchStatus[] = ['scheduled', 'inProgress'];
+
+export const DISPATCH_MACHINE: StatusMachine<
+  'start' | 'complete' | 'cancel' | 'finishEarly',
+  DispatchStatus,
+  DispatchActor | 'system'
+> = {
+  start: { from: ['scheduled'], to: 'inProgress', by: ['system'] },
+  complete: { from: ACTIVE_STATUSES, to: 'completed', by: ['system'] },
+  cancel: { from: ['scheduled'], to: 'cancelled', by: ['requester', 'supplier'] },
+  finishEarly: { from: ACTIVE_STATUSES, to: 'completed', by: ['requester', 'supplier'] },
+};
+
+export function isDispatchActive({ status }: { status: DispatchStatus }): boolean {
+  return ACTIVE_STATUSES.includes(status);
+}
+
+/** Call for each work report. It changes nothing once the dispatch has started. */
+export async function startDispatch(transaction: Database, dispatch: { id: string }): Promise<void> {
+  const { from, to } = DISPATCH_MACHINE.start;
+  await transaction
+    .updateTable('dispatches')
+    .set({ status: to })
+    .where('id', '=', dispatch.id)
+    .where('status', 'in', from)
+    .execute();
+}

@@ -1,0 +1,118 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Insertable } from 'kysely';
+import type { AppContext } from '../../context.js';
+import type { Database } from '../../db/database.js';
+import type { GeneratedDocs } from '../../db/generated/schema.js';
+import type { TermsSnapshot, WorkDetails } from '../../domain/terms.js';
+import { enqueueJob } from '../../jobs/job.js';
+import { getTermsOnDate, listAgreedTerms } from '../dispatches/agreed-terms.js';
+import { loadDocuments } from './load-documents.js';
+import { getPrintedWorkDetails, JOB_DOC_TYPES, listPrintedValues } from './printed-content.js';
+import { renderDocumentsJob } from './render-documents.js';
+import { recallApprovalRequests } from './status.js';
+
+// Callers hold the dispatch's lock, which keeps version numbers and standings consistent.
+
+type NewDocument = Pick<
+  Insertable<GeneratedDocs>,
+  'dispatchId' | 'termsId' | 'docType' | 'standing' | 'authorName' | 'workReportId'
+> & { workDetails?: WorkDetails };
+
+interface DocumentSource {
+  dispatchId: string;
+  termsId: string;
+  snapshot: TermsSnapshot;
+  workDetails: WorkDetails;
+  authorName: string;
+}
+
+/** Inserts the next version as a draft, queues its rendering, and returns its id. */
+export async function insertDocumentVersion(
+  context: AppContext,
+  transaction: Database,
+  document: NewDocument,
+): Promise<string> {
+  const { dispatchId, docType, workReportId = null } = document;
+  const { lastVersion } = await transaction
+    .selectFrom('generatedDocs')
+    .select((builder) => builder.fn.max<number | null>('version').as('lastVersion'))
+    .where((builder) => builder.and({ dispatchId, docType, workReportId }))
+    .executeTakeFirstOrThrow();
+  const { id } = await transaction
+    .insertInto('generatedDocs')
+    .values({ ...document, version: (lastVersion ?? 0) + 1, createdAt: context.clock.getNow() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await enqueueJob(transaction, renderDocumentsJob, dispatchId);
+  return id;
+}
+
+export async function supersedeDocument(transaction: Database, documentId: string): Promise<void> {
+  await recallApprovalRequests(transaction, { id: documentId });
+  await transaction.updateTable('generatedDocs').set({ standing: 'superseded' }).where('id', '=', documentId).execute();
+}
+
+/** Issues a version of each job document that does not exist yet or that prints something other than `source`. */
+export async function issueChangedDocuments(
+  context: AppContext,
+  transaction: Database,
+  { snapshot, ...source }: DocumentSource,
+): Promise<void> {
+  const workDetails = getPrintedWorkDetails(snapshot, source.workDetails);
+  const documents = await loadDocuments(transaction, {
+    dispatchId: source.dispatchId,
+    standing: 'current',
+    workReportId: null,
+  });
+  for (const docType of JOB_DOC_TYPES) {
+    const current = documents.find((document) => document.docType === docType);
+    const isNeeded = docType !== 'signalmanForm' || snapshot.hire.signalman;
+    const currentValues = current && listPrintedValues(docType, current.snapshot, current.workDetails);
+    if (isNeeded && isDeepStrictEqual(currentValues, listPrintedValues(docType, snapshot, workDetails))) continue;
+
+    if (current) await supersedeDocument(transaction, current.id);
+    if (isNeeded) await insertDocumentVersion(context, transaction, { ...source, docType, workDetails });
+  }
+}
+
+/** Replaces the current contract with the proposed one, and renders that again to show the second signature. */
+export async function adoptProposedContract(transaction: Database, dispatchId: string): Promise<void> {
+  const contracts = await loadDocuments(transaction, { dispatchId, docType: 'rentalContract', standing: 'current' });
+  for (const contract of contracts) await supersedeDocument(transaction, contract.id);
+  await transaction
+    .updateTable('generatedDocs')
+    .set({ standing: 'current', fileKey: null })
+    .where((builder) => builder.and({ dispatchId, standing: 'proposed' }))
+    .execute();
+  await enqueueJob(transaction, renderDocumentsJob, dispatchId);
+}
+
+export async function voidProposedContract(transaction: Database, dispatchId: string): Promise<void> {
+  await transaction
+    .updateTable('generatedDocs')
+    .set({ standing: 'void' })
+    .where((builder) => builder.and({ dispatchId, standing: 'proposed' }))
+    .execute();
+}
+
+/** Issues the PDF of a confirmed report on the terms of its date, and returns the document's id. */
+export async function createWorkReportDocument(
+  context: AppContext,
+  transaction: Database,
+  report: { id: string; dispatchId: string; date: string; submittedBy: string },
+): Promise<string> {
+  const { dispatchId } = report;
+  const termsByDispatchId = await listAgreedTerms(transaction, [dispatchId]);
+  const submitter = await transaction
+    .selectFrom('users')
+    .select('displayName')
+    .where('id', '=', report.submittedBy)
+    .executeTakeFirstOrThrow();
+  return insertDocumentVersion(context, transaction, {
+    dispatchId,
+    termsId: getTermsOnDate(termsByDispatchId.get(dispatchId) ?? [], report.date).id,
+    docType: 'workReport',
+    authorName: submitter.displayName,
+    workReportId: report.id,
+  });
+}
