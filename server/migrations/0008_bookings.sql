@@ -18,3 +18,11 @@ create table bookings (
     where (operator_id is not null)
 );
 create index on bookings (dispatch_id);
+
+-- The e-mails already sent about a document that expires during a dispatch: one ahead of the date, and one after it.
+create table expiry_notices (
+  dispatch_id uuid not null references dispatches,
+  qual_doc_id uuid not null references qual_docs on delete cascade,
+  has_expired boolean not null,
+  primary key (qual_doc_id, dispatch_id, has_expired)
+);

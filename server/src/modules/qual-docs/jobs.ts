@@ -1,3 +1,10 @@
 import type { ModuleJobs } from '../../jobs/job.js';
+import { expireVerifications } from './expire-verifications.js';
+import { sendExpiryNotices } from './send-expiry-notices.js';
 
-export const qualDocJobs: ModuleJobs = {};
+export const qualDocJobs: ModuleJobs = {
+  scheduled: [
+    { name: 'expireVerifications', schedule: 'daily', run: expireVerifications },
+    { name: 'sendExpiryNotices', schedule: 'daily', run: sendExpiryNotices },
+  ],
+};

@@ -1,0 +1,79 @@
+import type { AppContext } from '../../context.js';
+import { isConstraintViolation, runInTransaction } from '../../db/database.js';
+import { getProvinceCode } from '../../domain/regions.js';
+import { createFieldError } from '../../http/api-error.js';
+import type { CurrentUser } from '../../http/authentication.js';
+import { refreshVerification } from '../qual-docs/refresh-verification.js';
+import { retireDocuments } from '../qual-docs/remove-documents.js';
+import { requireNoActiveDispatch, requireOwnSubject, type Subject } from '../qual-docs/subjects.js';
+import { getOwnEquipment } from './read-equipment.js';
+import type { EquipmentInput, OwnEquipment } from './schemas.js';
+
+type EquipmentColumns = Omit<EquipmentInput, 'capacity'> & { tonnage: number; region: string };
+
+function convertToColumns({ capacity, ...input }: EquipmentInput): EquipmentColumns {
+  return { ...input, tonnage: capacity, region: getProvinceCode(input.district) };
+}
+
+function translateDuplicatePlate(error: unknown): never {
+  if (!isConstraintViolation(error, 'equipment_plate_no_per_company')) throw error;
+  throw createFieldError('plateNo', 'plateNoTaken', 'Another unit of the company has this plateNo.');
+}
+
+export async function createEquipment(
+  context: AppContext,
+  user: CurrentUser,
+  input: EquipmentInput,
+): Promise<OwnEquipment> {
+  const ownership = { ownerUserId: user.id, companyId: user.companyId };
+  const { id } = await context.db
+    .insertInto('equipment')
+    .values({ ...convertToColumns(input), ...ownership, createdAt: context.clock.getNow() })
+    .returning('id')
+    .executeTakeFirstOrThrow()
+    .catch(translateDuplicatePlate);
+  return getOwnEquipment(context, user, id);
+}
+
+/** Another plate or kind makes it another machine, which the existing documents do not describe. */
+export async function updateEquipment(
+  context: AppContext,
+  user: CurrentUser,
+  id: string,
+  input: EquipmentInput,
+): Promise<OwnEquipment> {
+  const subject: Subject = { subjectType: 'equipment', subjectId: id };
+  await runInTransaction(context.db, async (transaction) => {
+    await requireOwnSubject(transaction, user.id, subject);
+    const previous = await transaction
+      .selectFrom('equipment')
+      .select(['plateNo', 'kind'])
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    await transaction
+      .updateTable('equipment')
+      .set(convertToColumns(input))
+      .where('id', '=', id)
+      .execute()
+      .catch(translateDuplicatePlate);
+    if (previous.plateNo === input.plateNo && previous.kind === input.kind) return;
+
+    await requireNoActiveDispatch(transaction, subject);
+    await retireDocuments(context, transaction, { subjectId: id });
+    await refreshVerification(context, transaction, subject);
+  });
+  return getOwnEquipment(context, user, id);
+}
+
+export async function setEquipmentActive(
+  context: AppContext,
+  user: CurrentUser,
+  id: string,
+  active: boolean,
+): Promise<OwnEquipment> {
+  await runInTransaction(context.db, async (transaction) => {
+    await requireOwnSubject(transaction, user.id, { subjectType: 'equipment', subjectId: id });
+    await transaction.updateTable('equipment').set({ active }).where('id', '=', id).execute();
+  });
+  return getOwnEquipment(context, user, id);
+}

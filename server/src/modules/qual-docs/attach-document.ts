@@ -1,0 +1,67 @@
+import { getToday } from '../../clock.js';
+import type { AppContext } from '../../context.js';
+import { runInTransaction, type Database } from '../../db/database.js';
+import { createFieldError } from '../../http/api-error.js';
+import type { CurrentUser } from '../../http/authentication.js';
+import { listCurrentDocuments } from './current-documents.js';
+import { refreshVerification } from './refresh-verification.js';
+import { retireDocuments } from './remove-documents.js';
+import type { QualDoc, QualDocInput } from './schemas.js';
+import { requireOwnSubject } from './subjects.js';
+
+/** The lock keeps the file's mask status unchanged, and the file in existence, until the document is saved. */
+async function lockOwnUpload(transaction: Database, user: CurrentUser, fileKey: string): Promise<void> {
+  const file = await transaction
+    .selectFrom('files')
+    .select('key')
+    .where('key', '=', fileKey)
+    .where('ownerUserId', '=', user.id)
+    .where('purpose', '=', 'qualDoc')
+    .forShare()
+    .executeTakeFirst();
+  if (file) return;
+  throw createFieldError('fileKey', 'uploadUnavailable', `fileKey ${fileKey} is not a qualification upload of yours.`);
+}
+
+/** A current file can be attached again, to correct its date. One that was replaced cannot stand in for a new one. */
+async function refuseRetiredUpload(transaction: Database, { subjectId, fileKey }: QualDocInput): Promise<void> {
+  const uses = await transaction
+    .selectFrom('qualDocs')
+    .select('retiredAt')
+    .where('subjectId', '=', subjectId)
+    .where('fileKey', '=', fileKey)
+    .execute();
+  if (uses.length === 0 || uses.some((use) => use.retiredAt === null)) return;
+  throw createFieldError('fileKey', 'uploadUnavailable', `fileKey ${fileKey} belongs to a retired document.`);
+}
+
+function listNewDocuments(input: QualDocInput): Pick<QualDoc, 'docType' | 'expiresOn'>[] {
+  if (!input.isRegistrationAndInspection) return [{ docType: input.docType, expiresOn: input.expiresOn }];
+  return [
+    { docType: 'registration', expiresOn: null },
+    { docType: 'inspection', expiresOn: input.expiresOn },
+  ];
+}
+
+/** Saves a first document or a renewal, and returns the subject's current documents that use the file. */
+export function attachDocument(context: AppContext, user: CurrentUser, input: QualDocInput): Promise<QualDoc[]> {
+  const { subjectType, subjectId, fileKey } = input;
+  return runInTransaction(context.db, async (transaction) => {
+    await lockOwnUpload(transaction, user, fileKey);
+    await requireOwnSubject(transaction, user.id, input);
+    await refuseRetiredUpload(transaction, input);
+
+    for (const { docType, expiresOn } of listNewDocuments(input)) {
+      await retireDocuments(context, transaction, { subjectId, docType });
+      await transaction
+        .insertInto('qualDocs')
+        .values({ subjectType, subjectId, docType, fileKey, expiresOn, uploadedAt: context.clock.getNow() })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+    }
+    await refreshVerification(context, transaction, input);
+
+    const documents = await listCurrentDocuments(transaction, [subjectId], getToday(context.clock));
+    return documents.filter((document) => document.fileKey === fileKey);
+  });
+}

@@ -1,0 +1,98 @@
+import { sql } from 'kysely';
+import { getToday } from '../../clock.js';
+import type { AppContext } from '../../context.js';
+import { runInTransaction, type Database } from '../../db/database.js';
+import { addCalendarDays } from '../../domain/calendar.js';
+import { enqueueSystemMail } from '../../mail/outbox.js';
+import { writeExpiryMail, type ExpiryNotice } from './expiry-mail.js';
+import { EXPIRY_WARNING_DAYS } from './verification.js';
+
+const BATCH_SIZE = 500;
+
+interface DueNotice extends ExpiryNotice {
+  dispatchId: string;
+  qualDocId: string;
+  supplierId: string;
+  requesterId: string;
+  requesterCompanyId: string;
+}
+
+function listDueNotices(db: Database, today: string): Promise<DueNotice[]> {
+  const hasExpired = sql<boolean>`qual_docs.expires_on < ${today}`;
+  return db
+    .selectFrom('dispatches')
+    .innerJoin('qualDocs', (join) =>
+      join.on(sql<boolean>`qual_docs.subject_id = any(array[dispatches.equipment_id, dispatches.operator_id])`),
+    )
+    .innerJoin('sites', 'sites.id', 'dispatches.siteId')
+    .leftJoin('equipment', 'equipment.id', 'qualDocs.subjectId')
+    .leftJoin('operators', 'operators.id', 'qualDocs.subjectId')
+    .select([
+      'dispatches.id as dispatchId',
+      'dispatches.supplierId',
+      'dispatches.requesterId',
+      'dispatches.requesterCompanyId',
+      'qualDocs.id as qualDocId',
+      'qualDocs.docType',
+      'qualDocs.expiresOn',
+      'sites.name as siteName',
+      sql<string>`coalesce(equipment.plate_no, operators.name)`.as('subjectName'),
+      hasExpired.as('hasExpired'),
+    ])
+    .where(sql<boolean>`dispatches.status in ('scheduled', 'inProgress')`)
+    .where('qualDocs.retiredAt', 'is', null)
+    .where('qualDocs.expiresOn', '<=', addCalendarDays(today, EXPIRY_WARNING_DAYS))
+    .whereRef('qualDocs.expiresOn', '<', 'dispatches.endDate')
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('expiryNotices')
+            .select('expiryNotices.qualDocId')
+            .whereRef('expiryNotices.qualDocId', '=', 'qualDocs.id')
+            .whereRef('expiryNotices.dispatchId', '=', 'dispatches.id')
+            .where('expiryNotices.hasExpired', '=', hasExpired),
+        ),
+      ),
+    )
+    .limit(BATCH_SIZE)
+    .$narrowType<{ expiresOn: string }>()
+    .execute();
+}
+
+async function sendNotice(context: AppContext, transaction: Database, notice: DueNotice): Promise<void> {
+  const { dispatchId, qualDocId, hasExpired } = notice;
+  const insertedRow = await transaction
+    .insertInto('expiryNotices')
+    .values({ dispatchId, qualDocId, hasExpired })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('qualDocId')
+    .executeTakeFirst();
+  if (!insertedRow) return;
+
+  const recipients = await transaction
+    .selectFrom('users')
+    .select(['email', 'language'])
+    .where((builder) =>
+      builder.or([
+        builder('id', '=', notice.supplierId),
+        builder.and({ id: notice.requesterId, companyId: notice.requesterCompanyId }),
+      ]),
+    )
+    .execute();
+  for (const { email, language } of recipients) {
+    if (!email) continue;
+    const content = writeExpiryMail(notice, language);
+    await enqueueSystemMail(context, transaction, { template: 'documentExpiry', recipient: email, content });
+  }
+}
+
+/** E-mails both sides of a dispatch about a document that expires before its last day: once ahead, and once after. */
+export async function sendExpiryNotices(context: AppContext): Promise<void> {
+  let batch: DueNotice[];
+  do {
+    batch = await listDueNotices(context.db, getToday(context.clock));
+    for (const notice of batch) {
+      await runInTransaction(context.db, (transaction) => sendNotice(context, transaction, notice));
+    }
+  } while (batch.length === BATCH_SIZE);
+}
