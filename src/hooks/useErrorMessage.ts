@@ -8,14 +8,18 @@ function getErrorCode(error: unknown): string {
   return error instanceof ApiError ? error.code : 'unknown';
 }
 
-/** Returns a function that gives the user's words for a thrown error or a bare error code. */
-export function useErrorMessage(): (error: unknown) => string {
+/**
+ * Returns a function that gives the user's words for a thrown error or a bare error code. With a `limit`, it
+ * prefers the text at `<code>_limit`.
+ */
+export function useErrorMessage(): (error: unknown, limit?: number) => string {
   const { t } = useTranslation();
   return useCallback(
-    (error) => {
+    (error, limit) => {
       const fallback = t('api.errors.unknown');
       const key = findErrorKey(getErrorCode(error));
-      return key ? t(key, { defaultValue: fallback }) : fallback;
+      const context = limit === undefined ? undefined : 'limit';
+      return key ? t(key, { defaultValue: fallback, context, limit }) : fallback;
     },
     [t],
   );

@@ -34,12 +34,12 @@ export function useFormSubmission<Values extends FieldValues>(
     if (hasErrorCode(error, 'cancelled')) return;
     let message = getErrorMessage(error);
     let shouldFocus = true;
-    for (const { field, code } of error instanceof ApiError ? error.fieldErrors : []) {
+    for (const { field, code, limit } of error instanceof ApiError ? error.fieldErrors : []) {
       const name = fieldNames[field] ?? (field as Path<Values>);
       if (form.getValues(name) === undefined) {
-        message = getErrorMessage(code);
+        message = getErrorMessage(code, limit);
       } else {
-        form.setError(name, { type: 'server', message: getErrorMessage(code) }, { shouldFocus });
+        form.setError(name, { type: 'server', message: getErrorMessage(code, limit) }, { shouldFocus });
         shouldFocus = false;
       }
     }

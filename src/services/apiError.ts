@@ -2,6 +2,8 @@ export interface FieldError {
   /** Dotted path into the request body, such as `company.bizRegNo`. */
   field: string;
   code: string;
+  /** The bound that a length or value violated. */
+  limit?: number;
 }
 
 interface ApiErrorDetails {

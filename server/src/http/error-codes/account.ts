@@ -7,7 +7,6 @@ export const accountErrorStatuses = {
   accountHasActiveDispatch: 409,
   invalidIdentifier: 422,
   contactRequired: 422,
-  passwordTooShort: 422,
   wrongPassword: 422,
   invalidResetCode: 422,
   invalidInvitation: 422,

@@ -10,6 +10,7 @@ import {
 } from '../../http/input-schemas.js';
 import { companyIdentitySchema, companySchema, invitationCodeSchema } from '../companies/schemas.js';
 
+const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
 const languageSchema = z.enum(['ko', 'en']).meta({ id: 'Language' });
@@ -31,7 +32,7 @@ const identifierSchema = z
 // Keyboards differ in how they encode the same characters.
 const normalizedPasswordSchema = z.string().normalize('NFKC').max(MAX_PASSWORD_LENGTH);
 const passwordSchema = normalizedPasswordSchema.min(1);
-const newPasswordSchema = normalizedPasswordSchema.min(8, 'passwordTooShort');
+const newPasswordSchema = normalizedPasswordSchema.min(MIN_PASSWORD_LENGTH);
 
 const accountActionSchema = z.enum([
   'editCompany',

@@ -1,0 +1,45 @@
+import { createAccount } from '@dev/jest/createAccount';
+import { createTestAdapters, type TestAdapters } from '@dev/jest/createTestAdapters';
+import { startTestServices } from '@dev/jest/startTestServices';
+import { createProblem, stubApi } from '@dev/jest/stubApi';
+import { renderAsync, screen } from '@testing-library/react-native';
+import { App } from './App';
+import type { Role } from './stores/useAuthStore';
+
+function renderApp(adapters: TestAdapters) {
+  return renderAsync(<App adapters={adapters} apiBaseUrl="https://api.test" />);
+}
+
+async function getTabNames() {
+  await screen.findByRole('tab', { name: 'Profile' });
+  return screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+}
+
+test.each<[Role, string[]]>([
+  ['requester', ['Home', 'Jobs', 'Profile']],
+  ['supplier', ['Home', 'Jobs', 'Equipment', 'Profile']],
+  ['approver', ['Home', 'Jobs', 'Approvals', 'Profile']],
+])('shows the tabs of the role %s', async (role, expectedTabNames) => {
+  stubApi({ 'GET /account': createAccount({ roles: [role] }) });
+
+  await renderApp(await startTestServices({ account: { roles: [role] } }));
+
+  expect(await getTabNames()).toEqual(expectedTabNames);
+});
+
+test('follows the language of the phone', async () => {
+  const adapters = { ...createTestAdapters(), locale: { getLanguageCodes: () => ['ja', 'ko', 'en'] } };
+
+  await renderApp(await startTestServices({ account: null, adapters }));
+
+  expect(await screen.findByRole('button', { name: '로그인' })).toBeOnTheScreen();
+});
+
+test('returns to Sign in, with the reason, when the server has ended the session', async () => {
+  const refusal = createProblem(401, 'unauthenticated');
+  stubApi({ 'GET /account': refusal, 'POST /auth/refresh': refusal });
+
+  await renderApp(await startTestServices());
+
+  expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
+});

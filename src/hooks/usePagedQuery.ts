@@ -1,0 +1,34 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import type { Page } from '@/services/apiTypes';
+
+type Cursor = string | undefined;
+
+interface PagedQueryOptions<Item> extends Omit<
+  UseInfiniteQueryOptions<Page<Item>, Error, Item[], QueryKey, Cursor>,
+  'queryFn' | 'initialPageParam' | 'getNextPageParam' | 'select'
+> {
+  fetchPage: (cursor: Cursor, signal: AbortSignal) => Promise<Page<Item>>;
+}
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+function flattenPages<Item>(data: InfiniteData<Page<Item>, Cursor>): Item[] {
+  return data.pages.flatMap((page) => page.items);
+}
+
+/** An infinite query over an `{ items, nextCursor }` list. `data` holds the items of every loaded page. */
+export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, Cursor>({
+    ...options,
+    queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
+    initialPageParam: undefined,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    select: flattenPages,
+  });
+}

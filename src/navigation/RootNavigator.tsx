@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useAuthStore } from '@/stores/useAuthStore';
+import { accountScreens, authScreens } from './groups/account';
+import { billingScreens } from './groups/billing';
+import { browseScreens } from './groups/browse';
+import { dispatchesScreens } from './groups/dispatches';
+import { fleetScreens } from './groups/fleet';
+import { requestsScreens } from './groups/requests';
+import { sharingScreens } from './groups/sharing';
+import { MainTabs } from './MainTabs';
+import { Stack } from './stack';
+
+export function RootNavigator(): ReactElement {
+  const userId = useAuthStore((state) => state.account?.id);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {/* A changed key discards the previous user's screens. */}
+      <Stack.Group navigationKey={userId ?? 'signedOut'}>
+        {userId ? (
+          <>
+            <Stack.Screen name="Main" component={MainTabs} />
+            {accountScreens}
+            {billingScreens}
+            {browseScreens}
+            {dispatchesScreens}
+            {fleetScreens}
+            {requestsScreens}
+            {sharingScreens}
+          </>
+        ) : (
+          authScreens
+        )}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

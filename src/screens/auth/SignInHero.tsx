@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { kindImages } from '@/assets/images';
+import { AppText } from '@/components/common/AppText';
+import { HeroHeader } from '@/components/common/HeroHeader';
+import { Wordmark } from '@/components/common/Wordmark';
+import { radii, spacing } from '@/constants/theme';
+
+const GROUND_HEIGHT = radii.sheet + spacing.lg;
+/** On a shorter window the drawing would push the sign-in button out of view. */
+const MIN_WINDOW_HEIGHT_FOR_DRAWING = 760;
+
+export function SignInHero(): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  return (
+    <HeroHeader groundHeight={GROUND_HEIGHT} style={styles.hero}>
+      <View style={styles.texts}>
+        <Wordmark iconSize={44} />
+        <AppText variant="display" color="onBrand" maxFontSizeMultiplier={1.2}>
+          {t('account.signIn.tagline')}
+        </AppText>
+      </View>
+      {height >= MIN_WINDOW_HEIGHT_FOR_DRAWING && (
+        <View aria-hidden style={styles.drawing}>
+          <Image source={kindImages.excavator} style={styles.excavator} />
+          <Image source={kindImages.dump} style={styles.dumpTruck} />
+        </View>
+      )}
+    </HeroHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: GROUND_HEIGHT },
+  texts: { paddingHorizontal: spacing.xxl, paddingTop: spacing.lg, paddingBottom: spacing.sm, gap: spacing.xl },
+  drawing: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', marginBottom: -10 },
+  excavator: { width: 222, height: 148 },
+  dumpTruck: { width: 138, height: 92, marginBottom: 4 },
+});

@@ -1,0 +1,32 @@
+import { getLanguage } from '@/i18n/i18n';
+import type { Account, Role } from '@/stores/useAuthStore';
+import { saveLanguagePreference, type LanguagePreference } from '@/stores/useLanguageStore';
+import { api } from './api';
+import type { RequestBody } from './apiTypes';
+import { storeAccount } from './session';
+
+export function fetchAccount(signal?: AbortSignal): Promise<Account> {
+  return api.get('/account', { signal }).then(storeAccount);
+}
+
+export function updateProfile(body: RequestBody<'patch', '/account'>): Promise<Account> {
+  return api.patch('/account', { body }).then(storeAccount);
+}
+
+export function updateContact(body: RequestBody<'put', '/account/contact'>): Promise<Account> {
+  return api.put('/account/contact', { body }).then(storeAccount);
+}
+
+export function changePassword(body: RequestBody<'put', '/account/password'>): Promise<void> {
+  return api.put('/account/password', { body });
+}
+
+export function addRole(role: Role): Promise<Account> {
+  return api.post('/account/roles', { body: { role } }).then(storeAccount);
+}
+
+/** The screens change at once. The server needs the language for e-mail only. */
+export async function changeLanguage(preference: LanguagePreference): Promise<Account> {
+  await saveLanguagePreference(preference);
+  return updateProfile({ language: getLanguage() });
+}

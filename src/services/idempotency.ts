@@ -1,0 +1,25 @@
+import { nanoid } from 'nanoid/non-secure';
+import { isTransientError } from './apiError';
+
+interface Submission {
+  fingerprint: string;
+  key: string;
+}
+
+/** The latest submission, for as long as it is unknown whether the server processed it. */
+let unsettledSubmission: Submission | undefined;
+
+/** Reuses the previous key when a submission with the same `fingerprint` is retried after a transient error. */
+export async function submitWithIdempotencyKey<Result>(
+  fingerprint: string,
+  submit: (key: string) => Promise<Result>,
+): Promise<Result> {
+  const key = unsettledSubmission?.fingerprint === fingerprint ? unsettledSubmission.key : nanoid();
+  unsettledSubmission = undefined;
+  try {
+    return await submit(key);
+  } catch (error) {
+    if (isTransientError(error)) unsettledSubmission = { fingerprint, key };
+    throw error;
+  }
+}

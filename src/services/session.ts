@@ -1,0 +1,50 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { getAdapters } from '@/adapters/registry';
+import { useAuthStore, type Account, type SignOutReason } from '@/stores/useAuthStore';
+import type { Schema } from './apiTypes';
+import { queryClient } from './queryClient';
+import { persistOptions } from './queryPersistence';
+import { clearTokens, getTokens, loadTokens, saveTokens } from './tokenStorage';
+
+const ACCOUNT_STORAGE_KEY = 'account';
+
+/** Updates the signed-in account, and the copy that a cold start without a connection uses. */
+export async function storeAccount(account: Account): Promise<Account> {
+  // A response can arrive after its user has signed out.
+  if (getTokens()?.userId !== account.id) return account;
+  const previousAccount = useAuthStore.getState().account;
+  // Keeping the identity of an unchanged account spares every screen a render.
+  useAuthStore.setState({ account: replaceEqualDeep(previousAccount, account), signOutReason: null });
+  await getAdapters().storage.setItem(ACCOUNT_STORAGE_KEY, JSON.stringify(account));
+  return account;
+}
+
+export async function startSession({ account, accessToken, refreshToken }: Schema<'Session'>): Promise<void> {
+  await saveTokens({ userId: account.id, accessToken, refreshToken });
+  await storeAccount(account);
+}
+
+export async function restoreSession(): Promise<void> {
+  const [tokens, storedAccount] = await Promise.all([loadTokens(), getAdapters().storage.getItem(ACCOUNT_STORAGE_KEY)]);
+  if (tokens && storedAccount) {
+    useAuthStore.setState({ account: JSON.parse(storedAccount) as Account });
+  } else if (tokens || storedAccount) {
+    // iOS keeps the keychain across a reinstall, and a restored backup has the storage without the keychain.
+    await endSession('requested');
+  }
+}
+
+/** Removes the account's data from the device. Queued work reports stay, stored under their user's id. */
+export async function endSession(signOutReason: SignOutReason): Promise<void> {
+  const { storage, fileSystem, notifications } = getAdapters();
+  const tokenRemoval = clearTokens();
+  useAuthStore.setState({ account: null, signOutReason });
+  queryClient.clear();
+  await Promise.all([
+    tokenRemoval,
+    storage.removeItem(ACCOUNT_STORAGE_KEY),
+    persistOptions.persister.removeClient(),
+    fileSystem.clearCache(),
+    notifications.cancelAllNotifications(),
+  ]);
+}

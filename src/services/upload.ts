@@ -1,0 +1,33 @@
+import { getAdapters } from '@/adapters/registry';
+import type { LocalFile } from '@/adapters/types';
+import type { ApiPath, ResponseBody } from './apiTypes';
+import { sendTransfer, type TransferOptions } from './transfer';
+
+interface UploadOptions extends TransferOptions {
+  file: LocalFile;
+  /** Text parts, sent before the part named `file`. */
+  fields?: Record<string, string>;
+  idempotencyKey?: string;
+}
+
+export async function uploadFile<Path extends ApiPath<'post'>>(
+  path: Path,
+  { file, fields = {}, idempotencyKey, ...transferOptions }: UploadOptions,
+): Promise<ResponseBody<'post', Path>> {
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(fields)) formData.append(name, value);
+  await getAdapters().upload.appendFile(formData, 'file', file);
+
+  const response = await sendTransfer<ResponseBody<'post', Path>>(
+    {
+      method: 'post',
+      url: path,
+      data: formData,
+      // Without it axios labels React Native's FormData as URL-encoded, which Android refuses to send.
+      headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': idempotencyKey },
+    },
+    'onUploadProgress',
+    transferOptions,
+  );
+  return response.data;
+}

@@ -1,0 +1,15 @@
+import { create } from 'zustand';
+import type { Schema } from '@/services/apiTypes';
+
+export type Account = Schema<'Account'>;
+export type Role = Account['roles'][number];
+export type SignOutReason = 'requested' | 'expired' | 'deleted';
+
+interface AuthState {
+  /** Null while signed out. */
+  account: Account | null;
+  signOutReason: SignOutReason | null;
+}
+
+/** Written by `services/session.ts`, which also keeps the keychain and the device storage in step. */
+export const useAuthStore = create<AuthState>(() => ({ account: null, signOutReason: null }));
