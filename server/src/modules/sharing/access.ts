@@ -5,6 +5,7 @@ import type { AppContext } from '../../context.js';
 import type { DB, DispatchStatus, MaskStatus } from '../../db/generated/schema.js';
 import { ApiError, createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { isDispatchParty } from '../dispatches/access.js';
 import type { DispatchFiles } from './schemas.js';
 
 // The rules for every way that a stored file leaves the server: downloads, bundles and links.
@@ -33,9 +34,7 @@ export function selectViewerDispatches(
     .innerJoin('sites', 'sites.id', 'dispatches.siteId')
     .select(['dispatches.id', 'dispatches.status', 'dispatches.endDate', 'dispatches.supplierId'])
     .select(['companies.name as requesterCompanyName', 'sites.name as siteName'])
-    .where((builder) =>
-      builder.or({ 'dispatches.supplierId': viewer.id, 'dispatches.requesterCompanyId': viewer.companyId }),
-    );
+    .where(isDispatchParty(viewer));
 }
 
 export async function getSharedDispatch(

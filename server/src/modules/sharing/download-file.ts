@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { RawResponse } from '../../http/raw-response.js';
+import { assertContentExists } from '../files/read-file.js';
 import { getQualDocAccess, requireMaskingComplete, selectViewerDispatches, type Viewer } from './access.js';
 import { createBundle } from './create-bundle.js';
 
@@ -22,7 +23,7 @@ async function isDispatchFileOfViewer(context: AppContext, viewer: Viewer, fileK
   const dispatchIds = context.db
     .selectFrom('generatedDocs')
     .select('dispatchId')
-    .where('fileKey', '=', fileKey)
+    .where((builder) => builder.or({ fileKey, reviewedFileKey: fileKey }))
     .unionAll(context.db.selectFrom('workReports').select('dispatchId').where('photoKey', '=', fileKey));
   const dispatch = await selectViewerDispatches(context, viewer)
     .where('dispatches.id', 'in', dispatchIds)
@@ -33,7 +34,7 @@ async function isDispatchFileOfViewer(context: AppContext, viewer: Viewer, fileK
 export async function downloadFile(context: AppContext, viewer: Viewer, fileKey: string): Promise<RawResponse> {
   const file = await context.db
     .selectFrom('files')
-    .select(['ownerUserId', 'purpose', 'blobId', 'fileName', 'contentType', 'maskStatus'])
+    .selectAll()
     .where('key', '=', fileKey)
     .executeTakeFirstOrThrow(() => createNotFoundError('File', fileKey));
 
@@ -42,6 +43,7 @@ export async function downloadFile(context: AppContext, viewer: Viewer, fileKey:
     if (file.purpose === 'qualDoc') return downloadPinnedQualDoc(context, viewer, fileKey);
     if (!(await isDispatchFileOfViewer(context, viewer, fileKey))) throw createNotFoundError('File', fileKey);
   }
+  assertContentExists(file);
   return {
     content: await context.fileStore.readBlob(file.blobId),
     contentType: file.contentType,

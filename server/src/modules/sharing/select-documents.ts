@@ -60,17 +60,13 @@ export async function getDispatchFiles(
   const dispatch = await getSharedDispatch(context, viewer, dispatchId);
   const qualDocAccess = getQualDocAccess(context, dispatch);
   const qualDocs = qualDocAccess === 'open' ? await listPinnedQualDocs(context, dispatchId) : [];
-  // A version on terms that are only proposed, or were declined, is not what a site office should file.
   const jobDocs = await context.db
     .selectFrom('generatedDocs')
-    .innerJoin('dispatchTerms', 'dispatchTerms.id', 'generatedDocs.termsId')
-    .distinctOn('docType')
-    .select('generatedDocs.id')
-    .where('generatedDocs.dispatchId', '=', dispatchId)
+    .select('id')
+    .where('dispatchId', '=', dispatchId)
     .where('docType', '!=', 'workReport')
-    .where('dispatchTerms.status', '=', 'agreed')
+    .where('standing', '=', 'current')
     .orderBy('docType')
-    .orderBy('version', 'desc')
     .execute();
   return {
     qualDocAccess,
