@@ -1,3 +1,8 @@
+import { FileViewerScreen } from '@/screens/sharing/FileViewerScreen';
 import { Stack } from '../stack';
 
-export const sharingScreens = <Stack.Group>{null}</Stack.Group>;
+export const sharingScreens = (
+  <Stack.Group>
+    <Stack.Screen name="FileViewer" component={FileViewerScreen} />
+  </Stack.Group>
+);

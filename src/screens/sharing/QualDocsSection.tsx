@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Lock from 'lucide-react-native/icons/lock';
+import Truck from 'lucide-react-native/icons/truck';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { NoticeRow } from '@/components/common/NoticeRow';
+import { RowGroup } from '@/components/common/RowGroup';
+import { spacing } from '@/constants/theme';
+import { useSaveFile } from '@/hooks/useFiles';
+import { useDispatchFiles } from '@/hooks/useSharing';
+import { getBundlePath, type DispatchFiles } from '@/services/sharingService';
+import { listGroupDocIds, listShareableQualDocs, SUBJECT_TYPES, type SubjectType } from './documentGroups';
+import { QuerySection } from './QuerySection';
+
+const SUBJECT_ICONS = { equipment: Truck, operator: HardHat };
+
+interface QualDocsProps {
+  dispatchId: string;
+  files: DispatchFiles;
+}
+
+function SubjectRow({ dispatchId, files, subjectType }: QualDocsProps & { subjectType: SubjectType }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saveAction = useSaveFile();
+  const docTypes = new Set(listShareableQualDocs(files, subjectType).map(({ docType }) => docType));
+  const file = {
+    path: getBundlePath(dispatchId, listGroupDocIds(files, subjectType)),
+    title: t(`sharing.groups.${subjectType}`),
+  };
+  return (
+    <View style={styles.row}>
+      <View style={styles.summary}>
+        <ListRow
+          leading={<IconTile icon={SUBJECT_ICONS[subjectType]} tone="success" />}
+          title={t(`sharing.qualDocs.${subjectType}`)}
+          subtitle={[...docTypes].map((docType) => t(`common.qualDocTypes.${docType}`)).join(', ')}
+          showChevron={false}
+          onPress={() => navigation.navigate('FileViewer', { ...file, qualDocs: { dispatchId, subjectType } })}
+        />
+      </View>
+      <IconButton
+        icon={Download}
+        label={t('sharing.qualDocs.download', { title: file.title })}
+        loading={saveAction.isPending}
+        onPress={() => saveAction.run(file)}
+      />
+    </View>
+  );
+}
+
+function QualDocs({ dispatchId, files }: QualDocsProps): ReactElement {
+  const { t } = useTranslation();
+  if (files.qualDocAccess !== 'open') {
+    return <NoticeRow tone="neutral" icon={Lock} text={t(`sharing.qualDocs.${files.qualDocAccess}`)} />;
+  }
+  const subjectTypes = SUBJECT_TYPES.filter((subjectType) => listGroupDocIds(files, subjectType).length > 0);
+  const withheldNames = files.qualDocs
+    .filter(({ needsReview }) => needsReview)
+    .map(({ docType }) => t(`common.qualDocTypes.${docType}`));
+  return (
+    <>
+      {subjectTypes.length > 0 && (
+        <RowGroup>
+          {subjectTypes.map((subjectType) => (
+            <SubjectRow key={subjectType} dispatchId={dispatchId} files={files} subjectType={subjectType} />
+          ))}
+        </RowGroup>
+      )}
+      {withheldNames.length > 0 && (
+        <NoticeRow
+          tone="warning"
+          icon={EyeOff}
+          text={t('sharing.qualDocs.withheld', { names: withheldNames.join(', ') })}
+          detail={t('sharing.qualDocs.withheldDetail')}
+        />
+      )}
+    </>
+  );
+}
+
+export function QualDocsSection({ dispatchId }: { dispatchId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useDispatchFiles(dispatchId);
+  const count = query.data?.qualDocs.length;
+  return (
+    <QuerySection
+      title={t('sharing.qualDocs.title')}
+      detail={count ? t('sharing.fileCount', { count }) : undefined}
+      query={query}
+    >
+      {(files) => <QualDocs dispatchId={dispatchId} files={files} />}
+    </QuerySection>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs, marginRight: -spacing.sm },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import Download from 'lucide-react-native/icons/download';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionFooter } from '@/components/common/ActionFooter';
+import { useSaveFile } from '@/hooks/useFiles';
+import { useDispatchFiles } from '@/hooks/useSharing';
+import { getBundlePath } from '@/services/sharingService';
+import { GROUP_NAMES, listGroupDocIds } from './documentGroups';
+import { ShareSheet } from './ShareSheet';
+
+export function SharingFooter({ dispatchId }: { dispatchId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { data: files } = useDispatchFiles(dispatchId);
+  const saveAction = useSaveFile();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const docIds = files ? GROUP_NAMES.flatMap((groupName) => listGroupDocIds(files, groupName)) : [];
+  const disabled = docIds.length === 0;
+
+  return (
+    <>
+      <ActionFooter
+        secondary={{
+          label: t('sharing.downloadAll'),
+          icon: Download,
+          disabled,
+          loading: saveAction.isPending,
+          onPress: () => saveAction.run({ path: getBundlePath(dispatchId, docIds), title: t('sharing.bundleTitle') }),
+        }}
+        primary={{ label: t('common.share'), icon: Share2, disabled, onPress: () => setIsSheetVisible(true) }}
+      />
+      <ShareSheet dispatchId={dispatchId} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </>
+  );
+}
