@@ -1,0 +1,76 @@
+import { sql, type ExpressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { getToday } from '../../clock.js';
+import type { AppContext } from '../../context.js';
+import type { DB } from '../../db/generated/schema.js';
+import { getMonthRange } from '../../domain/calendar.js';
+import { createNotFoundError } from '../../http/api-error.js';
+import type { CurrentUser } from '../../http/authentication.js';
+import { isDispatchParty } from '../dispatches/access.js';
+import { getTermsOnDate, listAgreedTerms } from '../dispatches/agreed-terms.js';
+import { buildStatement, type StatementContent, type StatementSource } from './build-statement.js';
+import type { StatementKey } from './schemas.js';
+
+/** Selects the statements of one month that have the given values. */
+export type StatementFilter = Partial<StatementKey> & { month: string; requesterCompanyId?: string };
+
+function matchesFilter(
+  builder: ExpressionBuilder<DB, 'dispatches' | 'workReports'>,
+  { month, siteId, supplierId, requesterCompanyId }: StatementFilter,
+): Expression<SqlBool> {
+  const { startDate, endDate } = getMonthRange(month);
+  return builder.and([
+    builder.and({ siteId, supplierId, requesterCompanyId }),
+    builder.between('workReports.date', startDate, endDate),
+    // Implied by the report's date, but lets the planner skip the dispatches of other months.
+    builder('dispatches.endDate', '>=', startDate),
+    builder('dispatches.startDate', '<=', endDate),
+  ]);
+}
+
+/** Returns the caller's statements that match any of `filters`, by month and then by site name. */
+export async function loadStatements(
+  { db, clock }: AppContext,
+  user: CurrentUser,
+  filters: StatementFilter[],
+): Promise<StatementContent[]> {
+  const reportMonth = sql<string>`to_char(work_reports.date, 'YYYY-MM')`;
+  const rows = await db
+    .selectFrom('dispatches')
+    .innerJoin('workReports', 'workReports.dispatchId', 'dispatches.id')
+    .innerJoin('sites', 'sites.id', 'dispatches.siteId')
+    .select(['siteId', 'supplierId', reportMonth.as('month'), 'sites.name as siteName', 'endDate as hireEndDate'])
+    .select(['dispatchId', 'date', 'dayType', 'hours', 'overtime', 'billsTransport', 'workReports.status'])
+    .select(({ selectFrom }) =>
+      selectFrom('statementBalances as balances')
+        .select('paidAmount')
+        .whereRef('balances.siteId', '=', 'dispatches.siteId')
+        .whereRef('balances.supplierId', '=', 'dispatches.supplierId')
+        .where('balances.month', '=', reportMonth)
+        .as('paidAmount'),
+    )
+    .where(isDispatchParty(user))
+    .where((builder) => builder.or(filters.map((filter) => matchesFilter(builder, filter))))
+    .orderBy(reportMonth)
+    .orderBy('sites.name')
+    .orderBy('date')
+    .orderBy('dispatchId')
+    .execute();
+  const termsByDispatch = await listAgreedTerms(db, [...new Set(rows.map((row) => row.dispatchId))]);
+
+  const sources = new Map<string, StatementSource>();
+  for (const { siteId, supplierId, month, siteName, paidAmount, ...columns } of rows) {
+    const terms = getTermsOnDate(termsByDispatch.get(columns.dispatchId) ?? [], columns.date).snapshot;
+    const report = { ...columns, terms };
+    const sourceKey = `${siteId}/${supplierId}/${month}`;
+    const source = sources.get(sourceKey);
+    if (source) source.reports.push(report);
+    else sources.set(sourceKey, { siteId, supplierId, month, siteName, paidAmount: paidAmount ?? 0, reports: [report] });
+  }
+  return [...sources.values()].map((source) => buildStatement(source, getToday(clock)));
+}
+
+export async function loadStatement(context: AppContext, user: CurrentUser, key: StatementKey): Promise<StatementContent> {
+  const [statement] = await loadStatements(context, user, [key]);
+  if (!statement) throw createNotFoundError('Statement', `${key.siteId}/${key.supplierId}/${key.month}`);
+  return statement;
+}
