@@ -1,7 +1,7 @@
 import writeExcelFile, { type Cell, type Row } from 'write-excel-file/node';
 import { KOREAN_KIND_NAMES } from '../../domain/equipment.js';
 import { formatBizRegNo } from '../../domain/korean-format.js';
-import { DAY_TYPE_NAMES, STATEMENT_ITEM_NAMES } from '../../pdf/forms/phrases.js';
+import { STATEMENT_ITEM_NAMES } from '../../pdf/forms/statement.js';
 import type { StatementContent } from './build-statement.js';
 
 const COLUMN_WIDTHS = [13, 14, 16, 9, 7, 13, 14, 13];
@@ -68,7 +68,7 @@ function createUnconfirmedRows({ unconfirmedReports }: StatementContent): Row[] 
     ['작업일', '기종', '등록번호', '구분', '시간', '연장시간'].map((title) => createLabelCell(title)),
     ...unconfirmedReports.map((report) => [
       ...createWorkCells(report),
-      createTextCell(DAY_TYPE_NAMES[report.dayType]),
+      createTextCell(STATEMENT_ITEM_NAMES[report.dayType]),
       ...[report.hours, report.overtime].map(createHoursCell),
     ]),
   ];

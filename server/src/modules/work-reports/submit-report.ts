@@ -3,13 +3,13 @@ import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
 import { ApiError, createFieldError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import { lockDispatchForUser, type UserDispatch } from '../dispatches/access.js';
+import { lockDispatchForUser, type AccessibleDispatch } from '../dispatches/access.js';
 import { startDispatch } from '../dispatches/status.js';
 import { getWorkReport } from './list-reports.js';
 import type { WorkReport, WorkReportInput } from './schemas.js';
 import { applyReportTransition } from './status.js';
 
-function requireReportableDate(dispatch: UserDispatch, date: string, today: string): void {
+function requireReportableDate(dispatch: AccessibleDispatch, date: string, today: string): void {
   if (!dispatch.actors.includes('supplier')) throw new ApiError('forbidden', 'Only the supplier submits work reports.');
   if (dispatch.status === 'cancelled') throw new ApiError('invalidTransition', 'The dispatch is cancelled.');
   if (date < dispatch.startDate || date > dispatch.endDate) {
@@ -31,7 +31,7 @@ async function lockOwnPhoto(transaction: Database, user: CurrentUser, photoKey: 
 }
 
 /** Throws unless the date has no report yet, or `replacesVersion` names its correctable report. */
-async function getNextVersion(transaction: Database, dispatch: UserDispatch, input: WorkReportInput): Promise<number> {
+async function getNextVersion(transaction: Database, dispatch: AccessibleDispatch, input: WorkReportInput): Promise<number> {
   const existingReport = await transaction
     .selectFrom('workReports')
     .select(['status', 'version'])

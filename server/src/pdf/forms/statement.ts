@@ -16,7 +16,7 @@ import {
 import { createPartyTable } from './party-table.js';
 import { DAY_TYPE_NAMES, describeAmount } from './phrases.js';
 
-const ITEM_NAMES: Record<StatementRow['item'], string> = { ...DAY_TYPE_NAMES, overtime: '연장', transport: '운반비' };
+export const STATEMENT_ITEM_NAMES: Record<StatementRow['item'], string> = { ...DAY_TYPE_NAMES, overtime: '연장', transport: '운반비' };
 const ROW_STYLE = { fontSize: 8.5, minRowHeight: 19 };
 
 function createWorkCells({ date, kind, plateNo }: StatementRow | UnconfirmedReport, ...details: string[]): Cell[] {
@@ -26,7 +26,7 @@ function createWorkCells({ date, kind, plateNo }: StatementRow | UnconfirmedRepo
 function createAmountTable({ rows, totals }: StatementInput): Table {
   const columnTitles = ['작업일', '기종', '등록번호', '구분', '시간', '단가', '공급가액', '세액'];
   const itemRows = rows.map((row) => [
-    ...createWorkCells(row, ITEM_NAMES[row.item], row.hours === null ? '' : formatNumber(row.hours)),
+    ...createWorkCells(row, STATEMENT_ITEM_NAMES[row.item], row.hours === null ? '' : formatNumber(row.hours)),
     ...[row.unitPrice, row.amount, row.vat].map((amount) => createValue(formatNumber(amount), 'right')),
   ]);
   const emptyRow = [{ ...createPlaceholder('확인된 작업일보가 없습니다.', 'center'), columnSpan: columnTitles.length }];
