@@ -33,7 +33,8 @@ export const UNIT_MODELS: UnitModel[] = [
   { kind: 'other', model: '진동 롤러 SD110', tonnage: 11, dailyRate: 700_000 },
 ];
 
-export const COMPANY_PREFIXES = '대진 오산 삼호 동방 태성 우리 금강 신흥 명성 한빛 대륙 청운 백두 성우 광진 해동 중앙'.split(' ');
+export const COMPANY_PREFIXES =
+  '대진 오산 삼호 동방 태성 우리 금강 신흥 명성 한빛 대륙 청운 백두 성우 광진 해동 중앙'.split(' ');
 export const COMPANY_SUFFIXES = '중기 건설기계 토건 중장비 산업 건기 기공'.split(' ');
 export const SURNAMES = '김 이 박 최 정 강 조 윤 장 임 한'.split(' ');
 export const GIVEN_NAMES = '병호 영수 성민 재훈 동욱 정환 기태 상현 용석 종원 미경 철우 현식'.split(' ');

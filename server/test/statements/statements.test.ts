@@ -14,7 +14,10 @@ async function getStatement(hire: DispatchFixture, month?: string) {
 }
 
 function markPaid(hire: DispatchFixture, total: number) {
-  return server.requestAs(hire.supplier).put(`${getStatementPath(hire)}/payment`).send({ total });
+  return server
+    .requestAs(hire.supplier)
+    .put(`${getStatementPath(hire)}/payment`)
+    .send({ total });
 }
 
 test.each([
@@ -106,7 +109,10 @@ test('a payment record can be removed', async () => {
   await createConfirmedReport(server, hire, {});
   await markPaid(hire, 825_000);
 
-  await server.requestAs(hire.supplier).delete(`${getStatementPath(hire)}/payment`).expect(204);
+  await server
+    .requestAs(hire.supplier)
+    .delete(`${getStatementPath(hire)}/payment`)
+    .expect(204);
 
   expect((await getStatement(hire)).status).toBe('unpaid');
 });

@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest';
 import { readPdfText } from '../pdf/read-pdf.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { confirmReports, createConfirmedReport, createRunningHire, listReports, submitReport } from './report-requests.js';
+import {
+  confirmReports,
+  createConfirmedReport,
+  createRunningHire,
+  listReports,
+  submitReport,
+} from './report-requests.js';
 
 const server = setUpTestServer();
 
@@ -57,7 +63,9 @@ test('a returned report shows its reason', async () => {
     .send({ version: 1, reason: '연장 시간이 빠졌습니다' })
     .expect(200);
 
-  expect(await listReports(server, hire)).toMatchObject([{ status: 'returned', returnReason: '연장 시간이 빠졌습니다' }]);
+  expect(await listReports(server, hire)).toMatchObject([
+    { status: 'returned', returnReason: '연장 시간이 빠졌습니다' },
+  ]);
 });
 
 test('a confirmed report cannot be returned', async () => {

@@ -7,7 +7,11 @@ import { getFilingDeadline, TYPES_WITH_GUARANTOR, UNCOVERED_KIND } from './filin
 import type { Guarantee } from './schemas.js';
 
 /** Shows the site's current details rather than the contract's, because a site often learns them after signing. */
-export async function getGuarantee({ db, clock }: AppContext, user: CurrentUser, dispatchId: string): Promise<Guarantee> {
+export async function getGuarantee(
+  { db, clock }: AppContext,
+  user: CurrentUser,
+  dispatchId: string,
+): Promise<Guarantee> {
   const { siteId, status, createdAt, actors } = await getDispatchForUser(db, user, dispatchId);
   const { kind, filedOn, siteDeletedAt, ...details } = await db
     .selectFrom('dispatches')

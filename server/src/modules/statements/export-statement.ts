@@ -15,7 +15,11 @@ export function renderStatementPdf({ pdfPool, clock }: AppContext, statement: St
   return pdfPool.renderDocument({ ...statement, docType: 'statement', documentNo, createdAt: clock.getNow() });
 }
 
-export async function exportStatementPdf(context: AppContext, user: CurrentUser, key: StatementKey): Promise<RawResponse> {
+export async function exportStatementPdf(
+  context: AppContext,
+  user: CurrentUser,
+  key: StatementKey,
+): Promise<RawResponse> {
   const content = await renderStatementPdf(context, await loadStatement(context, user, key));
   return { content, contentType: 'application/pdf', fileName: `거래명세서 ${key.month}.pdf` };
 }

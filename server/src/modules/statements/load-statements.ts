@@ -64,12 +64,17 @@ export async function loadStatements(
     const sourceKey = `${siteId}/${supplierId}/${month}`;
     const source = sources.get(sourceKey);
     if (source) source.reports.push(report);
-    else sources.set(sourceKey, { siteId, supplierId, month, siteName, paidAmount: paidAmount ?? 0, reports: [report] });
+    else
+      sources.set(sourceKey, { siteId, supplierId, month, siteName, paidAmount: paidAmount ?? 0, reports: [report] });
   }
   return [...sources.values()].map((source) => buildStatement(source, getToday(clock)));
 }
 
-export async function loadStatement(context: AppContext, user: CurrentUser, key: StatementKey): Promise<StatementContent> {
+export async function loadStatement(
+  context: AppContext,
+  user: CurrentUser,
+  key: StatementKey,
+): Promise<StatementContent> {
   const [statement] = await loadStatements(context, user, [key]);
   if (!statement) throw createNotFoundError('Statement', `${key.siteId}/${key.supplierId}/${key.month}`);
   return statement;

@@ -43,7 +43,11 @@ export async function getWorkReport(db: Database, reportId: string, actors: Disp
   return report;
 }
 
-export async function listWorkReports({ db }: AppContext, user: CurrentUser, dispatchId: string): Promise<WorkReportList> {
+export async function listWorkReports(
+  { db }: AppContext,
+  user: CurrentUser,
+  dispatchId: string,
+): Promise<WorkReportList> {
   const { actors, status } = await getDispatchForUser(db, user, dispatchId);
   return {
     items: await selectReports(db, { 'workReports.dispatchId': dispatchId }, actors),

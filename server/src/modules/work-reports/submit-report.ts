@@ -31,7 +31,11 @@ async function lockOwnPhoto(transaction: Database, user: CurrentUser, photoKey: 
 }
 
 /** Throws unless the date has no report yet, or `replacesVersion` names its correctable report. */
-async function getNextVersion(transaction: Database, dispatch: AccessibleDispatch, input: WorkReportInput): Promise<number> {
+async function getNextVersion(
+  transaction: Database,
+  dispatch: AccessibleDispatch,
+  input: WorkReportInput,
+): Promise<number> {
   const existingReport = await transaction
     .selectFrom('workReports')
     .select(['status', 'version'])
@@ -39,7 +43,11 @@ async function getNextVersion(transaction: Database, dispatch: AccessibleDispatc
     .executeTakeFirst();
   if (!existingReport) return 1;
   if (input.replacesVersion === undefined) {
-    throw createFieldError('date', 'reportExists', `date ${input.date} has a report. Set replacesVersion to correct it.`);
+    throw createFieldError(
+      'date',
+      'reportExists',
+      `date ${input.date} has a report. Set replacesVersion to correct it.`,
+    );
   }
   applyReportTransition(existingReport, 'correct', input.replacesVersion, dispatch.actors);
   return existingReport.version + 1;

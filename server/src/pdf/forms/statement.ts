@@ -16,7 +16,11 @@ import {
 import { createPartyTable } from './party-table.js';
 import { DAY_TYPE_NAMES, describeAmount } from './phrases.js';
 
-export const STATEMENT_ITEM_NAMES: Record<StatementRow['item'], string> = { ...DAY_TYPE_NAMES, overtime: '연장', transport: '운반비' };
+export const STATEMENT_ITEM_NAMES: Record<StatementRow['item'], string> = {
+  ...DAY_TYPE_NAMES,
+  overtime: '연장',
+  transport: '운반비',
+};
 const ROW_STYLE = { fontSize: 8.5, minRowHeight: 19 };
 
 function createWorkCells({ date, kind, plateNo }: StatementRow | UnconfirmedReport, ...details: string[]): Cell[] {
