@@ -1,0 +1,103 @@
+import path from 'node:path';
+import { expect, type Page, type Request } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { i18n } from '@/i18n/i18n';
+import { getDemoAccount, type Role, type TestAccount } from './api';
+import { launchApp, setOffline, signIn } from './app';
+import { PROJECT_ROOT } from './environment';
+import {
+  disconnectRequests,
+  failRequests,
+  holdRequests,
+  matchesPath,
+  stubResponse,
+  timeOutRequests,
+  type PathPattern,
+} from './requestStates';
+import { test } from './test';
+
+/** The longest animation is a sheet's 400 ms. */
+const ANIMATION_DURATION_MS = 450;
+
+export interface SceneContext {
+  page: Page;
+  /** Translates into the scene's language, for finding elements. */
+  t: TFunction;
+  /** The signed-in account. Absent in a signed-out scene. */
+  account: TestAccount;
+}
+
+/** Scenes run in parallel on one server: they must not change the demo data or advance the clock. */
+export interface Scene {
+  /** A demo role, or a function that creates an account with its own data. Omit it for a signed-out scene. */
+  login?: Role | (() => Promise<TestAccount>);
+  /** Brings the app from Home, or from Sign-in, to the scene. */
+  open?(context: SceneContext): Promise<void>;
+  /** Query parameters for dev/preview/mountApp.tsx. */
+  launchParameters?: Record<string, string>;
+  /** A request that stays unanswered on purpose, so the capture does not wait for it. */
+  heldRequest?: PathPattern;
+}
+
+export interface ScreenScene extends Scene {
+  /** The request that loads the screen's data. `open` must not wait for that data. */
+  request: PathPattern;
+  /** The response that gives the empty state, if the screen has one. */
+  emptyResponse?: unknown;
+}
+
+function trackRequests(page: Page): Set<Request> {
+  const pendingRequests = new Set<Request>();
+  page.on('request', (request) => pendingRequests.add(request));
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+  return pendingRequests;
+}
+
+async function waitUntilSettled(page: Page, pendingRequests: Set<Request>, heldRequest?: PathPattern): Promise<void> {
+  const listPendingUrls = (): string[] =>
+    [...pendingRequests]
+      .map((request) => request.url())
+      .filter((url) => !heldRequest || !matchesPath(url, heldRequest));
+  do {
+    await expect.poll(listPendingUrls, { intervals: [50] }).toEqual([]);
+    await expect(page.locator('[data-testid=pdf-view][aria-busy=true], svg[aria-busy=true]')).toHaveCount(0);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+  } while (listPendingUrls().length > 0);
+}
+
+function defineCapture(name: string, scene: Scene, prepare?: (page: Page) => Promise<void>): void {
+  test(name, async ({ page, locale }, { project, titlePath }) => {
+    const area = path.basename(titlePath[0]!, '.ts');
+    const pendingRequests = trackRequests(page);
+    const account = typeof scene.login === 'string' ? await getDemoAccount(scene.login) : await scene.login?.();
+    await launchApp(page, scene.launchParameters);
+    await prepare?.(page);
+    if (account) await signIn(page, account);
+    await scene.open?.({ page, t: i18n.getFixedT(locale!.slice(0, 2)), account: account! });
+    await page.mouse.move(0, 0);
+    await waitUntilSettled(page, pendingRequests, scene.heldRequest);
+    await page.screenshot({ path: path.join(PROJECT_ROOT, 'screenshots', project.name, area, `${name}.png`) });
+  });
+}
+
+/** One screenshot. */
+export function captureScene(name: string, scene: Scene): void {
+  defineCapture(name, scene);
+}
+
+/** Screenshots of a screen with its content, and in its loading, empty, error, timeout and offline states. */
+export function captureScreenStates(name: string, scene: ScreenScene): void {
+  const { request, emptyResponse } = scene;
+  defineCapture(name, scene);
+  defineCapture(`${name}-loading`, { ...scene, heldRequest: request }, (page) => holdRequests(page, request));
+  defineCapture(`${name}-error`, scene, (page) => failRequests(page, request));
+  defineCapture(`${name}-timeout`, scene, (page) => timeOutRequests(page, request));
+  if (emptyResponse) defineCapture(`${name}-empty`, scene, (page) => stubResponse(page, request, emptyResponse));
+
+  async function openOffline(context: SceneContext): Promise<void> {
+    await scene.open?.(context);
+    await setOffline(context.page, true);
+  }
+  defineCapture(`${name}-offline`, { ...scene, open: openOffline }, (page) => disconnectRequests(page, request));
+}
