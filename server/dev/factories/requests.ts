@@ -3,6 +3,7 @@ import { getToday } from '../../src/clock.js';
 import type { AppContext } from '../../src/context.js';
 import type { DispatchRequests, Equipment, Offers, Sites } from '../../src/db/generated/schema.js';
 import { addCalendarDays } from '../../src/domain/calendar.js';
+import { getLapseTime } from '../../src/modules/offers/status.js';
 
 /** Inserts an open request for an excavator, for five days from tomorrow. */
 export function createRequest(
@@ -39,6 +40,7 @@ export async function createOffer(
   equipment: Selectable<Equipment>,
   operator: { id: string },
 ): Promise<Selectable<Offers>> {
+  const sentAt = context.clock.getNow();
   await context.db.updateTable('dispatchRequests').set({ status: 'offered' }).where('id', '=', request.id).execute();
   return context.db
     .insertInto('offers')
@@ -49,7 +51,8 @@ export async function createOffer(
       supplierId: equipment.ownerUserId,
       senderId: request.requesterId,
       dailyRate: request.offeredRate,
-      sentAt: context.clock.getNow(),
+      sentAt,
+      lapsesAt: getLapseTime(sentAt, request),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
