@@ -57,7 +57,7 @@ create table offers (
 create unique index offers_one_open_per_request on offers (request_id) where status = 'sent';
 create index on offers (request_id);
 create index on offers (supplier_id, sent_at, id);
-create index offers_open_by_supplier on offers (supplier_id, lapses_at, id) where status = 'sent';
+create index offers_open_by_supplier on offers (supplier_id, sent_at, id) where status = 'sent';
 
 create extension if not exists cube;
 

@@ -1,10 +1,13 @@
 import type { HireTerms } from '../../domain/terms.js';
-import type { RequestRow } from '../requests/status.js';
 
 const STANDARD_HOURS_PER_DAY = 8;
 
+export interface RequestTerms extends Omit<HireTerms, 'dailyRate' | 'overtimeRate'> {
+  overtimeRate: number | null;
+}
+
 /** The terms of `request` at the rate of `offer`, which is the rate that binds. */
-export function buildHireTerms(request: RequestRow, offer: { dailyRate: number }): HireTerms {
+export function buildHireTerms(request: RequestTerms, offer: { dailyRate: number }): HireTerms {
   return {
     startDate: request.startDate,
     endDate: request.endDate,

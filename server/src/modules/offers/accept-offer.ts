@@ -1,0 +1,126 @@
+import type { AppContext } from '../../context.js';
+import { runInTransaction, type Database } from '../../db/database.js';
+import { ApiError } from '../../http/api-error.js';
+import type { CurrentUser } from '../../http/authentication.js';
+import { createDispatch } from '../dispatches/create-dispatch.js';
+import { renderPendingDocuments } from '../documents/render-documents.js';
+import { selectRequests } from '../requests/access.js';
+import { requireCandidateUnit } from '../requests/candidate.js';
+import {
+  lockRequest,
+  lockRequestRows,
+  transitionOffer,
+  transitionRequest,
+  withdrawOpenOffer,
+} from '../requests/transitions.js';
+import { requireOpenOffer } from './close-offer.js';
+import { listEligibleOperators } from './eligible-operators.js';
+import { getIncomingOfferRow, type IncomingOfferRow } from './incoming-offers.js';
+import { enqueueOfferMail } from './mail.js';
+import type { Acceptance, AcceptanceInput } from './schemas.js';
+
+/**
+ * The users' lock makes a supplier's acceptances run one at a time, which covers every offer that can clash, and holds
+ * back the deletion of either account. The other locks hold back edits to the rows that the contract is made from.
+ */
+async function lockContractRows(transaction: Database, offer: IncomingOfferRow, operatorId: string): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', [offer.supplierId, offer.requesterId])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await transaction.selectFrom('sites').select('id').where('id', '=', offer.siteId).forShare().execute();
+  await transaction.selectFrom('equipment').select('id').where('id', '=', offer.equipmentId).forNoKeyUpdate().execute();
+  await transaction
+    .selectFrom('operators')
+    .select('id')
+    .where((builder) => builder.and({ id: operatorId, ownerUserId: offer.supplierId }))
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Lists the requests, the offer's own included, that have an open offer to the same supplier on overlapping dates. */
+async function listOverlappingRequestIds(transaction: Database, offer: IncomingOfferRow): Promise<string[]> {
+  const rows = await transaction
+    .selectFrom('offers')
+    .innerJoin('dispatchRequests as request', 'request.id', 'offers.requestId')
+    .select('request.id')
+    .where('offers.supplierId', '=', offer.supplierId)
+    .where('offers.status', '=', 'sent')
+    .where('request.startDate', '<=', offer.endDate)
+    .where('request.endDate', '>=', offer.startDate)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+async function recheckSupply(context: AppContext, offer: IncomingOfferRow, operatorId: string): Promise<void> {
+  const request = await selectRequests(context.db)
+    .where('dispatchRequests.id', '=', offer.requestId)
+    .executeTakeFirstOrThrow();
+  await requireCandidateUnit(context, request, offer.equipmentId);
+
+  const operators = await listEligibleOperators(context, context.db, offer);
+  if (!operators.some((operator) => operator.id === operatorId)) {
+    throw new ApiError('operatorNotEligible', `Operator ${operatorId} is not verified, licensed and free.`);
+  }
+}
+
+/** An offer whose operator is now booked stays open if the supplier can still choose another. */
+async function withdrawIfClashing(context: AppContext, requestId: string, bookedEquipmentId: string): Promise<void> {
+  const request = await lockRequest(context, context.db, requestId);
+  if (!request.openOffer) return;
+
+  const { equipmentId, supplierId } = request.openOffer;
+  if (equipmentId === bookedEquipmentId) {
+    await withdrawOpenOffer(context, context.db, request, 'unitBooked');
+    return;
+  }
+  const operators = await listEligibleOperators(context, context.db, { ...request, supplierId });
+  if (operators.length === 0) await withdrawOpenOffer(context, context.db, request, 'operatorBooked');
+}
+
+/** `context.db` is the transaction. Returns the dispatch's id. */
+async function recordAcceptance(
+  context: AppContext,
+  user: CurrentUser,
+  offerId: string,
+  input: AcceptanceInput,
+): Promise<string> {
+  const transaction = context.db;
+  const unlockedOffer = await getIncomingOfferRow(transaction, user, offerId);
+  const operatorId = input.operatorId ?? unlockedOffer.operatorId;
+  await lockContractRows(transaction, unlockedOffer, operatorId);
+
+  const offer = await getIncomingOfferRow(transaction, user, offerId);
+  // A repetition, after a lost response, gets the first result.
+  if (offer.dispatchId && offer.operatorId === operatorId) return offer.dispatchId;
+
+  const overlappingRequestIds = await listOverlappingRequestIds(transaction, offer);
+  await lockRequestRows(transaction, overlappingRequestIds);
+  const request = await lockRequest(context, transaction, offer.requestId);
+  const openOffer = await requireOpenOffer(transaction, offerId);
+  await recheckSupply(context, offer, operatorId);
+
+  await transitionOffer(transaction, openOffer, 'accept', { operatorId, respondedAt: context.clock.getNow() });
+  await transitionRequest(transaction, request, 'match');
+  const dispatchId = await createDispatch(context, transaction, { offerId, operatorId });
+  for (const requestId of overlappingRequestIds) await withdrawIfClashing(context, requestId, offer.equipmentId);
+  await enqueueOfferMail(context, transaction, 'offerAccepted', offerId);
+  return dispatchId;
+}
+
+/** Accepting is the supplier's signature. The PDFs are rendered after the commit, so that no lock waits for them. */
+export async function acceptOffer(
+  context: AppContext,
+  user: CurrentUser,
+  offerId: string,
+  input: AcceptanceInput,
+): Promise<Acceptance> {
+  const dispatchId = await runInTransaction(context.db, (transaction) =>
+    recordAcceptance({ ...context, db: transaction }, user, offerId, input),
+  );
+  await renderPendingDocuments(context, dispatchId);
+  return { dispatchId };
+}
