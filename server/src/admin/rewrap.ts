@@ -12,6 +12,7 @@ function rewrapFileBatch(context: AppContext, afterKey: string): Promise<string[
       .selectFrom('files')
       .select(['key', 'blobId'])
       .where('key', '>', afterKey)
+      .where('contentDeletedAt', 'is', null)
       .orderBy('key')
       .limit(BATCH_SIZE)
       .forShare()

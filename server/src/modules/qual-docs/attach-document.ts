@@ -3,23 +3,27 @@ import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
 import { createFieldError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { pinRenewedQualDoc } from '../dispatches/pinned-qual-docs.js';
+import { assertContentExists } from '../files/read-file.js';
 import { listCurrentDocuments } from './current-documents.js';
 import { refreshVerification } from './refresh-verification.js';
 import { retireDocuments } from './remove-documents.js';
 import type { QualDoc, QualDocInput } from './schemas.js';
 import { requireOwnSubject } from './subjects.js';
 
+type NewDocument = Omit<QualDocInput, 'isRegistrationAndInspection'>;
+
 /** The lock keeps the file's mask status unchanged, and the file in existence, until the document is saved. */
 async function lockOwnUpload(transaction: Database, user: CurrentUser, fileKey: string): Promise<void> {
   const file = await transaction
     .selectFrom('files')
-    .select('key')
+    .select(['key', 'contentDeletedAt'])
     .where('key', '=', fileKey)
     .where('ownerUserId', '=', user.id)
     .where('purpose', '=', 'qualDoc')
     .forShare()
     .executeTakeFirst();
-  if (file) return;
+  if (file) return assertContentExists(file);
   throw createFieldError('fileKey', 'uploadUnavailable', `fileKey ${fileKey} is not a qualification upload of yours.`);
 }
 
@@ -43,6 +47,26 @@ function listNewDocuments(input: QualDocInput): Pick<QualDoc, 'docType' | 'expir
   ];
 }
 
+/** The same file again is a corrected date, not a renewal. */
+async function saveDocument(context: AppContext, transaction: Database, document: NewDocument): Promise<void> {
+  const { subjectId, docType, fileKey, expiresOn } = document;
+  const { numUpdatedRows } = await transaction
+    .updateTable('qualDocs')
+    .set({ expiresOn })
+    .where((builder) => builder.and({ subjectId, docType, fileKey }))
+    .where('retiredAt', 'is', null)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0n) return;
+
+  await retireDocuments(context, transaction, { subjectId, docType });
+  const renewal = await transaction
+    .insertInto('qualDocs')
+    .values({ ...document, uploadedAt: context.clock.getNow() })
+    .returning(['id', 'subjectId'])
+    .executeTakeFirstOrThrow();
+  await pinRenewedQualDoc(transaction, renewal);
+}
+
 /** Saves a first document or a renewal, and returns the subject's current documents that use the file. */
 export function attachDocument(context: AppContext, user: CurrentUser, input: QualDocInput): Promise<QualDoc[]> {
   const { subjectType, subjectId, fileKey } = input;
@@ -51,13 +75,8 @@ export function attachDocument(context: AppContext, user: CurrentUser, input: Qu
     await requireOwnSubject(transaction, user.id, input);
     await refuseRetiredUpload(transaction, input);
 
-    for (const { docType, expiresOn } of listNewDocuments(input)) {
-      await retireDocuments(context, transaction, { subjectId, docType });
-      await transaction
-        .insertInto('qualDocs')
-        .values({ subjectType, subjectId, docType, fileKey, expiresOn, uploadedAt: context.clock.getNow() })
-        .returning('id')
-        .executeTakeFirstOrThrow();
+    for (const document of listNewDocuments(input)) {
+      await saveDocument(context, transaction, { subjectType, subjectId, fileKey, ...document });
     }
     await refreshVerification(context, transaction, input);
 

@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database.js';
 import type { SubjectType } from '../../db/generated/schema.js';
+import { getReviewDeadline } from '../files/read-file.js';
 import type { QualDoc, Qualification } from './schemas.js';
 import { evaluateVerification, getCheckStatus, isExpiryDateRequired, REQUIRED_DOC_TYPES } from './verification.js';
 
@@ -20,12 +21,12 @@ export async function listCurrentDocuments(db: Database, subjectIds: string[], t
     .selectFrom('qualDocs')
     .innerJoin('files', 'files.key', 'qualDocs.fileKey')
     .selectAll('qualDocs')
-    .select('files.maskStatus')
+    .select(['files.maskStatus', 'files.createdAt'])
     .where('qualDocs.subjectId', 'in', subjectIds)
     .where('qualDocs.retiredAt', 'is', null)
     .orderBy('qualDocs.docType')
     .execute();
-  return rows.map((row) => ({ ...row, checkStatus: getCheckStatus(row.expiresOn, today) }));
+  return rows.map((row) => ({ ...row, checkStatus: getCheckStatus(row.expiresOn, today), reviewDeadline: getReviewDeadline(row) }));
 }
 
 /** Evaluates as of `today` rather than reading the stored status, which lags between midnight and the daily job. */

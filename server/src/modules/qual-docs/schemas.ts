@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { qualDocTypeSchema, verificationSchema } from '../../domain/equipment.js';
 import { allowBlank, dateSchema } from '../../http/input-schemas.js';
+import { maskStatusSchema } from '../files/schemas.js';
 import { subjectSchema } from './subjects.js';
 import {
   checkStatusSchema,
@@ -35,7 +36,8 @@ export const qualDocSchema = subjectSchema
     docType: qualDocTypeSchema,
     fileKey: z.uuid(),
     expiresOn: z.iso.date().nullable(),
-    maskStatus: z.enum(['masked', 'needsReview', 'notApplicable']),
+    maskStatus: maskStatusSchema,
+    reviewDeadline: z.date().nullable().meta({ description: 'When a `needsReview` file is deleted.' }),
     checkStatus: checkStatusSchema,
     uploadedAt: z.date(),
   })
