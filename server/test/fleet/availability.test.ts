@@ -40,7 +40,9 @@ describe('unavailable dates', () => {
   it("cannot overlap the last day of the operator's dispatch", async () => {
     const { supplier, operator } = await createScheduledDispatch(server.context, { request: JUNE_1_TO_5 });
     const { markUnavailable } = createCalendar(supplier, 'operator', operator.id);
-    expect((await markUnavailable({ startDate: '2027-06-05', endDate: '2027-06-06' })).body.code).toBe('operatorBooked');
+    expect((await markUnavailable({ startDate: '2027-06-05', endDate: '2027-06-06' })).body.code).toBe(
+      'operatorBooked',
+    );
     await markUnavailable({ startDate: '2027-06-06', endDate: '2027-06-06' }).expect(201);
   });
 

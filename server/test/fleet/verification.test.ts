@@ -120,7 +120,10 @@ describe('the daily job', () => {
     const { client, id } = await createVerifiedUnit('2027-01-10');
 
     await server.advanceClock(24);
-    expect(await client.getEquipment(id)).toMatchObject({ verification: 'verified', documentsValidUntil: '2027-01-10' });
+    expect(await client.getEquipment(id)).toMatchObject({
+      verification: 'verified',
+      documentsValidUntil: '2027-01-10',
+    });
     expect(await readStoredVerification(server, 'equipment', id)).toBe('verified');
 
     await server.advanceClock(1);

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { withdrawOpenOffers } from '../offers/withdraw-offers.js';
 import { refreshVerification } from '../qual-docs/refresh-verification.js';
 import { deleteDocuments } from '../qual-docs/remove-documents.js';
 import {
@@ -26,6 +27,8 @@ async function softDeleteSubject(context: AppContext, transaction: Database, sub
     .where(BOOKING_COLUMNS[subjectType], '=', subjectId)
     .where('dispatchId', 'is', null)
     .execute();
+  const offerFilter = subjectType === 'equipment' ? { equipmentId: subjectId } : { operatorId: subjectId };
+  await withdrawOpenOffers(context, transaction, offerFilter);
   await deleteDocuments(context, transaction, { subjectId });
   await refreshVerification(context, transaction, subject);
 }

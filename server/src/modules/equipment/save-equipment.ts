@@ -3,6 +3,7 @@ import { isConstraintViolation, runInTransaction } from '../../db/database.js';
 import { getProvinceCode } from '../../domain/regions.js';
 import { createFieldError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { withdrawOpenOffers } from '../offers/withdraw-offers.js';
 import { refreshVerification } from '../qual-docs/refresh-verification.js';
 import { retireDocuments } from '../qual-docs/remove-documents.js';
 import { requireNoActiveDispatch, requireOwnSubject, type Subject } from '../qual-docs/subjects.js';
@@ -47,7 +48,7 @@ export async function updateEquipment(
     await requireOwnSubject(transaction, user.id, subject);
     const previous = await transaction
       .selectFrom('equipment')
-      .select(['plateNo', 'kind'])
+      .select(['plateNo', 'kind', 'tonnage'])
       .where('id', '=', id)
       .executeTakeFirstOrThrow();
     await transaction
@@ -56,7 +57,11 @@ export async function updateEquipment(
       .where('id', '=', id)
       .execute()
       .catch(translateDuplicatePlate);
-    if (previous.plateNo === input.plateNo && previous.kind === input.kind) return;
+    const isSameMachine = previous.plateNo === input.plateNo && previous.kind === input.kind;
+    if (!isSameMachine || previous.tonnage !== input.capacity) {
+      await withdrawOpenOffers(context, transaction, { equipmentId: id });
+    }
+    if (isSameMachine) return;
 
     await requireNoActiveDispatch(transaction, subject);
     await retireDocuments(context, transaction, { subjectId: id });
@@ -74,6 +79,7 @@ export async function setEquipmentActive(
   await runInTransaction(context.db, async (transaction) => {
     await requireOwnSubject(transaction, user.id, { subjectType: 'equipment', subjectId: id });
     await transaction.updateTable('equipment').set({ active }).where('id', '=', id).execute();
+    if (!active) await withdrawOpenOffers(context, transaction, { equipmentId: id });
   });
   return getOwnEquipment(context, user, id);
 }

@@ -26,7 +26,11 @@ export async function listCurrentDocuments(db: Database, subjectIds: string[], t
     .where('qualDocs.retiredAt', 'is', null)
     .orderBy('qualDocs.docType')
     .execute();
-  return rows.map((row) => ({ ...row, checkStatus: getCheckStatus(row.expiresOn, today), reviewDeadline: getReviewDeadline(row) }));
+  return rows.map((row) => ({
+    ...row,
+    checkStatus: getCheckStatus(row.expiresOn, today),
+    reviewDeadline: getReviewDeadline(row),
+  }));
 }
 
 /** Evaluates as of `today` rather than reading the stored status, which lags between midnight and the daily job. */
