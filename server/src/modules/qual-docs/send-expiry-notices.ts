@@ -18,7 +18,7 @@ interface DueNotice extends ExpiryNotice {
 }
 
 function listDueNotices(db: Database, today: string): Promise<DueNotice[]> {
-  const hasExpired = sql<boolean>`qual_docs.expires_on < ${today}`;
+  const hasExpired = sql<boolean>`(qual_docs.expires_on < ${today})`;
   return db
     .selectFrom('dispatches')
     .innerJoin('qualDocs', (join) =>
