@@ -32,6 +32,11 @@ function getFileQueryOptions({ path, title, format = 'pdf' }: RemoteFile): Ensur
   };
 }
 
+/** The `path` of one watermarked PDF that holds `docIds` in order. */
+export function getBundlePath(dispatchId: string, docIds: string[]): string {
+  return `/dispatches/${dispatchId}/bundle?docIds=${docIds.join(',')}`;
+}
+
 export function useFile(file: RemoteFile): UseQueryResult<LocalFile> {
   return useQuery(getFileQueryOptions(file));
 }

@@ -9,10 +9,6 @@ export type QualDocDownload = Schema<'QualDocDownload'>;
 /** Both histories are sections of a longer screen, so they start short. */
 const HISTORY_PAGE_SIZE = 5;
 
-export function getBundlePath(dispatchId: string, docIds: string[]): string {
-  return `/dispatches/${dispatchId}/bundle?docIds=${docIds.join(',')}`;
-}
-
 export function getDispatchFiles(id: string, signal: AbortSignal): Promise<DispatchFiles> {
   return api.get('/dispatches/{id}/files', { path: { id }, signal });
 }

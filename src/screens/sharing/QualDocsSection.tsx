@@ -13,9 +13,9 @@ import { ListRow } from '@/components/common/ListRow';
 import { NoticeRow } from '@/components/common/NoticeRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { spacing } from '@/constants/theme';
-import { useSaveFile } from '@/hooks/useFiles';
+import { getBundlePath, useSaveFile } from '@/hooks/useFiles';
 import { useDispatchFiles } from '@/hooks/useSharing';
-import { getBundlePath, type DispatchFiles } from '@/services/sharingService';
+import type { DispatchFiles } from '@/services/sharingService';
 import { listGroupDocIds, listShareableQualDocs, SUBJECT_TYPES, type SubjectType } from './documentGroups';
 import { QuerySection } from './QuerySection';
 

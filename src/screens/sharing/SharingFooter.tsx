@@ -3,9 +3,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/common/ActionFooter';
-import { useSaveFile } from '@/hooks/useFiles';
+import { getBundlePath, useSaveFile } from '@/hooks/useFiles';
 import { useDispatchFiles } from '@/hooks/useSharing';
-import { getBundlePath } from '@/services/sharingService';
 import { GROUP_NAMES, listGroupDocIds } from './documentGroups';
 import { ShareSheet } from './ShareSheet';
 

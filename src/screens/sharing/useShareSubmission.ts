@@ -2,10 +2,9 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ShareResult } from '@/adapters/share/types';
 import { useOverlay } from '@/components/overlay/overlayContext';
-import { shareFile } from '@/hooks/useFiles';
+import { getBundlePath, shareFile } from '@/hooks/useFiles';
 import { useFormSubmission, type FormSubmission } from '@/hooks/useFormSubmission';
 import { useRecordShare, useSendLink } from '@/hooks/useSharing';
-import { getBundlePath } from '@/services/sharingService';
 import type { SelectableChannel } from './ChannelSelector';
 import type { GroupName } from './documentGroups';
 

@@ -4,6 +4,7 @@ import type { DispatchStatus } from '../../db/generated/schema.js';
 import type { DateRange } from '../../domain/calendar.js';
 import { KOREAN_KIND_NAMES, type Verification } from '../../domain/equipment.js';
 import { formatCapacity, formatSeoulDateTime } from '../../domain/korean-format.js';
+import { getSurname } from '../../domain/names.js';
 import { renderPublicPage, type PublicPage } from '../../http/public-page.js';
 import type { RawResponse } from '../../http/raw-response.js';
 
@@ -82,7 +83,6 @@ export async function openCard({ db, clock }: AppContext, cardToken: string): Pr
 
   const isUnitValid = isInDate(card.unitVerification, card.unitValidUntil, today);
   const isOperatorValid = isInDate(card.operatorVerification, card.operatorValidUntil, today);
-  const [operatorInitial] = card.operatorName;
   return renderPublicPage({
     ...(isUnitValid && isOperatorValid ? VALID_SUMMARY : INVALID_SUMMARY),
     sections: [
@@ -97,7 +97,7 @@ export async function openCard({ db, clock }: AppContext, cardToken: string): Pr
       {
         title: '운전원',
         rows: [
-          { label: '성명', value: `${operatorInitial}○○` },
+          { label: '성명', value: `${getSurname(card.operatorName)}○○` },
           createCheckRow('면허 · 안전교육 · 신분증', isOperatorValid),
         ],
       },

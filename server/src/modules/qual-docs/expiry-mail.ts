@@ -12,7 +12,7 @@ export interface ExpiryNotice {
   siteName: string;
 }
 
-const DOCUMENT_NAMES: Record<QualDocType, Record<Language, string>> = {
+export const QUAL_DOC_NAMES: Record<QualDocType, Record<Language, string>> = {
   registration: { ko: '등록증', en: 'Registration' },
   inspection: { ko: '검사증', en: 'Inspection' },
   insurance: { ko: '보험증권', en: 'Insurance' },
@@ -23,7 +23,7 @@ const DOCUMENT_NAMES: Record<QualDocType, Record<Language, string>> = {
 
 export function writeExpiryMail(notice: ExpiryNotice, language: Language): MailContent {
   const { expiresOn, hasExpired, subjectName, siteName } = notice;
-  const documentName = DOCUMENT_NAMES[notice.docType][language];
+  const documentName = QUAL_DOC_NAMES[notice.docType][language];
   if (language === 'en') {
     return {
       subject: `${documentName} for ${subjectName} ${hasExpired ? 'has expired' : 'expires during the job'}`,

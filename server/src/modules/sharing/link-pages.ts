@@ -1,21 +1,11 @@
 import { formatDate, formatSeoulDateTime } from '../../domain/korean-format.js';
 import { renderPublicPage, type PublicPage } from '../../http/public-page.js';
 import type { RawResponse } from '../../http/raw-response.js';
+import { DOCUMENT_TITLES } from '../documents/titles.js';
+import { QUAL_DOC_NAMES } from '../qual-docs/expiry-mail.js';
 import { isQualDoc, type SelectedDocument, type Selection } from './select-documents.js';
 
-const DOC_TYPE_NAMES: Record<SelectedDocument['docType'], string> = {
-  registration: '등록증',
-  inspection: '검사증',
-  insurance: '보험증권',
-  license: '면허증',
-  safetyTraining: '안전교육 이수증',
-  idCard: '신분증',
-  rentalContract: '임대차계약서',
-  workPlan: '작업계획서',
-  workReport: '작업일보',
-  realNameCard: '장비 실명제 카드',
-  signalmanForm: '신호수 지정서',
-};
+const DOC_TYPE_NAMES = { ...QUAL_DOC_NAMES, ...DOCUMENT_TITLES };
 
 const RESEND_ADVICE = '서류가 필요하면 보낸 사람에게 다시 요청해 주세요.';
 
@@ -67,7 +57,7 @@ export function renderLinkPage(
       {
         title: '들어 있는 서류',
         rows: documents.map((document) => ({
-          label: DOC_TYPE_NAMES[document.docType],
+          label: DOC_TYPE_NAMES[document.docType].ko,
           value: describeDocument(document),
         })),
       },
