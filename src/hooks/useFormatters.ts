@@ -20,6 +20,8 @@ export interface Formatters {
   formatTonnage: (tonnage: number) => string;
   /** The kind and its tonnage, such as "Excavator 14 t". */
   formatEquipment: (kind: EquipmentKind, tonnage: number) => string;
+  /** The tonnage with the trade's name for the class, such as "14 t (06)". */
+  formatCapacityClass: (capacityClass: { tonnage: number; tradeName?: string }) => string;
   formatDate: (date: string, style?: DateStyle) => string;
   formatDateTime: (instant: Instant, style?: DateStyle) => string;
   formatDateRange: (startDate: string, endDate: string) => string;
@@ -35,6 +37,10 @@ function createFormatters(language: Language, t: TFunction): Formatters {
     formatWon: (amount) => formatWon(amount, language),
     formatTonnage: (tonnage) => formatTonnage(tonnage, language),
     formatEquipment: (kind, tonnage) => `${t(`common.kinds.${kind}`)} ${formatTonnage(tonnage, language)}`,
+    formatCapacityClass: ({ tonnage, tradeName }) => {
+      const name = tradeName === '미니' ? t('common.miniClass') : tradeName;
+      return name ? `${formatTonnage(tonnage, language)} (${name})` : formatTonnage(tonnage, language);
+    },
     formatDate: (date, style) => formatDate(date, language, style),
     formatDateTime: (instant, style) => formatDateTime(instant, language, style),
     formatDateRange: (startDate, endDate) => formatDateRange(startDate, endDate, language),

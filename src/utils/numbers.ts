@@ -53,3 +53,8 @@ export function parseTonnage(text: string): number | undefined {
   const digits = /^(\d+(?:[.,]\d{1,2})?)\s*(?:t|톤)?$/i.exec(text.normalize('NFKC').trim())?.[1];
   return digits === undefined ? undefined : Number(digits.replace(',', '.'));
 }
+
+/** A dash stands for a count that has not loaded. */
+export function formatCount(count: number | undefined): string {
+  return count === undefined ? '–' : formatNumber(count);
+}

@@ -6,6 +6,13 @@ export type District = Province['districts'][number];
 
 export const PROVINCES: Province[] = REGION_DATA.provinces;
 
+const ENGLISH_ABBREVIATIONS: Record<string, string> = {
+  43: 'Chungbuk',
+  44: 'Chungnam',
+  47: 'Gyeongbuk',
+  48: 'Gyeongnam',
+};
+
 export function findProvince(provinceCode: string | undefined): Province | undefined {
   return PROVINCES.find(({ code }) => code === provinceCode);
 }
@@ -16,7 +23,10 @@ export function findDistrict(districtCode: string | undefined): District | undef
 
 /** The short name, such as 경기. Empty for a code that this build's list does not have. */
 export function formatProvince(provinceCode: string, language: Language): string {
-  return findProvince(provinceCode)?.[language === 'ko' ? 'shortNameKo' : 'nameEn'] ?? '';
+  const province = findProvince(provinceCode);
+  if (!province) return '';
+  if (language === 'ko') return province.shortNameKo;
+  return ENGLISH_ABBREVIATIONS[province.code] ?? province.nameEn.replace(/-do$/, '');
 }
 
 /** Empty for a code that this build's list does not have. */

@@ -5,14 +5,20 @@ import { colors } from '@/constants/theme';
 
 export const BRAND_GRADIENT = [colors.brand, colors.brandDark, colors.brandDeep];
 
-/** Fills its parent with evenly spaced `stops`, from the top left towards the bottom right. */
-export function Gradient({ stops }: { stops: readonly string[] }): ReactElement {
+interface GradientProps {
+  stops: readonly string[];
+  direction?: 'diagonal' | 'vertical';
+}
+
+/** Fills its parent with evenly spaced `stops`, starting at the top. */
+export function Gradient({ stops, direction = 'diagonal' }: GradientProps): ReactElement {
+  const slant = direction === 'diagonal' ? 0.5 : 0;
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.fill}>
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
         <Defs>
-          <LinearGradient id={gradientId} x1="0.25" y1="0" x2="0.75" y2="1">
+          <LinearGradient id={gradientId} x1={0.5 - slant / 2} y1={0} x2={0.5 + slant / 2} y2={1}>
             {stops.map((color, index) => (
               <Stop key={color} offset={index / (stops.length - 1)} stopColor={color} />
             ))}

@@ -9,14 +9,16 @@ interface HeroHeaderProps {
   children: ReactNode;
   /** Height of the dark strip at the bottom that the skyline and the machines stand on. */
   groundHeight?: number;
+  /** Continues a solid crimson bar above, which has already applied the top inset. */
+  belowBar?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function HeroHeader({ children, groundHeight = 0, style }: HeroHeaderProps): ReactElement {
+export function HeroHeader({ children, groundHeight = 0, belowBar = false, style }: HeroHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.hero, { paddingTop: top }, style]}>
-      <Gradient stops={BRAND_GRADIENT} />
+    <View style={[styles.hero, { paddingTop: belowBar ? 0 : top }, style]}>
+      <Gradient stops={BRAND_GRADIENT} direction={belowBar ? 'vertical' : 'diagonal'} />
       <Image aria-hidden source={brandImages.skyline} style={[styles.skyline, { bottom: groundHeight }]} />
       <View style={[styles.ground, { height: groundHeight }]} />
       {children}

@@ -19,7 +19,7 @@ export function StatisticsRow({ items, variant = 'plain' }: StatisticsRowProps):
   return (
     <View style={[styles.row, variant === 'filled' && styles.filled]}>
       {items.map(({ label, value, highlighted }, index) => (
-        <Fragment key={label}>
+        <Fragment key={index}>
           {index > 0 && <View style={styles.divider} />}
           <View accessible style={styles.item}>
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>

@@ -13,8 +13,6 @@ import { CAPACITY_CLASSES } from '@/generated/capacityClasses';
 import { useFormatters } from '@/hooks/useFormatters';
 import { parseTonnage } from '@/utils/numbers';
 
-type CapacityClass = (typeof CAPACITY_CLASSES)[EquipmentKind][number];
-
 interface CapacitySheetProps {
   visible: boolean;
   onClose: () => void;
@@ -28,15 +26,8 @@ interface CapacitySheetProps {
 /** The kind's usual classes, and a field for any other tonnage. */
 export function CapacitySheet({ kind, tonnage, onSelect, ...sheetProps }: CapacitySheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTonnage } = useFormatters();
+  const { formatCapacityClass } = useFormatters();
   const form = useForm({ defaultValues: { tonnage: '' } });
-
-  function getClassLabel(capacityClass: CapacityClass): string {
-    const { tradeName } = capacityClass;
-    const tonnageText = formatTonnage(capacityClass.tonnage);
-    if (!tradeName) return tonnageText;
-    return `${tonnageText} (${tradeName === '미니' ? t('common.miniClass') : tradeName})`;
-  }
 
   function selectTonnage(selectedTonnage: number): void {
     onSelect(selectedTonnage);
@@ -56,7 +47,7 @@ export function CapacitySheet({ kind, tonnage, onSelect, ...sheetProps }: Capaci
         {CAPACITY_CLASSES[kind].map((capacityClass) => (
           <Chip
             key={capacityClass.tonnage}
-            label={getClassLabel(capacityClass)}
+            label={formatCapacityClass(capacityClass)}
             selected={capacityClass.tonnage === tonnage}
             onPress={() => selectTonnage(capacityClass.tonnage)}
           />

@@ -33,6 +33,7 @@ export const common = {
   offlineBanner: 'Offline – last updated {{time}}',
   timeoutTitle: 'This is taking too long',
   timeoutMessage: 'We stopped after 15 seconds. Check your signal and try again.',
+  cannotCall: 'This device cannot make calls',
   errorTitle: 'We could not load this',
 
   discardTitle: 'Discard your changes?',

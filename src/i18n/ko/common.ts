@@ -36,6 +36,7 @@ export const common: Translation<typeof englishCommon> = {
   offlineBanner: '오프라인 – 마지막 업데이트 {{time}}',
   timeoutTitle: '응답이 너무 늦어요',
   timeoutMessage: '15초 동안 응답이 없어 멈췄어요. 연결 상태를 확인하고 다시 시도해 주세요.',
+  cannotCall: '이 기기에서는 전화를 걸 수 없어요',
   errorTitle: '불러오지 못했어요',
 
   discardTitle: '작성을 그만둘까요?',

@@ -1,13 +1,104 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useScrollToTop } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useRef, useState, type ReactElement } from 'react';
+import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
+import { ListedEquipmentCard } from '@/components/catalog/ListedEquipmentCard';
+import { NoUnitsView } from '@/components/catalog/NoUnitsView';
+import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
+import { loadNextPage } from '@/components/common/queryState';
 import { Screen } from '@/components/common/Screen';
-import { TitleHeader } from '@/components/common/TitleHeader';
+import { StaleDataBanner } from '@/components/common/StaleDataBanner';
+import { usePullToRefresh } from '@/components/common/usePullToRefresh';
+import type { EquipmentKind } from '@/constants/equipment';
+import { colors, spacing } from '@/constants/theme';
+import { useEquipmentList } from '@/hooks/useCatalog';
+import type { TabScreenProps } from '@/navigation/types';
+import type { ListedEquipment, RegionSelection } from '@/services/catalogService';
+import { selectFilterKind, useFilterStore } from '@/stores/useFilterStore';
+import { BrowsePanel } from './BrowsePanel';
+import { HomeBar } from './HomeBar';
+import { HomeOverview } from './HomeOverview';
 
-export function HomeScreen(): ReactElement {
-  const { t } = useTranslation();
+/** The scroll offset at which the hero's button has left the screen. */
+const COLLAPSE_OFFSET = 140;
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
+  const queryClient = useQueryClient();
+  const { filter } = useFilterStore();
+  const [selection, setSelection] = useState<RegionSelection>({});
+  const listQuery = useEquipmentList({ ...filter, ...selection });
+
+  const listRef = useRef<SectionList<ListedEquipment>>(null);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [overviewHeight, setOverviewHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  useScrollToTop(listRef);
+  const refreshControl = usePullToRefresh(refetchScreen, 'onBrand');
+
+  function refetchScreen(): Promise<void> {
+    return queryClient.refetchQueries({ type: 'active' });
+  }
+
+  function scrollToList(): void {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: overviewHeight });
+  }
+
+  function showKind(kind: EquipmentKind): void {
+    selectFilterKind(kind);
+    setSelection({});
+    scrollToList();
+  }
+
+  function selectRegion(nextSelection: RegionSelection): void {
+    setSelection(nextSelection);
+    scrollToList();
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (!listQuery.data) return <QueryPlaceholder query={{ ...listQuery, refetch: refetchScreen }} />;
+    if (listQuery.data.length === 0) return <NoUnitsView selection={selection} onSelect={setSelection} />;
+    return listQuery.isFetchingNextPage ? <ActivityIndicator color={colors.brand} /> : null;
+  }
+
   return (
-    <Screen>
-      <TitleHeader title={t('account.tabs.Home')} />
+    <Screen statusBar="light">
+      <View style={styles.overscrollBackdrop} />
+      <HomeBar isCollapsed={isCollapsed} />
+      <StaleDataBanner query={listQuery} />
+      <SectionList
+        ref={listRef}
+        testID="home-list"
+        sections={[{ data: listQuery.data ?? [] }]}
+        ListHeaderComponent={
+          <View onLayout={({ nativeEvent }) => setOverviewHeight(nativeEvent.layout.height)}>
+            <HomeOverview onSelectKind={showKind} />
+          </View>
+        }
+        stickySectionHeadersEnabled
+        renderSectionHeader={() => <BrowsePanel selection={selection} onSelect={selectRegion} />}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <ListedEquipmentCard
+              unit={item}
+              onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: item.id })}
+            />
+          </View>
+        )}
+        ListFooterComponent={<View style={styles.row}>{renderFooter()}</View>}
+        onEndReached={() => loadNextPage(listQuery)}
+        refreshControl={refreshControl}
+        onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)}
+        scrollEventThrottle={32}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        // The minimum height keeps the filters at the top when a short list replaces a long one.
+        contentContainerStyle={[styles.content, { minHeight: overviewHeight + viewportHeight }]}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  overscrollBackdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%', backgroundColor: colors.brand },
+  content: { backgroundColor: colors.background },
+  row: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});

@@ -4,6 +4,8 @@ import type { DB } from '../../db/generated/schema.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { createPage, decodeCursor, timestampCursorSchema, type Page, type PageQuery } from '../../http/pagination.js';
+import { ACTIVE_STATUSES } from '../dispatches/status.js';
+import { UNMATCHED_STATUSES } from '../requests/status.js';
 import { isVisibleSite } from './access.js';
 import type { Site } from './schemas.js';
 
@@ -17,14 +19,14 @@ function selectSites(db: Database, user: CurrentUser): SelectQueryBuilder<DB, 's
       selectFrom('dispatches')
         .select(fn.countAll<number>().as('count'))
         .whereRef('dispatches.siteId', '=', 'sites.id')
-        .where('dispatches.status', 'in', ['scheduled', 'inProgress'])
+        .where('dispatches.status', 'in', ACTIVE_STATUSES)
         .$asScalar()
         .$notNull()
         .as('activeDispatchCount'),
       selectFrom('dispatchRequests')
         .select(fn.countAll<number>().as('count'))
         .whereRef('dispatchRequests.siteId', '=', 'sites.id')
-        .where('dispatchRequests.status', 'in', ['open', 'offered'])
+        .where('dispatchRequests.status', 'in', UNMATCHED_STATUSES)
         .$asScalar()
         .$notNull()
         .as('openRequestCount'),

@@ -1,5 +1,6 @@
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { defineRoute, idParamsSchema, type Route } from '../../http/route.js';
+import { deleteSite } from './delete-site.js';
 import { getSite, listSites } from './read-sites.js';
 import { createSite, updateSite } from './save-site.js';
 import { siteInputSchema, siteSchema } from './schemas.js';
@@ -47,5 +48,14 @@ export const siteRoutes: Route[] = [
     body: siteInputSchema,
     response: siteSchema,
     handler: ({ context, user, params, body }) => updateSite(context, user, params.id, body),
+  }),
+  defineRoute({
+    operationId: 'deleteSite',
+    summary: 'Delete a site that has no active dispatch, and cancel its unmatched requests',
+    method: 'delete',
+    path: '/sites/{id}',
+    access: ['requester'],
+    params: idParamsSchema,
+    handler: ({ context, user, params }) => deleteSite(context, user, params.id),
   }),
 ];

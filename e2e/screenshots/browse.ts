@@ -1,0 +1,126 @@
+import type { Page, Schema } from '@/services/apiTypes';
+import { callApi, createAccount, createFixture, type TestAccount } from '../support/api';
+import { enableDeviceSetting, launchApp, openScreen, setOffline } from '../support/app';
+import { captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
+
+const EMPTY_PAGE = { items: [], nextCursor: null };
+const GYEONGGI = /^(Gyeonggi|경기)/;
+const HWASEONG = /^(Hwaseong|화성시)/;
+
+async function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name }).first().click();
+}
+
+async function scrollToList({ page, t }: SceneContext): Promise<void> {
+  await page.waitForLoadState('networkidle', { timeout: 1500 }).catch(() => {});
+  await page.getByRole('heading', { name: t('home.availableUnits') }).evaluate((heading) => {
+    heading.parentElement?.scrollIntoView();
+  });
+}
+
+async function openUnit({ page, account }: SceneContext): Promise<void> {
+  const { items } = await callApi<Page<Schema<'ListedEquipment'>>>(account, 'GET', '/equipment?kind=excavator');
+  await openScreen(page, 'EquipmentDetail', { equipmentId: items[0]!.id });
+}
+
+async function openProvince(context: SceneContext): Promise<void> {
+  await openScreen(context.page, 'RegionMap');
+  await context.page.getByTestId('map-area').getByRole('button', { name: GYEONGGI }).click();
+}
+
+async function openSavedSite({ page, account }: SceneContext): Promise<void> {
+  const { items } = await callApi<Page<Schema<'Site'>>>(account, 'GET', '/sites');
+  await openScreen(page, 'SiteForm', { siteId: items[0]!.id });
+}
+
+async function createRequesterWithSite(): Promise<TestAccount> {
+  const requester = await createAccount({ roles: ['requester'] });
+  await createFixture(requester, 'sites');
+  return requester;
+}
+
+captureScene('home', { login: 'requester' });
+captureScene('home-supplier', { login: 'supplier' });
+captureScene('home-approver', { login: 'approver' });
+captureScene('home-new-account', { login: () => createAccount({ roles: ['requester', 'supplier'] }) });
+captureScreenStates('home-list', {
+  login: 'requester',
+  request: '/equipment',
+  emptyResponse: EMPTY_PAGE,
+  open: scrollToList,
+});
+captureScene('home-districts', { login: 'requester', open: (context) => pressButton(context, GYEONGGI) });
+captureScene('home-cached', {
+  login: 'requester',
+  async open(context) {
+    await scrollToList(context);
+    await context.page.getByText(context.t('common.verification.verified')).first().waitFor();
+    await setOffline(context.page, true);
+    await pressButton(context, new RegExp(`^${context.t('home.newRequestShort')}$`));
+  },
+});
+
+for (const filter of ['kind', 'tonnage', 'dates'] as const) {
+  captureScene(`filter-${filter}`, {
+    login: 'requester',
+    async open(context) {
+      await pressButton(context, new RegExp(`^${context.t('common.kinds.excavator')} \\d+(대)?$`));
+      await pressButton(context, new RegExp(`^${context.t(`home.filters.${filter}`)}$`));
+    },
+  });
+}
+
+captureScreenStates('map', {
+  login: 'requester',
+  request: '/equipment/counts',
+  emptyResponse: { total: 0, byKind: {}, byRegion: {}, byDistrict: {} },
+  open: ({ page }) => openScreen(page, 'RegionMap'),
+});
+captureScene('map-districts', { login: 'requester', open: openProvince });
+captureScene('map-drawer', {
+  login: 'requester',
+  async open(context) {
+    await openProvince(context);
+    await pressButton(context, HWASEONG);
+  },
+});
+captureScene('map-unavailable', {
+  login: 'requester',
+  async open({ page }) {
+    await enableDeviceSetting(page, 'isMapUnavailable');
+    await launchApp(page);
+    await page.getByRole('tab').first().waitFor();
+    await openScreen(page, 'RegionMap');
+  },
+});
+
+captureScreenStates('equipment-detail', { login: 'requester', request: '/equipment/*-*', open: openUnit });
+
+captureScreenStates('sites', {
+  login: 'requester',
+  request: '/sites',
+  emptyResponse: EMPTY_PAGE,
+  open: ({ page }) => openScreen(page, 'Sites'),
+});
+captureScreenStates('site-form', { login: 'requester', request: '/sites/*', open: openSavedSite });
+captureScene('site-form-invalid', {
+  login: 'requester',
+  async open(context) {
+    await openScreen(context.page, 'SiteForm');
+    await pressButton(context, context.t('common.save'));
+  },
+});
+captureScene('site-form-province', {
+  login: 'requester',
+  async open(context) {
+    await openScreen(context.page, 'SiteForm');
+    await pressButton(context, context.t('common.location.province'));
+  },
+});
+captureScene('site-delete', {
+  login: createRequesterWithSite,
+  async open(context) {
+    await openSavedSite(context);
+    await pressButton(context, context.t('sites.deleteSite'));
+  },
+});

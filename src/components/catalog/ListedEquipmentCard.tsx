@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { EquipmentCard } from '@/components/equipment/EquipmentCard';
+import { VerificationBadge } from '@/components/equipment/VerificationBadge';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { ListedEquipment } from '@/services/catalogService';
+
+interface ListedEquipmentCardProps {
+  unit: ListedEquipment;
+  onPress: () => void;
+}
+
+export function ListedEquipmentCard({ unit, onPress }: ListedEquipmentCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatEquipment, formatRegion, formatWon } = useFormatters();
+  return (
+    <EquipmentCard
+      kind={unit.kind}
+      title={formatEquipment(unit.kind, unit.tonnage)}
+      subtitle={`${unit.model} · ${formatRegion(unit.region, unit.district)}`}
+      onPress={onPress}
+    >
+      <AppText variant="button" style={styles.rate}>
+        {formatWon(unit.dailyRate)}
+        <AppText variant="caption" color="textSecondary">
+          {` ${t('common.perDay')}`}
+        </AppText>
+      </AppText>
+      <VerificationBadge verification={unit.verification} />
+    </EquipmentCard>
+  );
+}
+
+const styles = StyleSheet.create({ rate: { flexGrow: 1 } });

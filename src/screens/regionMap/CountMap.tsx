@@ -1,0 +1,80 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAdapters } from '@/adapters/registry';
+import type { RegionCount } from '@/components/catalog/regionCounts';
+import type { RegionSelection } from '@/services/catalogService';
+import { CountMarker, DotMarker } from './CountMarker';
+import { getCamera, placeMarkers } from './mapLayout';
+import { getVisibleRegion, type Size } from './projection';
+import { useUnitCountLabel } from './useUnitCountLabel';
+
+/** The zoom is rounded to this step, so that the small drift of a pan does not move the markers. */
+const ZOOM_STEP = 0.1;
+
+interface CountMapProps {
+  size: Size;
+  /** How much of the map's lower part the open drawer hides. */
+  coveredHeight: number;
+  areas: RegionCount[];
+  selection: RegionSelection;
+  onSelect: (selection: RegionSelection) => void;
+}
+
+export function CountMap({ size, coveredHeight, areas, selection, onSelect }: CountMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView, Marker } = useAdapters().map;
+  const getUnitCountLabel = useUnitCountLabel();
+  const { region, district } = selection;
+  const [userZoom, setUserZoom] = useState({ region, zoom: 1 });
+  const zoom = userZoom.region === region ? userZoom.zoom : 1;
+
+  const markers = useMemo(() => {
+    // The selected district goes first, so that it always has room for its marker.
+    const orderedAreas = [...areas].sort(
+      (first, second) => Number(second.code === district) - Number(first.code === district),
+    );
+    return placeMarkers(orderedAreas, region, size, zoom);
+  }, [areas, region, district, size, zoom]);
+  const unplacedAreas = areas.filter((area) => !markers.some(({ code }) => code === area.code));
+  const selectedArea = areas.find(({ code }) => code === district);
+  const focus = selectedArea && coveredHeight > 0 ? { coordinate: selectedArea, coveredHeight } : undefined;
+  const camera = getCamera(region, size, focus);
+
+  function getMarkerLabel({ name, count }: RegionCount): string {
+    return t('home.map.marker', { region: name, units: getUnitCountLabel(count) });
+  }
+
+  return (
+    <MapView
+      region={getVisibleRegion(camera, size)}
+      accessibilityLabel={t('home.map.title')}
+      onRegionChange={({ longitudeDelta }) => {
+        const stepCount = Math.round(size.width / longitudeDelta / camera.scale / ZOOM_STEP);
+        setUserZoom({ region, zoom: stepCount * ZOOM_STEP });
+      }}
+      style={StyleSheet.absoluteFill}
+    >
+      {unplacedAreas.map((area) => (
+        <Marker
+          key={`dot-${area.code}`}
+          coordinate={{ latitude: area.latitude, longitude: area.longitude }}
+          accessibilityLabel={getMarkerLabel(area)}
+          onPress={() => onSelect(area.selection)}
+        >
+          <DotMarker />
+        </Marker>
+      ))}
+      {markers.map((marker) => (
+        <Marker
+          key={marker.code}
+          coordinate={marker.coordinate}
+          accessibilityLabel={getMarkerLabel(marker)}
+          onPress={() => onSelect(marker.selection)}
+        >
+          <CountMarker name={marker.name} count={marker.count} selected={marker.code === district} />
+        </Marker>
+      ))}
+    </MapView>
+  );
+}

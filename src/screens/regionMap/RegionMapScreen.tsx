@@ -1,0 +1,59 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NavigationHeader } from '@/components/common/NavigationHeader';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { useBackButton } from '@/components/overlay/useBackButton';
+import { useEquipmentCounts } from '@/hooks/useCatalog';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { ScreenProps } from '@/navigation/types';
+import type { RegionSelection } from '@/services/catalogService';
+import { useFilterStore } from '@/stores/useFilterStore';
+import { RegionExplorer } from './RegionExplorer';
+import { RegionStatistics } from './RegionStatistics';
+
+export function RegionMapScreen({ navigation }: ScreenProps<'RegionMap'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatProvince } = useFormatters();
+  const { filter } = useFilterStore();
+  const countsQuery = useEquipmentCounts(filter);
+  const [selection, setSelection] = useState<RegionSelection>({});
+  const [isListOpen, setIsListOpen] = useState(false);
+
+  function selectRegion(nextSelection: RegionSelection): void {
+    setSelection(nextSelection);
+    setIsListOpen(nextSelection.district !== undefined);
+  }
+
+  function goBackOneLevel(): void {
+    if (isListOpen) selectRegion({ region: selection.region });
+    else if (selection.region) selectRegion({});
+    else navigation.goBack();
+  }
+
+  useBackButton(useIsFocused(), goBackOneLevel);
+
+  return (
+    <Screen>
+      <NavigationHeader
+        title={selection.region ? formatProvince(selection.region) : t('home.map.title')}
+        onBack={goBackOneLevel}
+      />
+      <QueryView query={countsQuery}>
+        {(counts) => (
+          <>
+            <RegionStatistics counts={counts} selection={selection} />
+            <RegionExplorer
+              counts={counts}
+              selection={selection}
+              onSelect={selectRegion}
+              isListOpen={isListOpen}
+              onToggleList={setIsListOpen}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

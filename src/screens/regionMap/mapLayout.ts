@@ -1,0 +1,69 @@
+import type { Coordinate } from '@/adapters/map/types';
+import type { RegionCount } from '@/components/catalog/regionCounts';
+import { findProvince, PROVINCES } from '@/utils/regions';
+import { getMarkerSize } from './CountMarker';
+import { layOutMarkers, type Box } from './markerLayout';
+import { fitCamera, projectCoordinate, unprojectPoint, type Camera, type Size } from './projection';
+
+/** The strip at the map's right edge that the filter toolbar covers. */
+const TOOLBAR_WIDTH = 72;
+const EDGE_MARGIN = 6;
+/** Room for half a marker on each side of the outermost label points. */
+const FIT_MARGIN = { width: 76, height: 110 };
+const MAX_SCALE = 1400;
+/** Every province gets a marker. Districts leave more room, so that their markers stay near their true positions. */
+const MAX_COVERAGE = { provinces: 0.75, districts: 0.42 };
+
+export type PlacedMarker = RegionCount & Box & { coordinate: Coordinate };
+
+function getMarkerArea({ width, height }: Size): Size {
+  return { width: width - TOOLBAR_WIDTH - EDGE_MARGIN, height: height - 2 * EDGE_MARGIN };
+}
+
+/** Fits the country, or one province, into the part of the map that the toolbar leaves free. */
+function fitMarkerArea(provinceCode: string | undefined, mapSize: Size): Camera {
+  const areas = findProvince(provinceCode)?.districts ?? PROVINCES;
+  const { width, height } = getMarkerArea(mapSize);
+  return fitCamera(
+    areas.map(({ lat, lng }) => ({ latitude: lat, longitude: lng })),
+    { width: width - FIT_MARGIN.width, height: height - FIT_MARGIN.height },
+    MAX_SCALE,
+  );
+}
+
+/** Shows the country or a province. `focus` is centred instead, in the part above `coveredHeight`. */
+export function getCamera(
+  provinceCode: string | undefined,
+  mapSize: Size,
+  focus?: { coordinate: Coordinate; coveredHeight: number },
+): Camera {
+  const { center, scale } = fitMarkerArea(provinceCode, mapSize);
+  const { x, y } = focus ? projectCoordinate(focus.coordinate) : center;
+  const offset = { x: (TOOLBAR_WIDTH - EDGE_MARGIN) / 2, y: (focus?.coveredHeight ?? 0) / 2 };
+  return { center: { x: x + offset.x / scale, y: y + offset.y / scale }, scale };
+}
+
+/**
+ * Positions markers for the leading `areas` so that none overlap. `zoom` is 1 at the fitted camera; zooming in makes
+ * room for more of them. The result does not depend on panning, so markers stay still under the finger.
+ */
+export function placeMarkers(
+  areas: RegionCount[],
+  provinceCode: string | undefined,
+  mapSize: Size,
+  zoom: number,
+): PlacedMarker[] {
+  const camera = fitMarkerArea(provinceCode, mapSize);
+  const { center } = camera;
+  const scale = camera.scale * zoom;
+  const { width, height } = getMarkerArea(mapSize);
+  const boxes = areas.map((area) => {
+    const { x, y } = projectCoordinate(area);
+    return { ...area, ...getMarkerSize(area), x: (x - center.x) * scale, y: (y - center.y) * scale };
+  });
+  const maxCoverage = provinceCode ? MAX_COVERAGE.districts : MAX_COVERAGE.provinces;
+  return layOutMarkers(boxes, { width: width * zoom, height: height * zoom }, maxCoverage).map((box) => ({
+    ...box,
+    coordinate: unprojectPoint({ x: center.x + box.x / scale, y: center.y + box.y / scale }),
+  }));
+}

@@ -1,0 +1,67 @@
+import type { Point, Size } from './projection';
+
+/** A marker's centre and size, in screen points from the centre of the layout area. */
+export type Box = Point & Size;
+
+const GAP = 3;
+const MAX_ITERATION_COUNT = 400;
+/** Each push overshoots slightly, so that the iteration ends instead of approaching the gap forever. */
+const OVERSHOOT = 0.25;
+
+function getOverlap(first: Box, second: Box): Point {
+  return {
+    x: (first.width + second.width) / 2 + GAP - Math.abs(first.x - second.x),
+    y: (first.height + second.height) / 2 + GAP - Math.abs(first.y - second.y),
+  };
+}
+
+export function areOverlapping(first: Box, second: Box): boolean {
+  const overlap = getOverlap(first, second);
+  return overlap.x > 0 && overlap.y > 0;
+}
+
+/** Moves both boxes along the line between their centres, which keeps their compass direction from each other. */
+function pushApart(first: Box, second: Box): void {
+  const overlap = getOverlap(first, second);
+  const angle = Math.atan2(second.y - first.y, second.x - first.x);
+  const distance = Math.min(overlap.x, overlap.y) / 2 + OVERSHOOT;
+  first.x -= Math.cos(angle) * distance;
+  first.y -= Math.sin(angle) * distance;
+  second.x += Math.cos(angle) * distance;
+  second.y += Math.sin(angle) * distance;
+}
+
+function clampToArea(box: Box, area: Size): void {
+  const maxX = (area.width - box.width) / 2;
+  const maxY = (area.height - box.height) / 2;
+  box.x = Math.max(-maxX, Math.min(maxX, box.x));
+  box.y = Math.max(-maxY, Math.min(maxY, box.y));
+}
+
+/** Returns moved copies of `boxes` that do not overlap, or undefined if they do not fit into `area`. */
+function separateBoxes<Marker extends Box>(boxes: Marker[], area: Size): Marker[] | undefined {
+  const movedBoxes = boxes.map((box) => ({ ...box }));
+  const pairs = movedBoxes.flatMap((first, index) => movedBoxes.slice(index + 1).map((second) => ({ first, second })));
+  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
+    movedBoxes.forEach((box) => clampToArea(box, area));
+    let isSeparated = true;
+    for (const { first, second } of pairs) {
+      if (!areOverlapping(first, second)) continue;
+      pushApart(first, second);
+      isSeparated = false;
+    }
+    if (isSeparated) return movedBoxes;
+  }
+  return undefined;
+}
+
+/** Lays out as many of the leading `boxes` as fit while covering at most `maxCoverage` of `area`. */
+export function layOutMarkers<Marker extends Box>(boxes: Marker[], area: Size, maxCoverage: number): Marker[] {
+  for (let count = boxes.length; count > 0; count -= 1) {
+    const candidates = boxes.slice(0, count);
+    const coveredArea = candidates.reduce((sum, box) => sum + box.width * box.height, 0);
+    const layout = coveredArea <= area.width * area.height * maxCoverage && separateBoxes(candidates, area);
+    if (layout) return layout;
+  }
+  return [];
+}
