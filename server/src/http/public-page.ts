@@ -29,7 +29,8 @@ const STYLES = `
     color: #FFF; font-size: 22px; font-weight: 800; text-align: center; }
   main { max-width: 480px; margin: -44px auto 0; padding: 0 16px 32px; }
   section { margin-bottom: 12px; padding: 20px; border-radius: 16px; background: #FFF; box-shadow: 0 2px 8px #1A1A2E0F; }
-  .summary { padding-top: 28px; text-align: center; }
+  .summary { padding-top: 28px; }
+  .summary, footer { text-align: center; text-wrap: balance; }
   svg { width: 64px; height: 64px; padding: 16px; border-radius: 20px; }
   h1 { margin: 8px 0; font-size: 22px; line-height: 1.3; font-weight: 800; }
   h2 { font-size: 18px; }
@@ -46,7 +47,7 @@ const STYLES = `
   a { display: block; margin-top: 20px; padding: 15px; border-radius: 14px; background: #A0152D; color: #FFF;
     font-size: 17px; font-weight: 700; text-decoration: none; }
   a:active { background: #80011A; }
-  footer { padding: 4px 12px; color: #626B7B; font-size: 14px; text-align: center; }
+  footer { padding: 4px 12px; color: #626B7B; font-size: 14px; }
 `;
 
 const renderHtml = Handlebars.compile<PublicPage & { iconPath: string }>(`<!doctype html>

@@ -35,8 +35,8 @@ export async function listDownloads(
     .limit(limit + 1);
   if (cursor) {
     const sortKey = decodeCursor(timestampCursorSchema, cursor);
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('downloadedAt', 'downloads.id'), '<', tuple(...sortKey)),
+    query = query.where((builder) =>
+      builder(builder.refTuple('downloadedAt', 'downloads.id'), '<', builder.tuple(...sortKey)),
     );
   }
   return createPage(await query.execute(), limit, (download) => [download.downloadedAt, download.id]);

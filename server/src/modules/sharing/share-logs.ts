@@ -55,7 +55,9 @@ export async function listShareLogs(
     .limit(limit + 1);
   if (cursor) {
     const sortKey = decodeCursor(timestampCursorSchema, cursor);
-    query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('sentAt', 'shareLogs.id'), '<', tuple(...sortKey)));
+    query = query.where((builder) =>
+      builder(builder.refTuple('sentAt', 'shareLogs.id'), '<', builder.tuple(...sortKey)),
+    );
   }
   const shareLogs = (await query.execute()).map((row) => convertToShareLog(context, viewer, dispatch, row));
   return createPage(shareLogs, limit, (shareLog) => [shareLog.sentAt, shareLog.id]);

@@ -20,7 +20,7 @@ const FOOTER_TOP = CONTENT.bottom + 18;
 interface BlockLayout {
   /** The height that must be free on a page for the block to start there. */
   leadingHeight: number;
-  draw(cursor: PageCursor): void;
+  draw: (cursor: PageCursor) => void;
 }
 
 function layOutText(text: string, styleName: keyof typeof TEXT_STYLES): BlockLayout {
