@@ -1,10 +1,9 @@
-const path = require('node:path');
 const buildSettings = require('./buildSettings');
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+    ['module-resolver', { cwd: __dirname, alias: { '@': './src' } }],
     // zod 4 uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     // The worklets plugin must be last.
