@@ -74,7 +74,6 @@ create trigger dispatch_signatures_append_only before update or delete on dispat
 create table pinned_qual_docs (
   dispatch_id uuid not null references dispatches,
   qual_doc_id uuid not null references qual_docs,
-  expiry_alerted_at timestamptz(3),
   primary key (dispatch_id, qual_doc_id)
 );
 create index on pinned_qual_docs (qual_doc_id);
@@ -86,7 +85,9 @@ create table generated_docs (
   doc_type generated_doc_type not null,
   version integer not null,
   standing document_standing not null default 'current',
+  -- Names are copied from the accounts, whose names are erased when they are deleted.
   author_name text not null default '',
+  confirmer_name text not null default '',
   -- The work details that this version prints, if its type prints any.
   work_details jsonb,
   -- Null until the PDF has been rendered.
@@ -115,8 +116,8 @@ create index on generated_docs (approval_company_id, approval, requested_at, id)
 -- After a decision, only the standing may change.
 create trigger generated_docs_decided
   before delete or update of
-    dispatch_id, terms_id, doc_type, version, author_name, work_details, file_key, approval, approval_company_id,
-    requested_by, requested_at, approver_id, approver_name, is_self_approval, reviewed_file_key, reject_reason,
-    rejected_at, approved_at, created_at
+    dispatch_id, terms_id, doc_type, version, author_name, confirmer_name, work_details, file_key, approval,
+    approval_company_id, requested_by, requested_at, approver_id, approver_name, is_self_approval, reviewed_file_key,
+    reject_reason, rejected_at, approved_at, created_at
   on generated_docs
   for each row when (old.approval in ('approved', 'rejected')) execute function reject_row_change();

@@ -84,18 +84,3 @@ export const workDetailsSchema = z
   })
   .meta({ id: 'WorkDetails' });
 export type WorkDetails = z.infer<typeof workDetailsSchema>;
-
-const STANDARD_DAILY_HOURS = 8;
-
-function getDefaultOvertimeRate(dailyRate: number): number {
-  return Math.floor(dailyRate / STANDARD_DAILY_HOURS);
-}
-
-/** Returns the terms of `request` at `dailyRate`. A null `overtimeRate` takes the default. */
-export function getOfferedTerms(
-  request: Omit<HireTerms, 'dailyRate' | 'overtimeRate'> & { overtimeRate: number | null },
-  dailyRate: number,
-): HireTerms {
-  const overtimeRate = request.overtimeRate ?? getDefaultOvertimeRate(dailyRate);
-  return hireTermsSchema.parse({ ...request, dailyRate, overtimeRate });
-}

@@ -10,5 +10,5 @@ export const dispatchErrorStatuses = {
   startDateLocked: 422,
   excludesReportedWork: 422,
   noUnreportedDays: 422,
-  operatorNotEligible: 422,
+  replacementNotEligible: 422,
 } as const;

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.js';
 import type { DB, Dispatches, DispatchSide } from '../../db/generated/schema.js';
-import { createNotFoundError } from '../../http/api-error.js';
+import { ApiError, createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 
 export type DispatchRow = Selectable<Dispatches>;
@@ -41,6 +41,13 @@ export function getDispatchAccess(
 
 export function getOppositeSide(side: DispatchSide): DispatchSide {
   return side === 'requester' ? 'supplier' : 'requester';
+}
+
+/** Returns the side that the caller acts for, which is the requester's for an account with both. Throws 403 for none. */
+export function getActingSide({ actors }: DispatchAccess): DispatchSide {
+  const side = actors.find((actor) => actor !== 'approver');
+  if (!side) throw new ApiError('forbidden', "Only the dispatch's supplier or a requester of its company may do this.");
+  return side;
 }
 
 async function loadDispatch(

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
-import { getOfferedTerms } from '../../domain/terms.js';
 import { bookDispatch } from '../availability/bookings.js';
 import { issueChangedDocuments } from '../documents/issue-documents.js';
+import { buildHireTerms } from '../offers/hire-terms.js';
 import { pinCurrentQualDocs } from './pinned-qual-docs.js';
 import { getRememberedWorkDetails } from './remembered-details.js';
 import { buildTermsSnapshot, loadPartySource } from './terms-snapshot.js';
@@ -54,7 +54,7 @@ export async function createDispatch(
 
   const lessor = await loadPartySource(transaction, supplierId);
   const lessee = { ...(await loadPartySource(transaction, offer.senderId)), companyId: request.companyId };
-  const hire = getOfferedTerms(request, offer.dailyRate);
+  const hire = buildHireTerms(request, offer);
   const snapshot = await buildTermsSnapshot(transaction, { lessor, lessee, siteId, equipmentId, operatorId, hire });
   const { id: termsId } = await transaction
     .insertInto('dispatchTerms')

@@ -1,3 +1,32 @@
+import { getToday } from '../../clock.js';
+import type { AppContext } from '../../context.js';
+import { runInTransaction } from '../../db/database.js';
 import type { ModuleJobs } from '../../jobs/job.js';
+import { lapseRevisions } from './close-revision.js';
+import { DISPATCH_MACHINE } from './status.js';
 
-export const dispatchJobs: ModuleJobs = {};
+function advanceDispatchStatuses(context: AppContext): Promise<void> {
+  const today = getToday(context.clock);
+  const { start, complete } = DISPATCH_MACHINE;
+  return runInTransaction(context.db, async (transaction) => {
+    const completedDispatches = await transaction
+      .updateTable('dispatches')
+      .set({ status: complete.to })
+      .where('status', 'in', complete.from)
+      .where('endDate', '<', today)
+      .returning('id')
+      .execute();
+    const completedIds = completedDispatches.map(({ id }) => id);
+    await lapseRevisions(context, transaction, completedIds);
+    await transaction
+      .updateTable('dispatches')
+      .set({ status: start.to })
+      .where('status', 'in', start.from)
+      .where('startDate', '<=', today)
+      .execute();
+  });
+}
+
+export const dispatchJobs: ModuleJobs = {
+  scheduled: [{ name: 'advanceDispatchStatuses', schedule: 'daily', run: advanceDispatchStatuses }],
+};

@@ -1,7 +1,9 @@
 import type { Database } from '../../db/database.js';
-import type { DispatchStatus } from '../../db/generated/schema.js';
+import type { DispatchSide, DispatchStatus, TermsStatus } from '../../db/generated/schema.js';
 import type { StatusMachine } from '../../domain/status-machine.js';
 import type { DispatchActor } from './access.js';
+
+type RevisionActor = 'proposer' | 'counterparty' | 'system';
 
 export const ACTIVE_STATUSES: DispatchStatus[] = ['scheduled', 'inProgress'];
 
@@ -29,4 +31,17 @@ export async function startDispatch(transaction: Database, dispatch: { id: strin
     .where('id', '=', dispatch.id)
     .where('status', 'in', from)
     .execute();
+}
+
+export const REVISION_MACHINE: StatusMachine<'agree' | 'decline' | 'withdraw' | 'lapse', TermsStatus, RevisionActor> = {
+  agree: { from: ['proposed'], to: 'agreed', by: ['counterparty'] },
+  decline: { from: ['proposed'], to: 'declined', by: ['counterparty'] },
+  withdraw: { from: ['proposed'], to: 'withdrawn', by: ['proposer'] },
+  lapse: { from: ['proposed'], to: 'lapsed', by: ['system'] },
+};
+
+export function listRevisionActors(actors: DispatchActor[], proposedBy: DispatchSide): RevisionActor[] {
+  return actors
+    .filter((actor) => actor !== 'approver')
+    .map((side) => (side === proposedBy ? 'proposer' : 'counterparty'));
 }

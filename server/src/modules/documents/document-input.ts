@@ -33,12 +33,11 @@ async function loadSignatures(db: Database, termsId: string): Promise<GeneratedD
 }
 
 async function loadReport(context: AppContext, document: LoadedDocument): Promise<WorkReportInput['report']> {
-  const { photoBlobId, submittedAt, confirmerName, confirmedAt, ...report } = await context.db
+  const { photoBlobId, submittedAt, confirmedAt, ...report } = await context.db
     .selectFrom('workReports')
-    .innerJoin('users as confirmer', 'confirmer.id', 'workReports.confirmedBy')
     .leftJoin('files as photo', 'photo.key', 'workReports.photoKey')
     .select(['date', 'dayType', 'hours', 'overtime', 'description', 'submittedAt', 'confirmedAt'])
-    .select(['confirmer.displayName as confirmerName', 'photo.blobId as photoBlobId'])
+    .select('photo.blobId as photoBlobId')
     .where('workReports.id', '=', document.workReportId)
     .$narrowType<{ confirmedAt: Date }>()
     .executeTakeFirstOrThrow();
@@ -46,7 +45,7 @@ async function loadReport(context: AppContext, document: LoadedDocument): Promis
     ...report,
     photoJpeg: photoBlobId ? await context.fileStore.readBlob(photoBlobId) : null,
     submission: { signerName: document.authorName, signedAt: submittedAt },
-    confirmation: { signerName: confirmerName, signedAt: confirmedAt },
+    confirmation: { signerName: document.confirmerName, signedAt: confirmedAt },
   };
 }
 

@@ -15,7 +15,7 @@ import { recallApprovalRequests } from './status.js';
 
 type NewDocument = Pick<
   Insertable<GeneratedDocs>,
-  'dispatchId' | 'termsId' | 'docType' | 'standing' | 'authorName' | 'workReportId'
+  'dispatchId' | 'termsId' | 'docType' | 'standing' | 'authorName' | 'confirmerName' | 'workReportId'
 > & { workDetails?: WorkDetails };
 
 interface DocumentSource {
@@ -95,24 +95,26 @@ export async function voidProposedContract(transaction: Database, dispatchId: st
     .execute();
 }
 
-/** Issues the PDF of a confirmed report on the terms of its date, and returns the document's id. */
+/** Issues the PDF of a report whose row is already confirmed, on the terms of its date. Returns the document's id. */
 export async function createWorkReportDocument(
   context: AppContext,
   transaction: Database,
-  report: { id: string; dispatchId: string; date: string; submittedBy: string },
+  report: { id: string; dispatchId: string; date: string },
 ): Promise<string> {
   const { dispatchId } = report;
   const termsByDispatchId = await listAgreedTerms(transaction, [dispatchId]);
-  const submitter = await transaction
-    .selectFrom('users')
-    .select('displayName')
-    .where('id', '=', report.submittedBy)
+  const signerNames = await transaction
+    .selectFrom('workReports')
+    .innerJoin('users as submitter', 'submitter.id', 'workReports.submittedBy')
+    .innerJoin('users as confirmer', 'confirmer.id', 'workReports.confirmedBy')
+    .select(['submitter.displayName as authorName', 'confirmer.displayName as confirmerName'])
+    .where('workReports.id', '=', report.id)
     .executeTakeFirstOrThrow();
   return insertDocumentVersion(context, transaction, {
+    ...signerNames,
     dispatchId,
     termsId: getTermsOnDate(termsByDispatchId.get(dispatchId) ?? [], report.date).id,
     docType: 'workReport',
-    authorName: submitter.displayName,
     workReportId: report.id,
   });
 }

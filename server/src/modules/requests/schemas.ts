@@ -14,8 +14,8 @@ import {
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from './radius.js';
 
-const MAX_HIRE_DAYS = 731;
-const MAX_PAYMENT_DAYS = 60;
+export const MAX_HIRE_DAYS = 731;
+export const MAX_PAYMENT_DAYS = 60;
 
 export const DEFAULT_TERMS = {
   paymentDays: 30,

@@ -1,0 +1,62 @@
+import { getToday } from '../../clock.js';
+import type { AppContext } from '../../context.js';
+import { runInTransaction, type Database } from '../../db/database.js';
+import { ApiError } from '../../http/api-error.js';
+import type { CurrentUser } from '../../http/authentication.js';
+import { rebookDispatch } from '../availability/bookings.js';
+import { adoptProposedContract, issueChangedDocuments } from '../documents/issue-documents.js';
+import { getOppositeSide } from './access.js';
+import { beginRevisionAction, getRevisionForUser } from './close-revision.js';
+import { notifySide } from './mail.js';
+import { REVISION_AGREED_NOTICE } from './notices.js';
+import { pinCurrentQualDocs } from './pinned-qual-docs.js';
+import { findDateError, getEffectiveDate, requireAvailability } from './revision-rules.js';
+import { signTerms } from './signatures.js';
+
+/** Locks the unit and the operator before the dispatch, in the same order as an offer's acceptance. */
+async function lockRevisedSupply(transaction: Database, user: CurrentUser, revisionId: string): Promise<void> {
+  const { equipmentId, snapshot } = await getRevisionForUser(transaction, user, revisionId);
+  await transaction.selectFrom('equipment').select('id').where('id', '=', equipmentId).forNoKeyUpdate().execute();
+  await transaction
+    .selectFrom('operators')
+    .select('id')
+    .where('id', '=', snapshot.operator.id)
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Adds the second signature and applies the revision. Reports and bookings may have changed since it was proposed. */
+export function agreeToRevision(context: AppContext, user: CurrentUser, revisionId: string): Promise<void> {
+  return runInTransaction(context.db, async (transaction) => {
+    await lockRevisedSupply(transaction, user, revisionId);
+    const { dispatch, revision } = await beginRevisionAction(transaction, user, revisionId, 'agree');
+    const { id: dispatchId, equipmentId, workDetails } = dispatch;
+    const { id: termsId, snapshot, proposedBy } = revision;
+    const changes = {
+      startDate: snapshot.hire.startDate,
+      endDate: snapshot.hire.endDate,
+      operatorId: snapshot.operator.id,
+    };
+
+    const effectiveFrom = await getEffectiveDate(transaction, dispatchId, changes.startDate);
+    const dateError = findDateError(dispatch, changes, { today: getToday(context.clock), effectiveFrom });
+    if (dateError) throw new ApiError('revisionOutdated', dateError.message);
+    await requireAvailability(context, transaction, dispatch, { snapshot, effectiveFrom });
+
+    await transaction
+      .updateTable('dispatchTerms')
+      .set({ status: revision.status, effectiveFrom, respondedAt: context.clock.getNow() })
+      .where('id', '=', termsId)
+      .execute();
+    await signTerms(context, transaction, user, { termsId, side: getOppositeSide(proposedBy) });
+    await transaction.updateTable('dispatches').set(changes).where('id', '=', dispatchId).execute();
+    await rebookDispatch(transaction, { ...changes, dispatchId, equipmentId }, effectiveFrom);
+    await pinCurrentQualDocs(transaction, dispatchId, [changes.operatorId]);
+
+    await adoptProposedContract(transaction, dispatchId);
+    const authorName = snapshot.lessee.contactName;
+    await issueChangedDocuments(context, transaction, { dispatchId, termsId, snapshot, workDetails, authorName });
+    const revisedDispatch = { ...dispatch, ...changes };
+    await notifySide(context, transaction, { dispatch: revisedDispatch, side: proposedBy }, REVISION_AGREED_NOTICE);
+  });
+}

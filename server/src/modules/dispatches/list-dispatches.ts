@@ -1,0 +1,63 @@
+import type { AppContext } from '../../context.js';
+import { formatCapacity } from '../../domain/equipment.js';
+import type { CurrentUser } from '../../http/authentication.js';
+import { createPage, decodeCursor, timestampCursorSchema, type Page } from '../../http/pagination.js';
+import { getDispatchAccess, isDispatchParty } from './access.js';
+import type { DispatchListQuery, DispatchSummary } from './schemas.js';
+
+/** Lists the caller's dispatches on both sides, newest first. */
+export async function listDispatches(
+  { db }: AppContext,
+  user: CurrentUser,
+  { status, cursor, limit }: DispatchListQuery,
+): Promise<Page<DispatchSummary>> {
+  let pageQuery = db.selectFrom('dispatches').selectAll().where(isDispatchParty(user));
+  if (status) pageQuery = pageQuery.where('status', '=', status);
+  if (cursor) {
+    const [createdAt, id] = decodeCursor(timestampCursorSchema, cursor);
+    pageQuery = pageQuery.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('createdAt', 'id'), '<', tuple(createdAt, id)),
+    );
+  }
+  pageQuery = pageQuery
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
+
+  const rows = await db
+    .selectFrom(pageQuery.as('page'))
+    .selectAll('page')
+    .select(({ selectFrom, exists }) => {
+      const terms = selectFrom('dispatchTerms').whereRef('dispatchId', '=', 'page.id');
+      const documents = selectFrom('generatedDocs').select('id').whereRef('dispatchId', '=', 'page.id');
+      return [
+        terms
+          .select('snapshot')
+          .where('status', '=', 'agreed')
+          .orderBy('revision', 'desc')
+          .limit(1)
+          .$asScalar()
+          .$notNull()
+          .as('snapshot'),
+        terms.select('proposedBy').where('status', '=', 'proposed').as('proposedBy'),
+        exists(documents.where('fileKey', 'is', null))
+          .$castTo<boolean>()
+          .as('documentsPending'),
+      ];
+    })
+    .orderBy('page.createdAt', 'desc')
+    .orderBy('page.id', 'desc')
+    .execute();
+
+  const summaries = rows.map(({ snapshot: { equipment, site, lessor, lessee }, ...dispatch }) => ({
+    ...dispatch,
+    sides: getDispatchAccess(user, dispatch).sides,
+    kind: equipment.kind,
+    capacity: formatCapacity(equipment.tonnage),
+    tonnage: equipment.tonnage,
+    siteName: site.name,
+    supplierCompanyName: lessor.companyName,
+    requesterCompanyName: lessee.companyName,
+  }));
+  return createPage(summaries, limit, ({ createdAt, id }) => [createdAt, id]);
+}

@@ -1,0 +1,88 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { AppContext } from '../../context.js';
+import type { Database } from '../../db/database.js';
+import { addCalendarDays, countDays, type DateRange } from '../../domain/calendar.js';
+import type { TermsSnapshot } from '../../domain/terms.js';
+import { createFieldError, type ApiError } from '../../http/api-error.js';
+import { isEquipmentFree, isOperatorFree } from '../availability/bookings.js';
+import { listEligibleOperators } from '../offers/eligible-operators.js';
+import { MAX_HIRE_DAYS } from '../requests/schemas.js';
+import type { DispatchRow } from './access.js';
+import { termsFieldSchema, type TermsField } from './schemas.js';
+
+export function listChangedFields(before: TermsSnapshot, after: TermsSnapshot): TermsField[] {
+  const beforeValues = { ...before, ...before.hire };
+  const afterValues = { ...after, ...after.hire };
+  return termsFieldSchema.options.filter((field) => !isDeepStrictEqual(beforeValues[field], afterValues[field]));
+}
+
+/** Returns the day after the last reported one, or `startDate` while nothing is reported. */
+export async function getEffectiveDate(db: Database, dispatchId: string, startDate: string): Promise<string> {
+  const { lastReportedDate } = await db
+    .selectFrom('workReports')
+    .select((builder) => builder.fn.max<string | null>('date').as('lastReportedDate'))
+    .where('dispatchId', '=', dispatchId)
+    .executeTakeFirstOrThrow();
+  return lastReportedDate ? addCalendarDays(lastReportedDate, 1) : startDate;
+}
+
+/** Returns the error that forbids moving `dispatch` to the given dates, if there is one. */
+export function findDateError(
+  dispatch: DispatchRow,
+  { startDate, endDate }: DateRange,
+  { today, effectiveFrom }: { today: string; effectiveFrom: string },
+): ApiError | undefined {
+  if (startDate !== dispatch.startDate) {
+    if (dispatch.status !== 'scheduled') {
+      return createFieldError('startDate', 'startDateLocked', 'startDate cannot change once the dispatch has started.');
+    }
+    if (startDate < today) return createFieldError('startDate', 'dateInPast', `startDate is before ${today}.`);
+  }
+  if (endDate < startDate) return createFieldError('endDate', 'endBeforeStart', `endDate is before ${startDate}.`);
+  if (countDays({ startDate, endDate }) > MAX_HIRE_DAYS) {
+    return createFieldError('endDate', 'hirePeriodTooLong', `The hire is longer than ${MAX_HIRE_DAYS} days.`);
+  }
+  if (addCalendarDays(endDate, 1) < effectiveFrom) {
+    return createFieldError('endDate', 'excludesReportedWork', 'endDate is before the last reported day.');
+  }
+  if (endDate !== dispatch.endDate && endDate < today) {
+    return createFieldError('endDate', 'dateInPast', `endDate is before ${today}.`);
+  }
+  return undefined;
+}
+
+/** Throws unless the unit and the operator of `snapshot` can work from `effectiveFrom` to its end date. */
+export async function requireAvailability(
+  context: AppContext,
+  transaction: Database,
+  dispatch: DispatchRow,
+  { snapshot, effectiveFrom }: { snapshot: TermsSnapshot; effectiveFrom: string },
+): Promise<void> {
+  const { operator, equipment, hire } = snapshot;
+  const isNewOperator = operator.id !== dispatch.operatorId;
+  const range = { startDate: effectiveFrom, endDate: hire.endDate, ignoredDispatchId: dispatch.id };
+  if (range.endDate < range.startDate) {
+    if (isNewOperator) throw createFieldError('operatorId', 'noUnreportedDays', 'Every hire date is already reported.');
+    return;
+  }
+
+  const { isUnitFree, isCurrentOperatorFree } = await transaction
+    .selectFrom('dispatches')
+    .select(isEquipmentFree(range, 'dispatches.equipmentId').as('isUnitFree'))
+    .select(isOperatorFree(range, 'dispatches.operatorId').as('isCurrentOperatorFree'))
+    .where('id', '=', dispatch.id)
+    .executeTakeFirstOrThrow();
+  const dates = `between ${range.startDate} and ${range.endDate}`;
+  if (!isUnitFree) throw createFieldError('endDate', 'equipmentBooked', `The unit has another booking ${dates}.`);
+  if (!isNewOperator) {
+    if (isCurrentOperatorFree) return;
+    throw createFieldError('endDate', 'operatorBooked', `The operator has another booking ${dates}.`);
+  }
+
+  const criteria = { ...range, kind: equipment.kind, supplierId: dispatch.supplierId };
+  const eligibleOperators = await listEligibleOperators(context, transaction, criteria);
+  if (!eligibleOperators.some(({ id }) => id === operator.id)) {
+    const detail = `Operator ${operator.id} is not the supplier's, or not verified, licensed and free ${dates}.`;
+    throw createFieldError('operatorId', 'replacementNotEligible', detail);
+  }
+}
