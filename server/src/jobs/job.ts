@@ -25,10 +25,18 @@ export interface ModuleJobs {
  * Enqueues `job` atomically with the change in `transaction`. A waiting job for the same `rowId` is replaced, and so is
  * one that a crashed worker still holds.
  */
-export async function enqueueJob(transaction: Database, job: QueuedJob, rowId: string): Promise<void> {
+export async function enqueueJob(
+  transaction: Database,
+  job: QueuedJob,
+  rowId: string,
+  { delaySeconds = 0 }: { delaySeconds?: number } = {},
+): Promise<void> {
   await sql`
     select graphile_worker.add_job(
-      ${job.name}, json_build_object('rowId', ${rowId}::text), job_key => ${`${job.name}:${rowId}`}
+      ${job.name},
+      json_build_object('rowId', ${rowId}::text),
+      job_key => ${`${job.name}:${rowId}`},
+      run_at => now() + make_interval(secs => ${delaySeconds})
     )
   `.execute(transaction);
 }

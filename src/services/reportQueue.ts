@@ -1,0 +1,74 @@
+import { nanoid } from 'nanoid/non-secure';
+import { getAdapters } from '@/adapters/registry';
+import type { LocalFile } from '@/adapters/types';
+import { queryClient } from './queryClient';
+import type { WorkReportInput } from './workReportService';
+
+export interface ReportDraft {
+  dispatchId: string;
+  siteName: string;
+  input: WorkReportInput;
+  /** A photo on the device. `input.photoKey` is set once it has been uploaded. */
+  photo: LocalFile | null;
+}
+
+export interface QueuedReport extends ReportDraft {
+  /** Also the submission's idempotency key, so a replay after a lost response stores nothing twice. */
+  id: string;
+  /** The error code with which the server refused the report. It then waits for an edit. */
+  refusalCode: string | null;
+}
+
+/** Serialises the read-modify-write cycles of the form and the replay. */
+let lastUpdate: Promise<unknown> = Promise.resolve();
+
+/** Each account has its own queue, which survives signing out. */
+function getStorageKey(userId: string): string {
+  return `reportQueue:${userId}`;
+}
+
+export function getQueueQueryKey(userId: string): string[] {
+  return ['reportQueue', userId];
+}
+
+/** Returns the reports in the order in which they were written. */
+export async function readQueue(userId: string): Promise<QueuedReport[]> {
+  const storedQueue = await getAdapters().storage.getItem(getStorageKey(userId));
+  return storedQueue ? (JSON.parse(storedQueue) as QueuedReport[]) : [];
+}
+
+function updateQueue(userId: string, computeQueue: (reports: QueuedReport[]) => QueuedReport[]): Promise<void> {
+  const { storage, fileSystem } = getAdapters();
+  const update = lastUpdate.then(async () => {
+    const previousReports = await readQueue(userId);
+    const reports = computeQueue(previousReports);
+    await storage.setItem(getStorageKey(userId), JSON.stringify(reports));
+    queryClient.setQueryData(getQueueQueryKey(userId), reports);
+
+    for (const { id, photo } of previousReports) {
+      const isRemoved = !reports.some((report) => report.id === id);
+      if (photo && isRemoved) await fileSystem.deleteFile(await fileSystem.resolvePersistedFile(photo));
+    }
+  });
+  lastUpdate = update.catch(() => undefined);
+  return update;
+}
+
+/** Resolves once the report and its photo are stored. It replaces the queued report with `replacedId`. */
+export async function enqueueReport(userId: string, draft: ReportDraft, replacedId?: string): Promise<void> {
+  const photo = draft.photo && (await getAdapters().fileSystem.persistFile(draft.photo));
+  const report: QueuedReport = { ...draft, photo, id: nanoid(), refusalCode: null };
+  await updateQueue(userId, (reports) => [...reports.filter(({ id }) => id !== replacedId), report]);
+}
+
+export function updateQueuedReport(userId: string, id: string, changes: Partial<QueuedReport>): Promise<void> {
+  return updateQueue(userId, (reports) => reports.map((report) => (report.id === id ? { ...report, ...changes } : report)));
+}
+
+export function removeQueuedReport(userId: string, id: string): Promise<void> {
+  return updateQueue(userId, (reports) => reports.filter((report) => report.id !== id));
+}
+
+export function discardQueuedReports(userId: string): Promise<void> {
+  return updateQueue(userId, () => []);
+}
