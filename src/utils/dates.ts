@@ -76,3 +76,8 @@ export function clampDate(date: string, minimumDate?: string, maximumDate?: stri
   if (minimumDate && date < minimumDate) return minimumDate;
   return maximumDate && date > maximumDate ? maximumDate : date;
 }
+
+/** Returns the `YYYY-MM` month of `date`. */
+export function getMonth(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
