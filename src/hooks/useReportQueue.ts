@@ -1,7 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { getAdapters } from '@/adapters/registry';
-import type { LocalFile } from '@/adapters/types';
 import {
   enqueueReport,
   getQueueQueryKey,
@@ -36,10 +34,6 @@ export function useEnqueueReport(): (draft: ReportDraft, replacedId?: string) =>
 export function useDiscardQueuedReport(options: ActionOptions<void, string>): Action<string> {
   const { id: userId } = useCurrentUser();
   return useAction((id: string) => removeQueuedReport(userId, id), { ...options, invalidates: false });
-}
-
-export function resolveQueuedPhoto({ photo }: QueuedReport): Promise<LocalFile | null> {
-  return photo ? getAdapters().fileSystem.resolvePersistedFile(photo) : Promise.resolve(null);
 }
 
 /** Sends waiting reports when one is added, when the connection returns, and at intervals after a failure. */

@@ -33,8 +33,14 @@ export function getQueueQueryKey(userId: string): string[] {
 
 /** Returns the reports in the order in which they were written. */
 export async function readQueue(userId: string): Promise<QueuedReport[]> {
-  const storedQueue = await getAdapters().storage.getItem(getStorageKey(userId));
-  return storedQueue ? (JSON.parse(storedQueue) as QueuedReport[]) : [];
+  const { storage, fileSystem } = getAdapters();
+  const reports = JSON.parse((await storage.getItem(getStorageKey(userId))) ?? '[]') as QueuedReport[];
+  return Promise.all(
+    reports.map(async (report) => ({
+      ...report,
+      photo: report.photo && (await fileSystem.resolvePersistedFile(report.photo)),
+    })),
+  );
 }
 
 function updateQueue(userId: string, computeQueue: (reports: QueuedReport[]) => QueuedReport[]): Promise<void> {
@@ -47,7 +53,7 @@ function updateQueue(userId: string, computeQueue: (reports: QueuedReport[]) => 
 
     for (const { id, photo } of previousReports) {
       const isRemoved = !reports.some((report) => report.id === id);
-      if (photo && isRemoved) await fileSystem.deleteFile(await fileSystem.resolvePersistedFile(photo));
+      if (photo && isRemoved) await fileSystem.deleteFile(photo);
     }
   });
   lastUpdate = update.catch(() => undefined);

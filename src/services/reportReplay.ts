@@ -1,4 +1,3 @@
-import { getAdapters } from '@/adapters/registry';
 import { ApiError, isTransientError } from './apiError';
 import { queryClient } from './queryClient';
 import { readQueue, removeQueuedReport, updateQueuedReport, type QueuedReport } from './reportQueue';
@@ -24,7 +23,7 @@ function getRefusalCode(error: unknown): string {
  */
 async function sendNextRequest(userId: string, { id, dispatchId, input, photo }: QueuedReport): Promise<void> {
   if (photo && !input.photoKey) {
-    const photoKey = await uploadWorkPhoto(await getAdapters().fileSystem.resolvePersistedFile(photo));
+    const photoKey = await uploadWorkPhoto(photo);
     return updateQueuedReport(userId, id, { input: { ...input, photoKey } });
   }
   await submitWorkReport(dispatchId, input, id);

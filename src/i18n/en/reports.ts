@@ -41,7 +41,6 @@ export const reports = {
   },
   counts: { confirmed: 'Confirmed', submitted: 'To confirm', missing: 'To report' },
   write: 'Write a report',
-  writeFor: 'Write the report for {{date}}',
   correct: 'Correct the report',
   openDocument: 'Open the PDF',
   confirm: 'Confirm',

@@ -44,7 +44,6 @@ export const reports: Translation<typeof english> = {
   },
   counts: { confirmed: '확인 완료', submitted: '확인 대기', missing: '작성 필요' },
   write: '작업일보 작성',
-  writeFor: '{{date}} 작업일보 작성',
   correct: '일보 수정',
   openDocument: 'PDF 보기',
   confirm: '확인',

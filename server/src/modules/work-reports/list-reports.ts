@@ -48,9 +48,6 @@ export async function listWorkReports(
   user: CurrentUser,
   dispatchId: string,
 ): Promise<WorkReportList> {
-  const { actors, status } = await getDispatchForUser(db, user, dispatchId);
-  return {
-    items: await selectReports(db, { 'workReports.dispatchId': dispatchId }, actors),
-    allowedActions: actors.includes('supplier') && status !== 'cancelled' ? ['submit'] : [],
-  };
+  const { actors } = await getDispatchForUser(db, user, dispatchId);
+  return { items: await selectReports(db, { 'workReports.dispatchId': dispatchId }, actors) };
 }

@@ -68,7 +68,6 @@ export type WorkReport = z.infer<typeof workReportSchema>;
 export const workReportListSchema = z
   .object({
     items: z.array(workReportSchema).meta({ description: 'Latest date first; at most one per hire date.' }),
-    allowedActions: z.array(z.enum(['submit'])),
   })
   .meta({ id: 'WorkReportList' });
 export type WorkReportList = z.infer<typeof workReportListSchema>;

@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionFooter } from '@/components/common/ActionFooter';
+import { InlineError } from '@/components/common/InlineError';
+import { ChipField } from '@/components/form/ChipField';
+import { DateField } from '@/components/form/DateField';
+import { FormBody } from '@/components/form/FormScreen';
+import { NumberStepper } from '@/components/form/NumberStepper';
+import { TextField } from '@/components/form/TextField';
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { useOverlay } from '@/components/overlay/overlayContext';
+import { DAY_TYPES, DEFAULT_HOURS } from '@/constants/workReports';
+import { LIMITS } from '@/generated/limits';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useEnqueueReport } from '@/hooks/useReportQueue';
+import { ApiError, type FieldError } from '@/services/apiError';
+import type { Schema } from '@/services/apiTypes';
+import { DiscardReportButton } from './DiscardReportButton';
+import { HireSummary } from './HireSummary';
+import { PhotoField } from './PhotoField';
+import type { ReportDay } from './reportDays';
+import { createDraft, getInitialValues, type ReportFormValues } from './reportFormValues';
+import { ReportProblem } from './ReportProblem';
+
+const HOUR_STEP = 0.5;
+
+interface WorkReportFormProps {
+  dispatch: Schema<'Dispatch'>;
+  initialDate: string;
+  maximumDate: string;
+  getDay: (date: string) => ReportDay;
+}
+
+export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: WorkReportFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSnackbar } = useOverlay();
+  const isOnline = useIsOnline();
+  const enqueueReport = useEnqueueReport();
+  // Fixed when the form opens, so that a correction replaces only the version that the supplier saw.
+  const [editedDay] = useState(() => getDay(initialDate));
+  const form = useForm({ defaultValues: getInitialValues(editedDay) });
+  const { control } = form;
+  const [date, dayType, hours, overtime] = useWatch({ control, name: ['date', 'dayType', 'hours', 'overtime'] });
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const isWorked = dayType !== 'notWorked';
+
+  function closeForm(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  /** The server's answer can be days away, so the mistakes that the controls allow are caught here. */
+  function listFieldErrors(values: ReportFormValues): FieldError[] {
+    const errors: FieldError[] = [];
+    const limit = LIMITS.maxReportDescriptionLength;
+    if (values.date !== editedDay.date && getDay(values.date).status !== 'missing') {
+      errors.push({ field: 'date', code: 'reportExists' });
+    }
+    if (values.description.trim() === '') errors.push({ field: 'description', code: 'required' });
+    if (values.description.length > limit) errors.push({ field: 'description', code: 'tooLong', limit });
+    return errors;
+  }
+
+  const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
+    const fieldErrors = listFieldErrors(values);
+    if (fieldErrors.length > 0) throw new ApiError('validationFailed', { fieldErrors });
+    await enqueueReport(createDraft(dispatch, values, editedDay.report?.version), editedDay.queuedReport?.id);
+    showSnackbar(
+      isOnline
+        ? { variant: 'success', message: t('reports.queuedOnline') }
+        : { variant: 'offline', message: t('reports.queuedOffline'), detail: t('reports.queuedOfflineDetail') },
+    );
+    closeForm();
+  });
+
+  function suggestHours(): void {
+    const selectedDayType = form.getValues('dayType');
+    form.setValue('hours', DEFAULT_HOURS[selectedDayType]);
+    if (selectedDayType === 'notWorked') form.setValue('overtime', 0);
+  }
+
+  const submitLabel = isWorked ? t('reports.submitHours', { hours: hours + overtime }) : t('reports.submit');
+  const stepperProps = { control, step: HOUR_STEP, unit: t('reports.hourUnit') };
+
+  return (
+    <FormBody
+      footer={
+        <ActionFooter
+          hint={{ icon: CloudUpload, text: t('reports.offlineHint') }}
+          primary={{ label: submitLabel, loading: isSubmitting, onPress: submit }}
+        >
+          <InlineError message={errorMessage} />
+        </ActionFooter>
+      }
+    >
+      <HireSummary dispatch={dispatch} date={date} />
+      <ReportProblem day={getDay(editedDay.date)} />
+      <DateField
+        control={control}
+        name="date"
+        label={t('reports.date')}
+        hint={t('reports.dateHint')}
+        minimumDate={dispatch.startDate}
+        maximumDate={maximumDate}
+        disabled={editedDay.report !== undefined}
+      />
+      <ChipField
+        control={control}
+        name="dayType"
+        label={t('reports.dayType')}
+        options={DAY_TYPES.map((value) => ({ value, label: t(`reports.dayTypes.${value}`) }))}
+        onSelect={suggestHours}
+      />
+      {isWorked && (
+        <>
+          <NumberStepper {...stepperProps} name="hours" label={t('reports.hours')} min={HOUR_STEP} max={LIMITS.maxReportHours} />
+          <NumberStepper {...stepperProps} name="overtime" label={t('reports.overtime')} min={0} max={LIMITS.maxReportOvertime} />
+        </>
+      )}
+      <TextField
+        control={control}
+        name="description"
+        label={t(isWorked ? 'reports.description' : 'reports.notWorkedReason')}
+        multiline
+      />
+      <Controller
+        control={control}
+        name="photo"
+        render={({ field }) => <PhotoField photo={field.value} onChange={field.onChange} />}
+      />
+      {editedDay.queuedReport && <DiscardReportButton reportId={editedDay.queuedReport.id} onDiscard={closeForm} />}
+    </FormBody>
+  );
+}
