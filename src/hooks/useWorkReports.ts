@@ -18,7 +18,10 @@ export function useWorkReports(dispatchId: string): UseQueryResult<Schema<'WorkR
   });
 }
 
-export function useConfirmReports(dispatchId: string, options: ActionOptions<void, WorkReport[]>): Action<WorkReport[]> {
+export function useConfirmReports(
+  dispatchId: string,
+  options: ActionOptions<void, WorkReport[]>,
+): Action<WorkReport[]> {
   return useAction((reports: WorkReport[]) => confirmWorkReports(dispatchId, reports), options);
 }
 

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from '@/components/common/TabBar';
 import { useAccountQuery } from '@/hooks/useAccount';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useReportReplay } from '@/hooks/useReportQueue';
 import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
 import { MyEquipmentScreen } from '@/screens/fleet/MyEquipmentScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -39,6 +40,7 @@ export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const { roles } = useCurrentUser();
   useAccountQuery();
+  useReportReplay();
 
   function getTabOptions(name: keyof TabParams): BottomTabNavigationOptions {
     const Icon = TAB_ICONS[name];

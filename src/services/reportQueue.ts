@@ -68,7 +68,9 @@ export async function enqueueReport(userId: string, draft: ReportDraft, replaced
 }
 
 export function updateQueuedReport(userId: string, id: string, changes: Partial<QueuedReport>): Promise<void> {
-  return updateQueue(userId, (reports) => reports.map((report) => (report.id === id ? { ...report, ...changes } : report)));
+  return updateQueue(userId, (reports) =>
+    reports.map((report) => (report.id === id ? { ...report, ...changes } : report)),
+  );
 }
 
 export function removeQueuedReport(userId: string, id: string): Promise<void> {

@@ -11,7 +11,11 @@ export function fetchWorkReports(dispatchId: string, signal: AbortSignal): Promi
   return api.get('/dispatches/{id}/work-reports', { path: { id: dispatchId }, signal });
 }
 
-export function submitWorkReport(dispatchId: string, body: WorkReportInput, idempotencyKey: string): Promise<WorkReport> {
+export function submitWorkReport(
+  dispatchId: string,
+  body: WorkReportInput,
+  idempotencyKey: string,
+): Promise<WorkReport> {
   return api.post('/dispatches/{id}/work-reports', { path: { id: dispatchId }, body, idempotencyKey });
 }
 

@@ -12,11 +12,14 @@ import { useChoices, type ChoicesProps } from './useChoices';
 interface ChipFieldProps<Values extends FieldValues> extends ChoicesProps<Values> {
   options: readonly Option<string>[];
   hint?: string;
+  /** Called after the form's value has changed. */
+  onSelect?: () => void;
 }
 
 export function ChipField<Values extends FieldValues>({
   options,
   hint,
+  onSelect,
   ...choicesProps
 }: ChipFieldProps<Values>): ReactElement {
   const { label, errorMessage, isChosen, chooseValue } = useChoices(choicesProps);
@@ -31,7 +34,10 @@ export function ChipField<Values extends FieldValues>({
             key={option.value}
             label={option.label}
             selected={isChosen(option.value)}
-            onPress={() => chooseValue(option.value)}
+            onPress={() => {
+              chooseValue(option.value);
+              onSelect?.();
+            }}
           />
         ))}
       </ChipRow>

@@ -56,7 +56,12 @@ export function MonthlyStatementList({ side, month }: { side: StatementSide; mon
         <LabelValueRow label={t('billing.outstanding')} value={formatWon(data.outstandingAmount)} />
       </TotalsCard>
       <ChipRow wrap>
-        <Chip variant="outline" label={t('billing.groupBySite')} selected={isGroupedBySite} onPress={() => setIsGroupedBySite(true)} />
+        <Chip
+          variant="outline"
+          label={t('billing.groupBySite')}
+          selected={isGroupedBySite}
+          onPress={() => setIsGroupedBySite(true)}
+        />
         <Chip
           variant="outline"
           label={t(`billing.groupByCompany.${side}`)}

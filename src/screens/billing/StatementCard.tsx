@@ -48,7 +48,12 @@ export function StatementCard({ statement, title, subtitle, amount }: StatementC
         </View>
       </View>
       {unconfirmedCount > 0 && (
-        <NoticeRow flush tone="warning" icon={ClipboardClock} text={t('billing.unconfirmedCount', { count: unconfirmedCount })} />
+        <NoticeRow
+          flush
+          tone="warning"
+          icon={ClipboardClock}
+          text={t('billing.unconfirmedCount', { count: unconfirmedCount })}
+        />
       )}
     </Card>
   );

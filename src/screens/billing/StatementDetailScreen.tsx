@@ -33,7 +33,9 @@ function StatementOverview({ statement }: { statement: Statement }): ReactElemen
     <>
       <TotalsCard totals={totals} badge={<StatementBadge status={status} />}>
         <IconText icon={ArrowLeftRight} text={`${statement.supplierName} · ${statement.customerName}`} />
-        {dueDate && <IconText icon={CalendarClock} text={t('billing.dueDate', { date: formatDate(dueDate, 'long') })} />}
+        {dueDate && (
+          <IconText icon={CalendarClock} text={t('billing.dueDate', { date: formatDate(dueDate, 'long') })} />
+        )}
         {paidAmount > 0 && outstandingAmount > 0 && (
           <>
             <LabelValueRow label={t('billing.paidAmount')} value={formatWon(paidAmount)} />

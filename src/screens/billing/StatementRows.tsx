@@ -20,7 +20,8 @@ export function StatementRows({ statement }: { statement: Statement }): ReactEle
     title: string;
     subtitle: string;
   } {
-    const itemName = item === 'overtime' || item === 'transport' ? t(`billing.items.${item}`) : t(`reports.dayTypes.${item}`);
+    const itemName =
+      item === 'overtime' || item === 'transport' ? t(`billing.items.${item}`) : t(`reports.dayTypes.${item}`);
     const duration = item === 'overtime' ? ` ${t('reports.hourCount', { hours })}` : '';
     return {
       title: `${formatDate(date, 'weekday')} · ${itemName}${duration}`,
@@ -35,7 +36,11 @@ export function StatementRows({ statement }: { statement: Statement }): ReactEle
           <SectionHeader title={t('billing.rowsTitle')} detail={t('billing.amount')} />
           <RowGroup>
             {rows.map((row, index) => (
-              <ListRow key={index} {...describeRow(row)} trailing={<AppText variant="value">{formatWon(row.amount)}</AppText>} />
+              <ListRow
+                key={index}
+                {...describeRow(row)}
+                trailing={<AppText variant="value">{formatWon(row.amount)}</AppText>}
+              />
             ))}
           </RowGroup>
         </>

@@ -25,5 +25,7 @@ export function DiscardReportButton({ reportId, onDiscard }: DiscardReportButton
     if (isConfirmed) discardReport.run(reportId);
   }
 
-  return <ActionButton variant="text" icon={Trash2} label={t('reports.discard')} onPress={() => void confirmDiscard()} />;
+  return (
+    <ActionButton variant="text" icon={Trash2} label={t('reports.discard')} onPress={() => void confirmDiscard()} />
+  );
 }

@@ -36,7 +36,12 @@ export function PhotoField({ photo, onChange }: PhotoFieldProps): ReactElement {
         <View>
           {'file' in photo ? <PhotoImage uri={photo.file.uri} /> : <StoredPhoto photoKey={photo.key} />}
           <View style={styles.removeButton}>
-            <IconButton variant="floating" icon={Trash2} label={t('reports.removePhoto')} onPress={() => onChange(null)} />
+            <IconButton
+              variant="floating"
+              icon={Trash2}
+              label={t('reports.removePhoto')}
+              onPress={() => onChange(null)}
+            />
           </View>
         </View>
       )}
@@ -44,7 +49,12 @@ export function PhotoField({ photo, onChange }: PhotoFieldProps): ReactElement {
         <AppText variant="label" color="onInverse" style={styles.label}>
           {t('reports.photo')}
         </AppText>
-        <ActionButton {...buttonProps} icon={Camera} label={t(photo ? 'reports.retakePhoto' : 'reports.takePhoto')} onPress={takePhoto} />
+        <ActionButton
+          {...buttonProps}
+          icon={Camera}
+          label={t(photo ? 'reports.retakePhoto' : 'reports.takePhoto')}
+          onPress={takePhoto}
+        />
         <ActionButton {...buttonProps} icon={ImageIcon} label={t('reports.library')} onPress={choosePhoto} />
       </View>
       {overlays}

@@ -29,7 +29,9 @@ export function QueuedReportsSection({ style }: { style?: StyleProp<ViewStyle> }
             title={formatDate(report.input.date, 'weekday')}
             subtitle={report.siteName}
             trailing={<ReportBadge status={getQueueStatus(report)} />}
-            onPress={() => navigation.navigate('WorkReportForm', { dispatchId: report.dispatchId, date: report.input.date })}
+            onPress={() =>
+              navigation.navigate('WorkReportForm', { dispatchId: report.dispatchId, date: report.input.date })
+            }
           />
         ))}
       </RowGroup>

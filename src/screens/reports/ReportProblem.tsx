@@ -16,5 +16,7 @@ export function ReportProblem({ day, flush }: { day: ReportDay; flush?: boolean 
     return <NoticeRow {...noticeProps} text={t('reports.refusedNotice')} detail={detail} />;
   }
   if (day.status !== 'returned') return null;
-  return <NoticeRow {...noticeProps} text={t('reports.returnedNotice')} detail={day.report?.returnReason ?? undefined} />;
+  return (
+    <NoticeRow {...noticeProps} text={t('reports.returnedNotice')} detail={day.report?.returnReason ?? undefined} />
+  );
 }

@@ -49,7 +49,11 @@ export function ReportSheet({ report, visible, onClose }: ReportSheetProps): Rea
       {allowedActions.includes('confirm') && (
         <ButtonRow
           secondary={{ label: t('reports.return'), onPress: closeAndRun(() => setIsReturning(true)) }}
-          primary={{ label: t('reports.confirm'), icon: Check, onPress: closeAndRun(() => confirmReports.run([report])) }}
+          primary={{
+            label: t('reports.confirm'),
+            icon: Check,
+            onPress: closeAndRun(() => confirmReports.run([report])),
+          }}
         />
       )}
       {allowedActions.includes('correct') && (

@@ -31,7 +31,11 @@ export function ReportTotals({ days, siteId, supplierId }: ReportTotalsProps): R
       <View style={styles.counts}>
         <CountCard tone="success" label={t('reports.counts.confirmed')} value={formatDayCount('confirmed')} />
         <CountCard tone="info" label={t('reports.counts.submitted')} value={formatDayCount('submitted', 'waiting')} />
-        <CountCard tone="warning" label={t('reports.counts.missing')} value={formatDayCount('missing', 'returned', 'refused')} />
+        <CountCard
+          tone="warning"
+          label={t('reports.counts.missing')}
+          value={formatDayCount('missing', 'returned', 'refused')}
+        />
       </View>
       {months.length > 0 && (
         <RowGroup>

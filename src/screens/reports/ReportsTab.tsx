@@ -52,7 +52,10 @@ export function ReportsTab({ dispatch }: { dispatch: Schema<'Dispatch'> }): Reac
 
   function renderDay(day: ReportDay): ReactElement {
     const report = confirmableReports.find(({ date }) => date === day.date);
-    const selection = report && { isSelected: selectedReports.includes(report), onToggle: () => toggleSelection(report) };
+    const selection = report && {
+      isSelected: selectedReports.includes(report),
+      onToggle: () => toggleSelection(report),
+    };
     return <ReportDayCard day={day} onPress={getPressHandler(day)} selection={selection} />;
   }
 

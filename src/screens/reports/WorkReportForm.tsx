@@ -118,8 +118,20 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
       />
       {isWorked && (
         <>
-          <NumberStepper {...stepperProps} name="hours" label={t('reports.hours')} min={HOUR_STEP} max={LIMITS.maxReportHours} />
-          <NumberStepper {...stepperProps} name="overtime" label={t('reports.overtime')} min={0} max={LIMITS.maxReportOvertime} />
+          <NumberStepper
+            {...stepperProps}
+            name="hours"
+            label={t('reports.hours')}
+            min={HOUR_STEP}
+            max={LIMITS.maxReportHours}
+          />
+          <NumberStepper
+            {...stepperProps}
+            name="overtime"
+            label={t('reports.overtime')}
+            min={0}
+            max={LIMITS.maxReportOvertime}
+          />
         </>
       )}
       <TextField

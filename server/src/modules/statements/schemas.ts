@@ -30,7 +30,7 @@ export const statementSummarySchema = z
     siteName: z.string(),
     supplierName: z.string(),
     customerName: z.string(),
-    dayCounts: z.record(dayTypeSchema, z.int()),
+    dayCounts: z.object({ full: z.int(), half: z.int(), notWorked: z.int() }),
     overtimeHours: z.number(),
     unconfirmedCount: z.int(),
     totals: totalsSchema,
