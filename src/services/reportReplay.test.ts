@@ -1,7 +1,7 @@
 import { createAccount } from '@dev/jest/createAccount';
-import { TEST_PHOTO } from '@dev/jest/createTestAdapters';
 import { startTestServices } from '@dev/jest/startTestServices';
 import { createProblem, stubApi, TIMEOUT } from '@dev/jest/stubApi';
+import { TEST_PHOTO } from '@dev/jest/testViews';
 import { enqueueReport, readQueue } from './reportQueue';
 import { replayReportQueue } from './reportReplay';
 import { endSession, startSession } from './session';
