@@ -1,5 +1,5 @@
 export type RequestsParams = {
   NewRequest: { equipmentId?: string; sourceRequestId?: string } | undefined;
-  RequestDetail: { requestId: string; equipmentId?: string };
+  RequestDetail: { requestId: string };
   OfferDetail: { offerId: string };
 };

@@ -3,6 +3,7 @@ import type { Database } from '../../db/database.js';
 import type { DB } from '../../db/generated/schema.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { isVisibleSite } from '../sites/access.js';
 import type { Coordinates } from './candidate.js';
 import type { RequestRow } from './status.js';
 
@@ -36,9 +37,5 @@ export function selectCompanySites(
   db: Database,
   user: CurrentUser,
 ): SelectQueryBuilder<DB, 'sites', Coordinates & { id: string }> {
-  return db
-    .selectFrom('sites')
-    .select(['sites.id', 'sites.lat', 'sites.lng'])
-    .where('sites.companyId', '=', user.companyId)
-    .where('sites.deletedAt', 'is', null);
+  return db.selectFrom('sites').select(['sites.id', 'sites.lat', 'sites.lng']).where(isVisibleSite(user));
 }

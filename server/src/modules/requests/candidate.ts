@@ -7,6 +7,7 @@ import { formatCapacity, type EquipmentKind } from '../../domain/equipment.js';
 import { getSurname } from '../../domain/names.js';
 import { ApiError, createNotFoundError } from '../../http/api-error.js';
 import { isEquipmentFree } from '../availability/bookings.js';
+import { isListed } from '../catalog/filters.js';
 import { hasDocumentsValidOn, selectEligibleOperators, type EligibleOperator } from '../offers/eligible-operators.js';
 import type { Candidate, CandidateLabel, UnavailableReason } from './schemas.js';
 
@@ -54,7 +55,7 @@ export function roundDistance(distanceKm: number): number {
 
 /** The expiry date is tested too, because `verification` is stale between midnight and the daily job. */
 export function isUnitListed(today: string): RawBuilder<boolean> {
-  return sql`(equipment.verification = 'verified' and equipment.active and ${hasDocumentsValidOn('equipment', today)})`;
+  return sql`(${isListed} and ${hasDocumentsValidOn('equipment', today)})`;
 }
 
 /** Selects the eligible operators of the owner of the outer query's unit. */

@@ -188,7 +188,10 @@ export const requestSchema = z
     radiusKm: z.int(),
     widerRadiiKm: z.array(z.int()).meta({ description: 'The radii to propose for widening, narrowest first.' }),
     preferredUnit: z
-      .object({ candidate: candidateSchema.nullable(), unavailableReason: unavailableReasonSchema.nullable() })
+      .object({
+        candidate: z.union([candidateSchema, z.null()]),
+        unavailableReason: unavailableReasonSchema.nullable(),
+      })
       .nullable()
       .meta({ description: 'Present while the request is open and that unit has had no offer.' }),
     offers: z.array(sentOfferSchema).meta({ description: 'Newest first.' }),

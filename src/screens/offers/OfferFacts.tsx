@@ -1,0 +1,56 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import IdCard from 'lucide-react-native/icons/id-card';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/common/Card';
+import { Divider } from '@/components/common/Divider';
+import { IconText } from '@/components/common/IconText';
+import { LabelValueRow } from '@/components/common/LabelValueRow';
+import { OfferStatusStrip } from '@/components/offers/OfferStatus';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Offer } from '@/services/offerService';
+import { formatBizRegNo, formatNumber } from '@/utils/numbers';
+import { OfferOverview } from './OfferOverview';
+
+export function OfferJobCard({ offer }: { offer: Offer }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTonnage } = useFormatters();
+  const { model, plateNo, tonnage } = offer.equipment;
+  return (
+    <Card padded={false}>
+      <OfferStatusStrip offer={offer} />
+      <View style={styles.body}>
+        <OfferOverview offer={offer} />
+        <Divider />
+        <IconText icon={Building2} text={offer.siteAddress} />
+        <IconText icon={IdCard} text={`${model} · ${plateNo}`} />
+        {offer.requestedTonnage !== tonnage && (
+          <IconText
+            icon={Info}
+            text={t('requests.offer.requestedCapacity', { capacity: formatTonnage(offer.requestedTonnage) })}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+export function RequesterCard({ offer }: { offer: Offer }): ReactElement {
+  const { t } = useTranslation();
+  const { companyName, bizRegNo, completedDispatchCount } = offer.requester;
+  return (
+    <Card>
+      <LabelValueRow label={t('requests.offer.company')} value={companyName} />
+      <LabelValueRow label={t('requests.offer.bizRegNo')} value={formatBizRegNo(bizRegNo)} />
+      <LabelValueRow label={t('requests.offer.completedDispatches')} value={formatNumber(completedDispatchCount)} />
+      <LabelValueRow label={t('requests.offer.guarantee')} value={t(`common.guaranteeTypes.${offer.guaranteeType}`)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { padding: spacing.lg, gap: spacing.sm },
+});

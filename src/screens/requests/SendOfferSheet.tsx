@@ -1,0 +1,95 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Send from 'lucide-react-native/icons/send';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/common/ActionButton';
+import { IconText } from '@/components/common/IconText';
+import { InlineError } from '@/components/common/InlineError';
+import { NoticeRow } from '@/components/common/NoticeRow';
+import { CheckboxRow } from '@/components/form/CheckboxRow';
+import { TextField } from '@/components/form/TextField';
+import { OfferTerms } from '@/components/offers/OfferTerms';
+import { ModalSheet } from '@/components/overlay/ModalSheet';
+import { useOverlay } from '@/components/overlay/overlayContext';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { useSendOffer } from '@/hooks/useOffers';
+import type { Candidate, DispatchRequest } from '@/services/requestService';
+import { formatWonInput, parseWon } from '@/utils/numbers';
+
+interface SendOfferSheetProps {
+  visible: boolean;
+  onClose: () => void;
+  request: DispatchRequest;
+  candidate: Candidate;
+}
+
+export function SendOfferSheet({ visible, onClose, request, candidate }: SendOfferSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatWon, formatTonnage } = useFormatters();
+  const { showSnackbar } = useOverlay();
+  const form = useForm({
+    defaultValues: { dailyRate: formatWonInput(String(request.offeredRate)), areLabelsConfirmed: false },
+  });
+  const { control } = form;
+  const [rateText, areLabelsConfirmed] = useWatch({ control, name: ['dailyRate', 'areLabelsConfirmed'] });
+  const { equipmentId, labels } = candidate;
+
+  const { mutateAsync: sendOffer } = useSendOffer(request.id);
+  const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async ({ dailyRate }) => {
+    await sendOffer({ equipmentId, dailyRate, confirmedLabels: labels });
+    onClose();
+    showSnackbar({ message: t('requests.send.sent'), variant: 'success' });
+  });
+
+  return (
+    <ModalSheet
+      visible={visible}
+      onClose={onClose}
+      title={t('requests.send.title')}
+      description={`${candidate.supplierName} · ${candidate.model} · ${formatTonnage(candidate.tonnage)}`}
+      footer={
+        <View style={styles.group}>
+          <InlineError message={errorMessage} />
+          <IconText icon={PenLine} text={t('requests.send.signature')} variant="caption" color="textSecondary" />
+          <ActionButton
+            label={t('requests.send.submit')}
+            icon={Send}
+            onPress={submit}
+            loading={isSubmitting}
+            disabled={labels.length > 0 && !areLabelsConfirmed}
+          />
+        </View>
+      }
+    >
+      {labels.length > 0 && (
+        <View style={styles.group}>
+          {labels.map((label) => (
+            <NoticeRow key={label} tone="warning" icon={TriangleAlert} text={t(`requests.labels.${label}`)} />
+          ))}
+          <CheckboxRow control={control} name="areLabelsConfirmed" label={t('requests.send.confirmLabels')} />
+        </View>
+      )}
+      <TextField
+        control={control}
+        name="dailyRate"
+        type="won"
+        label={t('requests.send.rate')}
+        hint={t('requests.send.rateHint', { rate: formatWon(candidate.dailyRate) })}
+        required
+      />
+      <View style={styles.terms}>
+        <OfferTerms terms={{ ...request, dailyRate: parseWon(rateText) ?? 0 }} />
+      </View>
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  terms: { gap: spacing.xs },
+});

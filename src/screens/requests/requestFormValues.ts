@@ -1,0 +1,43 @@
+import type { Schema } from '@/services/apiTypes';
+import type { RequestDraft } from '@/services/requestService';
+import { formatWonInput } from '@/utils/numbers';
+
+export interface RequestFormValues {
+  siteId: string;
+  kind: Schema<'EquipmentKind'>;
+  capacity: number | null;
+  startDate: string;
+  endDate: string;
+  hours: string;
+  offeredRate: string;
+  signalman: boolean;
+  notes: string;
+  overtimeRate: string;
+  paymentDays: number;
+  transportFee: string;
+  transportPayer: Schema<'Payer'>;
+  fuelPayer: Schema<'Payer'>;
+}
+
+function formatOptionalAmount(amount: number | null): string {
+  return amount ? formatWonInput(String(amount)) : '';
+}
+
+export function buildFormValues(draft: RequestDraft, startDate: string): RequestFormValues {
+  return {
+    siteId: draft.siteId ?? '',
+    kind: draft.kind,
+    capacity: draft.tonnage,
+    startDate,
+    endDate: startDate,
+    hours: draft.hours,
+    offeredRate: formatOptionalAmount(draft.offeredRate),
+    signalman: draft.signalman,
+    notes: draft.notes,
+    overtimeRate: formatOptionalAmount(draft.overtimeRate),
+    paymentDays: draft.paymentDays,
+    transportFee: formatOptionalAmount(draft.transportFee),
+    transportPayer: draft.transportPayer,
+    fuelPayer: draft.fuelPayer,
+  };
+}
