@@ -26,20 +26,22 @@ export function CountMap({ size, coveredHeight, areas, selection, onSelect }: Co
   const { MapView, Marker } = useAdapters().map;
   const getUnitCountLabel = useUnitCountLabel();
   const { region, district } = selection;
-  const [userZoom, setUserZoom] = useState({ region, zoom: 1 });
-  const zoom = userZoom.region === region ? userZoom.zoom : 1;
+  const selectedArea = areas.find(({ code }) => code === district);
+  const focus = selectedArea && coveredHeight > 0 ? { coordinate: selectedArea, coveredHeight } : undefined;
+  const camera = getCamera(region, size, focus);
+
+  // The user's pinch applies until the selection moves the camera to another scale.
+  const [pinch, setPinch] = useState({ cameraScale: camera.scale, zoom: 1 });
+  const scale = camera.scale * (pinch.cameraScale === camera.scale ? pinch.zoom : 1);
 
   const markers = useMemo(() => {
     // The selected district goes first, so that it always has room for its marker.
     const orderedAreas = [...areas].sort(
       (first, second) => Number(second.code === district) - Number(first.code === district),
     );
-    return placeMarkers(orderedAreas, region, size, zoom);
-  }, [areas, region, district, size, zoom]);
+    return placeMarkers(orderedAreas, region, size, scale);
+  }, [areas, region, district, size, scale]);
   const unplacedAreas = areas.filter((area) => !markers.some(({ code }) => code === area.code));
-  const selectedArea = areas.find(({ code }) => code === district);
-  const focus = selectedArea && coveredHeight > 0 ? { coordinate: selectedArea, coveredHeight } : undefined;
-  const camera = getCamera(region, size, focus);
 
   function getMarkerLabel({ name, count }: RegionCount): string {
     return t('home.map.marker', { region: name, units: getUnitCountLabel(count) });
@@ -51,7 +53,7 @@ export function CountMap({ size, coveredHeight, areas, selection, onSelect }: Co
       accessibilityLabel={t('home.map.title')}
       onRegionChange={({ longitudeDelta }) => {
         const stepCount = Math.round(size.width / longitudeDelta / camera.scale / ZOOM_STEP);
-        setUserZoom({ region, zoom: stepCount * ZOOM_STEP });
+        setPinch({ cameraScale: camera.scale, zoom: Math.max(stepCount, 1) * ZOOM_STEP });
       }}
       style={StyleSheet.absoluteFill}
     >

@@ -11,8 +11,10 @@ const EDGE_MARGIN = 6;
 /** Room for half a marker on each side of the outermost label points. */
 const FIT_MARGIN = { width: 76, height: 110 };
 const MAX_SCALE = 1400;
-/** Every province gets a marker. Districts leave more room, so that their markers stay near their true positions. */
-const MAX_COVERAGE = { provinces: 0.75, districts: 0.42 };
+/** Every province gets a marker. A district's marker stays within this many points of its true position, or is a dot. */
+const MAX_DISTRICT_SHIFT = 26;
+/** How much closer the camera moves to a focused district. */
+const FOCUS_ZOOM = 2;
 
 export type PlacedMarker = RegionCount & Box & { coordinate: Coordinate };
 
@@ -37,32 +39,32 @@ export function getCamera(
   mapSize: Size,
   focus?: { coordinate: Coordinate; coveredHeight: number },
 ): Camera {
-  const { center, scale } = fitMarkerArea(provinceCode, mapSize);
-  const { x, y } = focus ? projectCoordinate(focus.coordinate) : center;
+  const fittedCamera = fitMarkerArea(provinceCode, mapSize);
+  const { x, y } = focus ? projectCoordinate(focus.coordinate) : fittedCamera.center;
+  const scale = fittedCamera.scale * (focus ? FOCUS_ZOOM : 1);
   const offset = { x: (TOOLBAR_WIDTH - EDGE_MARGIN) / 2, y: (focus?.coveredHeight ?? 0) / 2 };
   return { center: { x: x + offset.x / scale, y: y + offset.y / scale }, scale };
 }
 
 /**
- * Positions markers for the leading `areas` so that none overlap. `zoom` is 1 at the fitted camera; zooming in makes
+ * Positions markers for `areas`, in order of priority, so that none overlap at the camera's `scale`. Zooming in makes
  * room for more of them. The result does not depend on panning, so markers stay still under the finger.
  */
 export function placeMarkers(
   areas: RegionCount[],
   provinceCode: string | undefined,
   mapSize: Size,
-  zoom: number,
+  scale: number,
 ): PlacedMarker[] {
-  const camera = fitMarkerArea(provinceCode, mapSize);
-  const { center } = camera;
-  const scale = camera.scale * zoom;
+  const { center, scale: fittedScale } = fitMarkerArea(provinceCode, mapSize);
+  const zoom = scale / fittedScale;
   const { width, height } = getMarkerArea(mapSize);
   const boxes = areas.map((area) => {
     const { x, y } = projectCoordinate(area);
     return { ...area, ...getMarkerSize(area), x: (x - center.x) * scale, y: (y - center.y) * scale };
   });
-  const maxCoverage = provinceCode ? MAX_COVERAGE.districts : MAX_COVERAGE.provinces;
-  return layOutMarkers(boxes, { width: width * zoom, height: height * zoom }, maxCoverage).map((box) => ({
+  const maxShift = provinceCode ? MAX_DISTRICT_SHIFT : Infinity;
+  return layOutMarkers(boxes, { width: width * zoom, height: height * zoom }, maxShift).map((box) => ({
     ...box,
     coordinate: unprojectPoint({ x: center.x + box.x / scale, y: center.y + box.y / scale }),
   }));

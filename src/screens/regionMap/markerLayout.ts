@@ -4,7 +4,7 @@ import type { Point, Size } from './projection';
 export type Box = Point & Size;
 
 const GAP = 3;
-const MAX_ITERATION_COUNT = 400;
+const MAX_ITERATION_COUNT = 200;
 /** Each push overshoots slightly, so that the iteration ends instead of approaching the gap forever. */
 const OVERSHOOT = 0.25;
 
@@ -38,12 +38,13 @@ function clampToArea(box: Box, area: Size): void {
   box.y = Math.max(-maxY, Math.min(maxY, box.y));
 }
 
-/** Returns moved copies of `boxes` that do not overlap, or undefined if they do not fit into `area`. */
-function separateBoxes<Marker extends Box>(boxes: Marker[], area: Size): Marker[] | undefined {
-  const movedBoxes = boxes.map((box) => ({ ...box }));
+/** Returns moved copies of `boxes` that do not overlap, or undefined if that breaks the `area` or `maxShift` limit. */
+function separateBoxes<Marker extends Box>(boxes: Marker[], area: Size, maxShift: number): Marker[] | undefined {
+  const movedBoxes = boxes.map((box) => ({ ...box, origin: box }));
   const pairs = movedBoxes.flatMap((first, index) => movedBoxes.slice(index + 1).map((second) => ({ first, second })));
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration += 1) {
     movedBoxes.forEach((box) => clampToArea(box, area));
+    if (movedBoxes.some(({ x, y, origin }) => Math.hypot(x - origin.x, y - origin.y) > maxShift)) return undefined;
     let isSeparated = true;
     for (const { first, second } of pairs) {
       if (!areOverlapping(first, second)) continue;
@@ -55,13 +56,20 @@ function separateBoxes<Marker extends Box>(boxes: Marker[], area: Size): Marker[
   return undefined;
 }
 
-/** Lays out as many of the leading `boxes` as fit while covering at most `maxCoverage` of `area`. */
-export function layOutMarkers<Marker extends Box>(boxes: Marker[], area: Size, maxCoverage: number): Marker[] {
-  for (let count = boxes.length; count > 0; count -= 1) {
-    const candidates = boxes.slice(0, count);
-    const coveredArea = candidates.reduce((sum, box) => sum + box.width * box.height, 0);
-    const layout = coveredArea <= area.width * area.height * maxCoverage && separateBoxes(candidates, area);
-    if (layout) return layout;
+/**
+ * Takes `boxes` in order, and leaves out each one that would need some box to move more than `maxShift` points or
+ * leave `area`.
+ */
+export function layOutMarkers<Marker extends Box>(boxes: Marker[], area: Size, maxShift: number): Marker[] {
+  let acceptedBoxes: Marker[] = [];
+  let layout: Marker[] = [];
+  for (const box of boxes) {
+    const candidates = [...acceptedBoxes, box];
+    const movedBoxes = separateBoxes(candidates, area, maxShift);
+    if (movedBoxes) {
+      acceptedBoxes = candidates;
+      layout = movedBoxes;
+    }
   }
-  return [];
+  return layout;
 }

@@ -1,0 +1,92 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { Text } from 'react-native';
+import { renderScreen } from '@dev/jest/renderScreen';
+import { CapacityField } from './CapacityField';
+import { DateField } from './DateField';
+import { KindSelector } from './KindSelector';
+import { NumberStepper } from './NumberStepper';
+import { TextField } from './TextField';
+import { TimeRangeField } from './TimeRangeField';
+
+type BoundProps = { control: Control<{ value: unknown }>; name: 'value'; label: string };
+
+function renderField(initialValue: unknown, createField: (props: BoundProps) => ReactElement) {
+  function TestForm() {
+    const { control } = useForm<{ value: unknown }>({ defaultValues: { value: initialValue } });
+    const value = useWatch({ control, name: 'value' });
+    return (
+      <>
+        {createField({ control, name: 'value', label: 'Field' })}
+        <Text testID="value">{JSON.stringify(value)}</Text>
+      </>
+    );
+  }
+  return renderScreen(TestForm);
+}
+
+function getValue(): unknown {
+  return JSON.parse(screen.getByTestId('value', { includeHiddenElements: true }).props.children);
+}
+
+it('groups the digits of an amount as it is typed', async () => {
+  await renderField('', (props) => <TextField {...props} type="won" />);
+
+  fireEvent.changeText(screen.getByLabelText('Field'), '750000');
+
+  expect(getValue()).toBe('750,000');
+});
+
+it('reveals a password on request', async () => {
+  await renderField('secret', (props) => <TextField {...props} type="password" />);
+
+  fireEvent.press(screen.getByLabelText('Show password'));
+
+  expect(screen.getByLabelText('Field')).toHaveProp('secureTextEntry', false);
+});
+
+it('takes a typed tonnage that is not one of the classes', async () => {
+  await renderField(null, (props) => <CapacityField {...props} kind="crane" />);
+
+  fireEvent.press(screen.getByLabelText('Field'));
+  fireEvent.changeText(screen.getByLabelText('Other tonnage (t)'), '7.5');
+  fireEvent.press(screen.getByText('Apply'));
+
+  expect(getValue()).toBe(7.5);
+});
+
+it('clears an optional date', async () => {
+  await renderField('2027-06-14', (props) => <DateField {...props} optional />);
+
+  fireEvent.press(screen.getByLabelText(/^Clear/));
+
+  expect(getValue()).toBe('');
+});
+
+it('changes one end of a time range', async () => {
+  await renderField('08:00-17:00', (props) => <TimeRangeField {...props} />);
+
+  fireEvent.press(screen.getByLabelText('Field'));
+  fireEvent.press(screen.getByLabelText('End time'));
+  fireEvent(screen.getByTestId('date-time-picker', { includeHiddenElements: true }), 'confirm', '19:30');
+
+  expect(getValue()).toBe('08:00-19:30');
+});
+
+it('stops a stepper at its maximum', async () => {
+  await renderField(11.5, (props) => <NumberStepper {...props} min={0} max={12} unit="h" />);
+
+  fireEvent.press(screen.getByLabelText('Increase Field'));
+
+  expect(getValue()).toBe(12);
+});
+
+it('adds and removes kinds in a multiple choice', async () => {
+  await renderField(['crane'], (props) => <KindSelector {...props} multiple />);
+
+  fireEvent.press(screen.getByText('Forklift'));
+  fireEvent.press(screen.getByText('Crane'));
+
+  expect(getValue()).toEqual(['forklift']);
+});

@@ -1,0 +1,73 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler, Platform, Text } from 'react-native';
+import { renderScreen } from '@dev/jest/renderScreen';
+import { ApiError } from '@/services/apiError';
+import { ModalSheet } from './ModalSheet';
+import { ReasonSheet } from './ReasonSheet';
+
+function StackedSheets() {
+  const [isInnerOpen, setIsInnerOpen] = useState(false);
+  return (
+    <>
+      <Text>Screen content</Text>
+      <ModalSheet visible title="Outer" onClose={() => {}}>
+        <Text onPress={() => setIsInnerOpen(true)}>Open inner</Text>
+        <ModalSheet visible={isInnerOpen} title="Inner" onClose={() => setIsInnerOpen(false)} />
+      </ModalSheet>
+    </>
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('exposes only the top sheet to screen readers', async () => {
+  await renderScreen(StackedSheets);
+
+  fireEvent.press(screen.getByText('Open inner'));
+
+  expect(screen.getByText('Inner')).toBeOnTheScreen();
+  expect(screen.queryByText('Outer')).toBeNull();
+  expect(screen.queryByText('Screen content')).toBeNull();
+});
+
+it("closes only the top sheet on Android's back button", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderScreen(StackedSheets);
+  fireEvent.press(screen.getByText('Open inner'));
+
+  const [, newestListener] = addListener.mock.lastCall!;
+  act(() => void newestListener({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(screen.queryByText('Inner')).toBeNull();
+  expect(screen.getByText('Outer')).toBeOnTheScreen();
+});
+
+describe('ReasonSheet', () => {
+  async function submitReason(onSubmit: (reason: string) => Promise<void>) {
+    const onClose = jest.fn();
+    await renderScreen(() => (
+      <ReasonSheet visible title="Reject?" confirmLabel="Reject" onClose={onClose} onSubmit={onSubmit} />
+    ));
+    fireEvent.changeText(screen.getByLabelText('Reason'), 'Wrong end date');
+    fireEvent.press(screen.getByText('Reject'));
+    return onClose;
+  }
+
+  it('submits the reason and closes', async () => {
+    const onSubmit = jest.fn().mockResolvedValue(undefined);
+
+    const onClose = await submitReason(onSubmit);
+
+    await waitFor(() => expect(onClose).toHaveBeenCalled());
+    expect(onSubmit).toHaveBeenCalledWith('Wrong end date');
+  });
+
+  it('keeps the reason when submission fails', async () => {
+    await submitReason(() => Promise.reject(new ApiError('offline')));
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong end date');
+  });
+});

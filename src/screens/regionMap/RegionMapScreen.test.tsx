@@ -1,0 +1,49 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { CATALOG_STUBS } from '@dev/jest/catalogFixtures';
+import { createTestAdapters } from '@dev/jest/createTestAdapters';
+import { renderScreen } from '@dev/jest/renderScreen';
+import { stubApi } from '@dev/jest/stubApi';
+import { RegionMapScreen } from './RegionMapScreen';
+
+async function renderMap({ isAvailable = true } = {}) {
+  const api = stubApi(CATALOG_STUBS);
+  const adapters = createTestAdapters();
+  adapters.map.isAvailable = isAvailable;
+  await renderScreen(RegionMapScreen, { adapters });
+  fireEvent(await screen.findByTestId('map-area'), 'layout', { nativeEvent: { layout: { width: 390, height: 580 } } });
+  return api;
+}
+
+it('marks all 16 provinces, including those without units', async () => {
+  await renderMap();
+
+  expect(screen.getAllByLabelText(/, [\d,]+ units$/)).toHaveLength(16);
+});
+
+it("lists a district's units after its province and its marker are pressed", async () => {
+  const api = await renderMap();
+
+  fireEvent.press(screen.getByLabelText('Gyeonggi, 312 units'));
+  fireEvent.press(screen.getByLabelText('Hwaseong, 64 units'));
+
+  expect(await screen.findByText('Excavator 14 t')).toBeOnTheScreen();
+  expect(api.getRequests('GET /equipment')[0]?.query).toEqual({ region: '41', district: '41590' });
+});
+
+it('goes back from a province to the country', async () => {
+  await renderMap();
+  fireEvent.press(screen.getByLabelText('Gyeonggi, 312 units'));
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(screen.getByLabelText('Seoul, 972 units')).toBeOnTheScreen();
+});
+
+it('lists the regions when the phone has no map', async () => {
+  await renderMap({ isAvailable: false });
+
+  fireEvent.press(screen.getByText('Gyeonggi'));
+
+  expect(screen.queryByTestId('map')).toBeNull();
+  expect(screen.getByText('Hwaseong')).toBeOnTheScreen();
+});

@@ -1,0 +1,69 @@
+import type { RegionCount } from '@/components/catalog/regionCounts';
+import type { Language } from '@/i18n/i18n';
+import { findProvince, formatDistrict, formatProvince, PROVINCES } from '@/utils/regions';
+import { getCamera, placeMarkers, type PlacedMarker } from './mapLayout';
+import { areOverlapping } from './markerLayout';
+
+const SMALL_MAP = { width: 360, height: 400 };
+const LARGE_MAP = { width: 390, height: 580 };
+const GYEONGGI = '41';
+
+function listAreas(provinceCode: string | undefined, language: Language, count: number): RegionCount[] {
+  return (findProvince(provinceCode)?.districts ?? PROVINCES).map(({ code, lat, lng }) => ({
+    code,
+    name: provinceCode ? formatDistrict(code, language) : formatProvince(code, language),
+    count,
+    latitude: lat,
+    longitude: lng,
+    selection: {},
+  }));
+}
+
+function layOut(
+  provinceCode: string | undefined,
+  { size = LARGE_MAP, language = 'en' as Language, count = 100, zoom = 1 } = {},
+) {
+  return placeMarkers(
+    listAreas(provinceCode, language, count),
+    provinceCode,
+    size,
+    getCamera(provinceCode, size).scale * zoom,
+  );
+}
+
+function listOverlappingNames(markers: PlacedMarker[]) {
+  return markers
+    .filter((marker) => markers.some((other) => other !== marker && areOverlapping(marker, other)))
+    .map(({ name }) => name);
+}
+
+it.each([
+  { size: SMALL_MAP, language: 'ko', count: 100 },
+  { size: SMALL_MAP, language: 'en', count: 100 },
+  { size: SMALL_MAP, language: 'en', count: 34_000 },
+  { size: LARGE_MAP, language: 'en', count: 100 },
+] as const)('separates all 16 provinces at width $size.width in $language with $count units each', (options) => {
+  const markers = layOut(undefined, options);
+
+  expect(markers).toHaveLength(16);
+  expect(listOverlappingNames(markers)).toEqual([]);
+});
+
+it('separates the districts of every province', () => {
+  expect(PROVINCES.flatMap(({ code }) => listOverlappingNames(layOut(code, { size: SMALL_MAP })))).toEqual([]);
+});
+
+it('keeps Incheon west of Seoul', () => {
+  const getLongitude = (name: string) => layOut(undefined).find((marker) => marker.name === name)!.coordinate.longitude;
+
+  expect(getLongitude('Incheon')).toBeLessThan(getLongitude('Seoul'));
+});
+
+it('makes room for every district when zoomed in', () => {
+  expect(layOut(GYEONGGI).length).toBeLessThan(31);
+  expect(layOut(GYEONGGI, { zoom: 5 })).toHaveLength(31);
+});
+
+it('places the only district of Sejong', () => {
+  expect(layOut('36')).toHaveLength(1);
+});
