@@ -4,7 +4,8 @@ import type { ApiPath, ResponseBody } from './apiTypes';
 import { sendTransfer, type TransferOptions } from './transfer';
 
 interface UploadOptions extends TransferOptions {
-  file: LocalFile;
+  /** Several files become one part each, in order. */
+  file: LocalFile | LocalFile[];
   /** Text parts, sent before the part named `file`. */
   fields?: Record<string, string>;
   idempotencyKey?: string;
@@ -16,7 +17,7 @@ export async function uploadFile<Path extends ApiPath<'post'>>(
 ): Promise<ResponseBody<'post', Path>> {
   const formData = new FormData();
   for (const [name, value] of Object.entries(fields)) formData.append(name, value);
-  await getAdapters().upload.appendFile(formData, 'file', file);
+  for (const part of [file].flat()) await getAdapters().upload.appendFile(formData, 'file', part);
 
   const response = await sendTransfer<ResponseBody<'post', Path>>(
     {

@@ -1,0 +1,99 @@
+import Award from 'lucide-react-native/icons/award';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionFooter } from '@/components/common/ActionFooter';
+import { Divider } from '@/components/common/Divider';
+import { IconText } from '@/components/common/IconText';
+import { InlineError } from '@/components/common/InlineError';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { CheckboxRow } from '@/components/form/CheckboxRow';
+import { FormBody } from '@/components/form/FormScreen';
+import { KindSelector } from '@/components/form/KindSelector';
+import { TextField } from '@/components/form/TextField';
+import { SwitchRow } from '@/components/form/ToggleRow';
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { useOverlay } from '@/components/overlay/overlayContext';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useSaveOperator } from '@/hooks/useFleet';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+import type { OperatorInput, OwnOperator } from '@/services/fleetService';
+import { formatPhoneNumber } from '@/utils/numbers';
+
+interface OperatorFormProps {
+  /** Absent for a new operator. */
+  operator?: OwnOperator;
+  onSaved: (operatorId: string) => void;
+}
+
+export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { showSnackbar } = useOverlay();
+  const [isSelf, setIsSelf] = useState(false);
+  const form = useForm<OperatorInput>({
+    defaultValues: {
+      name: operator?.name ?? '',
+      phone: formatPhoneNumber(operator?.phone ?? ''),
+      licenseKinds: operator?.licenseKinds ?? [],
+      hasConsent: operator !== undefined,
+    },
+  });
+  const { control } = form;
+  const licenseKinds = useWatch({ control, name: 'licenseKinds' });
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { mutateAsync: saveOperator } = useSaveOperator(operator?.id);
+  const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
+    const { id } = await saveOperator(values);
+    if (operator) showSnackbar({ message: t('common.saved'), variant: 'success' });
+    allowLeaving();
+    onSaved(id);
+  });
+
+  function toggleSelf(isChecked: boolean): void {
+    const options = { shouldDirty: true, shouldValidate: isChecked };
+    setIsSelf(isChecked);
+    form.setValue('name', isChecked ? user.displayName : '', options);
+    form.setValue('phone', isChecked ? formatPhoneNumber(user.phone ?? '') : '', options);
+  }
+
+  return (
+    <FormBody
+      footer={
+        <ActionFooter primary={{ label: t('common.save'), onPress: submit, loading: isSubmitting }}>
+          <InlineError message={errorMessage} />
+        </ActionFooter>
+      }
+    >
+      {!operator && (
+        <SwitchRow icon={UserRound} label={t('fleet.operator.isSelf')} checked={isSelf} onChange={toggleSelf} />
+      )}
+      <TextField control={control} name="name" label={t('fleet.operator.name')} autoCorrect={false} required />
+      <TextField
+        control={control}
+        name="phone"
+        type="phone"
+        label={t('fleet.operator.phone')}
+        hint={t('fleet.operator.phoneHint')}
+        optional
+      />
+      <SectionHeader title={t('fleet.operator.licenseKinds')} />
+      <KindSelector control={control} name="licenseKinds" label={t('fleet.operator.licenseKinds')} multiple required />
+      {licenseKinds.map((kind) => (
+        <IconText key={kind} icon={Award} variant="note" text={t(`common.licenses.${kind}`)} />
+      ))}
+      {!operator && (
+        <>
+          <Divider />
+          <CheckboxRow
+            control={control}
+            name="hasConsent"
+            label={t(isSelf ? 'fleet.operator.ownConsent' : 'fleet.operator.consent')}
+            description={t('fleet.operator.consentHint')}
+          />
+        </>
+      )}
+    </FormBody>
+  );
+}
