@@ -49,7 +49,7 @@ const requiredDocumentSchema = z
     docType: qualDocTypeSchema,
     checkStatus: checkStatusSchema,
     isExpiryDateRequired: z.boolean(),
-    document: qualDocSchema.nullable(),
+    document: z.union([qualDocSchema, z.null()]),
   })
   .meta({ id: 'RequiredDocument' });
 
