@@ -10,7 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   resolver: 'react-native-reanimated/jest/resolver.js',
@@ -22,5 +22,17 @@ module.exports = {
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+};
+
+module.exports = {
   testTimeout: 30_000,
+  projects: [
+    { ...sharedConfig, displayName: 'ios' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/src/phoneEntry.test.tsx'],
+    },
+  ],
 };

@@ -13,8 +13,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabBar } from '@/components/common/TabBar';
 import { useAccountQuery } from '@/hooks/useAccount';
+import { useAlerts } from '@/hooks/useAlerts';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useReportReplay } from '@/hooks/useReportQueue';
+import { useTabBadges } from '@/hooks/useTasks';
 import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
 import { MyEquipmentScreen } from '@/screens/fleet/MyEquipmentScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -39,14 +41,17 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const { roles } = useCurrentUser();
+  const badges = useTabBadges();
   useAccountQuery();
   useReportReplay();
+  useAlerts();
 
   function getTabOptions(name: keyof TabParams): BottomTabNavigationOptions {
     const Icon = TAB_ICONS[name];
     return {
       headerShown: false,
       title: t(`account.tabs.${name}`),
+      tabBarBadge: badges[name],
       tabBarIcon: ({ color, size }) => <Icon color={color} size={size} />,
     };
   }

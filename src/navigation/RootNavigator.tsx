@@ -9,9 +9,11 @@ import { requestsScreens } from './groups/requests';
 import { sharingScreens } from './groups/sharing';
 import { MainTabs } from './MainTabs';
 import { Stack } from './stack';
+import { useDeepLinks } from './useDeepLinks';
 
 export function RootNavigator(): ReactElement {
   const userId = useAuthStore((state) => state.account?.id);
+  useDeepLinks();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {/* A changed key discards the previous user's screens. */}

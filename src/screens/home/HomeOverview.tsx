@@ -9,6 +9,7 @@ import { useEquipmentCounts } from '@/hooks/useCatalog';
 import { formatCount } from '@/utils/numbers';
 import { HERO_OVERLAP, HomeHero } from './HomeHero';
 import { ShortcutGrid } from './ShortcutGrid';
+import { TaskSection } from './TaskSection';
 
 /** Everything above the list. Its counts are nationwide and ignore the list's filters. */
 export function HomeOverview({ onSelectKind }: { onSelectKind: (kind: EquipmentKind) => void }): ReactElement {
@@ -18,6 +19,7 @@ export function HomeOverview({ onSelectKind }: { onSelectKind: (kind: EquipmentK
     <>
       <HomeHero unitCount={counts?.total} />
       <View style={styles.sections}>
+        <TaskSection />
         <ShortcutGrid />
         <View style={styles.kindGrid}>
           {KIND_ROWS.map((kinds) => (

@@ -1,0 +1,63 @@
+import { sql } from 'kysely';
+import type { WorkReportStatus } from '../../db/generated/schema.js';
+import { addCalendarDays } from '../../domain/calendar.js';
+import { selectDispatches, type DispatchQuery } from './dispatch-query.js';
+import type { Task } from './schemas.js';
+import type { TaskQuery } from './task-source.js';
+
+/** Older days can still be reported, but would otherwise stay on the list for ever. */
+const MISSING_REPORT_LOOKBACK_DAYS = 62;
+
+/** One task per dispatch, for all of its reports in `status`. */
+async function listTasksByReportStatus(
+  dispatches: DispatchQuery,
+  status: WorkReportStatus,
+  type: 'correctReports' | 'confirmReports',
+): Promise<Task[]> {
+  const rows = await dispatches
+    .innerJoin('workReports', 'workReports.dispatchId', 'dispatches.id')
+    .select(({ fn }) => [
+      fn.min('workReports.date').as('firstDate'),
+      fn.max('submittedAt').as('lastSubmittedAt'),
+      sql<number>`count(*)::integer`.as('dayCount'),
+    ])
+    .where('workReports.status', '=', status)
+    .groupBy(['dispatches.id', 'sites.id', 'equipment.id'])
+    .orderBy('firstDate')
+    .execute();
+  // A newly submitted report changes the id, so that the phone raises another alert.
+  return rows.map((row) => ({ ...row, type, id: `${type}:${row.dispatchId}:${row.lastSubmittedAt.getTime()}` }));
+}
+
+export function listCorrectionTasks({ db, user }: TaskQuery): Promise<Task[]> {
+  const dispatches = selectDispatches(db).where('supplierId', '=', user.id);
+  return listTasksByReportStatus(dispatches, 'returned', 'correctReports');
+}
+
+export function listConfirmationTasks({ db, user }: TaskQuery): Promise<Task[]> {
+  const dispatches = selectDispatches(db).where('requesterCompanyId', '=', user.companyId);
+  return listTasksByReportStatus(dispatches, 'submitted', 'confirmReports');
+}
+
+/** One task per dispatch, for its hire dates up to today that have no report. */
+export async function listMissingReportTasks({ db, user, today }: TaskQuery): Promise<Task[]> {
+  const earliestDate = addCalendarDays(today, -MISSING_REPORT_LOOKBACK_DAYS);
+  const missingDays = sql<{ firstDate: string; dayCount: number }>`(
+    select min(day)::date as first_date, count(*)::integer as day_count
+    from generate_series(
+      greatest(dispatches.start_date, ${earliestDate}::date)::timestamp,
+      least(dispatches.end_date, ${today}::date)::timestamp,
+      '1 day'
+    ) as day
+    where not exists (select from work_reports where dispatch_id = dispatches.id and date = day::date)
+  )`;
+  const rows = await selectDispatches(db)
+    .crossJoinLateral(missingDays.as('missing'))
+    .select(['firstDate', 'dayCount'])
+    .where('supplierId', '=', user.id)
+    .where('dispatches.endDate', '>=', earliestDate)
+    .where('dayCount', '>', 0)
+    .orderBy('firstDate')
+    .execute();
+  return rows.map((row) => ({ ...row, type: 'writeReports', id: `writeReports:${row.dispatchId}` }));
+}

@@ -1,0 +1,250 @@
+import { describe, expect, test } from 'vitest';
+import { createAccount } from '../../dev/factories/accounts.js';
+import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
+import { createEquipment, createOperator } from '../../dev/factories/fleet.js';
+import { createOffer, createRequest } from '../../dev/factories/requests.js';
+import { createSite } from '../../dev/factories/sites.js';
+import { addCalendarDays } from '../../src/domain/calendar.js';
+import { setUpTestServer, TODAY } from '../support/test-server.js';
+
+const server = setUpTestServer();
+
+async function getTaskList(account) {
+  return (await server.requestAs(account).get('/tasks').expect(200)).body;
+}
+
+async function listTasks(account, type) {
+  return (await getTaskList(account)).items.filter((task) => task.type === type);
+}
+
+function updateRow(table, id, values) {
+  return server.context.db.updateTable(table).set(values).where('id', '=', id).execute();
+}
+
+test("an unrelated account sees none of a dispatch's tasks", async () => {
+  await createScheduledDispatch(server.context, { request: { startDate: TODAY } });
+  const account = await createAccount(server.context, { roles: ['requester', 'supplier', 'approver'] });
+
+  expect(await getTaskList(account)).toEqual({ today: TODAY, items: [], reminders: [] });
+});
+
+describe('offers', () => {
+  async function sendOffer() {
+    const { context } = server;
+    const requester = await createAccount(context, { roles: ['requester'] });
+    const supplier = await createAccount(context, { roles: ['supplier'] });
+    const request = await createRequest(context, await createSite(context, requester, { name: '동탄 물류센터' }));
+    const offer = await createOffer(
+      context,
+      request,
+      await createEquipment(context, supplier),
+      await createOperator(context, supplier),
+    );
+    return { requester, supplier, request, offer };
+  }
+
+  test('an open offer is a task of the supplier only', async () => {
+    const { requester, supplier, offer } = await sendOffer();
+
+    expect(await listTasks(supplier, 'answerOffer')).toMatchObject([{ offerId: offer.id, siteName: '동탄 물류센터' }]);
+    expect((await getTaskList(requester)).items).toEqual([]);
+  });
+
+  test('at 12 hours the task passes to the requester, before the job has run', async () => {
+    const { requester, supplier, request } = await sendOffer();
+
+    server.setSeoulTime(TODAY, '21:01');
+
+    expect(await listTasks(supplier, 'answerOffer')).toEqual([]);
+    expect(await listTasks(requester, 'pickAnotherUnit')).toMatchObject([{ requestId: request.id, reason: 'lapsed' }]);
+  });
+
+  test('a declined offer asks the requester to pick again', async () => {
+    const { requester, supplier, offer } = await sendOffer();
+
+    await server.requestAs(supplier).post(`/offers/${offer.id}/decline`).send({});
+
+    expect(await listTasks(requester, 'pickAnotherUnit')).toMatchObject([{ reason: 'declined' }]);
+  });
+
+  test("the requester's own withdrawal is not a task", async () => {
+    const { requester, offer } = await sendOffer();
+
+    await updateRow('offers', offer.id, { status: 'withdrawn', withdrawalReason: 'byRequester' });
+
+    expect(await listTasks(requester, 'pickAnotherUnit')).toEqual([]);
+  });
+
+  test('a request whose start date has passed is not a task', async () => {
+    const { requester, request } = await sendOffer();
+
+    server.setSeoulTime(addCalendarDays(request.startDate, 1));
+
+    expect(await listTasks(requester, 'pickAnotherUnit')).toEqual([]);
+  });
+});
+
+describe('dispatches', () => {
+  async function setContractApproval({ dispatch, requester }, approval) {
+    await server.context.db
+      .updateTable('generatedDocs')
+      .set({ approval, approvalCompanyId: requester.companyId, requestedBy: requester.id })
+      .where('dispatchId', '=', dispatch.id)
+      .where('docType', '=', 'rentalContract')
+      .execute();
+  }
+
+  test("a pending document is a task of the company's approvers only", async () => {
+    const fixture = await createScheduledDispatch(server.context);
+    const approver = await createAccount(server.context, {
+      roles: ['approver'],
+      companyId: fixture.requester.companyId,
+    });
+
+    await setContractApproval(fixture, 'pending');
+
+    expect(await listTasks(approver, 'approveDocument')).toMatchObject([{ docType: 'rentalContract' }]);
+    expect(await listTasks(fixture.requester, 'approveDocument')).toEqual([]);
+  });
+
+  test('a rejected document goes back to whoever asked for approval', async () => {
+    const fixture = await createScheduledDispatch(server.context);
+
+    await setContractApproval(fixture, 'rejected');
+
+    expect(await listTasks(fixture.requester, 'reviseDocument')).toMatchObject([{ docType: 'rentalContract' }]);
+    expect(await listTasks(fixture.supplier, 'reviseDocument')).toEqual([]);
+  });
+
+  test('a proposed revision is a task of the other side', async () => {
+    const { dispatch, requester, supplier } = await createScheduledDispatch(server.context);
+
+    await server.context.db
+      .insertInto('dispatchTerms')
+      .values({
+        dispatchId: dispatch.id,
+        revision: 2,
+        status: 'proposed',
+        proposedBy: 'requester',
+        effectiveFrom: dispatch.startDate,
+        snapshot: '{}',
+        createdAt: server.clock.getNow(),
+      })
+      .execute();
+
+    expect(await listTasks(supplier, 'answerRevision')).toMatchObject([{ dispatchId: dispatch.id }]);
+    expect(await listTasks(requester, 'answerRevision')).toEqual([]);
+  });
+
+  test('a new contract starts the 15-day guarantee countdown', async () => {
+    const { dispatch, supplier } = await createScheduledDispatch(server.context);
+
+    expect(await listTasks(supplier, 'fileGuarantee')).toMatchObject([{ dispatchId: dispatch.id, daysLeft: 15 }]);
+  });
+
+  test('a cancelled dispatch leaves no task', async () => {
+    const { dispatch, supplier } = await createScheduledDispatch(server.context, { request: { startDate: TODAY } });
+
+    await updateRow('dispatches', dispatch.id, { status: 'cancelled' });
+
+    expect((await getTaskList(supplier)).items).toEqual([]);
+  });
+});
+
+describe('work reports', () => {
+  /** A hire from 21 to 25 May, on 23 May, with a report in `status` for its first day. */
+  async function reportFirstDay(status) {
+    const fixture = await createScheduledDispatch(server.context);
+    server.setSeoulTime('2027-05-23');
+    await server.context.db
+      .insertInto('workReports')
+      .values({
+        dispatchId: fixture.dispatch.id,
+        date: '2027-05-21',
+        dayType: 'full',
+        hours: 8,
+        overtime: 0,
+        description: '터파기',
+        status,
+        submittedBy: fixture.supplier.id,
+        submittedAt: server.clock.getNow(),
+      })
+      .execute();
+    return fixture;
+  }
+
+  test('no report is due before the hire starts', async () => {
+    const { supplier } = await createScheduledDispatch(server.context);
+
+    expect(await listTasks(supplier, 'writeReports')).toEqual([]);
+  });
+
+  test('the unreported days up to today are one task', async () => {
+    const { supplier } = await reportFirstDay('confirmed');
+
+    expect(await listTasks(supplier, 'writeReports')).toMatchObject([{ firstDate: '2027-05-22', dayCount: 2 }]);
+  });
+
+  test('a submitted report awaits the requester', async () => {
+    const { requester } = await reportFirstDay('submitted');
+
+    expect(await listTasks(requester, 'confirmReports')).toMatchObject([{ firstDate: '2027-05-21', dayCount: 1 }]);
+  });
+
+  test('a returned report awaits the supplier', async () => {
+    const { requester, supplier } = await reportFirstDay('returned');
+
+    expect(await listTasks(supplier, 'correctReports')).toMatchObject([{ firstDate: '2027-05-21' }]);
+    expect(await listTasks(requester, 'confirmReports')).toEqual([]);
+  });
+});
+
+describe('qualification documents', () => {
+  async function createLicensedOperator(daysLeft) {
+    const supplier = await createAccount(server.context, { roles: ['supplier'] });
+    const documentsValidUntil = addCalendarDays(TODAY, daysLeft);
+    return { supplier, operator: await createOperator(server.context, supplier, { documentsValidUntil }) };
+  }
+
+  test.each([
+    [31, []],
+    [30, [{ docType: 'license', subjectName: '박상철', daysLeft: 30 }]],
+    [-1, [{ daysLeft: -1 }]],
+  ])('renewal tasks with %i days left', async (daysLeft, expectedTasks) => {
+    const { supplier } = await createLicensedOperator(daysLeft);
+
+    expect(await listTasks(supplier, 'renewQualDoc')).toMatchObject(expectedTasks);
+  });
+
+  test('an unreadable upload asks for masking', async () => {
+    const { supplier } = await createLicensedOperator(100);
+
+    await server.context.db
+      .updateTable('files')
+      .set({ maskStatus: 'needsReview' })
+      .where('ownerUserId', '=', supplier.id)
+      .execute();
+
+    expect(await listTasks(supplier, 'reviewQualDoc')).toHaveLength(3);
+  });
+
+  test('a deleted operator leaves no task or reminder', async () => {
+    const { supplier, operator } = await createLicensedOperator(10);
+
+    await updateRow('operators', operator.id, { deletedAt: server.clock.getNow() });
+
+    expect(await getTaskList(supplier)).toMatchObject({ items: [], reminders: [] });
+  });
+
+  test('the remaining reminders are at 09:00 in Seoul: a week before, a day before and the day after', async () => {
+    const { supplier } = await createLicensedOperator(10);
+
+    const { reminders } = await getTaskList(supplier);
+
+    expect(reminders.map(({ remindAt }) => remindAt)).toEqual([
+      '2027-05-23T00:00:00.000Z',
+      '2027-05-29T00:00:00.000Z',
+      '2027-05-31T00:00:00.000Z',
+    ]);
+  });
+});

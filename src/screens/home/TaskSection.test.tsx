@@ -1,0 +1,65 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { createOfferTask, createTaskList, ROW_ID } from '@dev/jest/createTasks';
+import { createTestAdapters } from '@dev/jest/createTestAdapters';
+import { renderScreen } from '@dev/jest/renderScreen';
+import { stubApi, TIMEOUT } from '@dev/jest/stubApi';
+import { TaskSection } from './TaskSection';
+
+const OFFER_ROW = { name: /Answer offer: Crane 50 t/ };
+
+async function renderAlertPrompt(promptAnswer) {
+  stubApi({ 'GET /tasks': createTaskList() });
+  const adapters = createTestAdapters();
+  Object.assign(adapters.notifications, { permission: 'undetermined', promptAnswer });
+  await renderScreen(TaskSection, { adapters });
+  await screen.findByText(/^Get alerts for offers/);
+  return adapters;
+}
+
+test('a row opens the screen that resolves it', async () => {
+  stubApi({ 'GET /tasks': createTaskList([createOfferTask()]) });
+  const { getCurrentRoute } = await renderScreen(TaskSection, { destinations: ['OfferDetail'] });
+
+  await userEvent.press(await screen.findByRole('button', OFFER_ROW));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'OfferDetail', params: { offerId: ROW_ID } });
+});
+
+test('a long list shows three rows until it is expanded', async () => {
+  stubApi({ 'GET /tasks': createTaskList(['1', '2', '3', '4', '5'].map((id) => createOfferTask(id))) });
+  await renderScreen(TaskSection);
+  expect(await screen.findAllByRole('button', OFFER_ROW)).toHaveLength(3);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Show 2 more' }));
+
+  expect(screen.getAllByRole('button', OFFER_ROW)).toHaveLength(5);
+});
+
+test('a timeout offers a retry', async () => {
+  const api = stubApi({ 'GET /tasks': TIMEOUT });
+  await renderScreen(TaskSection);
+  const retryButton = await screen.findByRole('button', { name: /retry|try again/i });
+  api.setStub('GET /tasks', createTaskList());
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByText('Nothing is waiting for you')).toBeOnTheScreen();
+});
+
+test('the system asks for permission only after the user turns alerts on', async () => {
+  const { notifications } = await renderAlertPrompt('granted');
+  expect(notifications.permission).toBe('undetermined');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Turn on' }));
+
+  expect(await screen.findByText('Alerts are on')).toBeOnTheScreen();
+});
+
+test('a refused permission leads to the settings', async () => {
+  const { linking } = await renderAlertPrompt('denied');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Turn on' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+
+  expect(linking.openSettings).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,96 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { CountBadge } from '@/components/common/CountBadge';
+import { IconTile } from '@/components/common/IconTile';
+import { InlineError } from '@/components/common/InlineError';
+import { ListRow } from '@/components/common/ListRow';
+import { Skeleton } from '@/components/common/Skeleton';
+import { radii, spacing } from '@/constants/theme';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTasks } from '@/hooks/useTasks';
+import type { Task, TaskList } from '@/services/taskService';
+import { AlertPrompt } from './AlertPrompt';
+import { TaskRow } from './TaskRow';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+function TaskRows({ tasks }: { tasks: Task[] }): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hiddenCount = tasks.length - COLLAPSED_ROW_COUNT;
+  if (tasks.length === 0) {
+    return <ListRow title={t('tasks.empty')} leading={<IconTile icon={CircleCheck} tone="success" />} />;
+  }
+
+  return (
+    <>
+      {(isExpanded ? tasks : tasks.slice(0, COLLAPSED_ROW_COUNT)).map((task) => (
+        <TaskRow key={task.id} task={task} />
+      ))}
+      {hiddenCount > 0 && (
+        <ActionButton
+          label={isExpanded ? t('tasks.showLess') : t('tasks.showMore', { count: hiddenCount })}
+          icon={isExpanded ? ChevronUp : ChevronDown}
+          variant="text"
+          size="small"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </>
+  );
+}
+
+function TaskPlaceholder({ query }: { query: UseQueryResult<TaskList> }): ReactElement {
+  const getErrorMessage = useErrorMessage();
+  return (
+    <View style={styles.placeholder}>
+      {query.error ? (
+        <InlineError message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+      ) : (
+        <Skeleton height={44} radius={radii.field} />
+      )}
+    </View>
+  );
+}
+
+/** Home's "To do today" card. It loads its own data, and keeps showing the last list while offline. */
+export function TaskSection(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const query = useTasks();
+  const { data } = query;
+
+  return (
+    <Card padded={false} style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="strong" role="heading">
+          {t('tasks.title')}
+        </AppText>
+        {data && data.items.length > 0 && <CountBadge count={data.items.length} />}
+        {data && (
+          <AppText variant="caption" color="textSecondary" align="right" style={styles.date}>
+            {formatDate(data.today, 'weekday')}
+          </AppText>
+        )}
+      </View>
+      {data ? <TaskRows tasks={data.items} /> : <TaskPlaceholder query={query} />}
+      <AlertPrompt />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  date: { flex: 1 },
+  placeholder: { paddingVertical: spacing.sm },
+});
