@@ -39,7 +39,7 @@ export async function getEquipment(
       .where('ownerUserId', '=', unit.ownerUserId)
       .where('verification', '=', 'verified')
       .where('deletedAt', 'is', null)
-      .where(({ eb, val, fn }) => eb(val(unit.kind), '=', fn.any('licenseKinds')))
+      .where((builder) => builder(builder.val(unit.kind), '=', builder.fn.any('licenseKinds')))
       .orderBy('createdAt')
       .limit(MAX_OPERATOR_COUNT)
       .execute(),

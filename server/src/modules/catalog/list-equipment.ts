@@ -21,7 +21,7 @@ export async function listEquipment(db: Database, filter: CatalogListQuery): Pro
   if (range) query = query.where(isEquipmentFree(range));
   if (filter.cursor) {
     const [createdAt, id] = decodeCursor(timestampCursorSchema, filter.cursor);
-    query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('createdAt', 'id'), '<', tuple(createdAt, id)));
+    query = query.where((builder) => builder(builder.refTuple('createdAt', 'id'), '<', builder.tuple(createdAt, id)));
   }
   const units = (await query.execute()).map((row) => ({ ...row, capacity: formatCapacity(row.tonnage) }));
   return createPage(units, filter.limit, (unit) => [unit.createdAt, unit.id]);

@@ -15,16 +15,18 @@ function selectSites(db: Database, user: CurrentUser): SelectQueryBuilder<DB, 's
   return db
     .selectFrom('sites')
     .selectAll('sites')
-    .select(({ selectFrom, fn }) => [
-      selectFrom('dispatches')
-        .select(fn.countAll<number>().as('count'))
+    .select((builder) => [
+      builder
+        .selectFrom('dispatches')
+        .select(builder.fn.countAll<number>().as('count'))
         .whereRef('dispatches.siteId', '=', 'sites.id')
         .where('dispatches.status', 'in', ACTIVE_STATUSES)
         .$asScalar()
         .$notNull()
         .as('activeDispatchCount'),
-      selectFrom('dispatchRequests')
-        .select(fn.countAll<number>().as('count'))
+      builder
+        .selectFrom('dispatchRequests')
+        .select(builder.fn.countAll<number>().as('count'))
         .whereRef('dispatchRequests.siteId', '=', 'sites.id')
         .where('dispatchRequests.status', 'in', UNMATCHED_STATUSES)
         .$asScalar()
@@ -54,7 +56,7 @@ export async function listSites(db: Database, user: CurrentUser, { cursor, limit
     .limit(limit + 1);
   if (cursor) {
     const [createdAt, id] = decodeCursor(timestampCursorSchema, cursor);
-    query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('createdAt', 'id'), '<', tuple(createdAt, id)));
+    query = query.where((builder) => builder(builder.refTuple('createdAt', 'id'), '<', builder.tuple(createdAt, id)));
   }
   const sites = (await query.execute()).map((row) => addAllowedActions(user, row));
   return createPage(sites, limit, (site) => [site.createdAt, site.id]);
