@@ -4,7 +4,7 @@ import type { Page, RequestBody, ResponseBody, Schema } from './apiTypes';
 export type Dispatch = Schema<'Dispatch'>;
 export type DispatchSummary = Schema<'DispatchSummary'>;
 export type DispatchStatus = Schema<'DispatchStatus'>;
-export type Revision = Schema<'Revision'>;
+export type Revision = NonNullable<Dispatch['latestProposal']>;
 export type RevisionInput = RequestBody<'post', '/dispatches/{id}/revisions'>;
 export type WorkDetailsInput = RequestBody<'put', '/dispatches/{id}/work-details'>;
 export type ReplacementOperator = ResponseBody<'get', '/dispatches/{id}/replacement-operators'>['items'][number];

@@ -56,20 +56,18 @@ export const termsFieldSchema = z
   .meta({ id: 'TermsField' });
 export type TermsField = z.infer<typeof termsFieldSchema>;
 
-const revisionSchema = z
-  .object({
-    id: z.uuid(),
-    status: z.enum(['proposed', 'agreed', 'declined', 'withdrawn', 'lapsed']),
-    proposedBy: dispatchSideSchema,
-    proposalReason: z.string().nullable(),
-    declineReason: z.string().nullable(),
-    effectiveFrom: z.iso.date(),
-    terms: termsSnapshotSchema,
-    changedFields: z.array(termsFieldSchema),
-    createdAt: z.date(),
-    allowedActions: z.array(z.enum(['agree', 'decline', 'withdraw', 'lapse'])),
-  })
-  .meta({ id: 'Revision' });
+const revisionSchema = z.object({
+  id: z.uuid(),
+  status: z.enum(['proposed', 'agreed', 'declined', 'withdrawn', 'lapsed']),
+  proposedBy: dispatchSideSchema,
+  proposalReason: z.string().nullable(),
+  declineReason: z.string().nullable(),
+  effectiveFrom: z.iso.date(),
+  terms: termsSnapshotSchema,
+  changedFields: z.array(termsFieldSchema),
+  createdAt: z.date(),
+  allowedActions: z.array(z.enum(['agree', 'decline', 'withdraw', 'lapse'])),
+});
 export type Revision = z.infer<typeof revisionSchema>;
 
 const dispatchActionSchema = z
