@@ -25,3 +25,7 @@ export function useResetPassword(): UseMutationResult<void, Error, RequestBody<'
 export function useSignOut(): Action {
   return useAction(signOut, meta);
 }
+
+export function useResendResetCode(successMessage: string): Action<string> {
+  return useAction(requestResetCode, { ...meta, successMessage });
+}

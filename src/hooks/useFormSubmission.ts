@@ -32,9 +32,11 @@ export function useFormSubmission<Values extends FieldValues>(
 
   function showError(error: unknown): void {
     if (hasErrorCode(error, 'cancelled')) return;
-    let message = getErrorMessage(error);
+    const fieldErrors = error instanceof ApiError ? error.fieldErrors : [];
+    // A marked field may be scrolled out of view, so the inline error points to it.
+    let message = getErrorMessage(fieldErrors.length > 0 ? 'validationFailed' : error);
     let shouldFocus = true;
-    for (const { field, code, limit } of error instanceof ApiError ? error.fieldErrors : []) {
+    for (const { field, code, limit } of fieldErrors) {
       const name = fieldNames[field] ?? (field as Path<Values>);
       if (form.getValues(name) === undefined) {
         message = getErrorMessage(code, limit);

@@ -23,6 +23,7 @@ import { HomeScreen } from '@/screens/home/HomeScreen';
 import { JobsScreen } from '@/screens/jobs/JobsScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import type { TabParams } from './params/tabs';
+import { usePendingInvitation } from './usePendingInvitation';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -45,6 +46,7 @@ export function MainTabs(): ReactElement {
   useAccountQuery();
   useReportReplay();
   useAlerts();
+  usePendingInvitation();
 
   function getTabOptions(name: keyof TabParams): BottomTabNavigationOptions {
     const Icon = TAB_ICONS[name];

@@ -2,8 +2,9 @@ import { getLanguage } from '@/i18n/i18n';
 import type { Account, Role } from '@/stores/useAuthStore';
 import { saveLanguagePreference, type LanguagePreference } from '@/stores/useLanguageStore';
 import { api } from './api';
-import type { RequestBody } from './apiTypes';
-import { storeAccount } from './session';
+import type { RequestBody, Schema } from './apiTypes';
+import { discardQueuedReports } from './reportQueue';
+import { endSession, storeAccount } from './session';
 
 export function fetchAccount(signal?: AbortSignal): Promise<Account> {
   return api.get('/account', { signal }).then(storeAccount);
@@ -29,4 +30,13 @@ export function addRole(role: Role): Promise<Account> {
 export async function changeLanguage(preference: LanguagePreference): Promise<Account> {
   await saveLanguagePreference(preference);
   return updateProfile({ language: getLanguage() });
+}
+
+export function fetchDeletionPreview(signal: AbortSignal): Promise<Schema<'DeletionPreview'>> {
+  return api.get('/account/deletion', { signal });
+}
+
+export async function deleteAccount(userId: string, body: RequestBody<'delete', '/account'>): Promise<void> {
+  await api.delete('/account', { body });
+  await Promise.all([endSession('deleted'), discardQueuedReports(userId)]);
 }

@@ -1,3 +1,4 @@
+import { useAuthStore } from '@/stores/useAuthStore';
 import { api } from './api';
 import { ApiError } from './apiError';
 import type { RequestBody } from './apiTypes';
@@ -8,7 +9,9 @@ export async function signIn(body: RequestBody<'post', '/auth/signin'>): Promise
 }
 
 export async function signUp(body: RequestBody<'post', '/auth/signup'>): Promise<void> {
-  await startSession(await api.post('/auth/signup', { body }));
+  const session = await api.post('/auth/signup', { body });
+  if (body.invitationCode) useAuthStore.setState({ pendingInvitationCode: null });
+  await startSession(session);
 }
 
 export function requestResetCode(email: string): Promise<void> {

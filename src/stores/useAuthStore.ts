@@ -9,7 +9,13 @@ interface AuthState {
   /** Null while signed out. */
   account: Account | null;
   signOutReason: SignOutReason | null;
+  /** An invitation that the user opened while signed out, to show after sign-in. */
+  pendingInvitationCode: string | null;
 }
 
-/** Written by `services/session.ts`, which also keeps the keychain and the device storage in step. */
-export const useAuthStore = create<AuthState>(() => ({ account: null, signOutReason: null }));
+/** The account is written by `services/session.ts`, which also keeps the keychain and the device storage in step. */
+export const useAuthStore = create<AuthState>(() => ({
+  account: null,
+  signOutReason: null,
+  pendingInvitationCode: null,
+}));

@@ -21,7 +21,6 @@ export const account: Translation<typeof english> = {
     newPassword: '새 비밀번호',
     passwordHint: '8자 이상',
     displayName: '이름',
-    displayNameHint: '서명하는 서류에 표시돼요',
     phone: '휴대폰 번호',
     email: '이메일',
     companyName: '상호',
@@ -36,7 +35,6 @@ export const account: Translation<typeof english> = {
   roleDescriptions: {
     requester: '현장에 필요한 장비를 요청해요',
     supplier: '내 장비를 등록하고 배차 제안을 받아요',
-    approver: '계약서와 작업계획서를 결재해요',
   },
   signIn: {
     title: '로그인',
@@ -49,12 +47,10 @@ export const account: Translation<typeof english> = {
   signUp: {
     title: '회원가입',
     submit: '가입하기',
-    step: '2단계 중 {{step}}단계',
-    accountHeading: '가입 정보를 입력해 주세요',
     rolesHeading: '장비로를 어떻게 쓰시나요?',
     rolesHint: '둘 다 고를 수도 있어요.',
     companyHeading: '회사 정보',
-    companyHint: '임대차계약서에 표시돼요',
+    companyHint: '임대차계약서에 표시돼요.',
     invitationHeading: '초대받은 회사로 가입해요',
     invitationHint: '초대 메일에 있는 코드를 입력하면 회사와 역할이 정해져요.',
     useInvitation: '초대 코드가 있어요',
@@ -62,7 +58,8 @@ export const account: Translation<typeof english> = {
   },
   checkDigit: {
     title: '이 번호가 맞나요?',
-    message: '{{bizRegNo}}은(는) 사업자등록번호 규칙에 맞지 않아요. 계약서에 들어가니 사업자등록증과 비교해 주세요.',
+    message:
+      '입력한 번호({{bizRegNo}})가 사업자등록번호 규칙에 맞지 않아요. 계약서에 들어가니 사업자등록증과 비교해 주세요.',
     confirm: '맞아요',
     cancel: '고칠게요',
   },
@@ -85,14 +82,17 @@ export const account: Translation<typeof english> = {
     title: '초대 코드로 합류',
     heading: '초대 코드를 입력해 주세요',
     message: '초대 메일에 있는 코드예요. 7일 안에 한 번만 쓸 수 있어요.',
+    invalidTitle: '쓸 수 없는 초대예요',
+    changeCode: '다른 코드 입력',
     invitedBy: '{{name}} 님이 초대했어요',
     sentTo: '받는 사람',
     submit: '합류하기',
     joined: '{{company}}에 합류했어요',
-    replacesCompany: '아직 이 회사의 구성원이 아니라면 지금의 회사({{company}})와 역할이 바뀌어요.',
+    replacesCompany: '합류하면 지금의 회사({{company}})와 역할이 바뀌어요.',
   },
   profile: {
-    editProfile: '내 정보 수정',
+    editName: '이름 변경',
+    editNameMessage: '앞으로 서명하는 서류에 이 이름이 들어가요.',
     bizRegNo: '사업자번호 {{bizRegNo}}',
     noBizRegNo: '사업자등록번호 미입력',
     sites: '현장',
@@ -121,7 +121,6 @@ export const account: Translation<typeof english> = {
     roleAdded: '역할을 추가했어요',
     signOut: '로그아웃',
     signOutTitle: '로그아웃할까요?',
-    signingOut: '로그아웃 중',
     signOutMessage: '이 휴대폰에 저장된 목록과 내려받은 서류가 지워져요.',
     signOutQueued_other:
       '아직 보내지 못한 작업일보가 {{count}}건({{dates}}) 있어요. 이 휴대폰에 남아 있다가 다시 로그인하면 전송돼요.',

@@ -3,5 +3,10 @@ export type AccountParams = {
   SignUp: { invitationCode?: string } | undefined;
   ResetPassword: undefined;
   JoinCompany: { code?: string } | undefined;
+  EditName: undefined;
+  EditContact: undefined;
+  ChangePassword: undefined;
+  Company: undefined;
+  DeleteAccount: undefined;
   About: undefined;
 };

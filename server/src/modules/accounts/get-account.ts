@@ -6,39 +6,40 @@ import type { Account, AccountAction } from './schemas.js';
 interface Membership {
   roles: Role[];
   isOwner: boolean;
-  hasColleagues: boolean;
+  isOnlyMember: boolean;
 }
 
-function listAllowedActions({ roles, isOwner, hasColleagues }: Membership): AccountAction[] {
+function listAllowedActions({ roles, isOwner, isOnlyMember }: Membership): AccountAction[] {
   const isRequester = roles.includes('requester');
   const conditions: [AccountAction, boolean][] = [
     ['editCompany', isOwner],
     // A requester sees the whole company's work, so a member gets that role from the owner's invitation only.
     ['addRequesterRole', isOwner && !isRequester],
     ['addSupplierRole', (isOwner || isRequester) && !roles.includes('supplier')],
-    ['addApproverRole', isOwner && isRequester && !hasColleagues && !roles.includes('approver')],
+    ['addApproverRole', isOwner && isRequester && isOnlyMember && !roles.includes('approver')],
     ['inviteApprover', isRequester],
     ['inviteRequester', isOwner && isRequester],
-    ['leaveCompany', hasColleagues],
+    ['leaveCompany', !isOnlyMember],
   ];
   return conditions.filter(([, isAllowed]) => isAllowed).map(([action]) => action);
+}
+
+export async function hasColleagues(db: Database, user: { id: string; companyId: string }): Promise<boolean> {
+  const colleague = await db
+    .selectFrom('users')
+    .select('id')
+    .where('companyId', '=', user.companyId)
+    .where('id', '!=', user.id)
+    .where('deletedAt', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  return colleague !== undefined;
 }
 
 export async function getAccount(db: Database, userId: string): Promise<Account> {
   const user = await db
     .selectFrom('users')
     .select(['id', 'displayName', 'phone', 'email', 'roles', 'language', 'companyId'])
-    .select(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('users as colleague')
-          .select('colleague.id')
-          .whereRef('colleague.companyId', '=', 'users.companyId')
-          .where('colleague.id', '!=', userId)
-          .where('colleague.deletedAt', 'is', null),
-      )
-        .$castTo<boolean>()
-        .as('hasColleagues'),
-    )
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   const company = await db
@@ -46,7 +47,12 @@ export async function getAccount(db: Database, userId: string): Promise<Account>
     .selectAll()
     .where('id', '=', user.companyId)
     .executeTakeFirstOrThrow();
-  return { ...user, company, allowedActions: listAllowedActions({ ...user, isOwner: company.ownerUserId === userId }) };
+  const allowedActions = listAllowedActions({
+    roles: user.roles,
+    isOwner: company.ownerUserId === userId,
+    isOnlyMember: !(await hasColleagues(db, user)),
+  });
+  return { ...user, company, allowedActions };
 }
 
 /** Returns the account if it may take `action`, and throws `forbidden` otherwise. */

@@ -1,4 +1,5 @@
 import { definePublicRoute, defineRoute, type Route } from '../../http/route.js';
+import { deleteAccount, previewDeletion } from './delete-account.js';
 import { getAccount } from './get-account.js';
 import { changePassword, requestPasswordReset, resetPassword } from './passwords.js';
 import {
@@ -6,6 +7,8 @@ import {
   addRoleSchema,
   changePasswordSchema,
   contactSchema,
+  deleteAccountSchema,
+  deletionPreviewSchema,
   profileSchema,
   refreshSchema,
   requestResetSchema,
@@ -121,5 +124,23 @@ export const accountRoutes: Route[] = [
     body: addRoleSchema,
     response: accountSchema,
     handler: ({ context, user, body }) => addRole(context, user, body.role),
+  }),
+  defineRoute({
+    operationId: 'previewAccountDeletion',
+    summary: 'List what blocks the deletion of the account, and its unpaid statements',
+    method: 'get',
+    path: '/account/deletion',
+    access: 'signedIn',
+    response: deletionPreviewSchema,
+    handler: ({ context, user }) => previewDeletion(context, user),
+  }),
+  defineRoute({
+    operationId: 'deleteAccount',
+    summary: 'Anonymise the account and withdraw its open work; signed documents remain',
+    method: 'delete',
+    path: '/account',
+    access: 'signedIn',
+    body: deleteAccountSchema,
+    handler: ({ context, user, body }) => deleteAccount(context, user, body.password),
   }),
 ];

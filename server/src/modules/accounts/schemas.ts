@@ -9,6 +9,7 @@ import {
   phoneSchema,
 } from '../../http/input-schemas.js';
 import { companyIdentitySchema, companySchema, invitationCodeSchema } from '../companies/schemas.js';
+import { statementSummarySchema } from '../statements/schemas.js';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
@@ -108,3 +109,11 @@ export const resetPasswordSchema = z.object({
 export type ResetPasswordInput = z.infer<typeof resetPasswordSchema>;
 
 export const deleteAccountSchema = z.object({ password: passwordSchema });
+
+export const deletionPreviewSchema = z
+  .object({
+    activeDispatchCount: z.int().meta({ description: 'Deletion is refused unless this is 0.' }),
+    unpaidStatements: z.array(statementSummarySchema).meta({ description: 'The oldest 20 on each side.' }),
+  })
+  .meta({ id: 'DeletionPreview' });
+export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;

@@ -6,6 +6,7 @@ import { ApiError, createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { getAccount, requireAccountAction } from '../accounts/get-account.js';
 import type { Account } from '../accounts/schemas.js';
+import { revokeUserLinks } from '../sharing/revoke-links.js';
 import { createCompany, lockCompany } from './company.js';
 
 type Member = Pick<CurrentUser, 'id' | 'displayName' | 'roles'>;
@@ -16,6 +17,7 @@ type Member = Pick<CurrentUser, 'id' | 'displayName' | 'roles'>;
  */
 export async function releaseMembership(context: AppContext, transaction: Database, userId: string): Promise<void> {
   await transaction.deleteFrom('invitations').where('invitedBy', '=', userId).execute();
+  await revokeUserLinks(context, transaction, userId);
 
   const successor = await transaction
     .selectFrom('companies')

@@ -1,0 +1,93 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+import { createAccount, listMail } from './support/api';
+import { launchApp, openScreen, signIn } from './support/app';
+import { test } from './support/test';
+
+const PASSWORD = 'excavator-14';
+
+function pressButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+function fillField(page: Page, name: string, value: string): Promise<void> {
+  return page.getByRole('textbox', { name, exact: true }).fill(value);
+}
+
+async function fillProfile(page: Page, identifier: string): Promise<void> {
+  await fillField(page, 'Your name', 'Park Sang-cheol');
+  await fillField(page, 'Phone number or e-mail', identifier);
+  await fillField(page, 'Password', PASSWORD);
+}
+
+async function readMailedCode(recipient: string): Promise<string> {
+  await expect.poll(() => listMail(recipient)).toHaveLength(1);
+  const [message] = await listMail(recipient);
+  return message!.text.match(/^(\d{8}|\w{5}-\w{5})$/m)![0];
+}
+
+async function signOut(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+}
+
+test('a supplier signs up with a phone number, and is still signed in after a restart', async ({ page }) => {
+  await launchApp(page);
+  await pressButton(page, 'Create an account');
+  await fillProfile(page, `010-${randomInt(6000, 9000)}-${randomInt(1000, 10_000)}`);
+  await page.getByRole('checkbox', { name: 'Supplier' }).click();
+  await fillField(page, 'Company name', 'Hanul Heavy');
+  await fillField(page, 'Business registration number', '123-45-67891');
+  await pressButton(page, 'Create account');
+  await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
+
+  await launchApp(page);
+
+  await expect(page.getByRole('tab', { name: 'Equipment' })).toBeVisible();
+});
+
+test('an approver invited by e-mail signs up with the code', async ({ page }) => {
+  const email = `${randomUUID()}@sejin.example`;
+  await signIn(page, await createAccount({ roles: ['requester'] }));
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButton(page, 'Invite an approver by e-mail');
+  await fillField(page, 'E-mail', email);
+  await pressButton(page, 'Send invitation');
+  const code = await readMailedCode(email);
+  await signOut(page);
+
+  await openScreen(page, 'JoinCompany', { code });
+  await pressButton(page, 'Create an account');
+  await fillProfile(page, email);
+  await pressButton(page, 'Create account');
+
+  await expect(page.getByRole('tab', { name: 'Approvals' })).toBeVisible();
+});
+
+test('a forgotten password is reset with the e-mailed code', async ({ page }) => {
+  const { email } = await createAccount({ roles: ['requester'] });
+  await launchApp(page);
+  await pressButton(page, 'Forgot your password?');
+  await fillField(page, 'E-mail', email);
+  await pressButton(page, 'Send code');
+
+  await fillField(page, 'Code from the e-mail', await readMailedCode(email));
+  await fillField(page, 'New password', PASSWORD);
+  await pressButton(page, 'Save and sign in');
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('deleting the account returns to Sign in', async ({ page }) => {
+  const account = await createAccount({ roles: ['supplier'] });
+  await signIn(page, account);
+  await openScreen(page, 'DeleteAccount');
+
+  await pressButton(page, 'Delete account');
+  await fillField(page, 'Password', account.password);
+  await pressButton(page, 'Delete for good');
+
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+});

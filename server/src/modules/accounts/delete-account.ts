@@ -1,0 +1,93 @@
+import type { AppContext } from '../../context.js';
+import { runInTransaction, type Database } from '../../db/database.js';
+import { ApiError } from '../../http/api-error.js';
+import type { CurrentUser } from '../../http/authentication.js';
+import { lockCompany } from '../companies/company.js';
+import { releaseMembership } from '../companies/membership.js';
+import { ACTIVE_STATUSES } from '../dispatches/status.js';
+import { deleteFleetOfUser } from '../equipment/delete-fleet.js';
+import { cancelRequestsOfSite, closeOpenWorkOfUser } from '../requests/cancel-requests.js';
+import { listUnpaidStatements } from '../statements/list-statements.js';
+import { requirePassword } from './credentials.js';
+import { hasColleagues } from './get-account.js';
+import type { DeletionPreview } from './schemas.js';
+import { revokeUserAccess } from './sessions.js';
+
+const ANONYMOUS_NAME = '탈퇴한 사용자';
+const PREVIEWED_STATEMENT_LIMIT = 20;
+
+/** The last member also answers for the dispatches that former colleagues requested. */
+async function countActiveDispatches(db: Database, user: CurrentUser): Promise<number> {
+  const requesterFilter = (await hasColleagues(db, user))
+    ? { requesterId: user.id }
+    : { requesterCompanyId: user.companyId };
+  const { dispatchCount } = await db
+    .selectFrom('dispatches')
+    .select(({ fn }) => fn.countAll<number>().as('dispatchCount'))
+    .where((builder) => builder.or({ supplierId: user.id, ...requesterFilter }))
+    .where('status', 'in', ACTIVE_STATUSES)
+    .executeTakeFirstOrThrow();
+  return dispatchCount;
+}
+
+async function requireNoActiveDispatch(transaction: Database, user: CurrentUser): Promise<void> {
+  const dispatchCount = await countActiveDispatches(transaction, user);
+  if (dispatchCount > 0) {
+    throw new ApiError('accountHasActiveDispatch', `${dispatchCount} dispatches are scheduled or in progress.`);
+  }
+}
+
+export async function previewDeletion(context: AppContext, user: CurrentUser): Promise<DeletionPreview> {
+  const [activeDispatchCount, receivables, payables] = await Promise.all([
+    countActiveDispatches(context.db, user),
+    listUnpaidStatements(context, user, { side: 'supplier', limit: PREVIEWED_STATEMENT_LIMIT }),
+    listUnpaidStatements(context, user, { side: 'requester', limit: PREVIEWED_STATEMENT_LIMIT }),
+  ]);
+  // A dispatch of the user's own unit to their own site is on both sides.
+  const payablesToOthers = payables.items.filter((statement) => statement.supplierId !== user.id);
+  return { activeDispatchCount, unpaidStatements: [...receivables.items, ...payablesToOthers] };
+}
+
+/** The name and business number remain for the other parties' records. */
+async function closeCompany(context: AppContext, transaction: Database, companyId: string): Promise<void> {
+  const sites = await transaction.selectFrom('sites').select('id').where('companyId', '=', companyId).execute();
+  for (const site of sites) await cancelRequestsOfSite(context, transaction, site.id);
+  await transaction
+    .updateTable('companies')
+    .set({ representativeName: null, address: null, phone: null })
+    .where('id', '=', companyId)
+    .execute();
+}
+
+/** The row remains, because contracts, signatures and download records refer to it. */
+async function anonymizeUser({ clock }: AppContext, transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({
+      authId: userId,
+      displayName: ANONYMOUS_NAME,
+      phone: null,
+      email: null,
+      passwordHash: null,
+      roles: [],
+      deletedAt: clock.getNow(),
+    })
+    .where('id', '=', userId)
+    .execute();
+}
+
+export async function deleteAccount(context: AppContext, user: CurrentUser, password: string): Promise<void> {
+  await requirePassword(context, user.id, password);
+  await runInTransaction(context.db, async (transaction) => {
+    await lockCompany(transaction, user);
+    await requireNoActiveDispatch(transaction, user);
+    await anonymizeUser(context, transaction, user.id);
+    await revokeUserAccess(transaction, user.id);
+    await deleteFleetOfUser(context, transaction, user.id);
+    await closeOpenWorkOfUser(context, transaction, user.id);
+    await releaseMembership(context, transaction, user.id);
+    if (!(await hasColleagues(transaction, user))) await closeCompany(context, transaction, user.companyId);
+    // An offer may have been accepted before its request was locked above.
+    await requireNoActiveDispatch(transaction, user);
+  });
+}

@@ -1,0 +1,150 @@
+import { expect, test } from 'vitest';
+import { createAccount, type Account } from '../../dev/factories/accounts.js';
+import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
+import { createEquipment, createOperator } from '../../dev/factories/fleet.js';
+import { createOffer, createRequest } from '../../dev/factories/requests.js';
+import { createSite } from '../../dev/factories/sites.js';
+import { setUpTestServer } from '../support/test-server.js';
+import { createConfirmedReport, createRunningHire } from '../work-reports/report-requests.js';
+import { getAccount, signIn, signUp } from './account-requests.js';
+
+const server = setUpTestServer();
+
+function createRequester() {
+  return createAccount(server.context, { roles: ['requester'] });
+}
+
+function deleteAccount(account: Account, password = account.password) {
+  return server.requestAs(account).delete('/account').send({ password });
+}
+
+async function previewDeletion(account: Account) {
+  return (await server.requestAs(account).get('/account/deletion').expect(200)).body;
+}
+
+async function createOpenOffer() {
+  const { context } = server;
+  const requester = await createRequester();
+  const supplier = await createAccount(context, { roles: ['supplier'] });
+  const request = await createRequest(context, await createSite(context, requester));
+  const equipment = await createEquipment(context, supplier);
+  const offer = await createOffer(context, request, equipment, await createOperator(context, supplier));
+  return { requester, supplier, request, equipment, offer };
+}
+
+async function getStatus(table: 'offers' | 'dispatchRequests', id: string) {
+  return (await server.context.db.selectFrom(table).select('status').where('id', '=', id).executeTakeFirstOrThrow())
+    .status;
+}
+
+test('deletion needs the password', async () => {
+  const account = await createRequester();
+
+  await deleteAccount(account, 'wrong').expect(422);
+
+  await server.requestAs(account).get('/account').expect(200);
+});
+
+test('deletion ends access at once', async () => {
+  const account = await createRequester();
+
+  await deleteAccount(account).expect(204);
+
+  await server.requestAs(account).get('/account').expect(401);
+  await signIn(server, account.email, account.password).expect(401);
+});
+
+test('deletion leaves no name, phone number or e-mail address in the profile', async () => {
+  const account = await createRequester();
+
+  await deleteAccount(account).expect(204);
+
+  const user = await server.context.db.selectFrom('users').selectAll().where('id', '=', account.id).execute();
+  for (const value of [account.displayName, account.phone, account.email])
+    expect(JSON.stringify(user)).not.toContain(value);
+});
+
+test('the phone number can sign up again', async () => {
+  const account = await createRequester();
+  await deleteAccount(account).expect(204);
+
+  await signUp(server, { identifier: account.phone }).expect(201);
+});
+
+test.each(['requester', 'supplier'] as const)('an active dispatch blocks its %s', async (side) => {
+  const account = (await createScheduledDispatch(server.context))[side];
+
+  const { body } = await deleteAccount(account).expect(409);
+
+  expect(body.code).toBe('accountHasActiveDispatch');
+  expect(await previewDeletion(account)).toMatchObject({ activeDispatchCount: 1 });
+});
+
+test("a company's last member is blocked by a former colleague's dispatch", async () => {
+  const owner = await createRequester();
+  const requester = await createAccount(server.context, { roles: ['requester'], companyId: owner.companyId });
+  await createScheduledDispatch(server.context, { requester });
+  await server.requestAs(requester).post('/company/leave').expect(200);
+
+  await deleteAccount(owner).expect(409);
+});
+
+test("a requester's open request is cancelled and its offer withdrawn", async () => {
+  const { requester, request, offer } = await createOpenOffer();
+
+  await deleteAccount(requester).expect(204);
+
+  expect(await getStatus('dispatchRequests', request.id)).toBe('cancelled');
+  expect(await getStatus('offers', offer.id)).toBe('withdrawn');
+});
+
+test("a supplier's open offer is withdrawn and its request reopened", async () => {
+  const { supplier, request, offer } = await createOpenOffer();
+
+  await deleteAccount(supplier).expect(204);
+
+  expect(await getStatus('offers', offer.id)).toBe('withdrawn');
+  expect(await getStatus('dispatchRequests', request.id)).toBe('open');
+});
+
+test("a supplier's units are no longer listed", async () => {
+  const { requester, supplier, equipment } = await createOpenOffer();
+
+  await deleteAccount(supplier).expect(204);
+
+  await server.requestAs(requester).get(`/equipment/${equipment.id}`).expect(404);
+});
+
+test('the other party keeps the signed contract', async () => {
+  const { requester, supplier, dispatch } = await createScheduledDispatch(server.context);
+  await server.runQueuedJobs();
+  await server.context.db
+    .updateTable('dispatches')
+    .set({ status: 'completed' })
+    .where('id', '=', dispatch.id)
+    .execute();
+
+  await deleteAccount(supplier).expect(204);
+
+  const { body } = await server.requestAs(requester).get(`/dispatches/${dispatch.id}`).expect(200);
+  const contract = await server.requestAs(requester).get(`/documents/${body.contractDocId}`).expect(200);
+  await server.requestAs(requester).get(`/files/${contract.body.fileKey}`).expect('Content-Type', 'application/pdf');
+});
+
+test('a colleague becomes the owner', async () => {
+  const owner = await createRequester();
+  const colleague = await createAccount(server.context, { roles: ['requester'], companyId: owner.companyId });
+
+  await deleteAccount(owner).expect(204);
+
+  expect((await getAccount(server, colleague)).company.ownerUserId).toBe(colleague.id);
+});
+
+test.each(['requester', 'supplier'] as const)("the preview names the %s's unpaid statement", async (side) => {
+  const hire = await createRunningHire(server);
+  await createConfirmedReport(server, hire, {});
+
+  const { unpaidStatements } = await previewDeletion(hire[side]);
+
+  expect(unpaidStatements).toMatchObject([{ siteId: hire.site.id, month: '2027-05', outstandingAmount: 825_000 }]);
+});

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components/form/TextField';
+import type { FieldProps } from '@/components/form/useField';
+
+export function BizRegNoField<Values extends FieldValues>(props: Omit<FieldProps<Values>, 'label'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField {...props} label={t('account.fields.bizRegNo')} required type="integer" placeholder="000-00-00000" />
+  );
+}

@@ -1,0 +1,27 @@
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOverlay } from '@/components/overlay/overlayContext';
+import { hasWrongCheckDigit } from '@/utils/bizRegNo';
+import { extractDigits, formatBizRegNo } from '@/utils/numbers';
+
+/** Returns a function that resolves to false if the user chooses to correct a number whose check digit fails. */
+export function useBizRegNoConfirmation(savedBizRegNo = ''): (bizRegNo: string) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { confirm } = useOverlay();
+  const confirmedDigits = useRef(savedBizRegNo);
+
+  return async (bizRegNo) => {
+    const digits = extractDigits(bizRegNo);
+    if (digits === confirmedDigits.current || !hasWrongCheckDigit(digits)) return true;
+    const isConfirmed = await confirm({
+      icon: CircleHelp,
+      title: t('account.checkDigit.title'),
+      message: t('account.checkDigit.message', { bizRegNo: formatBizRegNo(digits) }),
+      confirmLabel: t('account.checkDigit.confirm'),
+      cancelLabel: t('account.checkDigit.cancel'),
+    });
+    if (isConfirmed) confirmedDigits.current = digits;
+    return isConfirmed;
+  };
+}

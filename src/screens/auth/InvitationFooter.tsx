@@ -1,0 +1,51 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionFooter } from '@/components/common/ActionFooter';
+import { InlineError } from '@/components/common/InlineError';
+import { useOverlay } from '@/components/overlay/overlayContext';
+import { useRedeemInvitation } from '@/hooks/useCompany';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAuthStore, type Account } from '@/stores/useAuthStore';
+
+export function InvitationFooter({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showSnackbar } = useOverlay();
+  const getErrorMessage = useErrorMessage();
+  const isSignedIn = useAuthStore((state) => state.account !== null);
+  const redemption = useRedeemInvitation();
+
+  function openSignIn(): void {
+    useAuthStore.setState({ pendingInvitationCode: code });
+    navigation.dispatch(StackActions.popToTop());
+  }
+
+  function handleJoined({ company }: Account): void {
+    showSnackbar({ message: t('account.join.joined', { company: company.name }), variant: 'success' });
+    navigation.goBack();
+  }
+
+  if (!isSignedIn) {
+    return (
+      <ActionFooter
+        secondary={{ label: t('account.signIn.title'), onPress: openSignIn }}
+        primary={{
+          label: t('account.signIn.createAccount'),
+          onPress: () => navigation.navigate('SignUp', { invitationCode: code }),
+        }}
+      />
+    );
+  }
+  return (
+    <ActionFooter
+      primary={{
+        label: t('account.join.submit'),
+        loading: redemption.isPending,
+        onPress: () => redemption.mutate(code, { onSuccess: handleJoined }),
+      }}
+    >
+      <InlineError message={redemption.error && getErrorMessage(redemption.error)} />
+    </ActionFooter>
+  );
+}

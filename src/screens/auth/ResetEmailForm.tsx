@@ -1,0 +1,41 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormIntroduction } from '@/components/account/FormIntroduction';
+import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { NoticeRow } from '@/components/common/NoticeRow';
+import { FormBody } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { useRequestResetCode } from '@/hooks/useAuth';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+
+export function ResetEmailForm({ onSent }: { onSent: (email: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { email: '' } });
+  const { mutateAsync: requestResetCode } = useRequestResetCode();
+  const submission = useFormSubmission(form, async ({ email }) => {
+    await requestResetCode(email);
+    onSent(email.trim());
+  });
+  return (
+    <FormBody footer={<SubmitFooter label={t('account.reset.sendCode')} submission={submission} />}>
+      <FormIntroduction heading={t('account.reset.emailHeading')} message={t('account.reset.emailMessage')} />
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('account.fields.email')}
+        required
+        type="email"
+        returnKeyType="send"
+        onSubmitEditing={submission.submit}
+      />
+      <NoticeRow
+        tone="neutral"
+        icon={Info}
+        text={t('account.reset.phoneOnly')}
+        detail={t('account.reset.phoneOnlyDetail')}
+      />
+    </FormBody>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { ListRow } from '@/components/common/ListRow';
+import { RowGroup } from '@/components/common/RowGroup';
+import { useOverlay } from '@/components/overlay/overlayContext';
+import { colors } from '@/constants/theme';
+import { useSignOut } from '@/hooks/useAuth';
+import { useLeaveCompany } from '@/hooks/useCompany';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useQueuedReportSummary } from './useQueuedReportSummary';
+
+export function ExitCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm } = useOverlay();
+  const { id, company, allowedActions } = useCurrentUser();
+  const queuedReports = useQueuedReportSummary();
+  const signingOut = useSignOut();
+  const leaving = useLeaveCompany({ successMessage: t('account.company.left') });
+  const spinner = <ActivityIndicator color={colors.textSecondary} />;
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await confirm({
+      icon: LogOut,
+      title: t('account.profile.signOutTitle'),
+      message: queuedReports ? t('account.profile.signOutQueued', queuedReports) : t('account.profile.signOutMessage'),
+      confirmLabel: t('account.profile.signOut'),
+    });
+    if (isConfirmed) signingOut.run();
+  }
+
+  async function confirmLeaving(): Promise<void> {
+    const ownerNote = company.ownerUserId === id ? ` ${t('account.company.leaveOwnerMessage')}` : '';
+    const isConfirmed = await confirm({
+      title: t('account.company.leaveTitle', { company: company.name }),
+      message: t('account.company.leaveMessage') + ownerNote,
+      confirmLabel: t('account.company.leaveConfirm'),
+      destructive: true,
+    });
+    if (isConfirmed) leaving.run();
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={LogOut}
+        title={t('account.profile.signOut')}
+        trailing={signingOut.isPending && spinner}
+        onPress={() => void confirmSignOut()}
+      />
+      {allowedActions.includes('leaveCompany') && (
+        <ListRow
+          icon={DoorOpen}
+          title={t('account.company.leave')}
+          trailing={leaving.isPending && spinner}
+          onPress={() => void confirmLeaving()}
+        />
+      )}
+      <ListRow
+        destructive
+        icon={Trash}
+        title={t('account.deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,93 @@
+import { startTestServices } from '@dev/jest/startTestServices';
+import { stubApi } from '@dev/jest/stubApi';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { useAuthStore } from '@/stores/useAuthStore';
+import { ApiError } from './apiError';
+import { signOut } from './authService';
+import { queryClient } from './queryClient';
+import { persistOptions } from './queryPersistence';
+import { restoreSession } from './session';
+
+const PERSISTED_QUERY = { queryKey: ['units'], queryFn: async () => ['DX140'], meta: { persist: true } };
+
+function saveQueryCache() {
+  return persistQueryClientSave({ queryClient, ...persistOptions });
+}
+
+async function restartApp() {
+  queryClient.clear();
+  useAuthStore.setState({ account: null });
+  await Promise.all([restoreSession(), persistQueryClientRestore({ queryClient, ...persistOptions })]);
+}
+
+describe('a cold start', () => {
+  test('restores the account without a connection', async () => {
+    await startTestServices({ isOnline: false });
+
+    await restartApp();
+
+    expect(useAuthStore.getState().account?.id).toBe('user-1');
+  });
+
+  test('discards tokens that outlived a reinstall', async () => {
+    const { storage, keychain } = await startTestServices();
+    storage.items.clear();
+
+    await restartApp();
+
+    expect(await keychain.getSecret('session')).toBeNull();
+  });
+
+  test('restores only the queries that opted in', async () => {
+    await startTestServices();
+    await queryClient.fetchQuery(PERSISTED_QUERY);
+    await queryClient.fetchQuery({ queryKey: ['offers'], queryFn: async () => [] });
+    await saveQueryCache();
+
+    await restartApp();
+
+    expect(queryClient.getQueriesData({})).toEqual([[['units'], ['DX140']]]);
+  });
+
+  test('restores the last data and its fetch time after a failed refetch', async () => {
+    await startTestServices();
+    await queryClient.fetchQuery(PERSISTED_QUERY);
+    const { dataUpdatedAt } = queryClient.getQueryState(['units'])!;
+    await queryClient.prefetchQuery({
+      ...PERSISTED_QUERY,
+      staleTime: 0,
+      queryFn: () => Promise.reject(new ApiError('offline')),
+    });
+    await saveQueryCache();
+
+    await restartApp();
+
+    expect(queryClient.getQueryState(['units'])).toMatchObject({ status: 'success', data: ['DX140'], dataUpdatedAt });
+  });
+});
+
+describe('sign-out', () => {
+  test('ends the session on the server', async () => {
+    const api = stubApi({ 'POST /auth/signout': undefined });
+    await startTestServices();
+
+    await signOut();
+
+    expect(api.requests).toMatchObject([
+      { route: 'POST /auth/signout', headers: { Authorization: 'Bearer access-1' } },
+    ]);
+  });
+
+  test('clears the tokens, cached data and downloads, also offline', async () => {
+    const { storage, keychain, fileSystem } = await startTestServices({ isOnline: false });
+    await queryClient.fetchQuery(PERSISTED_QUERY);
+    await saveQueryCache();
+
+    await signOut();
+
+    expect(await keychain.getSecret('session')).toBeNull();
+    expect([...storage.items.keys()]).toEqual([]);
+    expect(queryClient.getQueriesData({})).toEqual([]);
+    expect(fileSystem.clearCache).toHaveBeenCalled();
+  });
+});
