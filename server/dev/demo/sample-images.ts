@@ -51,3 +51,62 @@ export function drawSampleDocument(docType: QualDocType, fields: Record<string, 
   drawCenteredText(canvas, '견본 · 실제 서류가 아닙니다', height - 55, '22px DemoRegular', '#A0152D');
   return image.encode('jpeg', JPEG_QUALITY);
 }
+
+function fillPolygon(canvas: SKRSContext2D, color: string, points: [number, number][]): void {
+  canvas.fillStyle = color;
+  canvas.beginPath();
+  for (const [x, y] of points) canvas.lineTo(x, y);
+  canvas.fill();
+}
+
+/** Draws a JPEG of a trench with a pipe, a spoil heap and traffic cones. */
+export function drawWorkPhoto(): Promise<Buffer> {
+  const image = createCanvas(960, 540);
+  const canvas = image.getContext('2d');
+  const sky = canvas.createLinearGradient(0, 0, 0, 260);
+  sky.addColorStop(0, '#9CCBF0');
+  sky.addColorStop(1, '#E3F0FA');
+  canvas.fillStyle = sky;
+  canvas.fillRect(0, 0, 960, 260);
+  canvas.fillStyle = '#F4F9FD';
+  for (const [index, height] of [90, 140, 70, 170, 110].entries())
+    canvas.fillRect(60 + index * 85, 260 - height, 70, height);
+  canvas.fillStyle = '#C49A6C';
+  canvas.fillRect(0, 260, 960, 280);
+  fillPolygon(canvas, '#A67C52', [
+    [600, 330],
+    [730, 190],
+    [790, 200],
+    [930, 340],
+  ]);
+  fillPolygon(canvas, '#7A5636', [
+    [450, 260],
+    [510, 260],
+    [640, 540],
+    [260, 540],
+  ]);
+  fillPolygon(canvas, '#4B5565', [
+    [474, 275],
+    [486, 275],
+    [490, 540],
+    [410, 540],
+  ]);
+  for (const [x, y] of [
+    [330, 340],
+    [210, 470],
+    [700, 470],
+  ] as const) {
+    fillPolygon(canvas, '#FF7A2F', [
+      [x, y - 70],
+      [x + 26, y],
+      [x - 26, y],
+    ]);
+    fillPolygon(canvas, '#FFFFFF', [
+      [x - 10, y - 44],
+      [x + 10, y - 44],
+      [x + 16, y - 28],
+      [x - 16, y - 28],
+    ]);
+  }
+  return image.encode('jpeg', JPEG_QUALITY);
+}
