@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
@@ -7,6 +7,8 @@ import { QueryPlaceholder } from './QueryPlaceholder';
 import { loadNextPage, type PagedQueryState } from './queryState';
 import { StaleDataBanner } from './StaleDataBanner';
 import { usePullToRefresh } from './usePullToRefresh';
+
+const PLACEHOLDER_HEIGHT_FRACTION = 0.85;
 
 interface PagedListProps<Item> {
   query: PagedQueryState<Item>;
@@ -28,8 +30,11 @@ export function PagedList<Item>({
   extraData,
 }: PagedListProps<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const [height, setHeight] = useState(0);
+  // Centres the empty and failed views, a little above the middle.
+  const placeholderStyle = !header && { minHeight: height * PLACEHOLDER_HEIGHT_FRACTION };
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <StaleDataBanner query={query} />
       <FlashList
         data={query.data}
@@ -37,7 +42,7 @@ export function PagedList<Item>({
         keyExtractor={getKey}
         renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
         ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
-        ListEmptyComponent={<View style={styles.item}>{query.data ? empty : <QueryPlaceholder query={query} />}</View>}
+        ListEmptyComponent={<View style={[styles.item, placeholderStyle]}>{query.data ? empty : <QueryPlaceholder query={query} />}</View>}
         ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.brand} /> : null}
         onEndReached={() => loadNextPage(query)}
         refreshControl={usePullToRefresh(query.refetch)}

@@ -1,12 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import type { EquipmentKind } from '@/constants/equipment';
 import { colors, spacing } from '@/constants/theme';
 import { EquipmentThumbnail } from './EquipmentThumbnail';
+
+const NARROW_WINDOW_WIDTH = 380;
 
 interface EquipmentCardProps {
   kind: EquipmentKind;
@@ -29,10 +31,11 @@ export function EquipmentCard({
   onPress,
   showChevron = false,
 }: EquipmentCardProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <Card padded={false}>
       <AppPressable onPress={() => onPress()} style={styles.body}>
-        <EquipmentThumbnail kind={kind} />
+        <EquipmentThumbnail kind={kind} size={isNarrow ? 'medium' : 'large'} />
         <View style={styles.texts}>
           <AppText variant="button">{title}</AppText>
           <AppText variant="bodySmall" color="textSecondary" numberOfLines={2}>

@@ -75,7 +75,7 @@ export function RegionExplorer({
           isExpanded={isListOpen}
           onToggle={onToggleList}
         >
-          <RegionEquipmentList key={selection.district ?? selection.region} selection={selection} onSelect={onSelect} />
+          <RegionEquipmentList key={selection.district ?? selection.region} counts={counts} selection={selection} onSelect={onSelect} />
         </EquipmentListDrawer>
       )}
     </View>

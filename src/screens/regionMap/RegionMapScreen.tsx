@@ -23,12 +23,13 @@ export function RegionMapScreen({ navigation }: ScreenProps<'RegionMap'>): React
 
   function selectRegion(nextSelection: RegionSelection): void {
     setSelection(nextSelection);
-    setIsListOpen(nextSelection.district !== undefined);
+    if (nextSelection.district) setIsListOpen(true);
   }
 
   function goBackOneLevel(): void {
-    if (isListOpen) selectRegion({ region: selection.region });
-    else if (selection.region) selectRegion({});
+    setIsListOpen(false);
+    if (isListOpen) setSelection({ region: selection.region });
+    else if (selection.region) setSelection({});
     else navigation.goBack();
   }
 

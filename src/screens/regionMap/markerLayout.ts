@@ -7,6 +7,8 @@ const GAP = 3;
 const MAX_ITERATION_COUNT = 200;
 /** Each push overshoots slightly, so that the iteration ends instead of approaching the gap forever. */
 const OVERSHOOT = 0.25;
+/** In points. Small pushes keep a box from jumping past its neighbours. */
+const MAX_PUSH = 1.5;
 
 function getOverlap(first: Box, second: Box): Point {
   return {
@@ -24,7 +26,7 @@ export function areOverlapping(first: Box, second: Box): boolean {
 function pushApart(first: Box, second: Box): void {
   const overlap = getOverlap(first, second);
   const angle = Math.atan2(second.y - first.y, second.x - first.x);
-  const distance = Math.min(overlap.x, overlap.y) / 2 + OVERSHOOT;
+  const distance = Math.min(overlap.x / 2, overlap.y / 2, MAX_PUSH) + OVERSHOOT;
   first.x -= Math.cos(angle) * distance;
   first.y -= Math.sin(angle) * distance;
   second.x += Math.cos(angle) * distance;

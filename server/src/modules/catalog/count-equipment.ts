@@ -13,14 +13,17 @@ interface CountRow {
   unitCount: number;
 }
 
-/** Gives -1 for each listed unit that is booked within `range`, in the columns of `equipment_counts`. */
+/**
+ * Gives -1 for each listed unit that is booked within the range, in the columns of `equipment_counts`. The array forces
+ * index lookups: with `in`, the planner overestimates the bookings and scans every unit.
+ */
 function selectBookedUnits({ startDate, endDate }: DateRange): RawBuilder<unknown> {
   return sql`
     select district, kind, tonnage, -1 from equipment
-    where ${isListed} and id in (
+    where ${isListed} and id = any(array(
       select equipment_id from bookings
       where equipment_id is not null and end_date >= ${startDate} and start_date <= ${endDate}
-    )
+    ))
   `;
 }
 
