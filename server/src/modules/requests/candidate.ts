@@ -25,8 +25,22 @@ export interface MatchCriteria extends DateRange, Coordinates {
   radiusKm: number;
 }
 
+const UNIT_COLUMNS = [
+  'id',
+  'ownerUserId',
+  'companyId',
+  'kind',
+  'model',
+  'tonnage',
+  'region',
+  'district',
+  'dailyRate',
+  'verification',
+  'documentsValidUntil',
+] as const;
+
 /** A unit with the operator that an offer would name. */
-export interface UnitRow extends Selectable<Equipment> {
+export interface UnitRow extends Pick<Selectable<Equipment>, (typeof UNIT_COLUMNS)[number]> {
   supplierName: string;
   distanceKm: number;
   operatorId: string | null;
@@ -78,7 +92,7 @@ export function selectUnits(
     .selectFrom('equipment')
     .innerJoin('companies', 'companies.id', 'equipment.companyId')
     .leftJoinLateral(selectOwnerOperators(context, criteria).limit(1).as('operator'), (join) => join.onTrue())
-    .selectAll('equipment')
+    .select(UNIT_COLUMNS.map((column) => `equipment.${column}` as const))
     .select([
       'companies.name as supplierName',
       getDistanceKm(criteria).as('distanceKm'),
