@@ -20,6 +20,7 @@ export const dispatches = {
     job: 'Job',
     site: 'Site',
     address: 'Address',
+    equipment: 'Equipment',
     model: 'Model',
     plateNo: 'Plate number',
     terms: 'Contract terms',
@@ -124,6 +125,7 @@ export const dispatches = {
   viewer: {
     title: 'Document',
     history: 'Version history',
+    currentVersion: '{{versionLabel}} (current)',
     renderingTitle: 'Preparing the PDF',
     renderingMessage: 'It opens here as soon as it is ready.',
     draft: 'Draft',
@@ -167,6 +169,7 @@ export const dispatches = {
     waitingCount_one: '{{count}} document is waiting for you',
     waitingCount_other: '{{count}} documents are waiting for you',
     waitingMore: 'More than {{limit}} documents are waiting for you',
+    purpose: 'Documents that need your sign-off',
     upToDate: 'You are up to date',
     review: 'Review',
     open: 'Open',

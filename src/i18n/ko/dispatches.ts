@@ -23,6 +23,7 @@ export const dispatches: Translation<typeof english> = {
     job: '현장과 장비',
     site: '현장',
     address: '주소',
+    equipment: '장비',
     model: '모델',
     plateNo: '등록번호',
     terms: '계약 조건',
@@ -127,6 +128,7 @@ export const dispatches: Translation<typeof english> = {
   viewer: {
     title: '서류',
     history: '버전 기록',
+    currentVersion: '{{versionLabel}} (현재)',
     renderingTitle: 'PDF를 만들고 있어요',
     renderingMessage: '준비되면 바로 열려요.',
     draft: '초안',
@@ -166,6 +168,7 @@ export const dispatches: Translation<typeof english> = {
   approvals: {
     waitingCount_other: '결재할 서류가 {{count}}건 있어요',
     waitingMore: '결재할 서류가 {{limit}}건 넘게 있어요',
+    purpose: '현장에서 올린 서류를 결재해요',
     upToDate: '밀린 결재가 없어요',
     review: '검토',
     open: '열기',

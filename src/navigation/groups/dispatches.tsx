@@ -1,3 +1,14 @@
+import { DispatchDetailScreen } from '@/screens/dispatches/DispatchDetailScreen';
+import { RevisionFormScreen } from '@/screens/dispatchForms/RevisionFormScreen';
+import { WorkDetailsFormScreen } from '@/screens/dispatchForms/WorkDetailsFormScreen';
+import { DocumentViewerScreen } from '@/screens/documents/DocumentViewerScreen';
 import { Stack } from '../stack';
 
-export const dispatchesScreens = <Stack.Group>{null}</Stack.Group>;
+export const dispatchesScreens = (
+  <Stack.Group>
+    <Stack.Screen name="DispatchDetail" component={DispatchDetailScreen} />
+    <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+    <Stack.Screen name="WorkDetailsForm" component={WorkDetailsFormScreen} />
+    <Stack.Screen name="RevisionForm" component={RevisionFormScreen} />
+  </Stack.Group>
+);

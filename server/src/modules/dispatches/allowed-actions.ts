@@ -20,7 +20,7 @@ export function listDispatchActions(
     ['changeStartDate', canRevise && status === 'scheduled'],
     ['changeOperator', canRevise && isSupplier],
     ['editWorkDetails', isRequester && status !== 'cancelled'],
-    ['requestAgain', isRequester && status !== 'scheduled'],
+    ['requestAgain', isRequester && !isDispatchActive(dispatch)],
   ];
   return conditions.filter(([, isAllowed]) => isAllowed).map(([action]) => action);
 }

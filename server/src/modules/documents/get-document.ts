@@ -5,6 +5,7 @@ import { getOppositeSide } from '../dispatches/access.js';
 import { isDispatchActive } from '../dispatches/status.js';
 import { getDocumentForUser, type AccessibleDocument } from './access.js';
 import { listMissingDetails } from './printed-content.js';
+import { listApproverIds } from './request-approval.js';
 import type { DocumentAction, GeneratedDoc } from './schemas.js';
 import { APPROVAL_MACHINE } from './status.js';
 
@@ -46,7 +47,7 @@ export async function getDocument({ db }: AppContext, user: CurrentUser, documen
     versions,
     siteName: document.snapshot.site.name,
     isDispatchCancelled: dispatch.status === 'cancelled',
-    isRequester: dispatch.actors.includes('requester'),
+    hasApprover: (await listApproverIds(db, dispatch.requesterCompanyId)).length > 0,
     awaitedSide: document.standing === 'proposed' ? getOppositeSide(document.proposedBy) : null,
     missingDetails: listMissingDetails(document.docType, document.snapshot, document.workDetails),
     allowedActions: listDocumentActions(accessibleDocument),

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
-import { runInTransaction } from '../../db/database.js';
+import { runInTransaction, type Database } from '../../db/database.js';
 import { applyTransition } from '../../domain/status-machine.js';
 import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
@@ -9,6 +9,17 @@ import { lockDocumentForUser, requireDocumentInForce } from './access.js';
 import { createApprovalRequestNotice } from './notices.js';
 import { listMissingDetails } from './printed-content.js';
 import { APPROVAL_MACHINE } from './status.js';
+
+export async function listApproverIds(db: Database, companyId: string): Promise<string[]> {
+  const approvers = await db
+    .selectFrom('users')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('deletedAt', 'is', null)
+    .where(sql<boolean>`'approver' = any(roles)`)
+    .execute();
+  return approvers.map(({ id }) => id);
+}
 
 /** Puts a draft in the inbox of every approver of the requester's company. */
 export function requestApproval(context: AppContext, user: CurrentUser, documentId: string): Promise<void> {
@@ -23,14 +34,8 @@ export function requestApproval(context: AppContext, user: CurrentUser, document
     }
     if (!document.fileKey) throw new ApiError('documentNotReady', `The PDF of document ${documentId} is pending.`);
 
-    const approvers = await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('companyId', '=', dispatch.requesterCompanyId)
-      .where('deletedAt', 'is', null)
-      .where(sql<boolean>`'approver' = any(roles)`)
-      .execute();
-    if (approvers.length === 0) throw new ApiError('noApprover', `Company ${user.companyId} has no approver.`);
+    const approverIds = await listApproverIds(transaction, dispatch.requesterCompanyId);
+    if (approverIds.length === 0) throw new ApiError('noApprover', `Company ${user.companyId} has no approver.`);
 
     await transaction
       .updateTable('generatedDocs')
@@ -42,7 +47,7 @@ export function requestApproval(context: AppContext, user: CurrentUser, document
       })
       .where('id', '=', documentId)
       .execute();
-    const userIds = approvers.map(({ id }) => id).filter((id) => id !== user.id);
+    const userIds = approverIds.filter((id) => id !== user.id);
     await notifyUsers(
       context,
       transaction,

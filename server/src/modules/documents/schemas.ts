@@ -44,7 +44,7 @@ export const documentSchema = documentSummarySchema
     rejectReason: z.string().nullable(),
     isSelfApproval: z.boolean(),
     isDispatchCancelled: z.boolean(),
-    isRequester: z.boolean().meta({ description: 'True when the caller acts for the requester.' }),
+    hasApprover: z.boolean().meta({ description: "False while the requester's company has nobody to ask." }),
     awaitedSide: dispatchSideSchema.nullable().meta({ description: 'Whose signature a proposed contract lacks.' }),
     missingDetails: z.array(workDetailsSchema.keyof()).meta({ description: 'Needed before approval is requested.' }),
     versions: z.array(documentSummarySchema).meta({ description: 'Every version of this document, newest first.' }),

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { NavigationHeader } from '@/components/common/NavigationHeader';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { useDispatch } from '@/hooks/useDispatches';
+import type { Dispatch } from '@/services/dispatchService';
+
+interface DispatchFormScreenProps {
+  dispatchId: string;
+  title: string;
+  children: (dispatch: Dispatch) => ReactElement;
+}
+
+/** The frame of a form that starts from a dispatch's current values. */
+export function DispatchFormScreen({ dispatchId, title, children }: DispatchFormScreenProps): ReactElement {
+  const query = useDispatch(dispatchId);
+  return (
+    <Screen background="surface">
+      <NavigationHeader leading="close" title={title} subtitle={query.data?.terms.site.name} />
+      <QueryView query={query}>{children}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { TimeRangeField } from '@/components/form/TimeRangeField';
+import { ToggleRow } from '@/components/form/ToggleRow';
+import { TermsSection } from '@/components/offers/TermsSection';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useServerToday } from '@/hooks/useServerTime';
+import type { Dispatch, ReplacementOperator } from '@/services/dispatchService';
+import { addCalendarDays } from '@/utils/dates';
+import type { RevisionFormValues } from './revisionFormValues';
+
+export function ExtensionField({ dispatch }: { dispatch: Dispatch }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { control } = useFormContext<RevisionFormValues>();
+  return (
+    <DateField
+      control={control}
+      name="endDate"
+      label={t('dispatches.revision.newEndDate')}
+      hint={t('dispatches.revision.currentEndDate', { date: formatDate(dispatch.endDate, 'weekday') })}
+      minimumDate={addCalendarDays(dispatch.endDate, 1)}
+    />
+  );
+}
+
+export function OperatorField({
+  dispatch,
+  operators,
+}: {
+  dispatch: Dispatch;
+  operators: ReplacementOperator[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { control } = useFormContext<RevisionFormValues>();
+  const options = operators.map(({ id, name, documentsValidUntil }) => ({
+    value: id,
+    label: name,
+    description: documentsValidUntil ? t('common.until', { date: formatDate(documentsValidUntil, 'long') }) : undefined,
+  }));
+  return (
+    <SelectField
+      control={control}
+      name="operatorId"
+      label={t('dispatches.revision.newOperator')}
+      hint={t('dispatches.revision.currentOperator', { name: dispatch.terms.operator.name })}
+      options={options}
+      required
+    />
+  );
+}
+
+export function TermsFields({ dispatch }: { dispatch: Dispatch }): ReactElement {
+  const { t } = useTranslation();
+  const today = useServerToday();
+  const { control } = useFormContext<RevisionFormValues>();
+  const startDate = useWatch({ control, name: 'startDate' });
+  return (
+    <>
+      <FieldRow>
+        <DateField
+          control={control}
+          name="startDate"
+          label={t('requests.form.startDate')}
+          dateStyle="weekday"
+          minimumDate={today}
+          disabled={!dispatch.allowedActions.includes('changeStartDate')}
+        />
+        <DateField
+          control={control}
+          name="endDate"
+          label={t('requests.form.endDate')}
+          dateStyle="weekday"
+          minimumDate={startDate > today ? startDate : today}
+        />
+      </FieldRow>
+      <TimeRangeField control={control} name="hours" label={t('requests.terms.hours')} />
+      <TextField control={control} name="dailyRate" type="won" label={t('common.dailyRate')} required />
+      <ToggleRow control={control} name="signalman" icon={Flag} label={t('requests.form.signalman')} />
+      <TextField control={control} name="notes" label={t('requests.form.notes')} multiline optional />
+      <TermsSection />
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionFooter } from '@/components/common/ActionFooter';
+import { InlineError } from '@/components/common/InlineError';
+import { NoticeRow } from '@/components/common/NoticeRow';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { ChipField } from '@/components/form/ChipField';
+import { FormBody } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { useOverlay } from '@/components/overlay/overlayContext';
+import { useUpdateWorkDetails } from '@/hooks/useDispatches';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+import type { ScreenProps } from '@/navigation/types';
+import type { Schema } from '@/services/apiTypes';
+import type { Dispatch } from '@/services/dispatchService';
+import { formatPhoneNumber } from '@/utils/numbers';
+import { DispatchFormScreen } from './DispatchFormScreen';
+import { useFormExit } from './useFormExit';
+
+type WorkDetails = Schema<'WorkDetails'>;
+type FormValues = { [Field in keyof WorkDetails]: NonNullable<WorkDetails[Field]> };
+
+const PLAN_FIELDS = ['workDescription', 'groundCondition', 'travelRoute', 'workMethod'] as const;
+const SIGNAL_METHODS = ['hand', 'radio', 'whistle'] as const;
+
+function buildFormValues(details: WorkDetails): FormValues {
+  return {
+    workDescription: details.workDescription ?? '',
+    groundCondition: details.groundCondition ?? '',
+    travelRoute: details.travelRoute ?? '',
+    workMethod: details.workMethod ?? '',
+    supervisorName: details.supervisorName ?? '',
+    signalmanName: details.signalmanName ?? '',
+    signalmanCompany: details.signalmanCompany ?? '',
+    signalmanPhone: details.signalmanPhone ? formatPhoneNumber(details.signalmanPhone) : '',
+    signalMethods: details.signalMethods,
+  };
+}
+
+function WorkDetailsForm({
+  dispatch,
+  onSaved,
+}: {
+  dispatch: Dispatch;
+  onSaved: (dispatch: Dispatch) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { showSnackbar } = useOverlay();
+  const form = useForm<FormValues>({ defaultValues: buildFormValues(dispatch.workDetails) });
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { mutateAsync: updateWorkDetails } = useUpdateWorkDetails(dispatch.id);
+  const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
+    const updatedDispatch = await updateWorkDetails(values);
+    showSnackbar({ message: t('common.saved'), variant: 'success' });
+    allowLeaving();
+    onSaved(updatedDispatch);
+  });
+
+  // No field blocks saving: a site may learn the answers one at a time. Approval is what needs them all.
+  const getFieldProps = (name: keyof FormValues): { name: keyof FormValues; label: string; optional: boolean } => ({
+    name,
+    label: t(`dispatches.workDetails.${name}`),
+    optional: !dispatch.requiredDetails.includes(name),
+  });
+  const { control } = form;
+
+  return (
+    <FormBody
+      footer={
+        <ActionFooter primary={{ label: t('common.save'), onPress: submit, loading: isSubmitting }}>
+          <InlineError message={errorMessage} />
+        </ActionFooter>
+      }
+    >
+      <NoticeRow tone="neutral" icon={Info} text={t('dispatches.workDetails.explanation')} />
+      {PLAN_FIELDS.map((name) => (
+        <TextField
+          key={name}
+          control={control}
+          {...getFieldProps(name)}
+          placeholder={t(`dispatches.workDetails.examples.${name}`)}
+          multiline
+        />
+      ))}
+      <TextField control={control} {...getFieldProps('supervisorName')} />
+      {dispatch.terms.hire.signalman && (
+        <>
+          <SectionHeader title={t('dispatches.workDetails.signalman')} />
+          <TextField control={control} {...getFieldProps('signalmanName')} />
+          <TextField control={control} {...getFieldProps('signalmanCompany')} />
+          <TextField control={control} {...getFieldProps('signalmanPhone')} type="phone" autoComplete="off" />
+          <ChipField
+            control={control}
+            {...getFieldProps('signalMethods')}
+            multiple
+            options={SIGNAL_METHODS.map((value) => ({ value, label: t(`dispatches.workDetails.methods.${value}`) }))}
+          />
+        </>
+      )}
+    </FormBody>
+  );
+}
+
+export function WorkDetailsFormScreen({ route }: ScreenProps<'WorkDetailsForm'>): ReactElement {
+  const { t } = useTranslation();
+  const exitForm = useFormExit(route.params.editedDocType);
+  return (
+    <DispatchFormScreen dispatchId={route.params.dispatchId} title={t('dispatches.workDetails.title')}>
+      {(dispatch) => <WorkDetailsForm dispatch={dispatch} onSaved={exitForm} />}
+    </DispatchFormScreen>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import FileX from 'lucide-react-native/icons/file-x';
+import Flag from 'lucide-react-native/icons/flag';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoticeRow } from '@/components/common/NoticeRow';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { Dispatch } from '@/services/dispatchService';
+
+function EndingNotice({ dispatch }: { dispatch: Dispatch }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { endedBy, requestId } = dispatch;
+  if (!endedBy) return null;
+
+  const detail = dispatch.endReason ?? undefined;
+  if (dispatch.status !== 'cancelled') {
+    return (
+      <NoticeRow tone="neutral" icon={Flag} text={t(`dispatches.overview.finishedBy.${endedBy}`)} detail={detail} />
+    );
+  }
+  const wasRequestReopened = endedBy === 'supplier' && dispatch.allowedActions.includes('requestAgain');
+  const requestAction = {
+    label: t('dispatches.overview.viewRequest'),
+    onPress: () => navigation.navigate('RequestDetail', { requestId }),
+  };
+  return (
+    <NoticeRow
+      tone="warning"
+      icon={Ban}
+      text={t(`dispatches.overview.cancelledBy.${endedBy}`)}
+      detail={detail}
+      action={wasRequestReopened ? requestAction : undefined}
+    />
+  );
+}
+
+export function DispatchNotices({ dispatch }: { dispatch: Dispatch }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { latestProposal, expiringQualDocs } = dispatch;
+  return (
+    <>
+      <EndingNotice dispatch={dispatch} />
+      {expiringQualDocs.map(({ docType, expiresOn, isExpired }, index) => (
+        <NoticeRow
+          key={docType}
+          tone={isExpired ? 'error' : 'warning'}
+          icon={isExpired ? OctagonAlert : TriangleAlert}
+          text={t(`dispatches.overview.${isExpired ? 'qualDocExpired' : 'qualDocExpires'}`, {
+            name: t(`common.qualDocTypes.${docType}`),
+            date: formatDate(expiresOn),
+          })}
+          detail={index === expiringQualDocs.length - 1 ? t('dispatches.overview.qualDocDetail') : undefined}
+        />
+      ))}
+      {(latestProposal?.status === 'declined' || latestProposal?.status === 'lapsed') && (
+        <NoticeRow
+          tone="neutral"
+          icon={FileX}
+          text={t(`dispatches.revision.${latestProposal.status}`)}
+          detail={latestProposal.declineReason ?? undefined}
+        />
+      )}
+    </>
+  );
+}

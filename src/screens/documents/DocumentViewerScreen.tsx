@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyView } from '@/components/common/EmptyView';
+import { NavigationHeader } from '@/components/common/NavigationHeader';
+import { QueryView } from '@/components/common/QueryView';
+import { Screen } from '@/components/common/Screen';
+import { ScrollContent } from '@/components/common/ScrollContent';
+import { useDocumentLabels } from '@/components/dispatch/useDocumentLabels';
+import { useDocumentRetry } from '@/hooks/useDispatches';
+import { useDocument } from '@/hooks/useDocuments';
+import type { RemoteFile } from '@/hooks/useFiles';
+import type { ScreenProps } from '@/navigation/types';
+import { PdfPane } from '@/screens/sharing/PdfPane';
+import { ApprovalBar } from './ApprovalBar';
+import { FileButtons } from './FileButtons';
+
+function RenderingView({ dispatchId }: { dispatchId: string }): ReactElement {
+  const { t } = useTranslation();
+  const retryAction = useDocumentRetry(dispatchId);
+  return (
+    <ScrollContent>
+      <EmptyView
+        illustration="documents"
+        title={t('dispatches.viewer.renderingTitle')}
+        message={t('dispatches.viewer.renderingMessage')}
+        action={{
+          label: t('common.retry'),
+          variant: 'outline',
+          loading: retryAction.isPending,
+          onPress: () => retryAction.run(),
+        }}
+      />
+    </ScrollContent>
+  );
+}
+
+export function DocumentViewerScreen({ route, navigation }: ScreenProps<'DocumentViewer'>): ReactElement {
+  const { t } = useTranslation();
+  const getLabels = useDocumentLabels();
+  const query = useDocument(route.params.documentId);
+  const loadedDocument = query.data;
+  const labels = loadedDocument && getLabels(loadedDocument);
+  const file: RemoteFile | undefined =
+    labels && loadedDocument.fileKey
+      ? { path: `/files/${loadedDocument.fileKey}`, title: `${labels.title} ${labels.versionLabel}` }
+      : undefined;
+
+  return (
+    <Screen>
+      <NavigationHeader
+        title={labels?.title ?? t('dispatches.viewer.title')}
+        subtitle={labels && `${labels.versionLabel} · ${loadedDocument.siteName}`}
+        trailing={loadedDocument && file && <FileButtons document={loadedDocument} file={file} />}
+      />
+      <QueryView query={query}>
+        {(document) =>
+          file ? (
+            <>
+              <View style={styles.pages}>
+                <PdfPane {...file} />
+              </View>
+              <ApprovalBar
+                key={document.id}
+                document={document}
+                file={file}
+                onOpenVersion={(documentId) => navigation.setParams({ documentId })}
+              />
+            </>
+          ) : (
+            <RenderingView dispatchId={document.dispatchId} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ pages: { flex: 1, overflow: 'hidden' } });

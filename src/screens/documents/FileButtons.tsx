@@ -1,0 +1,35 @@
+import Download from 'lucide-react-native/icons/download';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/common/IconButton';
+import { useSaveFile, type RemoteFile } from '@/hooks/useFiles';
+import { ShareSheet } from '@/screens/sharing/ShareSheet';
+import type { GeneratedDoc } from '@/services/documentService';
+
+export function FileButtons({ document, file }: { document: GeneratedDoc; file: RemoteFile }): ReactElement {
+  const { t } = useTranslation();
+  const saveAction = useSaveFile();
+  const [isSharing, setIsSharing] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon={Download}
+        label={t('common.download')}
+        loading={saveAction.isPending}
+        onPress={() => saveAction.run(file)}
+      />
+      {document.allowedActions.includes('share') && (
+        <>
+          <IconButton icon={Share2} label={t('common.share')} onPress={() => setIsSharing(true)} />
+          <ShareSheet
+            dispatchId={document.dispatchId}
+            document={{ id: document.id, title: file.title }}
+            isVisible={isSharing}
+            onClose={() => setIsSharing(false)}
+          />
+        </>
+      )}
+    </>
+  );
+}
