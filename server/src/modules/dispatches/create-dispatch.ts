@@ -1,14 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
+import { enqueueJob } from '../../jobs/job.js';
 import { bookDispatch } from '../availability/bookings.js';
 import { issueChangedDocuments } from '../documents/issue-documents.js';
+import { renderDocumentsJob } from '../documents/render-documents.js';
 import { buildHireTerms } from '../offers/hire-terms.js';
 import { pinCurrentQualDocs } from './pinned-qual-docs.js';
 import { getRememberedWorkDetails } from './remembered-details.js';
 import { buildTermsSnapshot, loadPartySource } from './terms-snapshot.js';
 
 const CARD_TOKEN_BYTE_COUNT = 16;
+/** Lets the caller's own rendering finish before a worker attempts the same PDFs. */
+const RENDERING_RETRY_DELAY_SECONDS = 10;
 
 /**
  * Turns an offer into a scheduled dispatch with a signed contract, and returns the dispatch's id. The caller has locked
@@ -71,5 +75,6 @@ export async function createDispatch(
 
   const source = { dispatchId, termsId, snapshot, workDetails: dispatch.workDetails, authorName: lessee.contactName };
   await issueChangedDocuments(context, transaction, source);
+  await enqueueJob(transaction, renderDocumentsJob, dispatchId, { delaySeconds: RENDERING_RETRY_DELAY_SECONDS });
   return dispatchId;
 }

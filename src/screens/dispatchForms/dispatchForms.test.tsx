@@ -1,0 +1,96 @@
+import { buildDispatch } from '@dev/jest/dispatchFixtures';
+import { renderScreen } from '@dev/jest/renderScreen';
+import { createProblem, stubApi } from '@dev/jest/stubApi';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RevisionFormScreen } from './RevisionFormScreen';
+import { WorkDetailsFormScreen } from './WorkDetailsFormScreen';
+
+const REVISION_ROUTE = 'POST /dispatches/dispatch-1/revisions';
+const DETAILS_ROUTE = 'PUT /dispatches/dispatch-1/work-details';
+
+async function renderRevisionForm(kind: string, operators: object[] = []) {
+  const api = stubApi({
+    'GET /dispatches/dispatch-1': buildDispatch(),
+    'GET /dispatches/dispatch-1/replacement-operators': { items: operators },
+    [REVISION_ROUTE]: buildDispatch(),
+  });
+  await renderScreen(RevisionFormScreen, { params: { dispatchId: 'dispatch-1', kind } });
+  return api;
+}
+
+async function sendRevision() {
+  fireEvent.press(await screen.findByRole('button', { name: 'Send for agreement' }));
+}
+
+describe('the revision form', () => {
+  it('proposes one more day as an extension, and no other term', async () => {
+    const api = await renderRevisionForm('extension');
+    await sendRevision();
+    await screen.findByText('Sent for agreement');
+    expect(api.getRequests(REVISION_ROUTE)[0]?.body).toEqual({ endDate: '2027-06-19', reason: '' });
+  });
+
+  it('shows the server refusal of the end date', async () => {
+    const api = await renderRevisionForm('extension');
+    api.setStub(
+      REVISION_ROUTE,
+      createProblem(422, 'excludesReportedWork', [{ field: 'endDate', code: 'excludesReportedWork' }]),
+    );
+    await sendRevision();
+    expect(await screen.findByText('Work is already reported after this date.')).toBeVisible();
+  });
+
+  it('sends a changed rate with the current terms', async () => {
+    const api = await renderRevisionForm('terms');
+    fireEvent.changeText(await screen.findByLabelText('Daily rate'), '800000');
+    await sendRevision();
+    await screen.findByText('Sent for agreement');
+    expect(api.getRequests(REVISION_ROUTE)[0]?.body).toMatchObject({
+      dailyRate: '800,000',
+      endDate: '2027-06-18',
+      transportFee: 0,
+    });
+  });
+
+  it('proposes the chosen operator', async () => {
+    const api = await renderRevisionForm('operator', [
+      { id: 'operator-2', name: 'Oh Tae-sik', documentsValidUntil: null },
+    ]);
+    fireEvent.press(await screen.findByRole('button', { name: /New operator/ }));
+    fireEvent.press(await screen.findByRole('radio', { name: 'Oh Tae-sik' }));
+    await sendRevision();
+    await screen.findByText('Sent for agreement');
+    expect(api.getRequests(REVISION_ROUTE)[0]?.body).toEqual({ operatorId: 'operator-2', reason: '' });
+  });
+
+  it('says why there is no operator to choose', async () => {
+    await renderRevisionForm('operator');
+    expect(await screen.findByText('No other operator is available')).toBeVisible();
+  });
+});
+
+describe('the work details form', () => {
+  async function saveTravelRoute(editedDocType?: string) {
+    const api = stubApi({ 'GET /dispatches/dispatch-1': buildDispatch(), [DETAILS_ROUTE]: buildDispatch() });
+    const rendered = await renderScreen(WorkDetailsFormScreen, {
+      params: { dispatchId: 'dispatch-1', editedDocType },
+      destinations: ['DocumentViewer'],
+    });
+    fireEvent.changeText(await screen.findByLabelText('Travel route'), 'Gate 2');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await screen.findByText('Saved');
+    return { api, ...rendered };
+  }
+
+  it('saves a partial answer', async () => {
+    const { api } = await saveTravelRoute();
+    expect(api.getRequests(DETAILS_ROUTE)[0]?.body).toMatchObject({ travelRoute: 'Gate 2', workMethod: '' });
+  });
+
+  it('returns to the newest version of the document that was being edited', async () => {
+    const { getCurrentRoute } = await saveTravelRoute('rentalContract');
+    await waitFor(() =>
+      expect(getCurrentRoute()).toMatchObject({ name: 'DocumentViewer', params: { documentId: 'document-1' } }),
+    );
+  });
+});

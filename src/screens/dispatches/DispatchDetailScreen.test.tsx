@@ -1,0 +1,102 @@
+import { buildDispatch, buildDocumentSummary, buildRevision, TERMS } from '@dev/jest/dispatchFixtures';
+import { renderScreen } from '@dev/jest/renderScreen';
+import { stubApi } from '@dev/jest/stubApi';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Dispatch } from '@/services/dispatchService';
+import { DispatchDetailScreen } from './DispatchDetailScreen';
+
+const DISPATCH_ROUTE = 'GET /dispatches/dispatch-1';
+
+async function renderDetail(overrides: Partial<Dispatch>, tab = 'overview') {
+  const api = stubApi({ [DISPATCH_ROUTE]: buildDispatch(overrides) });
+  const rendered = await renderScreen(DispatchDetailScreen, {
+    params: { dispatchId: 'dispatch-1', tab },
+    destinations: ['DocumentViewer', 'NewRequest', 'RevisionForm'],
+  });
+  await screen.findByText('Excavator 14 t');
+  return { api, ...rendered };
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('calls the operator', async () => {
+  const { adapters } = await renderDetail({});
+  await pressButton('Call Park Sang-chul');
+  expect(adapters.linking.dialPhoneNumber).toHaveBeenCalledWith('01055500217');
+});
+
+it('offers only the actions that the server allows', async () => {
+  await renderDetail({ allowedActions: ['revise', 'finishEarly'] });
+  expect(screen.getByText('Extend')).toBeVisible();
+  expect(screen.getByText('Finish early')).toBeVisible();
+  expect(screen.queryByText('Change operator')).toBeNull();
+  expect(screen.queryByText('Cancel dispatch')).toBeNull();
+});
+
+it('cancels with the typed reason', async () => {
+  const { api } = await renderDetail({ allowedActions: ['cancel'] });
+  api.setStub('POST /dispatches/dispatch-1/cancel', undefined);
+  await pressButton('Cancel dispatch');
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Work postponed');
+  await pressButton('Cancel dispatch');
+  await screen.findByText('Dispatch cancelled');
+  expect(api.getRequests('POST /dispatches/dispatch-1/cancel')[0]?.body).toEqual({ reason: 'Work postponed' });
+});
+
+it('starts a new request from a completed dispatch', async () => {
+  const { getCurrentRoute } = await renderDetail({ status: 'completed', allowedActions: ['requestAgain'] });
+  await pressButton('Request again');
+  expect(getCurrentRoute()).toMatchObject({ name: 'NewRequest', params: { sourceRequestId: 'request-1' } });
+});
+
+it('warns about a qualification document that expired during the job', async () => {
+  await renderDetail({ expiringQualDocs: [{ docType: 'insurance', expiresOn: '2027-06-15', isExpired: true }] });
+  expect(screen.getByText('Insurance expired on 15 Jun')).toBeVisible();
+});
+
+describe('a pending revision', () => {
+  it('shows each change as before and after', async () => {
+    await renderDetail({ latestProposal: buildRevision() });
+    expect(screen.getByLabelText('Daily rate: from ₩750,000 to ₩800,000')).toBeVisible();
+  });
+
+  it('shows only the part of the site that changed', async () => {
+    const terms = { ...TERMS, site: { ...TERMS.site, address: '50 Dongtan Mullyu-ro' } };
+    await renderDetail({ latestProposal: buildRevision({ terms, changedFields: ['site'] }) });
+    expect(screen.getByLabelText('Site: from 48 Dongtan Mullyu-ro to 50 Dongtan Mullyu-ro')).toBeVisible();
+  });
+
+  it('is signed only after a confirmation', async () => {
+    const { api } = await renderDetail({ latestProposal: buildRevision() });
+    api.setStub('POST /revisions/revision-2/agree', undefined);
+    await pressButton('Agree');
+    expect(api.getRequests('POST /revisions/revision-2/agree')).toHaveLength(0);
+    await pressButton('Agree and sign');
+    expect(await screen.findByText('Contract changed')).toBeVisible();
+  });
+
+  it('can only be withdrawn by the side that proposed it', async () => {
+    await renderDetail({ latestProposal: buildRevision({ proposedBy: 'requester', allowedActions: ['withdraw'] }) });
+    expect(screen.getByRole('button', { name: 'Withdraw' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Agree' })).toBeNull();
+  });
+});
+
+describe('the Documents tab', () => {
+  const pendingDocuments = { documentsPending: true, documents: [buildDocumentSummary({ fileKey: null })] };
+
+  it('opens a document', async () => {
+    const { getCurrentRoute } = await renderDetail({}, 'documents');
+    await pressButton(/Rental contract/);
+    expect(getCurrentRoute()).toMatchObject({ name: 'DocumentViewer', params: { documentId: 'document-1' } });
+  });
+
+  it('notices without a tap that pending documents are ready', async () => {
+    const { api } = await renderDetail(pendingDocuments, 'documents');
+    expect(screen.getByText('Documents pending')).toBeVisible();
+    api.setStub(DISPATCH_ROUTE, buildDispatch());
+    await waitFor(() => expect(screen.queryByText('Documents pending')).toBeNull(), { timeout: 10_000 });
+  });
+});
