@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/common/ActionFooter';
 import { InlineError } from '@/components/common/InlineError';
@@ -17,6 +17,7 @@ import { TextField } from '@/components/form/TextField';
 import { TimeRangeField } from '@/components/form/TimeRangeField';
 import { ToggleRow } from '@/components/form/ToggleRow';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { TermsSection } from '@/components/offers/TermsSection';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -28,7 +29,6 @@ import { parseWon } from '@/utils/numbers';
 import { PreferredUnitNotice } from './PreferredUnitNotice';
 import { buildFormValues, type RequestFormValues } from './requestFormValues';
 import { SiteField } from './SiteField';
-import { TermsSection } from './TermsSection';
 import { useRememberedTerms } from './useRememberedTerms';
 
 interface RequestFormProps {
@@ -136,7 +136,9 @@ export function RequestForm({ draft, draftQuery, onCreated }: RequestFormProps):
         description={t('requests.form.signalmanHint')}
       />
       <TextField control={control} name="notes" label={t('requests.form.notes')} multiline optional />
-      <TermsSection control={control} />
+      <FormProvider {...form}>
+        <TermsSection />
+      </FormProvider>
     </FormBody>
   );
 }

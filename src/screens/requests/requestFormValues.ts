@@ -1,8 +1,9 @@
+import type { TermsFormValues } from '@/components/offers/TermsSection';
 import type { Schema } from '@/services/apiTypes';
 import type { RequestDraft } from '@/services/requestService';
 import { formatWonInput } from '@/utils/numbers';
 
-export interface RequestFormValues {
+export interface RequestFormValues extends TermsFormValues {
   siteId: string;
   kind: Schema<'EquipmentKind'>;
   capacity: number | null;
@@ -12,11 +13,6 @@ export interface RequestFormValues {
   offeredRate: string;
   signalman: boolean;
   notes: string;
-  overtimeRate: string;
-  paymentDays: number;
-  transportFee: string;
-  transportPayer: Schema<'Payer'>;
-  fuelPayer: Schema<'Payer'>;
 }
 
 function formatOptionalAmount(amount: number | null): string {

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
-import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
@@ -13,14 +13,23 @@ import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { colors, iconSizes, sizes, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import type { Schema } from '@/services/apiTypes';
 import { parseWon } from '@/utils/numbers';
-import type { RequestFormValues } from './requestFormValues';
+
+export interface TermsFormValues {
+  overtimeRate: string;
+  paymentDays: number;
+  transportFee: string;
+  transportPayer: Schema<'Payer'>;
+  fuelPayer: Schema<'Payer'>;
+}
 
 const PAYMENT_DAY_OPTIONS = [7, 15, 30, 45, 60];
 const PAYERS = ['lessee', 'lessor'] as const;
 
-/** The optional contract terms. Collapsed, it states the values that will be sent. */
-export function TermsSection({ control }: { control: Control<RequestFormValues> }): ReactElement {
+/** The optional contract terms of the enclosing FormProvider's form. Collapsed, it states the values that will be sent. */
+export function TermsSection(): ReactElement {
+  const { control } = useFormContext<TermsFormValues>();
   const { t } = useTranslation();
   const { formatWon } = useFormatters();
   const [isOpened, setIsOpened] = useState(false);
