@@ -184,8 +184,6 @@ export const fleet = {
     title: 'Calendar',
     summary: 'Dispatches and unavailable dates',
     weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
     dispatch: 'Dispatch',
     unavailable: 'Unavailable',
     empty: 'Free all month. Tap the dates on which you cannot work.',

@@ -185,8 +185,6 @@ export const fleet: Translation<typeof english> = {
     title: '일정',
     summary: '배차 일정과 쉬는 날',
     weekdays: '일 월 화 수 목 금 토',
-    previousMonth: '이전 달',
-    nextMonth: '다음 달',
     dispatch: '배차',
     unavailable: '쉬는 날',
     empty: '이달에는 일정이 없어요. 일할 수 없는 날을 눌러 주세요.',

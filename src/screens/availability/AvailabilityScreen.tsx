@@ -1,12 +1,9 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionFooter } from '@/components/common/ActionFooter';
-import { AppText } from '@/components/common/AppText';
-import { IconButton } from '@/components/common/IconButton';
+import { MonthStepper } from '@/components/common/MonthStepper';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
 import { Screen } from '@/components/common/Screen';
@@ -22,13 +19,13 @@ import { useServerToday } from '@/hooks/useServerTime';
 import type { ScreenProps } from '@/navigation/types';
 import type { CalendarEntry } from '@/services/availabilityService';
 import { getSubjectName } from '@/utils/fleet';
-import { selectDate, shiftMonth, type DateRange } from './calendarDates';
+import { selectDate, type DateRange } from './calendarDates';
 import { CalendarEntryList } from './CalendarEntryList';
 import { MonthGrid } from './MonthGrid';
 
 export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availability'>): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatDateRange } = useFormatters();
+  const { formatDateRange } = useFormatters();
   const { confirm } = useOverlay();
   const today = useServerToday();
   const [month, setMonth] = useState(today.slice(0, 'YYYY-MM'.length));
@@ -67,21 +64,7 @@ export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availabil
       <StaleDataBanner query={query} />
       <ScrollContent onRefresh={query.refetch} contentStyle={styles.content}>
         <View style={styles.calendar}>
-          <View style={styles.monthRow}>
-            <IconButton
-              icon={ChevronLeft}
-              label={t('fleet.calendar.previousMonth')}
-              onPress={() => setMonth(shiftMonth(month, -1))}
-            />
-            <AppText role="heading" aria-live="polite" variant="heading">
-              {formatDate(month, 'month')}
-            </AppText>
-            <IconButton
-              icon={ChevronRight}
-              label={t('fleet.calendar.nextMonth')}
-              onPress={() => setMonth(shiftMonth(month, 1))}
-            />
-          </View>
+          <MonthStepper month={month} onChange={setMonth} />
           <MonthGrid
             month={month}
             today={today}
@@ -121,5 +104,4 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  monthRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,6 +1,4 @@
-import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { addCalendarDays } from '@/utils/dates';
 
@@ -9,10 +7,6 @@ const DAYS_PER_WEEK = 7;
 export interface DateRange {
   startDate: string;
   endDate: string;
-}
-
-export function shiftMonth(month: string, monthCount: number): string {
-  return lightFormat(addMonths(parseISO(month), monthCount), 'yyyy-MM');
 }
 
 /** Returns the weeks of `month` from Sunday, with null for a day of another month. */
