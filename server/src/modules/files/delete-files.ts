@@ -2,6 +2,7 @@ import { subDays } from 'date-fns';
 import type { AppContext } from '../../context.js';
 import { runInTransaction } from '../../db/database.js';
 import { enqueueJob, type QueuedJob } from '../../jobs/job.js';
+import { detachFile } from '../qual-docs/refresh-verification.js';
 import { UPLOAD_RETENTION_DAYS } from './read-file.js';
 
 /** Enqueued with the change that frees a blob, so that neither a crash nor a rollback can separate the two. */
@@ -23,7 +24,8 @@ export async function deleteUnreviewedContent(context: AppContext): Promise<void
       .where('createdAt', '<=', getRetentionCutoff(context))
       .returning(['key', 'blobId'])
       .execute();
-    for (const { blobId } of files) {
+    for (const { key, blobId } of files) {
+      await detachFile(context, transaction, key);
       await enqueueJob(transaction, deleteBlobJob, blobId);
     }
   });

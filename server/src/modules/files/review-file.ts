@@ -8,6 +8,7 @@ import type { CurrentUser } from '../../http/authentication.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { burnBoxes, type ManualBox } from '../../masking/output/burn-boxes.js';
 import { buildStoredDocument } from '../../masking/output/stored-document.js';
+import { refreshVerificationForFile } from '../qual-docs/refresh-verification.js';
 import { deleteBlobJob } from './delete-files.js';
 import { describeUpload, getOwnUpload, readPages, type FileRow } from './read-file.js';
 import type { UploadedFile } from './schemas.js';
@@ -26,6 +27,7 @@ async function completeReview(
     .returningAll()
     .executeTakeFirst();
   if (!updatedFile) throw new ApiError('staleVersion', `File ${file.key} changed during the request.`);
+  await refreshVerificationForFile(context, transaction, file.key);
   return updatedFile;
 }
 
