@@ -1,0 +1,51 @@
+import { renderScreen } from '@dev/jest/renderScreen';
+import { createOffer, SERVER_TIME } from '@dev/jest/requestFixtures';
+import { createProblem, stubApi } from '@dev/jest/stubApi';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { OfferDetailScreen } from './OfferDetailScreen';
+
+const ACCEPT_ROUTE = 'POST /offers/offer-1/accept';
+
+async function renderOffer(offer = createOffer()) {
+  const api = stubApi({ 'GET /offers/offer-1': offer, [ACCEPT_ROUTE]: { dispatchId: 'dispatch-1' } });
+  const view = await renderScreen(OfferDetailScreen, {
+    params: { offerId: offer.id },
+    serverTime: SERVER_TIME,
+    destinations: ['DispatchDetail'],
+  });
+  await screen.findByText('Terms');
+  return { api, ...view };
+}
+
+test('accepts with the chosen operator and opens the dispatch', async () => {
+  const { api, getCurrentRoute } = await renderOffer();
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Choi Byung-ho' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Accept and sign' }));
+
+  await waitFor(() => expect(getCurrentRoute()?.params).toEqual({ dispatchId: 'dispatch-1' }));
+  expect(api.getRequests(ACCEPT_ROUTE)[0]?.body).toEqual({ operatorId: 'operator-2' });
+});
+
+test('preselects an eligible operator when the named one is no longer eligible', async () => {
+  await renderOffer(createOffer({ operatorId: 'booked-operator' }));
+
+  expect(screen.getByRole('radio', { name: 'Park Sang-cheol' })).toBeChecked();
+});
+
+test('cannot be accepted without an eligible operator', async () => {
+  await renderOffer(createOffer({ eligibleOperators: [] }));
+
+  expect(screen.getByRole('button', { name: 'Accept and sign' })).toBeDisabled();
+});
+
+test('shows why the offer was withdrawn when acceptance comes too late', async () => {
+  const { api } = await renderOffer();
+  const withdrawnOffer = createOffer({ status: 'withdrawn', withdrawalReason: 'unitBooked', allowedActions: [] });
+  api.setStub(ACCEPT_ROUTE, createProblem(409, 'offerWithdrawn'));
+  api.setStub('GET /offers/offer-1', withdrawnOffer);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Accept and sign' }));
+
+  expect(await screen.findByText('The unit took another job on these dates')).toBeOnTheScreen();
+});
