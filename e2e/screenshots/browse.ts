@@ -12,7 +12,13 @@ async function pressButton({ page }: SceneContext, name: string | RegExp): Promi
 }
 
 async function scrollToList({ page, t }: SceneContext): Promise<void> {
-  await page.waitForLoadState('networkidle', { timeout: 1500 }).catch(() => {});
+  // The task list changes the height of everything above the units.
+  await page
+    .getByRole('heading', { name: t('tasks.title') })
+    .locator('..')
+    .getByText(/\d/)
+    .first()
+    .waitFor();
   await page.getByRole('heading', { name: t('home.availableUnits') }).evaluate((heading) => {
     heading.parentElement?.scrollIntoView();
   });

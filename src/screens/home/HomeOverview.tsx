@@ -6,8 +6,11 @@ import { CountCard } from '@/components/common/CountCard';
 import { KIND_ROWS, type EquipmentKind } from '@/constants/equipment';
 import { spacing } from '@/constants/theme';
 import { useEquipmentCounts } from '@/hooks/useCatalog';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { QueuedReportsSection } from '@/screens/reports/QueuedReportsSection';
 import { formatCount } from '@/utils/numbers';
 import { HERO_OVERLAP, HomeHero } from './HomeHero';
+import { SetupCard } from './SetupCard';
 import { ShortcutGrid } from './ShortcutGrid';
 import { TaskSection } from './TaskSection';
 
@@ -15,11 +18,14 @@ import { TaskSection } from './TaskSection';
 export function HomeOverview({ onSelectKind }: { onSelectKind: (kind: EquipmentKind) => void }): ReactElement {
   const { t } = useTranslation();
   const counts = useEquipmentCounts({}).data;
+  const isSupplier = useCurrentUser().roles.includes('supplier');
   return (
     <>
       <HomeHero unitCount={counts?.total} />
       <View style={styles.sections}>
+        {isSupplier && <SetupCard />}
         <TaskSection />
+        <QueuedReportsSection />
         <ShortcutGrid />
         <View style={styles.kindGrid}>
           {KIND_ROWS.map((kinds) => (

@@ -1,8 +1,8 @@
 import type { Coordinate } from '@/adapters/map/types';
 import type { RegionCount } from '@/components/catalog/regionCounts';
 import { findProvince, PROVINCES } from '@/utils/regions';
-import { getMarkerSize } from './CountMarker';
 import { layOutMarkers, type Box } from './markerLayout';
+import { getMarkerSize } from './markerSize';
 import { fitCamera, projectCoordinate, unprojectPoint, type Camera, type Size } from './projection';
 
 /** The strip at the map's right edge that the filter toolbar covers. */

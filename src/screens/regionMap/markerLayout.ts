@@ -4,11 +4,11 @@ import type { Point, Size } from './projection';
 export type Box = Point & Size;
 
 const GAP = 3;
-const MAX_ITERATION_COUNT = 200;
+const MAX_ITERATION_COUNT = 400;
 /** Each push overshoots slightly, so that the iteration ends instead of approaching the gap forever. */
-const OVERSHOOT = 0.25;
-/** In points. Small pushes keep a box from jumping past its neighbours. */
-const MAX_PUSH = 1.5;
+const OVERSHOOT = 1;
+/** Pushes start small, so that no box jumps past its neighbours, and grow by this many points to break up a jam. */
+const PUSH_GROWTH_PER_ITERATION = 0.25;
 
 function getOverlap(first: Box, second: Box): Point {
   return {
@@ -23,10 +23,10 @@ export function areOverlapping(first: Box, second: Box): boolean {
 }
 
 /** Moves both boxes along the line between their centres, which keeps their compass direction from each other. */
-function pushApart(first: Box, second: Box): void {
+function pushApart(first: Box, second: Box, maxPush: number): void {
   const overlap = getOverlap(first, second);
   const angle = Math.atan2(second.y - first.y, second.x - first.x);
-  const distance = Math.min(overlap.x / 2, overlap.y / 2, MAX_PUSH) + OVERSHOOT;
+  const distance = Math.min(overlap.x / 2, overlap.y / 2, maxPush) + OVERSHOOT;
   first.x -= Math.cos(angle) * distance;
   first.y -= Math.sin(angle) * distance;
   second.x += Math.cos(angle) * distance;
@@ -50,7 +50,7 @@ function separateBoxes<Marker extends Box>(boxes: Marker[], area: Size, maxShift
     let isSeparated = true;
     for (const { first, second } of pairs) {
       if (!areOverlapping(first, second)) continue;
-      pushApart(first, second);
+      pushApart(first, second, iteration * PUSH_GROWTH_PER_ITERATION);
       isSeparated = false;
     }
     if (isSeparated) return movedBoxes;
@@ -63,6 +63,9 @@ function separateBoxes<Marker extends Box>(boxes: Marker[], area: Size, maxShift
  * leave `area`.
  */
 export function layOutMarkers<Marker extends Box>(boxes: Marker[], area: Size, maxShift: number): Marker[] {
+  const completeLayout = separateBoxes(boxes, area, maxShift);
+  if (completeLayout) return completeLayout;
+
   let acceptedBoxes: Marker[] = [];
   let layout: Marker[] = [];
   for (const box of boxes) {
