@@ -70,7 +70,7 @@ test('acceptance check 2: a unit without an inspection is pending with "inspecti
   await page.getByRole('radio', { name: /Jongno/ }).click();
   await getButton(page, 'Save').click();
 
-  await getButton(page, 'Upload Registration').click();
+  await getButton(page, 'Upload registration').click();
   await uploadFromCamera(page);
   await getButton(page, 'Save').click();
   await getButton(page, /^Insurance missing/).click();

@@ -7,7 +7,13 @@ import { createSite, DEFAULT_LOCATION } from '../../dev/factories/sites.js';
 import { runInTransaction } from '../../src/db/database.js';
 import { deleteFleetOfUser } from '../../src/modules/equipment/delete-fleet.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { buildEquipmentInput, createFleetClient, createSupplierClient, readStoredVerification } from './support.js';
+import {
+  buildEquipmentInput,
+  createFleetClient,
+  createSupplierClient,
+  markDispatchCompleted,
+  readStoredVerification,
+} from './support.js';
 
 const server = setUpTestServer();
 
@@ -174,8 +180,8 @@ describe('deletion', () => {
   });
 
   it('is allowed once the dispatch has completed', async () => {
-    const { supplier, equipment } = await createScheduledDispatch(server.context);
-    await server.advanceClock(7 * 24);
+    const { supplier, equipment, dispatch } = await createScheduledDispatch(server.context);
+    await markDispatchCompleted(server, dispatch.id);
     await server.requestAs(supplier).delete(`/my/equipment/${equipment.id}`).expect(204);
     await server.requestAs(supplier).get(`/my/equipment/${equipment.id}`).expect(404);
   });

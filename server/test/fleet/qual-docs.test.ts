@@ -3,7 +3,7 @@ import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createFile } from '../../dev/factories/files.js';
 import { createEquipment } from '../../dev/factories/fleet.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createFleetClient, createSupplierClient } from './support.js';
+import { createFleetClient, createSupplierClient, markDispatchCompleted } from './support.js';
 
 const server = setUpTestServer();
 const NEXT_YEAR = '2028-05-20';
@@ -126,8 +126,8 @@ describe('deleting a document', () => {
   });
 
   it('leaves it downloadable for the requester of a completed dispatch', async () => {
-    const { supplier, requester, equipment } = await createScheduledDispatch(server.context);
-    await server.advanceClock(7 * 24);
+    const { supplier, requester, equipment, dispatch } = await createScheduledDispatch(server.context);
+    await markDispatchCompleted(server, dispatch.id);
     expect((await deleteInsurance(supplier, equipment.id)).status).toBe(204);
     const [document] = await listDocumentRows(equipment.id);
     await server.requestAs(requester).get(`/files/${document?.fileKey}`).expect(200);

@@ -60,6 +60,11 @@ export async function createSupplierClient(server: TestServer) {
   return createFleetClient(server, await createAccount(server.context, { roles: ['supplier'] }));
 }
 
+/** Sets the status directly, because advancing the clock would also render the dispatch's PDFs. */
+export async function markDispatchCompleted(server: TestServer, id: string) {
+  await server.context.db.updateTable('dispatches').set({ status: 'completed' }).where('id', '=', id).execute();
+}
+
 /** The value that matching and the public list read. */
 export async function readStoredVerification(server: TestServer, table: 'equipment' | 'operators', id: string) {
   const query = server.context.db.selectFrom(table).select('verification').where('id', '=', id);

@@ -75,11 +75,20 @@ export const fleet = {
     licenses: 'Licenses',
     consent: 'The operator agreed to share their documents',
     ownConsent: 'I agree to share my documents',
-    consentHint: 'They go only to the sites of their dispatches, with the ID number hidden.',
+    consentHint: 'The documents go only to a dispatch’s site, with the ID number hidden.',
     consentConfirmed: 'Consent confirmed',
   },
 
   document: {
+    /** For use inside a sentence. */
+    names: {
+      registration: 'registration',
+      inspection: 'inspection',
+      insurance: 'insurance',
+      license: 'license',
+      safetyTraining: 'safety training',
+      idCard: 'ID card',
+    },
     hints: {
       registration: 'The registration certificate of the machine or vehicle',
       inspection: 'The certificate that shows until when the inspection is valid',

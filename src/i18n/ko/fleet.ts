@@ -1,5 +1,6 @@
 import type { fleet as english } from '../en/fleet';
 import type { Translation } from '../translation';
+import { common } from './common';
 
 export const fleet: Translation<typeof english> = {
   title: '내 장비',
@@ -82,6 +83,7 @@ export const fleet: Translation<typeof english> = {
   },
 
   document: {
+    names: common.qualDocTypes,
     hints: {
       registration: '건설기계등록증 또는 자동차등록증',
       inspection: '검사 유효기간이 보이는 검사증',

@@ -54,7 +54,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
-    rowGap: spacing.xs,
+    gap: spacing.xs,
   },
 });

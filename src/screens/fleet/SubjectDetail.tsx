@@ -92,7 +92,9 @@ export function SubjectDetail({ subject, onRefresh, children, setting }: Subject
       {nextReason && (
         <ActionFooter
           primary={{
-            label: t(`fleet.nextStep.${nextReason.code}`, { document: t(`common.qualDocTypes.${nextReason.docType}`) }),
+            label: t(`fleet.nextStep.${nextReason.code}`, {
+              document: t(`fleet.document.names.${nextReason.docType}`),
+            }),
             icon: REASON_APPEARANCES[nextReason.code].remedyIcon,
             onPress: () => resolveReason(subject, nextReason),
           }}

@@ -30,7 +30,7 @@ export function SubjectSummary({ subject, showChevron }: { subject: Subject; sho
         </AppText>
         <StatusLine subject={subject} />
       </View>
-      {showChevron && <ChevronRight size={20} color={colors.textTertiary} />}
+      {showChevron && <ChevronRight size={20} color={colors.textTertiary} style={styles.chevron} />}
     </View>
   );
 }
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
   operatorRow: { paddingLeft: spacing.lg, paddingVertical: spacing.md },
   texts: { flex: 1, gap: 2 },
+  chevron: { marginLeft: -spacing.sm },
   subtitle: { paddingBottom: 2 },
 });

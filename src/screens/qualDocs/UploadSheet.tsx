@@ -37,10 +37,9 @@ export function UploadSheet({ visible, docType, onClose, onUploaded }: UploadShe
   const { confirm } = useOverlay();
   const getErrorMessage = useErrorMessage();
   const [files, setFiles] = useState<LocalFile[]>([]);
-  const document = t(`common.qualDocTypes.${docType}`);
   const upload = useQualDocUpload(docType);
   const photoSource = usePhotoSource({
-    title: document,
+    title: t(`common.qualDocTypes.${docType}`),
     hint: t('fleet.upload.cameraHint'),
     accept: 'imageOrPdf',
     onPick: (file) => setFiles((currentFiles) => [...currentFiles, file]),
@@ -96,7 +95,7 @@ export function UploadSheet({ visible, docType, onClose, onUploaded }: UploadShe
       <ModalSheet
         visible={visible}
         onClose={files.length > 0 ? () => void confirmClosing() : onClose}
-        title={t('fleet.upload.title', { document })}
+        title={t('fleet.upload.title', { document: t(`fleet.document.names.${docType}`) })}
         description={files.length > 0 ? undefined : t(`fleet.document.hints.${docType}`)}
         footer={files.length > 0 && footer}
       >

@@ -1,0 +1,31 @@
+import { createOwnOperator } from '@dev/jest/fleetFixtures';
+import { renderScreen } from '@dev/jest/renderScreen';
+import { stubApi } from '@dev/jest/stubApi';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { OperatorFormScreen } from './OperatorFormScreen';
+
+it('adds the signed-in user as the operator', async () => {
+  const api = stubApi({ 'POST /my/operators': createOwnOperator() });
+  const { getCurrentRoute } = await renderScreen(OperatorFormScreen, {
+    account: { displayName: '이도현', phone: '01055500217' },
+    destinations: ['OwnOperator'],
+  });
+  fireEvent.press(screen.getByRole('switch', { name: 'I operate it myself' }));
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Excavator' }));
+  fireEvent.press(screen.getByRole('checkbox', { name: /I agree to share my documents/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('OwnOperator'));
+  expect(api.getRequests('POST /my/operators')[0]?.body).toEqual({
+    name: '이도현',
+    phone: '010-5550-0217',
+    licenseKinds: ['excavator'],
+    hasConsent: true,
+  });
+});
+
+it('names the licence of a chosen kind', async () => {
+  await renderScreen(OperatorFormScreen);
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Dump truck' }));
+  expect(await screen.findByText('Class 1 large vehicle license')).toBeOnTheScreen();
+});

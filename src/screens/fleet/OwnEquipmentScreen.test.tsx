@@ -1,0 +1,38 @@
+import { createOwnEquipment } from '@dev/jest/fleetFixtures';
+import { renderScreen } from '@dev/jest/renderScreen';
+import { stubApi } from '@dev/jest/stubApi';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import type { OwnEquipment } from '@/services/fleetService';
+import { OwnEquipmentScreen } from './OwnEquipmentScreen';
+
+async function renderEquipment(overrides: Partial<OwnEquipment> = {}) {
+  const api = stubApi({
+    'GET /my/equipment/equipment-1': createOwnEquipment(overrides),
+    'PUT /my/equipment/equipment-1/active': createOwnEquipment({ active: false }),
+    'DELETE /my/equipment/equipment-1': undefined,
+  });
+  return { api, ...(await renderScreen(OwnEquipmentScreen, { params: { equipmentId: 'equipment-1' } })) };
+}
+
+it('deletes the unit after a confirmation', async () => {
+  const { api, getCurrentRoute } = await renderEquipment();
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Delete equipment' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Delete' }));
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
+  expect(api.getRequests('DELETE /my/equipment/equipment-1')).toHaveLength(1);
+});
+
+it('says why a dispatched unit cannot be deleted', async () => {
+  await renderEquipment({ allowedActions: [] });
+  expect(await screen.findByText(/Not possible while a dispatch/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Delete equipment/ })).toBeNull();
+});
+
+it('pauses the unit after a confirmation', async () => {
+  const { api } = await renderEquipment();
+  await fireEventAsync.press(await screen.findByRole('switch', { name: 'Receive offers' }));
+  api.setStub('GET /my/equipment/equipment-1', createOwnEquipment({ active: false }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Pause' }));
+  expect(await screen.findByText('Paused')).toBeOnTheScreen();
+  expect(api.getRequests('PUT /my/equipment/equipment-1/active')[0]?.body).toEqual({ active: false });
+});
