@@ -1,3 +1,4 @@
+import { createAccount } from '@dev/jest/createAccount';
 import { startTestServices } from '@dev/jest/startTestServices';
 import { stubApi } from '@dev/jest/stubApi';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
@@ -6,7 +7,7 @@ import { ApiError } from './apiError';
 import { signOut } from './authService';
 import { queryClient } from './queryClient';
 import { persistOptions } from './queryPersistence';
-import { restoreSession } from './session';
+import { restoreSession, storeAccount } from './session';
 
 const PERSISTED_QUERY = { queryKey: ['units'], queryFn: async () => ['DX140'], meta: { persist: true } };
 
@@ -64,6 +65,15 @@ describe('a cold start', () => {
 
     expect(queryClient.getQueryState(['units'])).toMatchObject({ status: 'success', data: ['DX140'], dataUpdatedAt });
   });
+});
+
+test("moving to another company drops the previous company's cached data", async () => {
+  await startTestServices();
+  await queryClient.fetchQuery(PERSISTED_QUERY);
+
+  await storeAccount(createAccount({ companyId: 'company-2' }));
+
+  expect(queryClient.getQueriesData({})).toEqual([]);
 });
 
 describe('sign-out', () => {

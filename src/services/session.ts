@@ -13,6 +13,10 @@ export async function storeAccount(account: Account): Promise<Account> {
   // A response can arrive after its user has signed out.
   if (getTokens()?.userId !== account.id) return account;
   const previousAccount = useAuthStore.getState().account;
+  if (previousAccount && previousAccount.companyId !== account.companyId) {
+    // The previous company's work is no longer the user's to see. Active queries refetch by themselves.
+    queryClient.removeQueries({ type: 'inactive' });
+  }
   // Keeping the identity of an unchanged account spares every screen a render.
   useAuthStore.setState({ account: replaceEqualDeep(previousAccount, account), signOutReason: null });
   await getAdapters().storage.setItem(ACCOUNT_STORAGE_KEY, JSON.stringify(account));

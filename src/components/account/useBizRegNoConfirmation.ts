@@ -1,4 +1,3 @@
-import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlay } from '@/components/overlay/overlayContext';
@@ -15,7 +14,6 @@ export function useBizRegNoConfirmation(savedBizRegNo = ''): (bizRegNo: string) 
     const digits = extractDigits(bizRegNo);
     if (digits === confirmedDigits.current || !hasWrongCheckDigit(digits)) return true;
     const isConfirmed = await confirm({
-      icon: CircleHelp,
       title: t('account.checkDigit.title'),
       message: t('account.checkDigit.message', { bizRegNo: formatBizRegNo(digits) }),
       confirmLabel: t('account.checkDigit.confirm'),

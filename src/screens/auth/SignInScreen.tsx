@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStatusBarBackdrop } from '@/components/account/useStatusBarBackdrop';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { InlineError } from '@/components/common/InlineError';
@@ -24,6 +25,7 @@ const KEYBOARD_OFFSET = sizes.field + 2 * sizes.button + spacing.xxl;
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { scrollProps, backdrop } = useStatusBarBackdrop();
   const signOutReason = useAuthStore((state) => state.signOutReason);
   const form = useForm({ defaultValues: { identifier: '', password: '' } });
   const { mutateAsync: signIn } = useSignIn();
@@ -34,6 +36,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         bounces={false}
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -82,6 +85,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           </View>
         </View>
       </KeyboardAwareScrollView>
+      {backdrop}
     </Screen>
   );
 }

@@ -80,6 +80,13 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
         onSubmitEditing={() => form.setFocus('password')}
       />
       <NewPasswordField control={control} name="password" label={t('account.fields.password')} />
+      <ActionButton
+        variant="outline"
+        size="small"
+        icon={hasInvitation ? Building : MailOpen}
+        label={t(hasInvitation ? 'account.signUp.useOwnCompany' : 'account.signUp.useInvitation')}
+        onPress={() => setHasInvitation(!hasInvitation)}
+      />
       {hasInvitation ? (
         <>
           <FormIntroduction
@@ -105,13 +112,6 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
           <BizRegNoField control={control} name="company.bizRegNo" />
         </>
       )}
-      <ActionButton
-        variant="text"
-        size="small"
-        icon={hasInvitation ? Building : MailOpen}
-        label={t(hasInvitation ? 'account.signUp.useOwnCompany' : 'account.signUp.useInvitation')}
-        onPress={() => setHasInvitation(!hasInvitation)}
-      />
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { FormIntroduction } from '@/components/account/FormIntroduction';
 import type { ActionButtonProps } from '@/components/common/ActionButton';
 import { ActionFooter } from '@/components/common/ActionFooter';
@@ -16,6 +17,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { spacing } from '@/constants/theme';
 import { useDeletionPreview } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/types';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -71,12 +73,13 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
               {unpaidStatements.length > 0 && <UnpaidStatements statements={unpaidStatements} />}
               <RowGroup>
                 {CONSEQUENCES.map(({ name, icon, tone }) => (
-                  <ListRow
-                    key={name}
-                    leading={<IconTile icon={icon} tone={tone} />}
-                    title={t(`account.deletion.${name}Title`)}
-                    subtitle={t(`account.deletion.${name}Detail`)}
-                  />
+                  <View key={name} style={styles.consequence}>
+                    <ListRow
+                      leading={<IconTile icon={icon} tone={tone} />}
+                      title={t(`account.deletion.${name}Title`)}
+                      subtitle={t(`account.deletion.${name}Detail`)}
+                    />
+                  </View>
                 ))}
               </RowGroup>
             </ScrollContent>
@@ -88,3 +91,5 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ consequence: { paddingVertical: spacing.sm } });

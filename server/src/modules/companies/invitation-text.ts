@@ -6,7 +6,7 @@ import type { InvitedRole } from './schemas.js';
 
 export const INVITATION_LIFETIME_DAYS = 7;
 
-const KOREAN_ROLE_NAMES: Record<InvitedRole, string> = { approver: '결재자', requester: '현장 담당자' };
+const KOREAN_ROLE_NAMES: Record<InvitedRole, string> = { approver: '결재자', requester: '현장 관리자' };
 const ENGLISH_ROLE_NAMES: Record<InvitedRole, string> = { approver: 'an approver', requester: 'a requester' };
 
 /** The link leads to a web page, because mail clients remove links with an app's own scheme. */
