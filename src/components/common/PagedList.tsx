@@ -19,6 +19,8 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   /** A value that `renderItem` reads besides the item, such as the selected id. */
   extraData?: unknown;
+  /** False inside a QueryView, which already shows the offline banner. */
+  showsStaleBanner?: boolean;
 }
 
 export function PagedList<Item>({
@@ -28,6 +30,7 @@ export function PagedList<Item>({
   empty,
   header,
   extraData,
+  showsStaleBanner = true,
 }: PagedListProps<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
@@ -35,7 +38,7 @@ export function PagedList<Item>({
   const placeholderStyle = !header && { minHeight: height * PLACEHOLDER_HEIGHT_FRACTION };
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <StaleDataBanner query={query} />
+      {showsStaleBanner && <StaleDataBanner query={query} />}
       <FlashList
         data={query.data}
         extraData={extraData}

@@ -88,6 +88,7 @@ export function ReportsTab({ dispatch }: { dispatch: Schema<'Dispatch'> }): Reac
         query={{ ...query, data: query.data && days }}
         getKey={(day) => day.date}
         renderItem={renderDay}
+        showsStaleBanner={false}
         header={
           query.data && days.length > 0 ? (
             <ReportTotals days={days} siteId={dispatch.siteId} supplierId={dispatch.supplierId} />
