@@ -102,6 +102,7 @@ test('month end: a ten-day job gives two correct statements and an evidence bund
 
     await openScreen(page, 'OwnEquipment', { equipmentId });
     await getButton(page, /^Insurance ends/).click();
+    await getButton(page, 'Renew').click();
     await pickFile(getButton(page, 'Library'), ID_CARD_PATH);
     await getButton(page, 'Upload 1 file').click();
     await expect(page.getByText('ID number hidden')).toBeVisible({ timeout: 30_000 });
