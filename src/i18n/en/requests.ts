@@ -99,7 +99,7 @@ export const requests = {
     count_other: '{{count}} units within {{radius}} km',
     countMore: '{{shownCount}}+ units within {{radius}} km',
     order: 'Nearest first',
-    hideLabelled: 'Hide warnings',
+    hideLabelled: 'No warnings',
     showAll: 'Show all units',
     widen: 'Widen radius',
     searchWithin: 'Search within {{radius}} km',

@@ -2,7 +2,7 @@ import type { requests as english } from '../en/requests';
 import type { Translation } from '../translation';
 
 export const requests: Translation<typeof english> = {
-  segments: { requests: '내 요청', offers: '받은 제안', dispatches: '배차' },
+  segments: { requests: '내 요청', offers: '받은 제안', dispatches: '배차 내역' },
   statements: '거래명세서',
   newRequest: '배차 요청',
   requestAgain: '다시 요청하기',

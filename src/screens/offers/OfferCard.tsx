@@ -35,7 +35,7 @@ export function OfferCard({ offer, isDeclining, onOpen, onDecline }: OfferCardPr
             {`${formatWon(offer.dailyRate)} × ${t('common.dayCount', { count: offer.dayCount })}`}
           </AppText>
           <AppText variant="title" style={styles.total}>
-            <AppText variant="caption" color="textSecondary">{`${t('requests.offers.total')} `}</AppText>
+            <AppText variant="caption" color="textSecondary">{`${t('requests.offers.total')}  `}</AppText>
             {formatWon(offer.estimatedTotal)}
           </AppText>
         </View>

@@ -88,7 +88,7 @@ test('preselects the requested unit even when it is beyond the first page', asyn
 test('the filter asks the server to hide labelled units', async () => {
   const api = await renderRequest();
 
-  await pressButton('Hide warnings');
+  await pressButton('No warnings');
 
   await waitFor(() => expect(api.getRequests(CANDIDATES_ROUTE).at(-1)?.query).toMatchObject({ hideLabelled: 'true' }));
 });

@@ -70,7 +70,7 @@ export function StatusTimeline({ steps }: { steps: TimelineStep[] }): ReactEleme
             {t(`requests.timeline.${step.name}`)}
           </AppText>
           {step.state !== 'future' && (
-            <AppText variant="caption" color="textSecondary" align="center">
+            <AppText variant="caption" color="textSecondary" align="center" style={styles.time}>
               {step.occurredAt ? formatDateTime(step.occurredAt) : t('requests.timeline.now')}
             </AppText>
           )}
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -spacing.md },
   step: { flex: 1, gap: 2 },
   track: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingBottom: 2 },
+  time: { paddingHorizontal: 2 },
   connector: { flex: 1, height: 2 },
   marker: {
     width: MARKER_SIZE,
