@@ -21,7 +21,7 @@ export function CountCard({ tone, label, value, unit, image, selected, onPress }
     <>
       <Gradient stops={[colors.surface, tones[tone].background]} />
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={1} style={styles.label}>
+        <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
           {label}
         </AppText>
         <AppText variant="heading" tone={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.value}>

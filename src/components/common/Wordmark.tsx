@@ -13,7 +13,14 @@ export function Wordmark({ iconSize = 30 }: { iconSize?: number }): ReactElement
       <View style={[styles.iconFrame, { borderRadius: iconSize / 4 }]}>
         <Image aria-hidden source={brandImages.appIcon} style={{ width: iconSize, height: iconSize }} />
       </View>
-      <AppText variant="button" color="onBrand" allowFontScaling={false} numberOfLines={1} style={styles.name}>
+      <AppText
+        variant="button"
+        color="onBrand"
+        allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.name}
+      >
         {t('common.wordmark')}
       </AppText>
     </View>

@@ -38,7 +38,7 @@ export function EquipmentCard({
         <EquipmentThumbnail kind={kind} size={isNarrow ? 'medium' : 'large'} />
         <View style={styles.texts}>
           <AppText variant="button">{title}</AppText>
-          <AppText variant="bodySmall" color="textSecondary" numberOfLines={2}>
+          <AppText variant="note" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </AppText>
           <View style={styles.details}>{children}</View>

@@ -8,7 +8,7 @@ export const home = {
   heroMessage: 'Verified and ready,\nacross the country',
   newRequest: 'New request',
   newRequestShort: 'Request',
-  addEquipment: 'Add equipment',
+  addEquipment: 'Add a unit',
   reconnectToRequest: 'Reconnect to make a new request.',
   availableUnits: 'Available units',
   countInRegion: '{{formattedCount}} in {{region}}',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { kindImages } from '@/assets/images';
 import { ActionButton } from '@/components/common/ActionButton';
-import { AppText } from '@/components/common/AppText';
+import { AppText, MAX_FONT_SCALE } from '@/components/common/AppText';
 import { HeroHeader } from '@/components/common/HeroHeader';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/utils/numbers';
@@ -19,7 +19,8 @@ const TEXT_COLUMN_WIDTH = 180;
 export function HomeHero({ unitCount }: { unitCount: number | undefined }): ReactElement {
   const { t } = useTranslation();
   const { label, icon, onPress } = useMainAction();
-  const machineWidth = Math.min(MAX_MACHINE_WIDTH, useWindowDimensions().width - TEXT_COLUMN_WIDTH);
+  const { width, fontScale } = useWindowDimensions();
+  const machineWidth = Math.min(MAX_MACHINE_WIDTH, width - TEXT_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE));
   return (
     <HeroHeader belowBar groundHeight={GROUND_HEIGHT}>
       <Image

@@ -103,11 +103,11 @@ it('keeps the list under a banner when the connection drops', async () => {
   expect(screen.getByText('Excavator 14 t')).toBeOnTheScreen();
 });
 
-it("gives a supplier Add equipment in place of a requester's actions", async () => {
+it("gives a supplier Add a unit in place of a requester's actions", async () => {
   await renderScreen(HomeScreen, { account: { roles: ['supplier'] } });
   await screen.findByText('Excavator 14 t');
 
-  expect(screen.getByRole('button', { name: 'Add equipment' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add a unit' })).toBeOnTheScreen();
   expect(screen.queryByText('New request')).toBeNull();
   expect(screen.queryByText('Sites')).toBeNull();
 });

@@ -19,6 +19,8 @@ const DRAWER_HEADER_HEIGHT = 82;
 const DRAWER_OVERLAP = 12;
 /** The fraction of the map that the expanded drawer covers. */
 const COVERED_FRACTION = 0.56;
+/** The height at the top of the map that stays uncovered for the filter toolbar. */
+const TOOLBAR_CLEARANCE = 212;
 
 interface RegionExplorerProps {
   counts: EquipmentCounts;
@@ -43,7 +45,7 @@ export function RegionExplorer({
   const collapsedHeight = DRAWER_HEADER_HEIGHT + useSafeAreaInsets().bottom;
   const [mapSize, setMapSize] = useState<Size>();
   const areas = useMemo(() => listRegionCounts(counts, selection, formatters), [counts, selection, formatters]);
-  const coveredHeight = (mapSize?.height ?? 0) * COVERED_FRACTION;
+  const coveredHeight = mapSize ? Math.min(mapSize.height * COVERED_FRACTION, mapSize.height - TOOLBAR_CLEARANCE) : 0;
 
   return (
     <View style={styles.explorer}>
@@ -75,7 +77,12 @@ export function RegionExplorer({
           isExpanded={isListOpen}
           onToggle={onToggleList}
         >
-          <RegionEquipmentList key={selection.district ?? selection.region} counts={counts} selection={selection} onSelect={onSelect} />
+          <RegionEquipmentList
+            key={selection.district ?? selection.region}
+            counts={counts}
+            selection={selection}
+            onSelect={onSelect}
+          />
         </EquipmentListDrawer>
       )}
     </View>

@@ -64,6 +64,10 @@ it('makes room for every district when zoomed in', () => {
   expect(layOut(GYEONGGI, { zoom: 5 })).toHaveLength(31);
 });
 
+it('zooms to mainland Incheon, not to its remote islands', () => {
+  expect(layOut('28').length).toBeGreaterThanOrEqual(8);
+});
+
 it('places the only district of Sejong', () => {
   expect(layOut('36')).toHaveLength(1);
 });

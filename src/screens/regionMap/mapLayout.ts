@@ -15,6 +15,8 @@ const MAX_SCALE = 1400;
 const MAX_DISTRICT_SHIFT = 26;
 /** How much closer the camera moves to a focused district. */
 const FOCUS_ZOOM = 2;
+/** Ongjin and Ulleung lie so far offshore that fitting them would shrink the rest of their provinces to a few markers. */
+const REMOTE_DISTRICT_CODES = ['28720', '47940'];
 
 export type PlacedMarker = RegionCount & Box & { coordinate: Coordinate };
 
@@ -27,7 +29,9 @@ function fitMarkerArea(provinceCode: string | undefined, mapSize: Size): Camera 
   const areas = findProvince(provinceCode)?.districts ?? PROVINCES;
   const { width, height } = getMarkerArea(mapSize);
   return fitCamera(
-    areas.map(({ lat, lng }) => ({ latitude: lat, longitude: lng })),
+    areas
+      .filter(({ code }) => !REMOTE_DISTRICT_CODES.includes(code))
+      .map(({ lat, lng }) => ({ latitude: lat, longitude: lng })),
     { width: width - FIT_MARGIN.width, height: height - FIT_MARGIN.height },
     MAX_SCALE,
   );
