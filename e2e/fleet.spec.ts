@@ -67,6 +67,7 @@ test('acceptance check 2: a unit without an inspection is pending with "inspecti
   await page.getByLabel('Daily rate').fill('750000');
   await getButton(page, 'Province').click();
   await page.getByRole('radio', { name: 'Seoul' }).click();
+  await getButton(page, 'District').click();
   await page.getByRole('radio', { name: /Jongno/ }).click();
   await getButton(page, 'Save').click();
 

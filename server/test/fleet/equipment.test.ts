@@ -4,6 +4,7 @@ import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createEquipment, createOperator } from '../../dev/factories/fleet.js';
 import { createOffer, createRequest } from '../../dev/factories/requests.js';
 import { createSite, DEFAULT_LOCATION } from '../../dev/factories/sites.js';
+import { runAdminCommand } from '../../src/admin/commands.js';
 import { runInTransaction } from '../../src/db/database.js';
 import { deleteFleetOfUser } from '../../src/modules/equipment/delete-fleet.js';
 import { setUpTestServer } from '../support/test-server.js';
@@ -151,6 +152,11 @@ describe('an open offer', () => {
   it.each<[string, string, (offered: Offered) => PromiseLike<unknown>]>([
     ['withdrawn', 'unit is deleted', ({ http, path }) => http.delete(path)],
     ['withdrawn', 'operator is deleted', ({ http, operator }) => http.delete(`/my/operators/${operator.id}`)],
+    [
+      'withdrawn',
+      'operator is rejected',
+      ({ operator }) => runAdminCommand(server.context, ['reject', 'operator', operator.id, '--reason', 'Forged']),
+    ],
     ['withdrawn', 'unit is paused', ({ http, path }) => http.put(`${path}/active`).send({ active: false })],
     [
       'withdrawn',

@@ -6,6 +6,7 @@ import { refreshVerification } from '../qual-docs/refresh-verification.js';
 import { deleteDocuments } from '../qual-docs/remove-documents.js';
 import {
   BOOKING_COLUMNS,
+  getSubjectFilter,
   requireNoActiveDispatch,
   requireOwnSubject,
   SUBJECT_TABLES,
@@ -27,8 +28,7 @@ async function softDeleteSubject(context: AppContext, transaction: Database, sub
     .where(BOOKING_COLUMNS[subjectType], '=', subjectId)
     .where('dispatchId', 'is', null)
     .execute();
-  const offerFilter = subjectType === 'equipment' ? { equipmentId: subjectId } : { operatorId: subjectId };
-  await withdrawOpenOffers(context, transaction, offerFilter);
+  await withdrawOpenOffers(context, transaction, getSubjectFilter(subject));
   await deleteDocuments(context, transaction, { subjectId });
   await refreshVerification(context, transaction, subject);
 }

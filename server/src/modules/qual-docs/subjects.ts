@@ -14,6 +14,11 @@ export type Subject = z.infer<typeof subjectSchema>;
 export const SUBJECT_TABLES = { equipment: 'equipment', operator: 'operators' } as const;
 export const BOOKING_COLUMNS = { equipment: 'equipmentId', operator: 'operatorId' } as const;
 
+/** Selects the subject's rows in a table that has both an `equipmentId` and an `operatorId` column. */
+export function getSubjectFilter(subject: Subject): { equipmentId: string } | { operatorId: string } {
+  return subject.subjectType === 'equipment' ? { equipmentId: subject.subjectId } : { operatorId: subject.subjectId };
+}
+
 /** Throws 404 unless `subject` exists and belongs to `ownerUserId`. In a transaction the row stays locked. */
 export async function requireOwnSubject(db: Database, ownerUserId: string, subject: Subject): Promise<void> {
   const row = await db
