@@ -9,8 +9,6 @@ import { captureScene, captureScreenStates, type SceneContext } from '../support
 
 type OwnEquipment = Schema<'OwnEquipment'>;
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
-
 function createSupplier(): Promise<TestAccount> {
   return createAccount({ roles: ['supplier'], displayName: '박상철' });
 }
@@ -87,7 +85,10 @@ captureScene('my-equipment-empty', {
 captureScreenStates('my-operators', {
   login,
   request: '/my/operators',
-  emptyResponse: EMPTY_PAGE,
+  open: ({ page }) => openScreen(page, 'Main', { screen: 'MyEquipment', params: { segment: 'operators' } }),
+});
+captureScene('my-operators-empty', {
+  login: createSupplier,
   open: ({ page }) => openScreen(page, 'Main', { screen: 'MyEquipment', params: { segment: 'operators' } }),
 });
 captureScreenStates('own-equipment', {

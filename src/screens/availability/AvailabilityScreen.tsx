@@ -6,6 +6,7 @@ import { ActionFooter } from '@/components/common/ActionFooter';
 import { MonthStepper } from '@/components/common/MonthStepper';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
+import { getQueryFailure } from '@/components/common/queryState';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SkeletonList } from '@/components/common/SkeletonList';
@@ -32,6 +33,7 @@ export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availabil
   const [selection, setSelection] = useState<DateRange | null>(null);
   const subject = useSubject(route.params).data;
   const query = useCalendarEntries(route.params, month);
+  const hasFailed = !query.data && Boolean(getQueryFailure(query));
   const deleteDates = useDeleteUnavailableDates();
   const addDates = useAddUnavailableDates({
     successMessage: t('fleet.calendar.marked'),
@@ -65,14 +67,16 @@ export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availabil
       <ScrollContent onRefresh={query.refetch} contentStyle={styles.content}>
         <View style={styles.calendar}>
           <MonthStepper month={month} onChange={setMonth} />
-          <MonthGrid
-            month={month}
-            today={today}
-            entries={query.data}
-            selection={selection}
-            onSelectDate={(date) => setSelection(selectDate(selection, date))}
-            onPressEntry={handleEntryPress}
-          />
+          {!hasFailed && (
+            <MonthGrid
+              month={month}
+              today={today}
+              entries={query.data}
+              selection={selection}
+              onSelectDate={(date) => setSelection(selectDate(selection, date))}
+              onPressEntry={handleEntryPress}
+            />
+          )}
         </View>
         {query.data ? (
           <CalendarEntryList entries={query.data} onPressEntry={handleEntryPress} />
@@ -80,15 +84,17 @@ export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availabil
           <QueryPlaceholder query={query} skeleton={<SkeletonList rowCount={1} />} />
         )}
       </ScrollContent>
-      <ActionFooter
-        hint={{ icon: Pointer, text: describeSelection() }}
-        primary={{
-          label: t('fleet.calendar.mark'),
-          disabled: !selection,
-          loading: addDates.isPending,
-          onPress: () => selection && addDates.run({ ...route.params, ...selection }),
-        }}
-      />
+      {!hasFailed && (
+        <ActionFooter
+          hint={{ icon: Pointer, text: describeSelection() }}
+          primary={{
+            label: t('fleet.calendar.mark'),
+            disabled: !selection,
+            loading: addDates.isPending,
+            onPress: () => selection && addDates.run({ ...route.params, ...selection }),
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -19,7 +19,9 @@ export function PageImage({ page, label }: { page: FilePage; label: string }): R
 
   if (query.data) {
     // Android would otherwise decode the file at the view's first size, which blurs it when zoomed.
-    return <Image accessible aria-label={label} source={{ uri: query.data.uri }} resizeMethod="scale" style={styles.image} />;
+    return (
+      <Image accessible aria-label={label} source={{ uri: query.data.uri }} resizeMethod="scale" style={styles.image} />
+    );
   }
   return (
     <View style={styles.placeholder}>

@@ -19,6 +19,7 @@ import { usePhotoSource } from '@/components/photo/usePhotoSource';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useQualDocUpload } from '@/hooks/useQualDocs';
+import { isTransientError } from '@/services/apiError';
 import type { QualDocType, UploadResult } from '@/services/qualDocService';
 import { PageTray } from './PageTray';
 import { UploadProgress } from './UploadProgress';
@@ -84,7 +85,7 @@ export function UploadSheet({ visible, docType, onClose, onUploaded }: UploadShe
       <InlineError message={upload.error ? getErrorMessage(upload.error) : undefined} />
       <ActionButton
         icon={Upload}
-        label={upload.error ? t('common.retry') : t('fleet.upload.submit', { count: files.length })}
+        label={isTransientError(upload.error) ? t('common.retry') : t('fleet.upload.submit', { count: files.length })}
         onPress={() => upload.start(files, finishUpload)}
       />
     </>
