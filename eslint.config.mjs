@@ -10,9 +10,9 @@ const DEVELOPMENT_IMPORTS = {
   message: 'The app cannot depend on dev/, e2e/, server/ or the browser.',
 };
 const BARREL_IMPORTS = {
-  regex: '^lucide-react-native$',
+  regex: '^(lucide-react-native|date-fns)$',
   allowTypeImports: true,
-  message: 'Import each icon from lucide-react-native/icons/<name>: the root module loads 2,500 files.',
+  message: 'Metro bundles all of a root module. Import lucide-react-native/icons/<name> or date-fns/<name>.',
 };
 const DEVICE_IMPORTS = {
   regex:

@@ -32,7 +32,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'android',
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
-      testMatch: ['<rootDir>/src/phoneEntry.test.tsx'],
+      testMatch: ['<rootDir>/src/adapters/phoneEntry.test.tsx'],
     },
   ],
 };

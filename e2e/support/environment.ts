@@ -6,7 +6,7 @@ export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 
 const API_PORT = process.env.E2E_API_PORT ?? '4100';
 const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '5273';
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;

@@ -39,7 +39,7 @@ jest.mock('react-native-vision-camera', () => ({}));
 const SESSION = { account: createAccount(), accessToken: 'access-1', refreshToken: 'refresh-1' };
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-jest.requireActual('../index');
+jest.requireActual('../../index');
 const PhoneApp = registerComponent.mock.lastCall[1]();
 const [runHeadlessTask] = jest.mocked(BackgroundFetch.registerHeadlessTask).mock.lastCall;
 
