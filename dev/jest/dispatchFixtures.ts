@@ -117,6 +117,7 @@ export function buildDispatch(overrides: Partial<Dispatch> = {}): Dispatch {
     requesterId: 'user-1',
     contractDocId: 'document-1',
     terms: TERMS,
+    hasDefaultOvertimeRate: true,
     revision: 1,
     effectiveFrom: TERMS.hire.startDate,
     latestProposal: null,

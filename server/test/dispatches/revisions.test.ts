@@ -22,7 +22,7 @@ describe('a proposal', () => {
       endDate: '2027-05-25',
       terms: { hire: { dailyRate: 750_000 } },
       latestProposal: {
-        changedFields: ['endDate', 'dailyRate'],
+        changedFields: ['endDate', 'dailyRate', 'overtimeRate'],
         terms: { hire: { endDate: '2027-05-28', dailyRate: 800_000 } },
         allowedActions: ['agree', 'decline'],
       },
@@ -84,11 +84,14 @@ describe('a proposal', () => {
     });
   });
 
-  test('derives a null overtime rate from the new daily rate', async () => {
-    const fixture = await createScheduledDispatch(server.context);
-    const revision = await proposeRevision(fixture, { dailyRate: 800_000, overtimeRate: null });
+  test.each([
+    ['a default overtime rate follows', null, 100_000],
+    ['a negotiated overtime rate ignores', 120_000, 120_000],
+  ])('%s the new daily rate', async (_rule, overtimeRate, expectedRate) => {
+    const fixture = await createScheduledDispatch(server.context, { request: { overtimeRate } });
+    const revision = await proposeRevision(fixture, { dailyRate: 800_000 });
 
-    expect(revision.terms.hire.overtimeRate).toBe(100_000);
+    expect(revision.terms.hire.overtimeRate).toBe(expectedRate);
   });
 
   test('cannot be agreed by the side that made it', async () => {

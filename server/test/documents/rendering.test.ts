@@ -89,3 +89,15 @@ test('a contract that is signed during its rendering does not keep the unsigned 
 
   expect(String(await downloadFile(fixture.requester, fileKey))).not.toBe('unsigned');
 });
+
+test('the agreement replaces the unsigned file instead of adding one', async () => {
+  const fixture = await createScheduledDispatch(server.context);
+  const revision = await proposeRevision(fixture, { dailyRate: 700_000 });
+  await renderDocuments(fixture);
+  const initialFileCount = await countGeneratedFiles();
+
+  await server.requestAs(fixture.supplier).post(`/revisions/${revision.id}/agree`).expect(204);
+  await renderDocuments(fixture);
+
+  expect(await countGeneratedFiles()).toBe(initialFileCount);
+});

@@ -39,7 +39,10 @@ function RevisionForm({
 }: RevisionFormProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { showSnackbar } = useOverlay();
-  const form = useForm<RevisionFormValues>({ defaultValues: buildFormValues(dispatch, kind) });
+  const form = useForm<RevisionFormValues>({
+    values: buildFormValues(dispatch, kind),
+    resetOptions: { keepDirtyValues: true },
+  });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: proposeRevision } = useProposeRevision(dispatch.id);
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {

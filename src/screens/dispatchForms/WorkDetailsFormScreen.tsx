@@ -49,7 +49,10 @@ function WorkDetailsForm({
 }): ReactElement {
   const { t } = useTranslation();
   const { showSnackbar } = useOverlay();
-  const form = useForm<FormValues>({ defaultValues: buildFormValues(dispatch.workDetails) });
+  const form = useForm<FormValues>({
+    values: buildFormValues(dispatch.workDetails),
+    resetOptions: { keepDirtyValues: true },
+  });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: updateWorkDetails } = useUpdateWorkDetails(dispatch.id);
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {

@@ -9,12 +9,15 @@ type AmountField = 'dailyRate' | 'overtimeRate' | 'transportFee';
 export type RevisionFormValues = Omit<Schema<'HireTerms'>, AmountField> &
   Record<AmountField | 'operatorId' | 'reason', string>;
 
-export function buildFormValues({ terms: { hire } }: Dispatch, kind: RevisionKind): RevisionFormValues {
+export function buildFormValues(
+  { terms: { hire }, hasDefaultOvertimeRate }: Dispatch,
+  kind: RevisionKind,
+): RevisionFormValues {
   return {
     ...hire,
     endDate: kind === 'extension' ? addCalendarDays(hire.endDate, 1) : hire.endDate,
     dailyRate: formatWonInput(String(hire.dailyRate)),
-    overtimeRate: formatWonInput(String(hire.overtimeRate)),
+    overtimeRate: hasDefaultOvertimeRate ? '' : formatWonInput(String(hire.overtimeRate)),
     transportFee: hire.transportFee ? formatWonInput(String(hire.transportFee)) : '',
     operatorId: '',
     reason: '',

@@ -7,6 +7,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { useDocumentLabels } from '@/components/dispatch/useDocumentLabels';
+import { colors, spacing } from '@/constants/theme';
 import { useDocumentRetry } from '@/hooks/useDispatches';
 import { useDocument } from '@/hooks/useDocuments';
 import type { RemoteFile } from '@/hooks/useFiles';
@@ -76,4 +77,6 @@ export function DocumentViewerScreen({ route, navigation }: ScreenProps<'Documen
   );
 }
 
-const styles = StyleSheet.create({ pages: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  pages: { flex: 1, paddingTop: spacing.sm, paddingHorizontal: spacing.sm, backgroundColor: colors.viewerBackground },
+});

@@ -8,7 +8,7 @@ import { JOB_DOC_TYPES, listRequiredDetails } from '../documents/printed-content
 import { getDispatchForUser, type AccessibleDispatch } from './access.js';
 import { getCurrentTerms, type AgreedTerms } from './agreed-terms.js';
 import { listDispatchActions } from './allowed-actions.js';
-import { listChangedFields } from './revision-rules.js';
+import { hasDefaultOvertimeRate, listChangedFields } from './revision-rules.js';
 import type { Dispatch, Revision } from './schemas.js';
 import { isDispatchActive, listRevisionActors, REVISION_MACHINE } from './status.js';
 
@@ -66,6 +66,7 @@ export async function getDispatch(context: AppContext, user: CurrentUser, dispat
     ...dispatch,
     contractDocId: contract.id,
     terms: currentTerms.snapshot,
+    hasDefaultOvertimeRate: hasDefaultOvertimeRate(currentTerms.snapshot),
     revision: currentTerms.revision,
     effectiveFrom: currentTerms.effectiveFrom,
     latestProposal,

@@ -11,7 +11,13 @@ import { getActingSide, getOppositeSide, lockDispatchForUser, type AccessibleDis
 import { getCurrentTerms } from './agreed-terms.js';
 import { notifySide } from './mail.js';
 import { REVISION_PROPOSED_NOTICE } from './notices.js';
-import { findDateError, getEffectiveDate, listChangedFields, requireAvailability } from './revision-rules.js';
+import {
+  findDateError,
+  getEffectiveDate,
+  hasDefaultOvertimeRate,
+  listChangedFields,
+  requireAvailability,
+} from './revision-rules.js';
 import type { RevisionInput } from './schemas.js';
 import { signTerms } from './signatures.js';
 import { isDispatchActive } from './status.js';
@@ -56,7 +62,8 @@ async function buildRevisedSnapshot(
   input: RevisionInput,
 ): Promise<TermsSnapshot> {
   const { snapshot: currentSnapshot } = await getCurrentTerms(db, dispatch.id);
-  const revisedTerms = { ...currentSnapshot.hire, ...input };
+  const overtimeRate = hasDefaultOvertimeRate(currentSnapshot) ? null : currentSnapshot.hire.overtimeRate;
+  const revisedTerms = { ...currentSnapshot.hire, overtimeRate, ...input };
   const snapshot = await buildTermsSnapshot(db, {
     lessor: await loadPartySource(db, dispatch.supplierId),
     lessee: { ...currentSnapshot.lessee, companyId: dispatch.requesterCompanyId },

@@ -6,6 +6,7 @@ import type { TermsSnapshot } from '../../domain/terms.js';
 import { createFieldError, type ApiError } from '../../http/api-error.js';
 import { isEquipmentFree, isOperatorFree } from '../availability/bookings.js';
 import { listEligibleOperators } from '../offers/eligible-operators.js';
+import { buildHireTerms } from '../offers/hire-terms.js';
 import { MAX_HIRE_DAYS } from '../requests/schemas.js';
 import type { DispatchRow } from './access.js';
 import { termsFieldSchema, type TermsField } from './schemas.js';
@@ -14,6 +15,10 @@ export function listChangedFields(before: TermsSnapshot, after: TermsSnapshot): 
   const beforeValues = { ...before, ...before.hire };
   const afterValues = { ...after, ...after.hire };
   return termsFieldSchema.options.filter((field) => !isDeepStrictEqual(beforeValues[field], afterValues[field]));
+}
+
+export function hasDefaultOvertimeRate({ hire }: TermsSnapshot): boolean {
+  return hire.overtimeRate === buildHireTerms({ ...hire, overtimeRate: null }, hire).overtimeRate;
 }
 
 /** Returns the day after the last reported one, or `startDate` while nothing is reported. */

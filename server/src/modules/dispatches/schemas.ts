@@ -85,6 +85,7 @@ export const dispatchSchema = dispatchBaseSchema
     requesterId: z.uuid(),
     contractDocId: z.uuid(),
     terms: termsSnapshotSchema,
+    hasDefaultOvertimeRate: z.boolean().meta({ description: 'True when it follows the daily rate.' }),
     revision: z.int().meta({ description: '1 for the terms of the accepted offer.' }),
     effectiveFrom: z.iso.date(),
     latestProposal: revisionSchema.nullable().meta({ description: 'The newest revision, unless it was agreed.' }),
@@ -123,7 +124,7 @@ export const workDetailsInputSchema = z.object({
     .default([]),
 });
 
-/** An absent field keeps its current value. */
+/** An absent field keeps its current value, except that a default overtime rate follows the daily rate. */
 export const revisionInputSchema = z
   .object({
     startDate: dateSchema,

@@ -6,6 +6,7 @@ import type { GeneratedDocs } from '../../db/generated/schema.js';
 import type { TermsSnapshot, WorkDetails } from '../../domain/terms.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { getTermsOnDate, listAgreedTerms } from '../dispatches/agreed-terms.js';
+import { deleteBlobJob } from '../files/delete-files.js';
 import { loadDocuments } from './load-documents.js';
 import { getPrintedWorkDetails, JOB_DOC_TYPES, listPrintedValues } from './printed-content.js';
 import { renderDocumentsJob } from './render-documents.js';
@@ -79,12 +80,22 @@ export async function issueChangedDocuments(
 export async function adoptProposedContract(transaction: Database, dispatchId: string): Promise<void> {
   const contracts = await loadDocuments(transaction, { dispatchId, docType: 'rentalContract', standing: 'current' });
   for (const contract of contracts) await supersedeDocument(transaction, contract.id);
-  await transaction
+  const { id, fileKey: unsignedFileKey } = await transaction
     .updateTable('generatedDocs')
-    .set({ standing: 'current', fileKey: null })
+    .set({ standing: 'current' })
     .where((builder) => builder.and({ dispatchId, standing: 'proposed' }))
-    .execute();
+    .returning(['id', 'fileKey'])
+    .executeTakeFirstOrThrow();
   await enqueueJob(transaction, renderDocumentsJob, dispatchId);
+  if (!unsignedFileKey) return;
+
+  await transaction.updateTable('generatedDocs').set({ fileKey: null }).where('id', '=', id).execute();
+  const { blobId } = await transaction
+    .deleteFrom('files')
+    .where('key', '=', unsignedFileKey)
+    .returning('blobId')
+    .executeTakeFirstOrThrow();
+  await enqueueJob(transaction, deleteBlobJob, blobId);
 }
 
 export async function voidProposedContract(transaction: Database, dispatchId: string): Promise<void> {
