@@ -10,6 +10,7 @@ import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { StaleDataBanner } from '@/components/common/StaleDataBanner';
 import { usePullToRefresh } from '@/components/common/usePullToRefresh';
 import { colors, spacing, tones } from '@/constants/theme';
@@ -43,7 +44,7 @@ export function EquipmentDetailScreen({ navigation, route }: ScreenProps<'Equipm
               message={t('home.detail.unavailableMessage')}
             />
           ) : (
-            <QueryPlaceholder query={query} />
+            <QueryPlaceholder query={query} skeleton={<SkeletonPage blockHeights={[180, 36, 64, 120, 64]} />} />
           )}
         </ScrollContent>
       </Screen>

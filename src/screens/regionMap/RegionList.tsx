@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { FilterBar } from '@/components/catalog/FilterBar';
 import type { RegionCount } from '@/components/catalog/regionCounts';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { MapUnavailableView } from '@/components/map/MapUnavailableView';
-import { colors, spacing } from '@/constants/theme';
 import type { RegionSelection } from '@/services/catalogService';
+import { FilterStrip } from './FilterStrip';
 import { useUnitCountLabel } from './useUnitCountLabel';
 
 interface RegionListProps {
@@ -22,9 +20,7 @@ export function RegionList({ areas, onSelect }: RegionListProps): ReactElement {
   const getUnitCountLabel = useUnitCountLabel();
   return (
     <>
-      <View style={styles.filters}>
-        <FilterBar />
-      </View>
+      <FilterStrip />
       <ScrollContent>
         <MapUnavailableView message={t('home.map.unavailableMessage')} />
         <RowGroup>
@@ -36,5 +32,3 @@ export function RegionList({ areas, onSelect }: RegionListProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ filters: { paddingBottom: spacing.md, backgroundColor: colors.surface } });

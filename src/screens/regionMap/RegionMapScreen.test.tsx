@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { CATALOG_STUBS } from '@dev/jest/catalogFixtures';
 import { createTestAdapters } from '@dev/jest/createTestAdapters';
 import { renderScreen } from '@dev/jest/renderScreen';
-import { stubApi } from '@dev/jest/stubApi';
+import { stubApi, TIMEOUT } from '@dev/jest/stubApi';
 import { RegionMapScreen } from './RegionMapScreen';
 
 async function renderMap({ isAvailable = true } = {}) {
@@ -37,6 +37,15 @@ it('goes back from a province to the country', async () => {
   fireEvent.press(screen.getByLabelText('Back'));
 
   expect(screen.getByLabelText('Seoul, 972 units')).toBeOnTheScreen();
+});
+
+it('keeps the filters reachable when the counts cannot be loaded', async () => {
+  stubApi({ 'GET /equipment/counts': TIMEOUT });
+
+  await renderScreen(RegionMapScreen);
+
+  expect(await screen.findByText('This is taking too long')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Dates')).toBeOnTheScreen();
 });
 
 it('lists the regions when the phone has no map', async () => {

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useBackButton } from '@/components/overlay/useBackButton';
 import { useEquipmentCounts } from '@/hooks/useCatalog';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
 import type { RegionSelection } from '@/services/catalogService';
 import { useFilterStore } from '@/stores/useFilterStore';
+import { FilterStrip } from './FilterStrip';
 import { RegionExplorer } from './RegionExplorer';
 import { RegionStatistics } from './RegionStatistics';
 
@@ -41,7 +43,9 @@ export function RegionMapScreen({ navigation }: ScreenProps<'RegionMap'>): React
         title={selection.region ? formatProvince(selection.region) : t('home.map.title')}
         onBack={goBackOneLevel}
       />
-      <QueryView query={countsQuery}>
+      {/* A filter whose counts cannot be loaded must stay changeable. */}
+      {countsQuery.isLoadingError && <FilterStrip />}
+      <QueryView query={countsQuery} skeleton={<SkeletonPage blockHeights={[48, 380, 64]} />}>
         {(counts) => (
           <>
             <RegionStatistics counts={counts} selection={selection} />

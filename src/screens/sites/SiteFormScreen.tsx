@@ -3,12 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useSite } from '@/hooks/useSites';
 import type { ScreenProps } from '@/navigation/types';
 import { SiteForm } from './SiteForm';
 
 function SavedSiteForm({ siteId }: { siteId: string }): ReactElement {
-  return <QueryView query={useSite(siteId)}>{(site) => <SiteForm site={site} />}</QueryView>;
+  return (
+    <QueryView query={useSite(siteId)} skeleton={<SkeletonPage blockHeights={[60, 60, 60, 220, 60]} />}>
+      {(site) => <SiteForm site={site} />}
+    </QueryView>
+  );
 }
 
 export function SiteFormScreen({ route }: ScreenProps<'SiteForm'>): ReactElement {

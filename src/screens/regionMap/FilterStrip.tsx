@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FilterBar } from '@/components/catalog/FilterBar';
+import { colors, spacing } from '@/constants/theme';
+
+/** The filters under the header, for when there is no map to carry the toolbar. */
+export function FilterStrip(): ReactElement {
+  return (
+    <View style={styles.strip}>
+      <FilterBar />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingTop: spacing.xs, paddingBottom: spacing.md, backgroundColor: colors.surface },
+});
