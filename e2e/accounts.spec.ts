@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { createAccount, listMail } from './support/api';
+import { callApi, createAccount, listMail } from './support/api';
 import { launchApp, openScreen, signIn } from './support/app';
 import { test } from './support/test';
 
@@ -62,6 +62,22 @@ test('an approver invited by e-mail signs up with the code', async ({ page }) =>
   await pressButton(page, 'Create an account');
   await fillProfile(page, email);
   await pressButton(page, 'Create account');
+
+  await expect(page.getByRole('tab', { name: 'Approvals' })).toBeVisible();
+});
+
+test('an invitation opened while signed out is shown again after sign-in', async ({ page }) => {
+  const owner = await createAccount({ roles: ['requester'] });
+  const { email, password } = await createAccount({ roles: ['supplier'] });
+  await callApi(owner, 'POST', '/company/invitations', { email, role: 'approver' });
+  await launchApp(page);
+  await openScreen(page, 'JoinCompany', { code: await readMailedCode(email) });
+
+  await pressButton(page, 'Sign in');
+  await fillField(page, 'Phone number or e-mail', email);
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Sign in');
+  await pressButton(page, 'Join');
 
   await expect(page.getByRole('tab', { name: 'Approvals' })).toBeVisible();
 });

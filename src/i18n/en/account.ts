@@ -144,7 +144,6 @@ export const account = {
     owner: 'Owner',
     selfApprover: 'Self-approval',
     invited: 'Invited',
-    invitationDetail: '{{role}} · until {{date}}',
     invite: 'Invite an approver by e-mail',
     inviteTitle: 'Invite by e-mail',
     inviteMessage: 'We e-mail a code that works once, within 7 days.',

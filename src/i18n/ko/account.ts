@@ -144,7 +144,6 @@ export const account: Translation<typeof english> = {
     owner: '대표 계정',
     selfApprover: '본인 결재',
     invited: '초대함',
-    invitationDetail: '{{role}} · {{date}}까지',
     invite: '이메일로 결재자 초대',
     inviteTitle: '이메일로 초대',
     inviteMessage: '7일 안에 한 번 쓸 수 있는 코드를 메일로 보내요.',

@@ -19,17 +19,14 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
   const resending = useResendInvitation({ successMessage: t('account.members.sent'), onSuccess: closeSheet });
   const revocation = useRevokeInvitation({ successMessage: t('account.members.revoked'), onSuccess: closeSheet });
   const { id, email, role, expiresAt, allowedActions } = invitation;
-  const detail = t('account.members.invitationDetail', {
-    role: t(`common.roles.${role}`),
-    date: formatDate(getSeoulDate(expiresAt)),
-  });
+  const expiry = t('common.until', { date: formatDate(getSeoulDate(expiresAt)) });
 
   return (
     <>
       <ListRow
         leading={<IconTile icon={Mail} tone="info" />}
-        title={email}
-        subtitle={detail}
+        title={t(`common.roles.${role}`)}
+        subtitle={`${email}\n${expiry}`}
         trailing={<StatusBadge tone="info" icon={Hourglass} label={t('account.members.invited')} />}
         showChevron={false}
         onPress={allowedActions.includes('revoke') ? () => setIsSheetOpen(true) : undefined}

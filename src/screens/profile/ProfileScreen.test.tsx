@@ -56,7 +56,7 @@ describe('Profile', () => {
     fireEvent.changeText(await screen.findByLabelText('E-mail'), INVITATION.email);
     await pressButton('Send invitation');
 
-    expect(await screen.findByText(INVITATION.email)).toBeOnTheScreen();
+    expect(await screen.findByText(INVITATION.email, { exact: false })).toBeOnTheScreen();
   });
 
   test('removes a member only after a confirmation', async () => {
