@@ -106,12 +106,12 @@ captureScreenStates('qualification-documents', {
   },
 });
 
+// The owner's own download leaves no record.
 captureScreenStates('file-viewer', {
+  login: 'supplier',
   request: '/dispatches/*/bundle',
-  async open({ page, t }) {
-    const { requester, dispatchId } = await createDispatch();
-    await signIn(page, requester);
-    await openScreen(page, 'DispatchDetail', { dispatchId, tab: 'documents' });
-    await page.getByText(t('common.qualDocTypes.insurance')).click();
+  async open(context) {
+    await openDemoDocuments(context);
+    await context.page.getByRole('button', { name: context.t('common.qualDocTypes.safetyTraining') }).click();
   },
 });

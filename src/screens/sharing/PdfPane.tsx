@@ -32,7 +32,7 @@ function PdfPages({ uri, title, onRetry }: { uri: string; title: string; onRetry
       <PdfView
         uri={uri}
         accessibilityLabel={title}
-        style={styles.pane}
+        style={styles.pages}
         onLoad={setPageCount}
         onPageChange={setPageNumber}
         onError={setError}
@@ -66,6 +66,7 @@ export function PdfPane({ path, title }: Pick<RemoteFile, 'path' | 'title'>): Re
 
 const styles = StyleSheet.create({
   pane: { flex: 1, backgroundColor: colors.viewerBackground },
+  pages: { flex: 1, marginTop: spacing.md, marginHorizontal: spacing.md, backgroundColor: colors.viewerBackground },
   loading: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   counter: {
     position: 'absolute',

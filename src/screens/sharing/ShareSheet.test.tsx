@@ -64,6 +64,15 @@ it('keeps a refused address and stays open', async () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
+it('does not require an address after switching back to KakaoTalk', async () => {
+  const { adapters } = await renderSheet();
+  fireEvent.press(screen.getByRole('radio', { name: 'E-mail' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'KakaoTalk' }));
+  jest.mocked(adapters.share.shareFile).mockResolvedValue({ status: 'shared', target: 'com.kakao.talk' });
+  fireEvent.press(screen.getByRole('button', { name: /^Share 3/ }));
+  expect(await screen.findByText('Added to the share log')).toBeVisible();
+});
+
 it('cannot be submitted with nothing checked', async () => {
   await renderSheet();
   fireEvent.press(screen.getByRole('checkbox', { name: /Equipment documents/ }));

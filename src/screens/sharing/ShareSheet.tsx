@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { IconText } from '@/components/common/IconText';
 import { InlineError } from '@/components/common/InlineError';
@@ -12,6 +12,7 @@ import { SkeletonList } from '@/components/common/SkeletonList';
 import { CheckboxRow } from '@/components/form/CheckboxRow';
 import { TextField } from '@/components/form/TextField';
 import { ModalSheet } from '@/components/overlay/ModalSheet';
+import { spacing } from '@/constants/theme';
 import { useDispatchFiles } from '@/hooks/useSharing';
 import { ChannelSelector } from './ChannelSelector';
 import { GROUP_NAMES, listGroupDocIds, SUBJECT_TYPES, type GroupName } from './documentGroups';
@@ -55,9 +56,25 @@ export function ShareSheet({
   const docIds = groups.filter(({ name }) => checkedGroups[name]).flatMap((group) => group.docIds);
   const { submit, isSubmitting, errorMessage } = useShareSubmission(form, { dispatchId, docIds, onShared: onClose });
 
+  // The address field is in the footer, which stays above the keyboard.
   const footer = (
     <>
-      <InlineError message={errorMessage} />
+      {channel === 'email' && (
+        <TextField
+          control={control}
+          name="recipient"
+          label={t('sharing.sheet.recipient')}
+          type="email"
+          autoComplete="off"
+          returnKeyType="done"
+          required
+        />
+      )}
+      {errorMessage ? (
+        <InlineError message={errorMessage} />
+      ) : (
+        <IconText icon={Lock} text={t(`sharing.sheet.hints.${channel}`)} color="textSecondary" style={styles.hint} />
+      )}
       <ActionButton
         icon={Send}
         label={
@@ -88,18 +105,6 @@ export function ShareSheet({
             ))}
           </View>
           <ChannelSelector value={channel} onChange={(selectedChannel) => form.setValue('channel', selectedChannel)} />
-          {channel === 'email' && (
-            <TextField
-              control={control}
-              name="recipient"
-              label={t('sharing.sheet.recipient')}
-              type="email"
-              autoComplete="off"
-              returnKeyType="done"
-              required
-            />
-          )}
-          <IconText icon={Lock} text={t(`sharing.sheet.hints.${channel}`)} color="textSecondary" />
         </>
       ) : (
         <QueryPlaceholder query={query} skeleton={<SkeletonList rowCount={2} />} />
@@ -107,3 +112,5 @@ export function ShareSheet({
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({ hint: { marginBottom: spacing.sm } });

@@ -57,9 +57,7 @@ function DownloadRow({ download }: { download: QualDocDownload }): ReactElement 
   const { userName, linkRecipient, docCount, downloadedAt } = download;
   const summary = `${t('sharing.fileCount', { count: docCount })} · ${formatDateTime(downloadedAt)}`;
   if (linkRecipient === null) {
-    return (
-      <ListRow leading={<Avatar name={userName} size={44} variant="light" />} title={userName} subtitle={summary} />
-    );
+    return <ListRow leading={<Avatar name={userName} size={44} />} title={userName} subtitle={summary} />;
   }
   return (
     <ListRow
