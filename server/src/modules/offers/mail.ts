@@ -26,6 +26,8 @@ function describeJobInEnglish({ siteName, model, startDate, endDate, dailyRate }
   return `${siteName} · ${model} · ${startDate} to ${endDate} · ₩${dailyRate.toLocaleString('en')} a day`;
 }
 
+const LINK_LABELS: Record<Language, string> = { ko: '앱에서 열기', en: 'Open in the app' };
+
 const TEMPLATES: Record<OfferTemplate, Record<Language, (offer: OfferFacts) => MailContent>> = {
   offerSent: {
     ko: (offer) => ({
@@ -72,9 +74,10 @@ export async function enqueueOfferMail(
   template: OfferTemplate,
   offerId: string,
 ): Promise<void> {
+  const isForSupplier = template === 'offerSent';
   const { email, language, ...offer } = await transaction
     .selectFrom('offers')
-    .innerJoin('users', 'users.id', template === 'offerSent' ? 'offers.supplierId' : 'offers.senderId')
+    .innerJoin('users', 'users.id', isForSupplier ? 'offers.supplierId' : 'offers.senderId')
     .innerJoin('dispatchRequests as request', 'request.id', 'offers.requestId')
     .innerJoin('sites', 'sites.id', 'request.siteId')
     .innerJoin('equipment', 'equipment.id', 'offers.equipmentId')
@@ -82,10 +85,11 @@ export async function enqueueOfferMail(
     .innerJoin('companies as supplier', 'supplier.id', 'equipment.companyId')
     .select(['users.email', 'users.language', 'sites.name as siteName', 'equipment.model'])
     .select(['requester.name as requesterName', 'supplier.name as supplierName'])
-    .select(['request.startDate', 'request.endDate', 'offers.dailyRate', 'offers.lapsesAt'])
+    .select(['request.startDate', 'request.endDate', 'offers.dailyRate', 'offers.lapsesAt', 'offers.requestId'])
     .where('offers.id', '=', offerId)
     .executeTakeFirstOrThrow();
   if (!email) return;
-  const content = TEMPLATES[template][language](offer);
+  const url = isForSupplier ? `jangbiro://offers/${offerId}` : `jangbiro://requests/${offer.requestId}`;
+  const content = { ...TEMPLATES[template][language](offer), link: { label: LINK_LABELS[language], url } };
   await enqueueSystemMail(context, transaction, { template, recipient: email, content });
 }
