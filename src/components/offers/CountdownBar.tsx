@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';

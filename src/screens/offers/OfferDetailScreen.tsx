@@ -10,6 +10,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { OfferTerms } from '@/components/offers/OfferTerms';
 import { useAcceptOffer, useOffer } from '@/hooks/useOffers';
 import type { ScreenProps } from '@/navigation/types';
@@ -66,7 +67,7 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
   return (
     <Screen>
       <NavigationHeader title={t('requests.offer.title')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[232, 80, 240]} />}>
         {(offer) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

@@ -6,6 +6,7 @@ import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useRequestDraft } from '@/hooks/useRequests';
 import { useSites } from '@/hooks/useSites';
 import type { ScreenProps } from '@/navigation/types';
@@ -21,7 +22,10 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
     if (!draft.data || !sites.data) {
       return (
         <ScrollContent>
-          <QueryPlaceholder query={draft.data ? sites : draft} />
+          <QueryPlaceholder
+            query={draft.data ? sites : draft}
+            skeleton={<SkeletonPage blockHeights={[60, 168, 60, 60, 60]} />}
+          />
         </ScrollContent>
       );
     }

@@ -4,6 +4,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useOverlay } from '@/components/overlay/overlayContext';
 import { useCancelRequest, useRequest } from '@/hooks/useRequests';
 import type { ScreenProps } from '@/navigation/types';
@@ -45,7 +46,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
       {query.data?.allowedActions.includes('sendOffer') ? (
         <CandidatePicker key={requestId} request={query.data} onRefresh={query.refetch} />
       ) : (
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<SkeletonPage blockHeights={[168, 104, 104]} />}>
           {(request) => <RequestProgress request={request} onRefresh={query.refetch} />}
         </QueryView>
       )}
