@@ -24,6 +24,7 @@ test('acceptance check 9: an approved contract shows its timestamp and cannot be
   await signIn(page, approver);
   await page.getByRole('tab', { name: 'Approvals' }).click();
   await page.getByRole('button', { name: /^Rental contract Version 1 Pending/ }).click();
+  await expect(page.getByTestId('pdf-view')).toContainText('임대차계약서');
   await page.getByRole('button', { name: 'Approve', exact: true }).click();
 
   await expect(approvalRecord).toBeVisible();

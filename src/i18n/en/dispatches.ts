@@ -52,10 +52,10 @@ export const dispatches = {
   revision: {
     titles: { terms: 'Change terms', extension: 'Extend', operator: 'Change operator' },
     explanation: 'Nothing changes until the other side agrees. Days that are already reported keep their terms.',
-    currentEndDate: 'Now ends on {{date}}',
+    currentEndDate: 'Current end date: {{date}}',
     newEndDate: 'New end date',
     newOperator: 'New operator',
-    currentOperator: 'Now {{name}}',
+    currentOperator: 'Current operator: {{name}}',
     noOperatorsTitle: 'No other operator is available',
     noOperatorsMessage: 'A replacement must be verified, licensed for this machine and free on the remaining dates.',
     addOperator: 'Add operator',

@@ -14,6 +14,8 @@ import { usePhoneCall } from '@/hooks/usePhoneCall';
 import type { Dispatch } from '@/services/dispatchService';
 import { formatPhoneNumber } from '@/utils/numbers';
 
+const NON_BREAKING_HYPHEN = '\u2011';
+
 interface Contact {
   icon: LucideIcon;
   title: string;
@@ -29,7 +31,7 @@ function ContactRow({ icon, title, role, phone }: Contact): ReactElement {
     <ListRow
       leading={<IconTile icon={icon} />}
       title={title}
-      subtitle={phone ? `${role} · ${formatPhoneNumber(phone)}` : role}
+      subtitle={phone ? `${role} · ${formatPhoneNumber(phone).replaceAll('-', NON_BREAKING_HYPHEN)}` : role}
       trailing={
         phone ? <IconButton icon={Phone} variant="filled" label={label} onPress={() => callPhone(phone)} /> : null
       }
