@@ -1,6 +1,6 @@
 import { qualDocTypeSchema } from '../domain/equipment.js';
 import { suggestExpiryDate } from './rules/dates.js';
-import type { PageScan } from './scan-page.js';
+import type { PageScan } from './scan/scan-page.js';
 
 export const MASK_STATUSES = ['masked', 'needsReview', 'notApplicable'] as const;
 export type MaskStatus = (typeof MASK_STATUSES)[number];
@@ -18,6 +18,8 @@ export interface Assessment {
 
 const PURPOSES_WITH_NUMBER: UploadPurpose[] = ['idCard', 'license'];
 const PURPOSES_WITH_EXPIRY: UploadPurpose[] = ['registration', 'inspection', 'insurance', 'license'];
+/** Every qualification document has at least a date. */
+const MIN_DOCUMENT_DIGIT_COUNT = 6;
 /** A site photo's few lines are signs and logos at any angle, not a document that failed to read. */
 const MAX_INCIDENTAL_LINE_COUNT = 4;
 
@@ -33,7 +35,8 @@ export function assessScans(pageScans: (PageScan | null)[], purpose: UploadPurpo
   const hasNumber = scans.some((scan) => scan.numbers.length > 0);
   const hasUnresolved = scans.some((scan) => scan.unresolvedCount > 0);
   const lacksExpectedNumber = PURPOSES_WITH_NUMBER.includes(purpose) && !hasNumber;
-  const lacksExpectedText = purpose !== 'workPhoto' && scans.every((scan) => scan.lineCount === 0);
+  const lacksExpectedText =
+    purpose !== 'workPhoto' && scans.every((scan) => scan.confidentDigitCount < MIN_DOCUMENT_DIGIT_COUNT);
   const needsReview = reviewPageIndexes.length > 0 || lacksExpectedNumber || lacksExpectedText;
   const releasedStatus = hasNumber ? 'masked' : 'notApplicable';
   const dates = PURPOSES_WITH_EXPIRY.includes(purpose) ? scans.flatMap((scan) => scan.dates) : [];

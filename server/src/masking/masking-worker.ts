@@ -2,7 +2,7 @@ import { openRawImage, type ColorImage } from './image.js';
 import { readSource } from './input/open-source.js';
 import { loadModels, type OcrModels } from './ocr/models.js';
 import { paintMasks, type PageImage } from './output/paint-masks.js';
-import { scanPage, type PageScan } from './scan-page.js';
+import { scanPage, type PageScan } from './scan/scan-page.js';
 import { UploadRefusal, type RefusalCode } from './upload-refusal.js';
 
 export interface SourceSummary {

@@ -20,7 +20,7 @@ import { createPdfPool } from '../../src/pdf/pdf-pool.js';
 export const TODAY = '2027-05-20';
 
 // Starting a worker thread takes seconds, so every test file in a process uses the same pools.
-export const maskingPool = createMaskingPool({ threadCount: 1, maxQueueLength: 20 });
+export const maskingPool = createMaskingPool({ threadCount: 1, maxQueueLength: 20, scanTimeoutMs: 60_000 });
 export const pdfPool = createPdfPool({ threadCount: 1 });
 
 export class TestServer {

@@ -2,7 +2,6 @@ import { fileTypeFromBuffer } from 'file-type';
 import { UploadRefusal } from '../upload-refusal.js';
 import { openHeicSource, openImageSource } from './image-source.js';
 import type { PageSource } from './page-source.js';
-import { openPdfSource } from './pdf-source.js';
 
 const OPENERS_BY_MEDIA_TYPE: Record<string, (content: Uint8Array) => Promise<PageSource>> = {
   'image/jpeg': openImageSource,
@@ -11,7 +10,8 @@ const OPENERS_BY_MEDIA_TYPE: Record<string, (content: Uint8Array) => Promise<Pag
   'image/tiff': openImageSource,
   'image/heic': openHeicSource,
   'image/heif': openHeicSource,
-  'application/pdf': openPdfSource,
+  // Loading pdf.js takes about a second, which a thread's first photo should not wait for.
+  'application/pdf': async (content) => (await import('./pdf-source.js')).openPdfSource(content),
 };
 
 /** Opens `content` as the type that its bytes show, passes it to `read`, and closes it. */

@@ -1,8 +1,9 @@
 import { toPagePoint, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
 
-/** The input height of the direction and recognition models. */
+/** The input height of the recognition model. */
 export const CROP_HEIGHT = 48;
+const MIN_CONTRAST = 8;
 
 function sampleBilinear({ pixels, width, height }: GreyImage, pageX: number, pageY: number): number {
   const x = Math.min(Math.max(pageX - 0.5, 0), width - 1);
@@ -15,13 +16,22 @@ function sampleBilinear({ pixels, width, height }: GreyImage, pageX: number, pag
   return top * (1 - bottomWeight) + bottom * bottomWeight;
 }
 
-/** Maps the darkest 2% to black and the lightest 10% to white, so that faded and shaded text reads like print. */
-function stretchContrast(pixels: Uint8Array): Uint8Array {
-  const sorted = pixels.toSorted();
-  const black = sorted[Math.floor(sorted.length * 0.02)] ?? 0;
-  const white = sorted[Math.floor(sorted.length * 0.9)] ?? 255;
-  const gain = 255 / Math.max(white - black, 8);
-  return pixels.map((value) => Math.min(Math.max((value - black) * gain, 0), 255));
+function findPercentile(histogram: Uint32Array, pixelCount: number, share: number): number {
+  let cumulativeCount = 0;
+  return histogram.findIndex((count) => (cumulativeCount += count) >= share * pixelCount);
+}
+
+/** Makes faded, shaded and light-on-dark text read like black print on white. */
+function normalizeContrast(pixels: Uint8Array): Uint8Array {
+  const histogram = new Uint32Array(256);
+  for (const value of pixels) histogram[value] = (histogram[value] ?? 0) + 1;
+  const getPercentile = (share: number): number => findPercentile(histogram, pixels.length, share);
+  const isLightOnDark = getPercentile(0.98) - getPercentile(0.5) > 3 * (getPercentile(0.5) - getPercentile(0.02));
+  const ink = getPercentile(isLightOnDark ? 0.98 : 0.02);
+  const paper = getPercentile(isLightOnDark ? 0.1 : 0.9);
+  const gain = (isLightOnDark ? -255 : 255) / Math.max(Math.abs(paper - ink), MIN_CONTRAST);
+  const levels = Uint8ClampedArray.from(histogram, (_, value) => (value - ink) * gain);
+  return pixels.map((value) => levels[value] ?? 0);
 }
 
 /** Resamples `box` to an upright image of `CROP_HEIGHT` by `width` pixels. */
@@ -39,10 +49,21 @@ export function cropLine(page: GreyImage, box: OrientedBox, width: number): Grey
       pixels[row * width + column] = sampleBilinear(page, start.x + column * stepX, start.y + column * stepY);
     }
   }
-  return { pixels: stretchContrast(pixels), width, height: CROP_HEIGHT, channels: 1 };
+  return { pixels: normalizeContrast(pixels), width, height: CROP_HEIGHT, channels: 1 };
 }
 
 /** The crop width that keeps the box's proportions. */
 export function getNaturalCropWidth(box: OrientedBox): number {
   return Math.round((CROP_HEIGHT * box.width) / box.height);
+}
+
+/** For each column, the difference between its lightest and darkest pixel within the height of the glyphs. */
+export function measureColumnContrasts({ pixels, width }: GreyImage): number[] {
+  return Array.from({ length: width }, (_, column) => {
+    const values = Array.from(
+      { length: 0.75 * CROP_HEIGHT },
+      (_, row) => pixels[(row + CROP_HEIGHT / 8) * width + column] ?? 0,
+    );
+    return Math.max(...values) - Math.min(...values);
+  });
 }

@@ -1,10 +1,12 @@
 import { toBoxOffset, toPagePoint, type OrientedBox, type Point } from '../geometry.js';
 import { openRawImage, toGreyImage, type GreyImage } from '../image.js';
 import { computeMean } from '../statistics.js';
+import { enhancePage } from './enhance-page.js';
+import { findInkArea } from './find-ink-area.js';
 import { runModel, type OcrModels } from './models.js';
 
 const MODEL_STRIDE = 32;
-const TEXT_PROBABILITY_THRESHOLD = 0.3;
+const TEXT_PROBABILITY_THRESHOLD = 0.2;
 const MIN_REGION_PIXEL_COUNT = 16;
 /** The model marks a shrunken core of each line; this is PaddleOCR's ratio for growing it back. */
 const UNCLIP_RATIO = 1.6;
@@ -57,21 +59,24 @@ function fitBox(points: Point[], pixelSize: number): OrientedBox {
   };
 }
 
-function roundToStride(length: number): number {
-  return Math.max(1, Math.round(length / MODEL_STRIDE)) * MODEL_STRIDE;
+function getPadding(length: number): number {
+  return Math.ceil(length / MODEL_STRIDE) * MODEL_STRIDE - length;
 }
 
 /** Finds text lines with the page scaled to `longerSide`. A box's angle may be wrong by 180°. */
 export async function detectLines(models: OcrModels, page: GreyImage, longerSide: number): Promise<OrientedBox[]> {
-  const scale = longerSide / Math.max(page.width, page.height);
-  const width = roundToStride(page.width * scale);
-  const height = roundToStride(page.height * scale);
-  const input = await toGreyImage(openRawImage(page).resize(width, height, { fit: 'fill' }));
-  return extractRegions(await runModel(models, 'detection', input), width).map((region) => {
-    const points = region.map(({ x, y }) => ({
-      x: ((x + 0.5) * page.width) / width,
-      y: ((y + 0.5) * page.height) / height,
-    }));
-    return fitBox(points, 1 / scale);
+  const scaled = await enhancePage(
+    await toGreyImage(openRawImage(page).resize(longerSide, longerSide, { fit: 'inside' })),
+  );
+  const area = findInkArea(scaled);
+  if (!area) return [];
+  const padding = { right: getPadding(area.width), bottom: getPadding(area.height), background: 'white' };
+  const input = await toGreyImage(openRawImage(scaled).extract(area).extend(padding));
+
+  const toPagePixel = ({ x, y }: Point): Point => ({
+    x: ((area.left + x + 0.5) * page.width) / scaled.width,
+    y: ((area.top + y + 0.5) * page.height) / scaled.height,
   });
+  const regions = extractRegions(await runModel(models, 'detection', input), input.width);
+  return regions.map((region) => fitBox(region.map(toPagePixel), page.width / scaled.width));
 }

@@ -7,7 +7,6 @@ import { OCR_DATA_PATHS } from '../ocr-data.js';
 
 export interface OcrModels {
   detection: InferenceSession;
-  direction: InferenceSession;
   recognition: InferenceSession;
   /** The recognition model's classes. Index 0 is the CTC blank. */
   alphabet: string[];
@@ -17,7 +16,11 @@ export interface OcrModels {
 }
 
 // The pool gives each page one thread, so the runtime must not start more.
-const SESSION_OPTIONS: InferenceSession.SessionOptions = { intraOpNumThreads: 1, interOpNumThreads: 1 };
+const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  intraOpNumThreads: 1,
+  interOpNumThreads: 1,
+  enableMemPattern: false,
+};
 
 async function loadKoreanModel(): Promise<Worker> {
   const langPath = dirname(OCR_DATA_PATHS.koreanModel);
@@ -27,14 +30,13 @@ async function loadKoreanModel(): Promise<Worker> {
 }
 
 export async function loadModels(): Promise<Omit<OcrModels, 'deadline'>> {
-  const [korean, detection, direction, recognition, characters] = await Promise.all([
+  const [korean, detection, recognition, characters] = await Promise.all([
     loadKoreanModel(),
     InferenceSession.create(OCR_DATA_PATHS.detectionModel, SESSION_OPTIONS),
-    InferenceSession.create(OCR_DATA_PATHS.directionModel, SESSION_OPTIONS),
     InferenceSession.create(OCR_DATA_PATHS.recognitionModel, SESSION_OPTIONS),
     readFile(OCR_DATA_PATHS.alphabet, 'utf8'),
   ]);
-  return { detection, direction, recognition, korean, alphabet: ['', ...characters.trimEnd().split('\n'), ' '] };
+  return { detection, recognition, korean, alphabet: ['', ...characters.trimEnd().split('\n'), ' '] };
 }
 
 export function assertBeforeDeadline({ deadline }: OcrModels): void {
@@ -44,7 +46,7 @@ export function assertBeforeDeadline({ deadline }: OcrModels): void {
 /** Runs a PaddleOCR model, each of which takes three planes of values from -1 to 1 and has one output. */
 export async function runModel(
   models: OcrModels,
-  name: 'detection' | 'direction' | 'recognition',
+  name: 'detection' | 'recognition',
   image: GreyImage,
 ): Promise<Float32Array> {
   assertBeforeDeadline(models);

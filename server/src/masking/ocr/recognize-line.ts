@@ -4,44 +4,63 @@ import { createTextLine, type Glyph, type TextLine } from './text-line.js';
 import { cropLine, getNaturalCropWidth } from './crop-line.js';
 import { runModel, type OcrModels } from './models.js';
 
+const BLANK_INDEX = 0;
 const PIXELS_PER_TIME_STEP = 8;
 const MAX_CROP_WIDTH = 2400;
+/** A thin dash often loses narrowly to the blank class, which would join the groups of a phone number. */
+const MIN_DASH_PROBABILITY = 0.2;
 
 function findMaxIndex(values: Float32Array): number {
   let maxIndex = 0;
   let maxValue = 0;
   for (let index = 0; index < values.length; index++) {
     const value = values[index] ?? 0;
-    if (value > maxValue) [maxIndex, maxValue] = [index, value];
+    if (value > maxValue) {
+      maxIndex = index;
+      maxValue = value;
+    }
   }
   return maxIndex;
 }
 
-/** Reads digits and Latin text with their positions. The model has no Hangul: it skips or misreads it. */
-export async function recognizeLine(models: OcrModels, page: GreyImage, box: OrientedBox): Promise<TextLine> {
-  const stepCount = Math.ceil(
-    Math.min(getNaturalCropWidth(box) * Number(process.env.SQ ?? 1), MAX_CROP_WIDTH) / PIXELS_PER_TIME_STEP,
-  );
-  const probabilities = await runModel(models, 'recognition', cropLine(page, box, stepCount * PIXELS_PER_TIME_STEP));
-  const classCount = models.alphabet.length;
-  const stepWidth = box.width / stepCount;
-
+/** Greedy CTC decoding that keeps each glyph's position. */
+function decodeGlyphs(probabilities: Float32Array, alphabet: string[], lineWidth: number): Glyph[] {
+  const stepCount = probabilities.length / alphabet.length;
+  const stepWidth = lineWidth / stepCount;
+  const dashIndex = alphabet.indexOf('-');
   const glyphs: Glyph[] = [];
-  let previousClassIndex = 0;
+  let previousClassIndex = BLANK_INDEX;
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
-    const step = probabilities.subarray(stepIndex * classCount, (stepIndex + 1) * classCount);
-    const classIndex = findMaxIndex(step);
+    const step = probabilities.subarray(stepIndex * alphabet.length, (stepIndex + 1) * alphabet.length);
+    const maxIndex = findMaxIndex(step);
+    const classIndex =
+      maxIndex === BLANK_INDEX && (step[dashIndex] ?? 0) >= MIN_DASH_PROBABILITY ? dashIndex : maxIndex;
     const confidence = step[classIndex] ?? 0;
     const lastGlyph = glyphs.at(-1);
-    if (classIndex !== 0 && classIndex === previousClassIndex && lastGlyph) {
+    if (classIndex !== BLANK_INDEX && classIndex === previousClassIndex && lastGlyph) {
       // CTC repeats a class for each time step that one glyph spans.
       lastGlyph.confidence = Math.max(lastGlyph.confidence, confidence);
       lastGlyph.offset += stepWidth / 2;
-    } else if (classIndex !== 0) {
-      const character = (models.alphabet[classIndex] ?? '').normalize('NFKC').charAt(0);
-      glyphs.push({ character, confidence, offset: (stepIndex + 0.5) * stepWidth - box.width / 2 });
+    } else if (classIndex !== BLANK_INDEX) {
+      const character = (alphabet[classIndex] ?? '').normalize('NFKC').charAt(0);
+      glyphs.push({ character, confidence, offset: (stepIndex + 0.5) * stepWidth - lineWidth / 2 });
     }
     previousClassIndex = classIndex;
   }
-  return createTextLine(box, glyphs);
+  return glyphs;
+}
+
+/**
+ * Reads digits and Latin text with their positions. The model has no Hangul: it skips or misreads it. CPU time and
+ * accuracy both fall with `widthScale`.
+ */
+export async function recognizeLine(
+  models: OcrModels,
+  page: GreyImage,
+  box: OrientedBox,
+  widthScale = 1,
+): Promise<TextLine> {
+  const stepCount = Math.ceil(Math.min(widthScale * getNaturalCropWidth(box), MAX_CROP_WIDTH) / PIXELS_PER_TIME_STEP);
+  const probabilities = await runModel(models, 'recognition', cropLine(page, box, stepCount * PIXELS_PER_TIME_STEP));
+  return createTextLine(box, decodeGlyphs(probabilities, models.alphabet, box.width));
 }

@@ -23,7 +23,8 @@ export interface LineMatch {
   glyphs: Glyph[];
 }
 
-const TYPICAL_PITCH_TO_HEIGHT_RATIO = 0.42;
+const TYPICAL_PITCH_TO_HEIGHT_RATIO = 0.48;
+const MAX_PITCH_TO_HEIGHT_RATIO = 0.9;
 const MIN_GAP_IN_PITCHES = 1.75;
 
 export function isDigit(glyph: Glyph): boolean {
@@ -36,7 +37,8 @@ function estimateDigitPitch(box: OrientedBox, glyphs: Glyph[]): number {
     const triple = glyphs.slice(index, index + 3);
     return triple[2] && triple.every(isDigit) ? [(triple[2].offset - glyph.offset) / 2] : [];
   });
-  return pitches.length >= 2 ? computeMedian(pitches) : TYPICAL_PITCH_TO_HEIGHT_RATIO * box.height;
+  if (pitches.length < 2) return TYPICAL_PITCH_TO_HEIGHT_RATIO * box.height;
+  return Math.min(computeMedian(pitches), MAX_PITCH_TO_HEIGHT_RATIO * box.height);
 }
 
 /** Marks each wide gap with a space. Skipped Hangul would otherwise join the digits around it. */

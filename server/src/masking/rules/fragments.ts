@@ -1,35 +1,57 @@
 import type { OrientedBox } from '../geometry.js';
 import { BIRTH_DATE, DASH } from '../number-pattern.js';
 import { getMatchBox, matchLine, type LineMatch, type TextLine } from '../ocr/text-line.js';
+import { isFullyRead, isRead, MIN_SUSPECT_DIGIT_COUNT, type LineReading } from '../ocr/line-reading.js';
+import { blankKnownFormats, countDigits, countUnknownDigits, explainsDigits } from './known-formats.js';
+
+/** Text that could be a resident number or part of one. */
+export interface Fragment {
+  box: OrientedBox;
+  digitCount: number;
+}
 
 const FRAGMENT_PATTERNS = [
   // The second half after its dash.
   String.raw`${DASH} ?\d{7}(?!\d)`,
-  // The first half and its dash, unless an account number's two-digit group follows.
-  String.raw`(?<!\d|\d ?${DASH} ?)\d{6} ?${DASH}(?! ?\d{2} ?${DASH})`,
-  // Both halves, with a digit lost or gained.
-  String.raw`(?<!\d|\d ?${DASH} ?)\d{5,7} ?${DASH} ?\d{5,8}`,
-  // Six digits alone: either half, with the other hidden or on another line.
-  String.raw`^\D{0,2}\d{6}\D{0,2}$`,
+  // The first half before its dash or asterisks, which a second reading may need in full.
+  String.raw`(?<!\d)\d{6,7} ?(?:${DASH}|\*)[\d *]{0,8}`,
+  // Both halves, with digits lost or gained.
+  String.raw`\d{1,7} ?${DASH} ?\d{5,8}`,
+  // A run that starts or ends as a number does.
+  String.raw`(?<!\d)\d?${BIRTH_DATE} ?[1-8]\d*`,
+  String.raw`(?<!\d)(?:\d?|\d{0,5}(?:0[1-9]|[12]\d|3[01]))[1-8]\d{6}(?!\d)`,
+  // Most of either half, with the rest hidden or on another line.
+  String.raw`(?<!\d)\d{5,7}(?!\d)`,
 ].map((source) => new RegExp(source, 'g'));
 
-/** Digits that are not the tail of a chassis number or of a dashed identifier. */
-const DIGIT_RUN = new RegExp(String.raw`(?<!\d|[A-Z]{2}|\d{4}${DASH})\d{7,15}(?!\d)`, 'g');
-const CALENDAR_DATE = new RegExp(`^(?:19|20)${BIRTH_DATE}$`);
-const MOBILE_NUMBER = /^010\d{8}$/;
-const NUMBER_START = new RegExp(`^\\d?${BIRTH_DATE}[1-8]`);
-const NUMBER_END = /(?:^\d?|0[1-9]|[12]\d|3[01])[1-8]\d{6}$/;
+/** Seven digits or more, with at most two other characters between neighbours. */
+const DIGIT_CLUSTER = /\d(?:[^\d_]{0,2}\d){6,}/g;
+const MIN_UNREAD_DIGIT_COUNT = 4;
+const MIN_GLYPH_CONFIDENCE = 0.9;
 
-function isPossibleNumberPart({ text, glyphs }: LineMatch): boolean {
-  if (CALENDAR_DATE.test(text) || MOBILE_NUMBER.test(text)) return false;
-  const isDoubtful = glyphs.some(({ confidence }) => confidence < 0.9);
-  return NUMBER_START.test(text) || NUMBER_END.test(text) || (isDoubtful && text.length >= 11);
+function isDoubtful({ glyphs }: LineMatch): boolean {
+  return glyphs.some(({ confidence }) => confidence < MIN_GLYPH_CONFIDENCE);
 }
 
-/** Finds text that could be part of a resident number. A whole number matches too. */
-export function findFragments(line: TextLine): OrientedBox[] {
+function matchFragments(line: TextLine): Fragment[] {
+  const remainder = { ...line, text: blankKnownFormats(line.text) };
   return [
-    ...FRAGMENT_PATTERNS.flatMap((pattern) => matchLine(line, pattern)),
-    ...matchLine(line, DIGIT_RUN).filter(isPossibleNumberPart),
-  ].map(getMatchBox);
+    ...matchLine(remainder, DIGIT_CLUSTER).filter(isDoubtful),
+    ...FRAGMENT_PATTERNS.flatMap((pattern) => matchLine(remainder, pattern)),
+  ].map((match) => ({ box: getMatchBox(match), digitCount: countDigits(match.text) }));
+}
+
+export function findFragments(reading: LineReading): Fragment[] {
+  const { line, korean } = reading;
+  const fragments = matchFragments(line);
+  if (!korean) return fragments;
+  if (fragments.length > 0) return explainsDigits(korean.text, countDigits(line.text)) ? [] : fragments;
+
+  const unreadDigitCount = isRead(reading) ? 0 : countUnknownDigits(line.text);
+  if (unreadDigitCount >= MIN_UNREAD_DIGIT_COUNT) return [{ box: line.box, digitCount: unreadDigitCount }];
+
+  // Only Tesseract saw these digits. It also reads Latin letters as digits, and drops dashes.
+  const digitCount = countUnknownDigits(korean.text);
+  const isExplained = isFullyRead(line) || /[A-Za-z]{4}/.test(line.text) || explainsDigits(line.text, digitCount);
+  return digitCount > MIN_SUSPECT_DIGIT_COUNT && !isExplained ? [{ box: line.box, digitCount }] : [];
 }

@@ -1,48 +1,59 @@
-import { sliceBox, toBoxOffset, type OrientedBox } from '../geometry.js';
-import type { TextLine } from '../ocr/text-line.js';
+import { toBoxOffset, type OrientedBox } from '../geometry.js';
+import { countConfidentDigits, type TextLine } from '../ocr/text-line.js';
 import type { ResidentNumber } from './numbers.js';
 
 /** 주민등록번호, 주민(법인)등록번호, 주민번호, 외국인등록번호 and 법인등록번호, allowing for a misread or hidden syllable. */
-const LABEL = /주민.{0,5}[등록번]|[주수추].등록|민등록|민번호|(?:국인|법인).{0,2}(?:[등록]번|번호)/;
+const LABEL = /주민.{0,5}[등록번]|[주수추].등록|주..록번|민등.번|민.록|민번호|(?:국인|법인).{0,2}(?:[등록]번|번호)/;
 const CARD_TITLE = /등록증/;
+const MIN_VALUE_DIGIT_COUNT = 7;
 
-/** These are measured in line heights. */
-const LABEL_SEARCH_WIDTH = 8;
-const MAX_PROSE_FREE_WIDTH = 16;
+// These are measured in line heights.
+const MAX_CAPTION_WIDTH = 6;
+const MAX_CAPTION_GAP = 5;
 const MAX_VALUE_DISTANCE = 24;
-const MAX_VALUE_DISTANCE_BELOW = 2.5;
+const MAX_VALUE_DISTANCE_BELOW = 2.8;
 
-/** Returns the start of `line` if it can hold a label: the digit model leaves Hangul unread. */
-export function getLabelCandidate({ box, glyphs, digitPitch }: TextLine): OrientedBox | null {
-  const readGlyphs = glyphs.filter(({ character, confidence }) => /[!-~]/.test(character) && confidence >= 0.8);
-  const unreadWidth = box.width - readGlyphs.length * digitPitch;
-  const isProse = box.width > MAX_PROSE_FREE_WIDTH * box.height && readGlyphs.length < 3;
-  if (unreadWidth < 2.4 * box.height || isProse) return null;
-  return sliceBox(box, -box.width / 2, Math.min(box.width, LABEL_SEARCH_WIDTH * box.height) - box.width / 2);
+function isRightOf(label: OrientedBox, value: OrientedBox): boolean {
+  const { x, y } = toBoxOffset(label, value.center);
+  // The tolerance grows with distance, because a short label's angle is a few degrees off.
+  return (
+    x > -label.width / 2 &&
+    x < MAX_VALUE_DISTANCE * label.height &&
+    Math.abs(y) < 0.6 * label.height + 0.03 * Math.abs(x)
+  );
+}
+
+function isBelow(label: OrientedBox, value: OrientedBox): boolean {
+  const { x, y } = toBoxOffset(label, value.center);
+  return Math.abs(x) < value.width / 2 && y > 0 && y < MAX_VALUE_DISTANCE_BELOW * label.height;
+}
+
+/** Whether `line` is a short caption with read digits right after it. The digit rules then decide, whatever it says. */
+export function isCaptionOfReadValue({ box, text }: TextLine, lines: TextLine[]): boolean {
+  if (box.width > MAX_CAPTION_WIDTH * box.height || /\d\d/.test(text)) return false;
+  return lines.some((value) => {
+    const gap = toBoxOffset(box, value.box.center).x - (box.width + value.box.width) / 2;
+    return (
+      value.box !== box &&
+      isRightOf(box, value.box) &&
+      gap < MAX_CAPTION_GAP * box.height &&
+      countConfidentDigits(value) >= MIN_VALUE_DIGIT_COUNT
+    );
+  });
 }
 
 export function isNumberLabel(text: string): boolean {
   return LABEL.test(text) && !CARD_TITLE.test(text);
 }
 
-function isValueOf(label: OrientedBox, number: ResidentNumber): boolean {
-  const { x, y } = toBoxOffset(label, number.box.center);
-  // The tolerance grows with distance, because a short label's angle is a few degrees off.
-  const isInSameRow = x > 0 && x < MAX_VALUE_DISTANCE * label.height && Math.abs(y) < 0.6 * label.height + 0.03 * x;
-  return isInSameRow;
-}
-
-function isBelow(label: OrientedBox, number: ResidentNumber): boolean {
-  const { x, y } = toBoxOffset(label, number.box.center);
-  return Math.abs(x) < number.box.width / 2 && y > 0 && y < MAX_VALUE_DISTANCE_BELOW * label.height;
-}
-
-/** Returns the labels that have no number beside them, and none below that belongs to no other label. */
-export function findLabelsWithoutNumber(labels: OrientedBox[], numbers: ResidentNumber[]): OrientedBox[] {
-  const unlabelledNumbers = numbers.filter((number) => !labels.some((label) => isValueOf(label, number)));
-  return labels.filter(
-    (label) =>
-      !numbers.some((number) => isValueOf(label, number)) &&
-      !unlabelledNumbers.some((number) => isBelow(label, number)),
-  );
+/** Returns the labels with no number beside or below them. A number beside one label cannot serve the label above. */
+export function findLabelsWithoutNumber(
+  labels: OrientedBox[],
+  numbers: ResidentNumber[],
+  lines: TextLine[],
+): OrientedBox[] {
+  return labels.filter((label) => {
+    const lineBelow = lines.find(({ box, text }) => isBelow(label, box) && !/\d{3}/.test(text));
+    return !numbers.some(({ box }) => isRightOf(label, box) || (isBelow(label, box) && !lineBelow));
+  });
 }

@@ -1,20 +1,23 @@
-import type { KoreanReading } from '../ocr/recognize-korean.js';
-import { matchLine, type TextLine } from '../ocr/text-line.js';
+import { matchLine } from '../ocr/text-line.js';
+import { isRead, type LineReading } from '../ocr/line-reading.js';
 import { computeMedian } from '../statistics.js';
+import { findNumbers } from './numbers.js';
 
-const MIN_MEDIAN_DIGIT_CONFIDENCE = 0.93;
-const MIN_MEDIAN_KOREAN_CONFIDENCE = 0.7;
+const MIN_READ_LINE_SHARE = 0.65;
+const MIN_MEDIAN_DIGIT_CONFIDENCE = 0.9;
 const MIN_DIGIT_PITCH = 5;
+const MIN_CLEAR_KOREAN_CONFIDENCE = 0.75;
 
 /** Whether the page reads well enough that finding nothing more on it is evidence. */
-export function isLegible(lines: TextLine[], koreanReadings: KoreanReading[]): boolean {
-  const digitRuns = lines.flatMap((line) => matchLine(line, /\d{4,}/g));
-  if (digitRuns.length === 0) {
-    return computeMedian(koreanReadings.map(({ confidence }) => confidence)) >= MIN_MEDIAN_KOREAN_CONFIDENCE;
-  }
+export function isLegible(readings: LineReading[]): boolean {
+  // Hangul lowers the digit model's confidence in the digits beside it, however sharp the page is.
+  const digitRuns = readings
+    .filter(
+      ({ line, korean }) => (korean?.confidence ?? 0) < MIN_CLEAR_KOREAN_CONFIDENCE && findNumbers(line).length === 0,
+    )
+    .flatMap(({ line }) => matchLine(line, /\d{3,}/g));
   const confidences = digitRuns.flatMap(({ glyphs }) => glyphs.map(({ confidence }) => confidence));
-  return (
-    computeMedian(confidences) >= MIN_MEDIAN_DIGIT_CONFIDENCE &&
-    computeMedian(digitRuns.map(({ line }) => line.digitPitch)) >= MIN_DIGIT_PITCH
-  );
+  const isBlurred = computeMedian(confidences) < MIN_MEDIAN_DIGIT_CONFIDENCE;
+  const isTooSmall = computeMedian(digitRuns.map(({ line }) => line.digitPitch)) < MIN_DIGIT_PITCH;
+  return !isBlurred && !isTooSmall && readings.filter(isRead).length >= MIN_READ_LINE_SHARE * readings.length;
 }

@@ -13,8 +13,8 @@ const EXPOSED_NUMBER = new RegExp(String.raw`(?<![\dA-Z])${READABLE_PREFIX}\d{6}
 const PRE_MASKED_NUMBER = new RegExp(String.raw`(?<!\d)\d{6} ?(?:${DASH} ?)?\d? ?[*xX×●•#]{4,}(?![*xX×●•#]* ?\d)`, 'g');
 
 const MIN_MEAN_CONFIDENCE = 0.9;
-const MASK_START_IN_PITCHES = 0.45;
-const MASK_END_IN_PITCHES = 6.95;
+const MASK_START_IN_PITCHES = 0.48;
+const MASK_END_IN_PITCHES = 6.9;
 
 /** Fits a line through the last seven digits' positions, which averages out their rounding to time steps. */
 function computeMask({ line, glyphs }: LineMatch): OrientedBox {

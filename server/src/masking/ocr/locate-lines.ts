@@ -1,0 +1,54 @@
+import { reverseBox, type OrientedBox } from '../geometry.js';
+import { openRawImage, toGreyImage, type GreyImage } from '../image.js';
+import { computeMedian, computeSum } from '../statistics.js';
+import { detectLines } from './detect-lines.js';
+import type { OcrModels } from './models.js';
+import { tightenBox } from './tighten-box.js';
+
+const COARSE_SIDE = 896;
+const FINE_SIDE = 1536;
+/** In the detector's pixels. It starts to miss lines below this height. */
+const MIN_RELIABLE_LINE_HEIGHT = 11;
+const MIN_RELIABLE_LINE_COUNT = 4;
+/** A narrower box holds at most three digits. */
+const MIN_ASPECT_RATIO = 2.2;
+
+/** The angle along which most text runs. Averaging doubled angles makes opposite directions count as the same. */
+function computeTextAxis(boxes: OrientedBox[]): number {
+  const x = computeSum(boxes.map((box) => (box.width - box.height) * Math.cos(2 * box.angle)));
+  const y = computeSum(boxes.map((box) => (box.width - box.height) * Math.sin(2 * box.angle)));
+  return Math.atan2(y, x) / 2;
+}
+
+/** The detector misses vertical lines far more often than horizontal ones. */
+async function detectVerticalLines(models: OcrModels, page: GreyImage, longerSide: number): Promise<OrientedBox[]> {
+  const boxes = await detectLines(models, await toGreyImage(openRawImage(page).rotate(90)), longerSide);
+  return boxes.map((box) => ({
+    ...box,
+    center: { x: box.center.y, y: page.height - box.center.x },
+    angle: box.angle - Math.PI / 2,
+  }));
+}
+
+function refineBoxes(page: GreyImage, boxes: OrientedBox[]): OrientedBox[] {
+  const axis = computeTextAxis(boxes);
+  return boxes
+    .map((box) => tightenBox(page, Math.cos(box.angle - axis) < 0 ? reverseBox(box) : box))
+    .filter((box) => box.width >= MIN_ASPECT_RATIO * box.height);
+}
+
+/**
+ * Detects at a low resolution, and again only if the text turns out to be small, scarce or sideways. All boxes point
+ * the same way, which may be backwards.
+ */
+export async function locateLines(models: OcrModels, page: GreyImage): Promise<OrientedBox[]> {
+  const boxes = refineBoxes(page, await detectLines(models, page, COARSE_SIDE));
+  const lineHeight =
+    (computeMedian(boxes.map(({ height }) => height)) * COARSE_SIDE) / Math.max(page.width, page.height);
+  const isReliable = boxes.length >= MIN_RELIABLE_LINE_COUNT && lineHeight >= MIN_RELIABLE_LINE_HEIGHT;
+  const isSideways = Math.abs(computeTextAxis(boxes)) > Math.PI / 4;
+  if (isReliable && !isSideways) return boxes;
+
+  const detectAgain = isSideways ? detectVerticalLines : detectLines;
+  return refineBoxes(page, await detectAgain(models, page, isReliable ? COARSE_SIDE : FINE_SIDE));
+}

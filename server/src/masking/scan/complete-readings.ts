@@ -1,0 +1,63 @@
+import { reverseBox, sliceBox, type OrientedBox } from '../geometry.js';
+import type { GreyImage } from '../image.js';
+import {
+  isFullyRead,
+  isRead,
+  MIN_KOREAN_CONFIDENCE,
+  MIN_SUSPECT_DIGIT_COUNT,
+  type LineReading,
+} from '../ocr/line-reading.js';
+import type { OcrModels } from '../ocr/models.js';
+import { recognizeKorean } from '../ocr/recognize-korean.js';
+import { recognizeLine } from '../ocr/recognize-line.js';
+import { countConfidentDigits, type TextLine } from '../ocr/text-line.js';
+import { countDigits, countUnknownDigits } from '../rules/known-formats.js';
+import { isCaptionOfReadValue } from '../rules/labels.js';
+import { findNumbers } from '../rules/numbers.js';
+import { isSingleCardWithNumber } from '../rules/single-card.js';
+
+// These are measured in line heights.
+const MIN_LABEL_WIDTH = 2.9;
+const LABEL_SEARCH_WIDTH = 6;
+
+function needsKoreanReading(line: TextLine, lines: TextLine[]): boolean {
+  if (line.box.width < MIN_LABEL_WIDTH * line.box.height) return false;
+  const holdsOnlyKnownFormats = countConfidentDigits(line) >= 6 && countUnknownDigits(line.text) <= 1;
+  return (
+    !isFullyRead(line) && !holdsOnlyKnownFormats && findNumbers(line).length === 0 && !isCaptionOfReadValue(line, lines)
+  );
+}
+
+/** The start of a line without digits is enough to show a label, or that the line is upside down. */
+function getKoreanCrop({ box, text }: TextLine): OrientedBox {
+  const width = LABEL_SEARCH_WIDTH * box.height;
+  return countDigits(text) >= 2 || box.width < 1.2 * width ? box : sliceBox(box, -box.width / 2, width - box.width / 2);
+}
+
+/**
+ * The digit model returns nothing for text that it cannot read, so an empty reading proves nothing. A line counts as
+ * read only when one of the models is confident; until then it is tried at full width, and then upside down.
+ */
+async function readLine(models: OcrModels, page: GreyImage, surveyedLine: TextLine): Promise<LineReading> {
+  const korean = await recognizeKorean(models, page, getKoreanCrop(surveyedLine));
+  if (korean.confidence >= MIN_KOREAN_CONFIDENCE && countUnknownDigits(korean.text) < MIN_SUSPECT_DIGIT_COUNT)
+    return { line: surveyedLine, korean };
+
+  const line = await recognizeLine(models, page, surveyedLine.box);
+  if (isRead({ line, korean })) return { line, korean };
+
+  const reversedLine = await recognizeLine(models, page, reverseBox(line.box));
+  const reversed = { line: reversedLine, korean: await recognizeKorean(models, page, getKoreanCrop(reversedLine)) };
+  return isRead(reversed) ? reversed : { line, korean };
+}
+
+/** Adds a Korean reading to each line that the survey leaves open. */
+export async function completeReadings(models: OcrModels, page: GreyImage, lines: TextLine[]): Promise<LineReading[]> {
+  const isSingleCard = isSingleCardWithNumber(lines);
+  const readings: LineReading[] = [];
+  for (const line of lines) {
+    const isOpen = !isSingleCard && needsKoreanReading(line, lines);
+    readings.push(isOpen ? await readLine(models, page, line) : { line, korean: null });
+  }
+  return readings;
+}

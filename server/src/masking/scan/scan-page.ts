@@ -1,0 +1,66 @@
+import { containsPoint, type OrientedBox } from '../geometry.js';
+import { LUMINANCE, mixChannels, type ColorImage } from '../image.js';
+import { locateLines } from '../ocr/locate-lines.js';
+import type { OcrModels } from '../ocr/models.js';
+import { surveyLines } from '../ocr/survey-lines.js';
+import { countConfidentDigits } from '../ocr/text-line.js';
+import { readLatestDates } from './read-dates.js';
+import { completeReadings } from './complete-readings.js';
+import { resolveFragment, type Page } from './resolve-fragment.js';
+import type { DocumentDate } from '../rules/dates.js';
+import { findFragments, type Fragment } from '../rules/fragments.js';
+import { findLabelsWithoutNumber, isNumberLabel } from '../rules/labels.js';
+import { isLegible } from '../rules/legibility.js';
+import type { ResidentNumber } from '../rules/numbers.js';
+import { findObscuredDigits } from '../rules/obscured-digits.js';
+import { snapMask } from './snap-mask.js';
+import { computeSum } from '../statistics.js';
+
+export interface PageScan {
+  numbers: ResidentNumber[];
+  /** Fragments and labels that no entry of `numbers` accounts for. */
+  unresolvedCount: number;
+  lineCount: number;
+  confidentDigitCount: number;
+  isLegible: boolean;
+  dates: DocumentDate[];
+}
+
+async function resolveFragments(
+  models: OcrModels,
+  page: Page,
+  fragments: Fragment[],
+): Promise<{ numbers: ResidentNumber[]; openFragments: OrientedBox[] }> {
+  const numbers: ResidentNumber[] = [];
+  const openFragments: OrientedBox[] = [];
+  // Several patterns match the same digits, so the widest match goes first and settles those inside it.
+  const settledBoxes: OrientedBox[] = [];
+  for (const fragment of fragments.toSorted((a, b) => b.box.width - a.box.width)) {
+    if (settledBoxes.some((box) => containsPoint(box, fragment.box.center))) continue;
+    const foundNumbers = await resolveFragment(models, page, fragment);
+    if (foundNumbers) numbers.push(...foundNumbers);
+    else openFragments.push(fragment.box);
+    settledBoxes.push(...(foundNumbers?.length ? foundNumbers : [fragment]).map(({ box }) => box));
+  }
+  return { numbers, openFragments };
+}
+
+export async function scanPage(models: OcrModels, color: ColorImage): Promise<PageScan> {
+  const grey = mixChannels(color, LUMINANCE);
+  const surveyedLines = await surveyLines(models, grey, await locateLines(models, grey));
+  const readings = await completeReadings(models, grey, surveyedLines);
+
+  const lines = readings.map(({ line }) => line);
+  const fragments = [...readings.flatMap(findFragments), ...lines.flatMap((line) => findObscuredDigits(grey, line))];
+  const { numbers, openFragments } = await resolveFragments(models, { color, grey }, fragments);
+  const labels = readings.flatMap(({ korean }) => (korean && isNumberLabel(korean.text) ? korean.box : []));
+  const openLabels = findLabelsWithoutNumber(labels, numbers, lines);
+  return {
+    numbers: numbers.map(({ box, mask }) => ({ box, mask: mask && snapMask(grey, mask) })),
+    unresolvedCount: openFragments.length + openLabels.length,
+    lineCount: lines.length,
+    confidentDigitCount: computeSum(lines.map(countConfidentDigits)),
+    isLegible: isLegible(readings),
+    dates: await readLatestDates(models, grey, readings),
+  };
+}

@@ -1,0 +1,107 @@
+import { crc32 } from 'node:zlib';
+import sharp from 'sharp';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { createMaskingPool } from '../../src/masking/masking-pool.js';
+import { setUpTestServer } from '../support/test-server.js';
+import { createBlankImage, createPdf, createUploader, readFixture } from './support.js';
+
+const server = setUpTestServer();
+const blankPng = await createBlankImage().png().toBuffer();
+
+async function uploadFiles(contents: Buffer[], fields = {}) {
+  return (await createUploader(server)).uploadFiles(contents, fields);
+}
+
+/** A PNG whose header claims the given size. */
+function createOversizedPng(width: number, height: number) {
+  const png = Buffer.from(blankPng);
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
+  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+  return png;
+}
+
+function createBlankPdf(pageCount: number) {
+  return createPdf((pdf) => Array.from({ length: pageCount - 1 }, () => pdf.addPage()));
+}
+
+describe('a file name', () => {
+  it.each([
+    ['raw', '보험증권.pdf'],
+    ['percent-encoded', encodeURIComponent('보험증권.pdf')],
+    ['decomposed', '보험증권.pdf'.normalize('NFD')],
+  ])('that is %s is stored composed', async (_spelling, name) => {
+    expect((await uploadFiles([await createBlankPdf(1)], { name })).body.name).toBe('보험증권.pdf');
+  });
+
+  it('loses its directories and gets the extension of the stored type', async () => {
+    expect((await uploadFiles([blankPng], { name: '../100%.heic' })).body.name).toBe('100%.jpg');
+  });
+});
+
+it('keeps each page of a TIFF', async () => {
+  const tiff = await sharp([blankPng, blankPng], { join: { animated: true } })
+    .tiff()
+    .toBuffer();
+  expect((await uploadFiles([tiff])).body.pages).toHaveLength(2);
+});
+
+describe('an upload is refused', () => {
+  it.each([
+    ['over 25 MB', async () => [Buffer.alloc(25 * 1024 * 1024 + 1)], 'fileTooLarge', '25 MB'],
+    ['with 11 files', async () => Array(11).fill(blankPng), 'tooManyPages', '10 pages'],
+    ['with 11 pages in total', async () => [await createBlankPdf(10), blankPng], 'tooManyPages', '10 pages'],
+    ['over 110 megapixels', async () => [createOversizedPng(11_000, 10_001)], 'tooManyPixels', '110 megapixels'],
+    [
+      'with SVG content',
+      async () => [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')],
+      'unsupportedFileType',
+      'JPEG',
+    ],
+    ['with an empty file', async () => [Buffer.alloc(0)], 'unsupportedFileType', 'JPEG'],
+    [
+      'with a truncated image',
+      async () => [(await readFixture('id-card.png')).subarray(0, 9000)],
+      'unreadableFile',
+      'truncated',
+    ],
+    ['with a corrupt PDF', async () => [Buffer.from('%PDF-1.7\nbroken')], 'unreadableFile', 'corrupt'],
+    [
+      'with an open password',
+      async () => [await createPdf(() => {}, { userPassword: 'open' })],
+      'passwordProtectedPdf',
+      'unlocked copy',
+    ],
+    ['without a file', async () => [], 'required', '"file"'],
+  ])('%s', async (_condition, createContents, code, detail) => {
+    const { body } = await uploadFiles(await createContents());
+    expect(body).toMatchObject({ code, detail: expect.stringContaining(detail) });
+  });
+
+  it('as a work photo with two pages', async () => {
+    expect((await uploadFiles([blankPng, blankPng], { purpose: 'workPhoto' })).body.code).toBe('tooManyPages');
+  });
+});
+
+describe('a saturated pool', () => {
+  function replacePool(options: { scanTimeoutMs: number }) {
+    const pool = createMaskingPool({ threadCount: 1, maxQueueLength: 0, ...options });
+    vi.spyOn(server.context.maskingPool, 'maskUpload').mockImplementation(pool.maskUpload);
+    onTestFinished(() => pool.close());
+  }
+
+  it('returns 503 with Retry-After when its queue is full', async () => {
+    replacePool({ scanTimeoutMs: 0 });
+    const responses = await Promise.all([uploadFiles([blankPng]), uploadFiles([blankPng])]);
+    expect(responses.map(({ status, headers }) => [status, headers['retry-after']]).sort()).toEqual([
+      [201, undefined],
+      [503, '5'],
+    ]);
+  });
+
+  it('returns needsReview when the scan times out', async () => {
+    replacePool({ scanTimeoutMs: 0 });
+    const { body } = await uploadFiles([await readFixture('id-card.png')], { purpose: 'workPhoto' });
+    expect(body).toMatchObject({ maskStatus: 'needsReview', pages: [{ needsReview: true }] });
+  });
+});

@@ -1,0 +1,100 @@
+import { describe, expect, it } from 'vitest';
+import { assessScans } from '../../src/masking/assess-scans.js';
+import { createTextLine } from '../../src/masking/ocr/text-line.js';
+import { findDates, suggestExpiryDate } from '../../src/masking/rules/dates.js';
+import { findFragments } from '../../src/masking/rules/fragments.js';
+import { isNumberLabel } from '../../src/masking/rules/labels.js';
+import { findNumbers } from '../../src/masking/rules/numbers.js';
+
+const PITCH = 10;
+const TODAY = '2027-05-20';
+
+function createLine(text: string) {
+  const box = { center: { x: 0, y: 0 }, width: text.length * PITCH, height: 20, angle: 0 };
+  const glyphs = [...text].map((character, index) => ({
+    character,
+    confidence: 1,
+    offset: (index + 0.5) * PITCH - box.width / 2,
+  }));
+  return createTextLine(box, glyphs);
+}
+
+describe('a line of digits', () => {
+  it.each(['900101-1234567', '900101 - 5234567', '9001011234567', '110111-1234567'])('%s gets a mask', (text) => {
+    expect(findNumbers(createLine(text))).toMatchObject([{ mask: { width: expect.closeTo(6.4 * PITCH, 0) } }]);
+  });
+
+  it('900101-1****** is a number that needs no mask', () => {
+    expect(findNumbers(createLine('900101-1******'))).toMatchObject([{ mask: null }]);
+  });
+
+  it.each(['1-1234567', '1234567', '900101-', '1011234567', '900101-123-4567', 'NO9001011234567'])(
+    '%s is a fragment',
+    (text) => {
+      expect(findFragments({ line: createLine(text), korean: null })).not.toEqual([]);
+    },
+  );
+
+  it.each([
+    '010-1234-5678',
+    '123-45-67890',
+    '11-23-456789-01',
+    '609322-01-218213',
+    '2026-23461296',
+    'VCEC263EK18131277',
+    '18790kg',
+    '2027 06 28',
+  ])('%s is neither a number nor a fragment', (text) => {
+    const line = createLine(text);
+    expect([...findNumbers(line), ...findFragments({ line, korean: null })]).toEqual([]);
+  });
+});
+
+it.each([
+  ['주민등록번호', true],
+  ['주민(법인)등록번호', true],
+  ['민들록번호', true],
+  ['외국인등록번호', true],
+  ['사업자등록번호', false],
+  ['등록번호', false],
+  ['주민등록증', false],
+])('isNumberLabel(%s) is %s', (text, expected) => {
+  expect(isNumberLabel(text)).toBe(expected);
+});
+
+it.each([
+  ['2025년3월2일~2026년3월1일', '2026-03-01'],
+  ['2027.12.14.~2028.12.14.24:00까지', '2028-12-14'],
+  ['2029.8.7.', '2029-08-07'],
+  ['발급일2026.01.04', null],
+  ['2028-0101-1234', null],
+  ['2028.02.30까지', null],
+])('the expiry date suggested for %s is %s', (text, expected) => {
+  expect(suggestExpiryDate(findDates(text), TODAY)).toBe(expected);
+});
+
+describe('the assessment', () => {
+  const cleanScan = {
+    numbers: [],
+    unresolvedCount: 0,
+    lineCount: 20,
+    confidentDigitCount: 40,
+    isLegible: true,
+    dates: [],
+  };
+
+  it('names the page whose scan failed', () => {
+    expect(assessScans([cleanScan, null], 'insurance', TODAY)).toMatchObject({
+      maskStatus: 'needsReview',
+      reviewPageIndexes: [1],
+    });
+  });
+
+  it('sends a licence without a number to review', () => {
+    expect(assessScans([cleanScan], 'license', TODAY).maskStatus).toBe('needsReview');
+  });
+
+  it('allows no statement about a page with a fragment or label', () => {
+    expect(assessScans([{ ...cleanScan, unresolvedCount: 1 }], 'insurance', TODAY).canConfirmNoNumber).toBe(false);
+  });
+});
