@@ -116,6 +116,7 @@ describe('the daily job', () => {
 
   it.each(['UTC', 'Asia/Seoul'])('expires a unit the day after its last valid day, in TZ=%s', async (timeZone) => {
     vi.stubEnv('TZ', timeZone);
+    expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(timeZone);
     server.setSeoulTime('2027-01-09', '23:30');
     const { client, id } = await createVerifiedUnit('2027-01-10');
 

@@ -56,7 +56,7 @@ it('explains a refusal and keeps the page', async () => {
 });
 
 it('returns to the chosen pages when the upload is cancelled', async () => {
-  let finishRequest = (_result: unknown) => {};
+  let finishRequest: (result: unknown) => void = () => {};
   stubApi({ 'POST /files': () => new Promise((resolve) => (finishRequest = resolve)) });
   const { onUploaded } = await renderSheet();
   await pressButton('File');

@@ -36,8 +36,12 @@ export async function deleteDocuments(
   await transaction
     .deleteFrom('qualDocs')
     .where((builder) => builder.and(filter))
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('pinnedQualDocs').select('qualDocId').whereRef('qualDocId', '=', 'qualDocs.id'))),
+    .where((builder) =>
+      builder.not(
+        builder.exists(
+          builder.selectFrom('pinnedQualDocs').select('qualDocId').whereRef('qualDocId', '=', 'qualDocs.id'),
+        ),
+      ),
     )
     .execute();
 }

@@ -43,10 +43,11 @@ function listDueNotices(db: Database, today: string): Promise<DueNotice[]> {
     .where('qualDocs.retiredAt', 'is', null)
     .where('qualDocs.expiresOn', '<=', addCalendarDays(today, EXPIRY_WARNING_DAYS))
     .whereRef('qualDocs.expiresOn', '<', 'dispatches.endDate')
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('expiryNotices')
+    .where((builder) =>
+      builder.not(
+        builder.exists(
+          builder
+            .selectFrom('expiryNotices')
             .select('expiryNotices.qualDocId')
             .whereRef('expiryNotices.qualDocId', '=', 'qualDocs.id')
             .whereRef('expiryNotices.dispatchId', '=', 'dispatches.id')
