@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useOwnEquipment, useOwnEquipmentList } from '@/hooks/useFleet';
 import type { ScreenProps } from '@/navigation/types';
 import { EquipmentForm } from './EquipmentForm';
@@ -20,7 +21,7 @@ function NewEquipmentForm({ onSaved }: FormProps): ReactElement {
 function EditEquipmentForm({ equipmentId, onSaved }: FormProps & { equipmentId: string }): ReactElement {
   const query = useOwnEquipment(equipmentId);
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<SkeletonPage blockHeights={[180, 60, 60, 60]} />}>
       {(equipment) => <EquipmentForm equipment={equipment} defaultBase={equipment} onSaved={onSaved} />}
     </QueryView>
   );

@@ -3,13 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useOwnOperator } from '@/hooks/useFleet';
 import type { ScreenProps } from '@/navigation/types';
 import { OperatorForm } from './OperatorForm';
 
 function EditOperatorForm({ operatorId, onSaved }: { operatorId: string; onSaved: () => void }): ReactElement {
   const query = useOwnOperator(operatorId);
-  return <QueryView query={query}>{(operator) => <OperatorForm operator={operator} onSaved={onSaved} />}</QueryView>;
+  return (
+    <QueryView query={query} skeleton={<SkeletonPage blockHeights={[60, 60, 180]} />}>
+      {(operator) => <OperatorForm operator={operator} onSaved={onSaved} />}
+    </QueryView>
+  );
 }
 
 export function OperatorFormScreen({ navigation, route }: ScreenProps<'OperatorForm'>): ReactElement {

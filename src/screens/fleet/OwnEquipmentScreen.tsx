@@ -7,6 +7,7 @@ import { LabelValueRow } from '@/components/common/LabelValueRow';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { SwitchRow } from '@/components/form/ToggleRow';
 import { useOverlay } from '@/components/overlay/overlayContext';
 import { useOwnEquipment, useSetEquipmentActive } from '@/hooks/useFleet';
@@ -54,7 +55,7 @@ export function OwnEquipmentScreen({ navigation, route }: ScreenProps<'OwnEquipm
           )
         }
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[104, 200, 120]} />}>
         {(equipment) => (
           <SubjectDetail
             subject={equipment}

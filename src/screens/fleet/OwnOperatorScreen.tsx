@@ -6,6 +6,7 @@ import { LabelValueRow } from '@/components/common/LabelValueRow';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useOwnOperator } from '@/hooks/useFleet';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
@@ -28,7 +29,7 @@ export function OwnOperatorScreen({ navigation, route }: ScreenProps<'OwnOperato
           )
         }
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[104, 200, 120]} />}>
         {(operator) => (
           <SubjectDetail subject={operator} onRefresh={query.refetch}>
             <LabelValueRow

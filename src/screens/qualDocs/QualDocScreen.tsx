@@ -4,6 +4,7 @@ import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useSubject } from '@/hooks/useFleet';
 import { useUploadedFile } from '@/hooks/useQualDocs';
 import type { ScreenProps } from '@/navigation/types';
@@ -22,7 +23,10 @@ export function QualDocScreen({ navigation, route }: ScreenProps<'QualDoc'>): Re
       <Screen>
         <NavigationHeader leading="close" title={t(`common.qualDocTypes.${docType}`)} />
         <ScrollContent>
-          <QueryPlaceholder query={subjectQuery.data ? fileQuery : subjectQuery} />
+          <QueryPlaceholder
+            query={subjectQuery.data ? fileQuery : subjectQuery}
+            skeleton={<SkeletonPage blockHeights={[60, 280, 60]} />}
+          />
         </ScrollContent>
       </Screen>
     );
