@@ -20,7 +20,10 @@ function renderSvg(viewBox: string, elements: string): Sharp {
 /** Android tints these icons and uses only their alpha channel, so the dark details become holes. */
 function renderSilhouette(viewBox: string): Sharp {
   const maskElements = markElements.replaceAll(/#FF\w{4}/g, 'white').replaceAll(/#\w{6}/g, 'black');
-  return renderSvg(viewBox, `<mask id="m">${maskElements}</mask><rect width="1024" height="1024" fill="white" mask="url(#m)"/>`);
+  return renderSvg(
+    viewBox,
+    `<mask id="m">${maskElements}</mask><rect width="1024" height="1024" fill="white" mask="url(#m)"/>`,
+  );
 }
 
 async function writeIcon(image: Sharp, pixelLength: number, filePath: string): Promise<void> {
@@ -33,9 +36,17 @@ for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
   await writeIcon(sharp(Buffer.from(iconSvg)), 48 * scale, `${directory}/ic_launcher.png`);
   await writeIcon(renderSvg(ADAPTIVE_VIEW_BOX, markElements), 108 * scale, `${directory}/ic_launcher_foreground.png`);
   await writeIcon(renderSilhouette(ADAPTIVE_VIEW_BOX), 108 * scale, `${directory}/ic_launcher_monochrome.png`);
-  await writeIcon(renderSilhouette(TIGHT_VIEW_BOX), 24 * scale, `${ANDROID_RESOURCES}/drawable-${density}/ic_notification.png`);
+  await writeIcon(
+    renderSilhouette(TIGHT_VIEW_BOX),
+    24 * scale,
+    `${ANDROID_RESOURCES}/drawable-${density}/ic_notification.png`,
+  );
 }
-await writeIcon(renderSvg(ADAPTIVE_VIEW_BOX, markElements), 864, `${ANDROID_RESOURCES}/drawable-xxhdpi/launch_mark.png`);
+await writeIcon(
+  renderSvg(ADAPTIVE_VIEW_BOX, markElements),
+  864,
+  `${ANDROID_RESOURCES}/drawable-xxhdpi/launch_mark.png`,
+);
 
 // The App Store rejects an icon with an alpha channel.
 await writeIcon(sharp(Buffer.from(iconSvg)).removeAlpha(), 1024, `${IOS_ASSETS}/AppIcon.appiconset/AppIcon.png`);

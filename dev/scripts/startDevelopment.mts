@@ -7,14 +7,13 @@ if (!existsSync('server/node_modules/express')) {
   process.exit(1);
 }
 
-console.log(`Preview  http://${LOOPBACK_HOST}:${PREVIEW_PORT}`);
-console.log(`Metro    http://${API_HOST}:${METRO_PORT}`);
+console.log(`The preview opens at http://${LOOPBACK_HOST}:${PREVIEW_PORT} once the server has started.`);
 
 const { result } = concurrently(
   [
     { name: 'server', command: 'npm run --silent dev --prefix server' },
     { name: 'metro', command: `react-native start --no-interactive --host ${API_HOST} --port ${METRO_PORT}` },
-    { name: 'preview', command: 'vite --config dev/vite.config.mts --logLevel warn' },
+    { name: 'preview', command: 'tsx dev/scripts/waitForApi.mts && vite --config dev/vite.config.mts' },
   ],
   { killOthersOn: ['failure', 'success'], prefix: 'name', padPrefix: true },
 );
