@@ -45,6 +45,11 @@ export default defineConfig(
   { ignores: ['server', 'android', 'ios', 'vendor', 'build', '.cache', 'test-results', 'src/generated'] },
   eslint.configs.recommended,
   { files: ['**/*.{ts,tsx,mts}'], extends: [typescriptEslint.configs.recommended] },
+  {
+    // React Navigation is typed by merging an interface that only extends the root navigator.
+    files: ['src/navigation/stack.ts'],
+    rules: { '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }] },
+  },
   { files: ['{src,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['{src,dev,e2e}/**/*.{ts,tsx}'],

@@ -56,7 +56,7 @@ export function useFormSubmission<Values extends FieldValues>(
     // A server error on a value that has no input of its own would otherwise block every later submission.
     form.clearErrors();
     try {
-      await form.handleSubmit(onSubmit)();
+      await form.handleSubmit(onSubmit, () => setErrorMessage(getErrorMessage('validationFailed')))();
     } catch (error) {
       showError(error);
     } finally {

@@ -50,6 +50,14 @@ test('marks every empty field and sends nothing', async () => {
   expect(api.requests).toEqual([]);
 });
 
+test('points to empty fields from beside the button, since they may be out of view', async () => {
+  await renderScreen(SignUpScreen, { account: null });
+
+  pressButton('Create account');
+
+  expect(await screen.findByText('Check the marked entries.')).toBeOnTheScreen();
+});
+
 test('asks about a wrong check digit before sending the number', async () => {
   const api = stubApi({ 'POST /auth/signup': SESSION });
   await renderScreen(SignUpScreen, { account: null });

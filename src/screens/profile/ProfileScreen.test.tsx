@@ -2,7 +2,7 @@ import { createAccount } from '@dev/jest/createAccount';
 import { createTestAdapters } from '@dev/jest/createTestAdapters';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi, TIMEOUT } from '@dev/jest/stubApi';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { Account } from '@/stores/useAuthStore';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { ProfileScreen } from './ProfileScreen';
@@ -24,7 +24,7 @@ const INVITATION = {
 const OVERVIEW = { siteCount: 3, members: [APPROVER], invitations: [] };
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 function createAdaptersWithQueuedReport() {

@@ -81,8 +81,12 @@ export async function deleteExpiredSessions({ db }: AppContext): Promise<void> {
   await db
     .deleteFrom('sessions')
     .where('createdAt', '<', subDays(new Date(), REFRESH_TOKEN_LIFETIME_DAYS))
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('refreshTokens').select('tokenHash').whereRef('sessionId', '=', 'sessions.id'))),
+    .where((builder) =>
+      builder.not(
+        builder.exists(
+          builder.selectFrom('refreshTokens').select('tokenHash').whereRef('sessionId', '=', 'sessions.id'),
+        ),
+      ),
     )
     .execute();
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
 import type { Role } from '../../domain/roles.js';
@@ -40,10 +41,10 @@ export async function updateContact(context: AppContext, userId: string, input: 
 export async function grantRole(transaction: Database, userId: string, role: Role, grantorId: string): Promise<void> {
   await transaction
     .updateTable('users')
-    .set(({ fn, val }) => ({
-      roles: fn('array_append', [fn('array_remove', ['roles', val(role)]), val(role)]),
+    .set({
+      roles: sql`array_append(array_remove(roles, ${role}), ${role})`,
       isSelfApprover: role === 'approver' ? grantorId === userId : undefined,
-    }))
+    })
     .where('id', '=', userId)
     .execute();
 }
