@@ -34,10 +34,12 @@ describe('requesting approval', () => {
     ]);
   });
 
-  test('mails the approver', async () => {
-    const { approver } = await createPendingContract();
+  test('mails the approver a link to the document', async () => {
+    const { approver, contract } = await createPendingContract();
 
-    expect(await listMail(approver)).toMatchObject([{ subject: '승인 요청: 임대차계약서' }]);
+    expect(await listMail(approver)).toMatchObject([
+      { subject: '승인 요청: 임대차계약서', text: expect.stringContaining(`jangbiro://documents/${contract.id}`) },
+    ]);
   });
 
   test('is refused when the company has no approver', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useDispatch } from '@/hooks/useDispatches';
 import type { Dispatch } from '@/services/dispatchService';
 
@@ -17,7 +18,9 @@ export function DispatchFormScreen({ dispatchId, title, children }: DispatchForm
   return (
     <Screen background="surface">
       <NavigationHeader leading="close" title={title} subtitle={query.data?.terms.site.name} />
-      <QueryView query={query}>{children}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[60, 60, 60, 110]} />}>
+        {children}
+      </QueryView>
     </Screen>
   );
 }

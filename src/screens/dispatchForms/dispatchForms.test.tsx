@@ -1,7 +1,7 @@
 import { buildDispatch } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { RevisionFormScreen } from './RevisionFormScreen';
 import { WorkDetailsFormScreen } from './WorkDetailsFormScreen';
 
@@ -19,7 +19,7 @@ async function renderRevisionForm(kind: string, operators: object[] = []) {
 }
 
 async function sendRevision() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Send for agreement' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Send for agreement' }));
 }
 
 describe('the revision form', () => {
@@ -42,7 +42,7 @@ describe('the revision form', () => {
 
   it('sends a changed rate with the current terms', async () => {
     const api = await renderRevisionForm('terms');
-    fireEvent.changeText(await screen.findByLabelText('Daily rate'), '800000');
+    await fireEventAsync.changeText(await screen.findByLabelText('Daily rate'), '800000');
     await sendRevision();
     await screen.findByText('Sent for agreement');
     expect(api.getRequests(REVISION_ROUTE)[0]?.body).toMatchObject({
@@ -56,8 +56,8 @@ describe('the revision form', () => {
     const api = await renderRevisionForm('operator', [
       { id: 'operator-2', name: 'Oh Tae-sik', documentsValidUntil: null },
     ]);
-    fireEvent.press(await screen.findByRole('button', { name: /New operator/ }));
-    fireEvent.press(await screen.findByRole('radio', { name: 'Oh Tae-sik' }));
+    await fireEventAsync.press(await screen.findByRole('button', { name: /New operator/ }));
+    await fireEventAsync.press(await screen.findByRole('radio', { name: 'Oh Tae-sik' }));
     await sendRevision();
     await screen.findByText('Sent for agreement');
     expect(api.getRequests(REVISION_ROUTE)[0]?.body).toEqual({ operatorId: 'operator-2', reason: '' });
@@ -76,8 +76,8 @@ describe('the work details form', () => {
       params: { dispatchId: 'dispatch-1', editedDocType },
       destinations: ['DocumentViewer'],
     });
-    fireEvent.changeText(await screen.findByLabelText('Travel route'), 'Gate 2');
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await fireEventAsync.changeText(await screen.findByLabelText('Travel route'), 'Gate 2');
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
     await screen.findByText('Saved');
     return { api, ...rendered };
   }

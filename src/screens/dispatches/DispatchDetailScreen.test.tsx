@@ -1,7 +1,7 @@
 import { buildDispatch, buildDocumentSummary, buildRevision, TERMS } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { Dispatch } from '@/services/dispatchService';
 import { DispatchDetailScreen } from './DispatchDetailScreen';
 
@@ -14,11 +14,12 @@ async function renderDetail(overrides: Partial<Dispatch>, tab = 'overview') {
     destinations: ['DocumentViewer', 'NewRequest', 'RevisionForm'],
   });
   await screen.findByText('Excavator 14 t');
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
   return { api, ...rendered };
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 it('calls the operator', async () => {
@@ -39,7 +40,7 @@ it('cancels with the typed reason', async () => {
   const { api } = await renderDetail({ allowedActions: ['cancel'] });
   api.setStub('POST /dispatches/dispatch-1/cancel', undefined);
   await pressButton('Cancel dispatch');
-  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Work postponed');
+  await fireEventAsync.changeText(await screen.findByLabelText('Reason'), 'Work postponed');
   await pressButton('Cancel dispatch');
   await screen.findByText('Dispatch cancelled');
   expect(api.getRequests('POST /dispatches/dispatch-1/cancel')[0]?.body).toEqual({ reason: 'Work postponed' });

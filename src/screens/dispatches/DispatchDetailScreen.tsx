@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedTabs } from '@/components/common/SegmentedTabs';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useDispatch } from '@/hooks/useDispatches';
 import type { DispatchTab } from '@/navigation/params/dispatches';
 import type { ScreenProps } from '@/navigation/types';
@@ -28,7 +29,9 @@ export function DispatchDetailScreen({ route, navigation }: ScreenProps<'Dispatc
         value={tab}
         onChange={(value) => navigation.setParams({ tab: value })}
       />
-      <QueryView query={query}>{(dispatch) => <TabContent key={dispatch.id} dispatch={dispatch} />}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[200, 150, 220]} />}>
+        {(dispatch) => <TabContent key={dispatch.id} dispatch={dispatch} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { buildDispatch, buildDispatchSummary } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { DispatchSummary } from '@/services/dispatchService';
 import { DispatchList } from './DispatchList';
 
@@ -20,7 +20,7 @@ it('explains where dispatches come from when there are none', async () => {
 
 it('opens a dispatch', async () => {
   const { getCurrentRoute } = await renderList([buildDispatchSummary()]);
-  fireEvent.press(await screen.findByText('Dongtan Logistics Center · Hanul Heavy'));
+  await fireEventAsync.press(await screen.findByText('Dongtan Logistics Center · Hanul Heavy'));
   expect(getCurrentRoute()).toMatchObject({ name: 'DispatchDetail', params: { dispatchId: 'dispatch-1' } });
 });
 
@@ -31,7 +31,7 @@ it("flags the other side's revision", async () => {
 
 it('asks the server for the chosen status', async () => {
   const { api } = await renderList([buildDispatchSummary()]);
-  fireEvent.press(screen.getByRole('button', { name: 'Completed' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Completed' }));
   await waitFor(() => expect(api.getRequests('GET /dispatches').at(-1)?.query).toMatchObject({ status: 'completed' }));
 });
 

@@ -1,8 +1,9 @@
 import { buildDocument, buildDocumentSummary } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { GeneratedDoc } from '@/services/documentService';
+import { queryClient } from '@/services/queryClient';
 import { DocumentViewerScreen } from './DocumentViewerScreen';
 
 const PENDING: Partial<GeneratedDoc> = {
@@ -19,11 +20,13 @@ async function renderViewer(overrides: Partial<GeneratedDoc>, fileResponse: stri
     params: { documentId: 'document-1' },
     destinations: ['RevisionForm', 'WorkDetailsForm'],
   });
+  await screen.findByText(/^Version \d · /);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   return { api, ...rendered };
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 it('approves the version and the hash that are on screen', async () => {
@@ -48,7 +51,7 @@ it('rejects with the typed reason', async () => {
   const { api } = await renderViewer(PENDING);
   api.setStub('POST /documents/document-1/reject', undefined);
   await pressButton('Reject');
-  fireEvent.changeText(await screen.findByLabelText('Reason'), 'Add Saturday');
+  await fireEventAsync.changeText(await screen.findByLabelText('Reason'), 'Add Saturday');
   await pressButton('Reject');
   await waitFor(() =>
     expect(api.getRequests('POST /documents/document-1/reject')[0]?.body).toEqual({

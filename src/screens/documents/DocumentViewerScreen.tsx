@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { EmptyView } from '@/components/common/EmptyView';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useDocumentLabels } from '@/components/dispatch/useDocumentLabels';
-import { colors, spacing } from '@/constants/theme';
 import { useDocumentRetry } from '@/hooks/useDispatches';
 import { useDocument } from '@/hooks/useDocuments';
 import type { RemoteFile } from '@/hooks/useFiles';
@@ -54,13 +53,11 @@ export function DocumentViewerScreen({ route, navigation }: ScreenProps<'Documen
         subtitle={labels && `${labels.versionLabel} · ${loadedDocument.siteName}`}
         trailing={loadedDocument && file && <FileButtons document={loadedDocument} file={file} />}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[460, 56]} />}>
         {(document) =>
           file ? (
             <>
-              <View style={styles.pages}>
-                <PdfPane {...file} />
-              </View>
+              <PdfPane {...file} />
               <ApprovalBar
                 key={document.id}
                 document={document}
@@ -76,7 +73,3 @@ export function DocumentViewerScreen({ route, navigation }: ScreenProps<'Documen
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pages: { flex: 1, paddingTop: spacing.sm, paddingHorizontal: spacing.sm, backgroundColor: colors.viewerBackground },
-});

@@ -15,8 +15,8 @@ export async function listDispatches(
   if (status) pageQuery = pageQuery.where('status', '=', status);
   if (cursor) {
     const [createdAt, id] = decodeCursor(timestampCursorSchema, cursor);
-    pageQuery = pageQuery.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('createdAt', 'id'), '<', tuple(createdAt, id)),
+    pageQuery = pageQuery.where((builder) =>
+      builder(builder.refTuple('createdAt', 'id'), '<', builder.tuple(createdAt, id)),
     );
   }
   pageQuery = pageQuery
@@ -27,9 +27,9 @@ export async function listDispatches(
   const rows = await db
     .selectFrom(pageQuery.as('page'))
     .selectAll('page')
-    .select(({ selectFrom, exists }) => {
-      const terms = selectFrom('dispatchTerms').whereRef('dispatchId', '=', 'page.id');
-      const documents = selectFrom('generatedDocs').select('id').whereRef('dispatchId', '=', 'page.id');
+    .select((builder) => {
+      const terms = builder.selectFrom('dispatchTerms').whereRef('dispatchId', '=', 'page.id');
+      const documents = builder.selectFrom('generatedDocs').select('id').whereRef('dispatchId', '=', 'page.id');
       return [
         terms
           .select('snapshot')
@@ -40,7 +40,8 @@ export async function listDispatches(
           .$notNull()
           .as('snapshot'),
         terms.select('proposedBy').where('status', '=', 'proposed').as('proposedBy'),
-        exists(documents.where('fileKey', 'is', null))
+        builder
+          .exists(documents.where('fileKey', 'is', null))
           .$castTo<boolean>()
           .as('documentsPending'),
       ];

@@ -2,6 +2,7 @@ import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import type { DispatchSide, Language } from '../../db/generated/schema.js';
 import { formatDateRange } from '../../domain/korean-format.js';
+import { createAppLink } from '../../mail/app-link.js';
 import { enqueueSystemMail } from '../../mail/outbox.js';
 import type { DispatchRow } from './access.js';
 import { getCurrentTerms } from './agreed-terms.js';
@@ -11,6 +12,8 @@ export interface DispatchNotice {
   text: Record<Language, { subject: string; body: string }>;
   /** What the person who acted wrote. */
   reason?: string | null;
+  /** The mail's button opens this document instead of the dispatch. */
+  documentId?: string;
 }
 
 const REASON_LABELS: Record<Language, string> = { ko: '사유', en: 'Reason' };
@@ -20,7 +23,7 @@ export async function notifyUsers(
   context: AppContext,
   transaction: Database,
   { dispatch, userIds }: { dispatch: DispatchRow; userIds: string[] },
-  { template, text, reason }: DispatchNotice,
+  { template, text, reason, documentId }: DispatchNotice,
 ): Promise<void> {
   if (userIds.length === 0) return;
   const { site, equipment } = (await getCurrentTerms(transaction, dispatch.id)).snapshot;
@@ -34,7 +37,12 @@ export async function notifyUsers(
     const { subject, body } = text[language];
     const paragraphs = [body, `${site.name} · ${equipment.plateNo} · ${formatDateRange(dispatch)}`];
     if (reason) paragraphs.push(`${REASON_LABELS[language]}: ${reason}`);
-    await enqueueSystemMail(context, transaction, { template, recipient: email, content: { subject, paragraphs } });
+    const link = createAppLink(language, documentId ? `documents/${documentId}` : `dispatches/${dispatch.id}`);
+    await enqueueSystemMail(context, transaction, {
+      template,
+      recipient: email,
+      content: { subject, paragraphs, link },
+    });
   }
 }
 

@@ -35,9 +35,9 @@ export async function getDocument({ db }: AppContext, user: CurrentUser, documen
   const accessibleDocument = await getDocumentForUser(db, user, documentId);
   const { dispatch, document, versions } = accessibleDocument;
   const { sha256, requestedByName } = await db
-    .selectNoFrom(({ selectFrom }) => [
-      selectFrom('files').select('sha256').where('key', '=', document.fileKey).as('sha256'),
-      selectFrom('users').select('displayName').where('id', '=', document.requestedBy).as('requestedByName'),
+    .selectNoFrom((builder) => [
+      builder.selectFrom('files').select('sha256').where('key', '=', document.fileKey).as('sha256'),
+      builder.selectFrom('users').select('displayName').where('id', '=', document.requestedBy).as('requestedByName'),
     ])
     .executeTakeFirstOrThrow();
   return {

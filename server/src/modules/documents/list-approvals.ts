@@ -21,8 +21,8 @@ export async function listApprovals(
     .$narrowType<{ requestedAt: Date }>();
   if (cursor) {
     const [requestedAt, id] = decodeCursor(timestampCursorSchema, cursor);
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('documents.requestedAt', 'documents.id'), '<', tuple(requestedAt, id)),
+    query = query.where((builder) =>
+      builder(builder.refTuple('documents.requestedAt', 'documents.id'), '<', builder.tuple(requestedAt, id)),
     );
   }
   const rows = await query

@@ -3,12 +3,13 @@ import type { LoadedDocument } from './load-documents.js';
 import { DOCUMENT_TITLES } from './titles.js';
 
 export function createApprovalRequestNotice(
-  { docType, version }: LoadedDocument,
+  { id, docType, version }: LoadedDocument,
   requesterName: string,
 ): DispatchNotice {
   const title = DOCUMENT_TITLES[docType];
   return {
     template: 'approvalRequested',
+    documentId: id,
     text: {
       ko: {
         subject: `승인 요청: ${title.ko}`,
@@ -22,10 +23,11 @@ export function createApprovalRequestNotice(
   };
 }
 
-export function createApprovedNotice({ docType, version }: LoadedDocument, approverName: string): DispatchNotice {
+export function createApprovedNotice({ id, docType, version }: LoadedDocument, approverName: string): DispatchNotice {
   const title = DOCUMENT_TITLES[docType];
   return {
     template: 'documentApproved',
+    documentId: id,
     text: {
       ko: {
         subject: `승인 완료: ${title.ko}`,
@@ -36,10 +38,11 @@ export function createApprovedNotice({ docType, version }: LoadedDocument, appro
   };
 }
 
-export function createRejectedNotice({ docType, version }: LoadedDocument, approverName: string): DispatchNotice {
+export function createRejectedNotice({ id, docType, version }: LoadedDocument, approverName: string): DispatchNotice {
   const title = DOCUMENT_TITLES[docType];
   return {
     template: 'documentRejected',
+    documentId: id,
     text: {
       ko: {
         subject: `반려: ${title.ko}`,

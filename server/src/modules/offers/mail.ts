@@ -2,6 +2,7 @@ import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import type { Language } from '../../db/generated/schema.js';
 import { formatDateRange, formatSeoulDateTime, formatWon } from '../../domain/korean-format.js';
+import { createAppLink } from '../../mail/app-link.js';
 import type { MailContent } from '../../mail/layout.js';
 import { enqueueSystemMail } from '../../mail/outbox.js';
 
@@ -25,8 +26,6 @@ function describeJobInKorean(offer: OfferFacts): string {
 function describeJobInEnglish({ siteName, model, startDate, endDate, dailyRate }: OfferFacts): string {
   return `${siteName} · ${model} · ${startDate} to ${endDate} · ₩${dailyRate.toLocaleString('en')} a day`;
 }
-
-const LINK_LABELS: Record<Language, string> = { ko: '앱에서 열기', en: 'Open in the app' };
 
 const TEMPLATES: Record<OfferTemplate, Record<Language, (offer: OfferFacts) => MailContent>> = {
   offerSent: {
@@ -89,7 +88,7 @@ export async function enqueueOfferMail(
     .where('offers.id', '=', offerId)
     .executeTakeFirstOrThrow();
   if (!email) return;
-  const url = isForSupplier ? `jangbiro://offers/${offerId}` : `jangbiro://requests/${offer.requestId}`;
-  const content = { ...TEMPLATES[template][language](offer), link: { label: LINK_LABELS[language], url } };
+  const link = createAppLink(language, isForSupplier ? `offers/${offerId}` : `requests/${offer.requestId}`);
+  const content = { ...TEMPLATES[template][language](offer), link };
   await enqueueSystemMail(context, transaction, { template, recipient: email, content });
 }
