@@ -1,26 +1,5 @@
 import { z } from 'zod';
-import { accountErrorStatuses } from './error-codes/account.js';
-import { billingErrorStatuses } from './error-codes/billing.js';
-import { browseErrorStatuses } from './error-codes/browse.js';
-import { commonErrorStatuses } from './error-codes/common.js';
-import { dispatchErrorStatuses } from './error-codes/dispatch.js';
-import { fileErrorStatuses } from './error-codes/file.js';
-import { fleetErrorStatuses } from './error-codes/fleet.js';
-import { requestErrorStatuses } from './error-codes/request.js';
-import { sharingErrorStatuses } from './error-codes/sharing.js';
-
-/** The HTTP status of each error code. The codes are stable: the app maps each to the user's words. */
-const ERROR_STATUSES = {
-  ...commonErrorStatuses,
-  ...accountErrorStatuses,
-  ...browseErrorStatuses,
-  ...fileErrorStatuses,
-  ...fleetErrorStatuses,
-  ...requestErrorStatuses,
-  ...dispatchErrorStatuses,
-  ...sharingErrorStatuses,
-  ...billingErrorStatuses,
-};
+import { ERROR_STATUSES } from './error-codes.js';
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 

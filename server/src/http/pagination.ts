@@ -1,3 +1,4 @@
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { createFieldError } from './api-error.js';
 
@@ -12,8 +13,14 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-/** The sort key of a list that is ordered by a timestamp, then by id. */
-export const timestampCursorSchema = z.tuple([z.iso.datetime().transform((text) => new Date(text)), z.uuid()]);
+/** The order of a list: by one timestamp column of `table`, then by its `id`. */
+interface TimestampOrder<Table, Column extends string> {
+  table: Table & string;
+  timestampColumn: Column;
+  direction: 'asc' | 'desc';
+}
+
+const timestampCursorSchema = z.tuple([z.iso.datetime().transform((text) => new Date(text)), z.uuid()]);
 
 export function createPageSchema<Item extends z.ZodType>(
   itemSchema: Item,
@@ -36,4 +43,39 @@ export function decodeCursor<SortKey>(sortKeySchema: z.ZodType<SortKey>, cursor:
   } catch {
     throw createFieldError('cursor', 'invalid', 'cursor is not a nextCursor value of this list.');
   }
+}
+
+/** Orders `query`, and narrows it to the `limit + 1` rows after `cursor` that `createPage` expects. */
+export function selectPageRows<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  { cursor, limit }: PageQuery,
+  { table, timestampColumn, direction }: TimestampOrder<Table, string>,
+): SelectQueryBuilder<Schema, Table, Row> {
+  const timestamp = sql.ref(`${table}.${timestampColumn}`);
+  const id = sql.ref(`${table}.id`);
+  const orderedQuery = query
+    .orderBy(timestamp, direction)
+    .orderBy(id, direction)
+    .limit(limit + 1);
+  if (!cursor) return orderedQuery;
+  const lastSortKey = sql.join(decodeCursor(timestampCursorSchema, cursor));
+  return orderedQuery.where(sql`(${timestamp}, ${id})`, direction === 'asc' ? '>' : '<', sql`(${lastSortKey})`);
+}
+
+export async function readPage<
+  Schema,
+  Table extends keyof Schema,
+  Column extends string,
+  Row extends Record<Column | 'id', unknown>,
+>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  pageQuery: PageQuery,
+  order: TimestampOrder<Table, Column>,
+): Promise<Page<Row>> {
+  const rows = await selectPageRows(query, pageQuery, order).execute();
+  return createPage(rows, pageQuery.limit, (row) => [row[order.timestampColumn], row.id]);
+}
+
+export function mapPage<Row, Item>({ items, nextCursor }: Page<Row>, convertRow: (row: Row) => Item): Page<Item> {
+  return { items: items.map(convertRow), nextCursor };
 }

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { formatCapacity } from '../../domain/equipment.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import { createPage, decodeCursor, timestampCursorSchema, type Page } from '../../http/pagination.js';
+import { createPage, selectPageRows, type Page } from '../../http/pagination.js';
 import { getDispatchAccess, isDispatchParty } from './access.js';
 import type { DispatchListQuery, DispatchSummary } from './schemas.js';
 
@@ -9,23 +9,17 @@ import type { DispatchListQuery, DispatchSummary } from './schemas.js';
 export async function listDispatches(
   { db }: AppContext,
   user: CurrentUser,
-  { status, cursor, limit }: DispatchListQuery,
+  { status, ...pageQuery }: DispatchListQuery,
 ): Promise<Page<DispatchSummary>> {
-  let pageQuery = db.selectFrom('dispatches').selectAll().where(isDispatchParty(user));
-  if (status) pageQuery = pageQuery.where('status', '=', status);
-  if (cursor) {
-    const [createdAt, id] = decodeCursor(timestampCursorSchema, cursor);
-    pageQuery = pageQuery.where((builder) =>
-      builder(builder.refTuple('createdAt', 'id'), '<', builder.tuple(createdAt, id)),
-    );
-  }
-  pageQuery = pageQuery
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
+  const dispatches = db.selectFrom('dispatches').selectAll().where(isDispatchParty(user));
+  const pageRows = selectPageRows(status ? dispatches.where('status', '=', status) : dispatches, pageQuery, {
+    table: 'dispatches',
+    timestampColumn: 'createdAt',
+    direction: 'desc',
+  });
 
   const rows = await db
-    .selectFrom(pageQuery.as('page'))
+    .selectFrom(pageRows.as('page'))
     .selectAll('page')
     .select((builder) => {
       const terms = builder.selectFrom('dispatchTerms').whereRef('dispatchId', '=', 'page.id');
@@ -60,5 +54,5 @@ export async function listDispatches(
     supplierCompanyName: lessor.companyName,
     requesterCompanyName: lessee.companyName,
   }));
-  return createPage(summaries, limit, ({ createdAt, id }) => [createdAt, id]);
+  return createPage(summaries, pageQuery.limit, ({ createdAt, id }) => [createdAt, id]);
 }

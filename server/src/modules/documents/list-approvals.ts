@@ -1,15 +1,15 @@
 import type { AppContext } from '../../context.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import { createPage, decodeCursor, timestampCursorSchema, type Page } from '../../http/pagination.js';
+import { mapPage, readPage, type Page } from '../../http/pagination.js';
 import type { ApprovalListQuery, ApprovalRequest } from './schemas.js';
 
 /** Lists the documents that were sent to the approvers of the caller's company, latest request first. */
 export async function listApprovals(
   { db }: AppContext,
   user: CurrentUser,
-  { approval, cursor, limit }: ApprovalListQuery,
+  { approval, ...pageQuery }: ApprovalListQuery,
 ): Promise<Page<ApprovalRequest>> {
-  let query = db
+  const query = db
     .selectFrom('generatedDocs as documents')
     .innerJoin('dispatchTerms as terms', 'terms.id', 'documents.termsId')
     .innerJoin('users', 'users.id', 'documents.requestedBy')
@@ -19,19 +19,12 @@ export async function listApprovals(
     .where('documents.approvalCompanyId', '=', user.companyId)
     .where('documents.approval', '=', approval)
     .$narrowType<{ requestedAt: Date }>();
-  if (cursor) {
-    const [requestedAt, id] = decodeCursor(timestampCursorSchema, cursor);
-    query = query.where((builder) =>
-      builder(builder.refTuple('documents.requestedAt', 'documents.id'), '<', builder.tuple(requestedAt, id)),
-    );
-  }
-  const rows = await query
-    .orderBy('documents.requestedAt', 'desc')
-    .orderBy('documents.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-
-  const requests = rows.map(({ snapshot: { site, equipment, hire }, ...document }) => ({
+  const page = await readPage(query, pageQuery, {
+    table: 'documents',
+    timestampColumn: 'requestedAt',
+    direction: 'desc',
+  });
+  return mapPage(page, ({ snapshot: { site, equipment, hire }, ...document }) => ({
     ...document,
     siteName: site.name,
     kind: equipment.kind,
@@ -39,5 +32,4 @@ export async function listApprovals(
     startDate: hire.startDate,
     endDate: hire.endDate,
   }));
-  return createPage(requests, limit, ({ requestedAt, id }) => [requestedAt, id]);
 }

@@ -6,9 +6,8 @@ import type { DB, Equipment } from '../../db/generated/schema.js';
 import { formatCapacity } from '../../domain/equipment.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import type { Page, PageQuery } from '../../http/pagination.js';
+import { readPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { addQualifications } from '../qual-docs/current-documents.js';
-import { readNewestFirst } from '../qual-docs/subject-page.js';
 import { hasActiveDispatch } from '../qual-docs/subjects.js';
 import type { FleetSummary, OwnEquipment } from './schemas.js';
 
@@ -39,7 +38,11 @@ export async function listOwnEquipment(
   user: CurrentUser,
   query: PageQuery,
 ): Promise<Page<OwnEquipment>> {
-  const page = await readNewestFirst(selectOwnEquipment(context.db, user), query);
+  const page = await readPage(selectOwnEquipment(context.db, user), query, {
+    table: 'equipment',
+    timestampColumn: 'createdAt',
+    direction: 'desc',
+  });
   return { ...page, items: await presentEquipment(context, page.items) };
 }
 

@@ -8,7 +8,7 @@ import { listAllowedActions } from '../../domain/status-machine.js';
 import type { GuaranteeType } from '../../domain/terms.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import { createPage, decodeCursor, timestampCursorSchema, type Page } from '../../http/pagination.js';
+import { mapPage, readPage, type Page } from '../../http/pagination.js';
 import { roundDistance } from '../requests/candidate.js';
 import { listEligibleOperators } from './eligible-operators.js';
 import { buildHireTerms, type RequestTerms } from './hire-terms.js';
@@ -82,22 +82,15 @@ function buildOfferSummary(row: IncomingOfferRow, now: Date): OfferSummary {
 export async function listIncomingOffers(
   context: AppContext,
   user: CurrentUser,
-  { state, cursor, limit }: OfferQuery,
+  { state, ...pageQuery }: OfferQuery,
 ): Promise<Page<OfferSummary>> {
   const now = context.clock.getNow();
-  const isAscending = state === 'open';
-  let query = selectIncomingOffers(context.db, user)
-    .where((builder) => (state === 'open' ? isOfferOpen(now) : builder.not(isOfferOpen(now))))
-    .orderBy('offers.sentAt', isAscending ? 'asc' : 'desc')
-    .orderBy('offers.id', isAscending ? 'asc' : 'desc')
-    .limit(limit + 1);
-  if (cursor) {
-    const [sentAt, id] = decodeCursor(timestampCursorSchema, cursor);
-    query = query.where(sql`(offers.sent_at, offers.id)`, isAscending ? '>' : '<', sql`(${sentAt}, ${id})`);
-  }
-
-  const offers = (await query.execute()).map((row) => buildOfferSummary(row, now));
-  return createPage(offers, limit, (offer) => [offer.sentAt, offer.id]);
+  const query = selectIncomingOffers(context.db, user).where((builder) =>
+    state === 'open' ? isOfferOpen(now) : builder.not(isOfferOpen(now)),
+  );
+  const direction = state === 'open' ? 'asc' : 'desc';
+  const page = await readPage(query, pageQuery, { table: 'offers', timestampColumn: 'sentAt', direction });
+  return mapPage(page, (row) => buildOfferSummary(row, now));
 }
 
 function getRequesterRecord(db: Database, companyId: string): Promise<OfferDetail['requester']> {

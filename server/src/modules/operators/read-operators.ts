@@ -5,9 +5,8 @@ import type { Database } from '../../db/database.js';
 import type { DB, Operators } from '../../db/generated/schema.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import type { Page, PageQuery } from '../../http/pagination.js';
+import { readPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { addQualifications } from '../qual-docs/current-documents.js';
-import { readNewestFirst } from '../qual-docs/subject-page.js';
 import { hasActiveDispatch } from '../qual-docs/subjects.js';
 import type { OwnOperator } from './schemas.js';
 
@@ -27,7 +26,11 @@ export async function listOwnOperators(
   user: CurrentUser,
   query: PageQuery,
 ): Promise<Page<OwnOperator>> {
-  const page = await readNewestFirst(selectOwnOperators(db, user), query);
+  const page = await readPage(selectOwnOperators(db, user), query, {
+    table: 'operators',
+    timestampColumn: 'createdAt',
+    direction: 'desc',
+  });
   return { ...page, items: await addQualifications(db, 'operator', page.items, getToday(clock)) };
 }
 

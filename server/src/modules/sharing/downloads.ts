@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context.js';
 import { ApiError } from '../../http/api-error.js';
-import { createPage, decodeCursor, timestampCursorSchema, type Page, type PageQuery } from '../../http/pagination.js';
+import { readPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { getSharedDispatch, type Viewer } from './access.js';
 import type { QualDocDownload } from './schemas.js';
 
@@ -18,26 +18,17 @@ export async function listDownloads(
   context: AppContext,
   viewer: Viewer,
   dispatchId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<QualDocDownload>> {
   const { supplierId } = await getSharedDispatch(context, viewer, dispatchId);
   if (supplierId !== viewer.id) throw new ApiError('forbidden', 'Only the supplier can list the downloads.');
 
-  let query = context.db
+  const query = context.db
     .selectFrom('qualDocDownloads as downloads')
     .innerJoin('users', 'users.id', 'downloads.userId')
     .leftJoin('shareLogs', 'shareLogs.id', 'downloads.shareLogId')
     .select(['downloads.id', 'users.displayName as userName', 'shareLogs.recipient as linkRecipient', 'downloadedAt'])
     .select(({ fn }) => fn<number>('cardinality', ['qualDocIds']).as('docCount'))
-    .where('downloads.dispatchId', '=', dispatchId)
-    .orderBy('downloadedAt', 'desc')
-    .orderBy('downloads.id', 'desc')
-    .limit(limit + 1);
-  if (cursor) {
-    const sortKey = decodeCursor(timestampCursorSchema, cursor);
-    query = query.where((builder) =>
-      builder(builder.refTuple('downloadedAt', 'downloads.id'), '<', builder.tuple(...sortKey)),
-    );
-  }
-  return createPage(await query.execute(), limit, (download) => [download.downloadedAt, download.id]);
+    .where('downloads.dispatchId', '=', dispatchId);
+  return readPage(query, pageQuery, { table: 'downloads', timestampColumn: 'downloadedAt', direction: 'desc' });
 }

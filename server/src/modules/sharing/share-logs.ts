@@ -2,7 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { AppContext } from '../../context.js';
 import type { DB, MailStatus } from '../../db/generated/schema.js';
 import { createNotFoundError } from '../../http/api-error.js';
-import { createPage, decodeCursor, timestampCursorSchema, type Page, type PageQuery } from '../../http/pagination.js';
+import { mapPage, readPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { getSharedDispatch, type SharedDispatch, type Viewer } from './access.js';
 import { getLink, type LinkColumns } from './link-status.js';
 import type { ShareLog } from './schemas.js';
@@ -45,20 +45,10 @@ export async function listShareLogs(
   context: AppContext,
   viewer: Viewer,
   dispatchId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<ShareLog>> {
   const dispatch = await getSharedDispatch(context, viewer, dispatchId);
-  let query = selectShareLogs(context)
-    .where('dispatchId', '=', dispatchId)
-    .orderBy('sentAt', 'desc')
-    .orderBy('shareLogs.id', 'desc')
-    .limit(limit + 1);
-  if (cursor) {
-    const sortKey = decodeCursor(timestampCursorSchema, cursor);
-    query = query.where((builder) =>
-      builder(builder.refTuple('sentAt', 'shareLogs.id'), '<', builder.tuple(...sortKey)),
-    );
-  }
-  const shareLogs = (await query.execute()).map((row) => convertToShareLog(context, viewer, dispatch, row));
-  return createPage(shareLogs, limit, (shareLog) => [shareLog.sentAt, shareLog.id]);
+  const query = selectShareLogs(context).where('dispatchId', '=', dispatchId);
+  const page = await readPage(query, pageQuery, { table: 'shareLogs', timestampColumn: 'sentAt', direction: 'desc' });
+  return mapPage(page, (row) => convertToShareLog(context, viewer, dispatch, row));
 }

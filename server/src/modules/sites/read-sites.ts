@@ -3,7 +3,7 @@ import type { Database } from '../../db/database.js';
 import type { DB } from '../../db/generated/schema.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import { createPage, decodeCursor, timestampCursorSchema, type Page, type PageQuery } from '../../http/pagination.js';
+import { mapPage, readPage, type Page, type PageQuery } from '../../http/pagination.js';
 import { ACTIVE_STATUSES } from '../dispatches/status.js';
 import { UNMATCHED_STATUSES } from '../requests/status.js';
 import { isVisibleSite } from './access.js';
@@ -48,16 +48,11 @@ export async function getSite(db: Database, user: CurrentUser, siteId: string): 
   return addAllowedActions(user, row);
 }
 
-/** Newest first. */
-export async function listSites(db: Database, user: CurrentUser, { cursor, limit }: PageQuery): Promise<Page<Site>> {
-  let query = selectSites(db, user)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
-  if (cursor) {
-    const [createdAt, id] = decodeCursor(timestampCursorSchema, cursor);
-    query = query.where((builder) => builder(builder.refTuple('createdAt', 'id'), '<', builder.tuple(createdAt, id)));
-  }
-  const sites = (await query.execute()).map((row) => addAllowedActions(user, row));
-  return createPage(sites, limit, (site) => [site.createdAt, site.id]);
+export async function listSites(db: Database, user: CurrentUser, query: PageQuery): Promise<Page<Site>> {
+  const page = await readPage(selectSites(db, user), query, {
+    table: 'sites',
+    timestampColumn: 'createdAt',
+    direction: 'desc',
+  });
+  return mapPage(page, (row) => addAllowedActions(user, row));
 }

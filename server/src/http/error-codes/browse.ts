@@ -1,3 +1,0 @@
-export const browseErrorStatuses = {
-  siteHasActiveDispatches: 409,
-} as const;
