@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  party: { flexShrink: 1 },
+  party: { flexShrink: 1, maxWidth: '48%' },
 });
