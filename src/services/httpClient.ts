@@ -23,6 +23,7 @@ function isUnauthorized(error: unknown): boolean {
 
 async function sendOnce<Body>(config: AxiosRequestConfig, accessToken?: string): Promise<AxiosResponse<Body>> {
   if (!onlineManager.isOnline()) throw new ApiError('offline');
+  const startTime = Date.now();
   try {
     const headers = { ...config.headers, Authorization: accessToken && `Bearer ${accessToken}` };
     const response = await httpClient.request<Body>({ ...config, headers });
@@ -30,7 +31,7 @@ async function sendOnce<Body>(config: AxiosRequestConfig, accessToken?: string):
     if (typeof serverTime === 'string') recordServerTime(serverTime);
     return response;
   } catch (error) {
-    throw convertHttpError(error);
+    throw convertHttpError(error, Date.now() - startTime);
   }
 }
 

@@ -20,13 +20,15 @@ function readProblem({ config, response }: AxiosError<Problem | ArrayBuffer>): P
 }
 
 /** Converts an axios failure to an `ApiError`, and returns any other error unchanged. */
-export function convertHttpError(error: unknown): unknown {
+export function convertHttpError(error: unknown, elapsedMs: number): unknown {
   if (!isAxiosError<Problem | ArrayBuffer>(error)) return error;
   if (error.response) {
     const { code = 'unknown', detail, errors } = readProblem(error);
     return new ApiError(code, { status: error.response.status, detail, fieldErrors: errors });
   }
   const isTimeout = error.code === AxiosError.ETIMEDOUT || error.code === AxiosError.ECONNABORTED;
-  if (isTimeout) return new ApiError('timeout');
+  // React Native on Android reports OkHttp's call timeout as a network error.
+  const timeoutMs = error.config?.timeout;
+  if (isTimeout || (timeoutMs && elapsedMs >= timeoutMs)) return new ApiError('timeout');
   return new ApiError(isCancel(error) ? 'cancelled' : 'offline');
 }
