@@ -4,6 +4,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 export interface InboxMessage {
+  messageId: string;
   to: string;
   subject: string;
   text: string;
@@ -17,7 +18,13 @@ export interface MailInbox {
   messages: InboxMessage[];
   /** While set, each recipient is refused with this SMTP reply code: 4xx is temporary, 5xx permanent. */
   failureCode?: number;
+  /** While set, each message is refused with this code after its content was sent. */
+  dataFailureCode?: number;
   close(): Promise<void>;
+}
+
+function createSmtpError(responseCode: number): Error {
+  return Object.assign(new Error('Refused'), { responseCode });
 }
 
 /** Starts an SMTP server on a free loopback port that keeps its messages in memory. */
@@ -26,17 +33,19 @@ export async function startMailInbox(): Promise<MailInbox> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo(_address, _session, callback) {
-      if (inbox.failureCode === undefined) return callback();
-      callback(Object.assign(new Error('Recipient refused'), { responseCode: inbox.failureCode }));
+      callback(inbox.failureCode ? createSmtpError(inbox.failureCode) : undefined);
     },
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream).then(({ messageId = '', subject = '', text = '', html }) => {
+        if (inbox.dataFailureCode) return callback(createSmtpError(inbox.dataFailureCode));
         const to = session.envelope.rcptTo.map((recipient) => recipient.address).join(', ');
-        inbox.messages.push({ to, subject, text, html: html || '', receivedAt: new Date() });
+        inbox.messages.push({ messageId, to, subject, text, html: html || '', receivedAt: new Date() });
         callback();
       }, callback);
     },
   });
+  // A client that is killed resets its connection, which must not end the process.
+  server.on('error', (error) => console.warn(`Mail inbox: ${error.message}`));
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 

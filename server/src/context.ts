@@ -34,7 +34,7 @@ export async function createContext(config: Config, clock: Clock, logger: Logger
     connectionPool,
     db: createDatabase(connectionPool),
     fileStore: createFileStore(config.FILE_DIRECTORY, config.MASTER_KEYS),
-    mailer: createMailer(config.SMTP_URL, config.MAIL_FROM),
+    mailer: createMailer(config),
     maskingPool: createMaskingPool({ threadCount: config.OCR_THREAD_COUNT, maxQueueLength: config.OCR_QUEUE_LENGTH }),
     pdfPool: createPdfPool({ threadCount: config.PDF_THREAD_COUNT }),
   };

@@ -6,7 +6,12 @@ const context = await initializeProcess();
 const runner = await startJobRunner(context);
 context.logger.info('Worker started');
 
-// `runner.promise` rejects on a fatal error, which ends the process so that its supervisor restarts it.
-await Promise.race([waitForShutdownSignal(), runner.promise]);
-await runner.stop();
+// The runner stops itself when it cannot record a job's result, and `runner.promise` then resolves.
+const signal = await Promise.race([waitForShutdownSignal(), runner.promise]);
+if (signal) {
+  await runner.stop();
+} else {
+  context.logger.error('Job runner stopped; exiting so that the supervisor restarts the process');
+  process.exitCode = 1;
+}
 await closeContext(context);

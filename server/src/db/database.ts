@@ -1,12 +1,16 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isDeadlock } from './errors.js';
 import type { DB } from './generated/schema.js';
 
 /** The connection pool or an open transaction. */
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Frees the locks of a machine that lost power or its network, whose sockets PostgreSQL still sees as open. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 // By default pg parses `date` as local midnight, and returns `bigint` and `numeric` as strings.
 const typeParsers = new pg.TypeOverrides();
@@ -19,6 +23,7 @@ export function createConnectionPool(databaseUrl: string, poolSize: number, logg
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: typeParsers,
   });
   // Without both listeners, a dropped connection raises an unhandled `error` event and ends the process.
@@ -32,12 +37,22 @@ export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
 }
 
-/** Joins the enclosing transaction when `db` is one, as it is for a request with an `Idempotency-Key`. */
-export function runInTransaction<Result>(
+/**
+ * Joins the enclosing transaction when `db` is one, as it is for a request with an `Idempotency-Key`. Foreign key
+ * checks and bulk updates take locks outside the documented order, so `operation` is repeated after a deadlock.
+ */
+export async function runInTransaction<Result>(
   db: Database,
   operation: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  return db.isTransaction ? operation(db) : db.transaction().execute(operation);
+  if (db.isTransaction) return operation(db);
+  for (let attemptCount = 1; ; attemptCount++) {
+    try {
+      return await db.transaction().execute(operation);
+    } catch (error) {
+      if (!isDeadlock(error) || attemptCount === MAX_TRANSACTION_ATTEMPTS) throw error;
+    }
+  }
 }
 
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {

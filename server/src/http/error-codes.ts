@@ -10,6 +10,7 @@ export const ERROR_STATUSES = {
   idempotencyKeyReused: 409,
   validationFailed: 422,
   mailLimitReached: 429,
+  tooManyRequests: 429,
   internalError: 500,
   serviceUnavailable: 503,
 

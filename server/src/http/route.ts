@@ -5,6 +5,7 @@ import type { AppContext } from '../context.js';
 import type { Role } from '../domain/roles.js';
 import { authenticateRequest, requireAnyRole, type CurrentUser } from './authentication.js';
 import { runIdempotently, type KeyRetention } from './idempotency.js';
+import { createRateCounter } from './rate-limit.js';
 import { parseInput } from './validation.js';
 
 export const idParamsSchema = z.object({ id: z.uuid() });
@@ -41,6 +42,8 @@ interface PublicRouteDefinition<Params, Query, Body, Result> extends RouteDeclar
 interface RouteDefinition<Params, Query, Body, Result> extends RouteDeclaration<Params, Query, Body, Result> {
   /** The caller needs one of these roles. Operations check access to the row itself. */
   access: 'signedIn' | Role[];
+  /** The calls that one user may make in 15 minutes. It is checked before a multipart body is read. */
+  rateLimit?: number;
   /** Honours `Idempotency-Key`. With that header, the handler's `context.db` is a transaction. */
   idempotency?: KeyRetention;
   handler(input: HandlerInput<Params, Query, Body> & { user: CurrentUser }): Promise<NoInfer<Result>>;
@@ -87,6 +90,9 @@ export function defineRoute<Params, Query, Body, Result = void>(
     async execute(context, request, response) {
       const user = await authenticateRequest(context, request);
       if (definition.access !== 'signedIn') requireAnyRole(user, definition.access);
+      if (definition.rateLimit) {
+        await createRateCounter(context, `${definition.operationId}:${user.id}`, definition.rateLimit).increment();
+      }
       if (definition.multipart) await promisify(definition.multipart.parser)(request, response);
       const input = parseRequest(definition, request);
 

@@ -8,6 +8,7 @@ import { fileJobs } from '../modules/files/jobs.js';
 import { offerJobs } from '../modules/offers/jobs.js';
 import { qualDocJobs } from '../modules/qual-docs/jobs.js';
 import { requestJobs } from '../modules/requests/jobs.js';
+import { storageJobs } from '../storage/jobs.js';
 
 const moduleJobs = [
   accountJobs,
@@ -20,6 +21,7 @@ const moduleJobs = [
   requestJobs,
   idempotencyJobs,
   mailJobs,
+  storageJobs,
 ];
 
 export const queuedJobs = moduleJobs.flatMap((jobs) => jobs.queued ?? []);

@@ -26,6 +26,9 @@ export function startJobRunner(context: AppContext): Promise<Runner> {
   return run({
     ...createRunnerOptions(context),
     concurrency: JOB_CONCURRENCY,
+    // Without batching nothing awaits the query that records a job's result: a shutdown can cut it off, and a lost
+    // connection becomes an unhandled rejection that interrupts the other jobs.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(scheduledJobs.map((job) => ({ task: job.name, ...CRON_SETTINGS[job.schedule] }))),
   });
 }

@@ -19,7 +19,7 @@ async function deliverMail({ db, mailer, config }: AppContext, mailId: string): 
 
   try {
     const contentJson = decryptContent(config.MASTER_KEYS, message.encryptedContent).toString();
-    const status = await mailer.sendMail(message.recipient, mailContentSchema.parse(JSON.parse(contentJson)));
+    const status = await mailer.sendMail(mailId, message.recipient, mailContentSchema.parse(JSON.parse(contentJson)));
     await updateMessage.set({ status, encryptedContent: null }).execute();
   } finally {
     await updateMessage.set({ leasedUntil: null }).execute();

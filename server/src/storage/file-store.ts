@@ -1,24 +1,56 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { decryptContent, encryptContent, rewrapDataKey, type MasterKeys } from './encryption.js';
 
 /** Encrypted blobs in a directory that several processes can share. */
 export interface FileStore {
-  /** Returns the new blob's id. */
+  /** Returns the new blob's id. The blob is on disk when the promise resolves. */
   writeBlob(content: Uint8Array): Promise<string>;
   readBlob(blobId: string): Promise<Buffer>;
   /** Succeeds when the blob does not exist. */
   deleteBlob(blobId: string): Promise<void>;
   /** Moves the blob to the highest master key. */
   rewrapBlob(blobId: string): Promise<void>;
+  /** Deletes the temporary files and the unreferenced blobs that were last written within `period`. Returns their number. */
+  deleteOrphans(period: Period, listReferencedIds: (blobIds: string[]) => Promise<string[]>): Promise<number>;
+}
+
+interface Period {
+  start: Date;
+  end: Date;
+}
+
+const SHARD_NAME = /^[\da-f]{2}$/;
+const BLOB_NAME = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+const TEMPORARY_SUFFIX = '.tmp';
+
+/** A new or renamed entry survives a power loss only once its directory is synchronised. */
+async function syncDirectory(directory: string): Promise<void> {
+  const handle = await open(directory);
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
 }
 
 async function writeFileAtomically(filePath: string, content: Buffer): Promise<void> {
-  const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-  await mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
+  const shardPath = path.dirname(filePath);
+  const temporaryPath = `${filePath}.${randomUUID()}${TEMPORARY_SUFFIX}`;
+  const createdPath = await mkdir(shardPath, { recursive: true, mode: 0o700 });
+  if (createdPath) await syncDirectory(path.dirname(shardPath));
   await writeFile(temporaryPath, content, { mode: 0o600, flush: true });
   await rename(temporaryPath, filePath);
+  await syncDirectory(shardPath);
+}
+
+/** False for a file that another process has renamed or deleted since it was listed. */
+async function wasWrittenWithin(filePath: string, { start, end }: Period): Promise<boolean> {
+  const stats = await stat(filePath).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ENOENT') throw error;
+  });
+  return stats !== undefined && start <= stats.mtime && stats.mtime < end;
 }
 
 export function createFileStore(directory: string, masterKeys: MasterKeys): FileStore {
@@ -39,6 +71,25 @@ export function createFileStore(directory: string, masterKeys: MasterKeys): File
     async rewrapBlob(blobId) {
       const blobPath = getBlobPath(blobId);
       await writeFileAtomically(blobPath, rewrapDataKey(masterKeys, await readFile(blobPath)));
+    },
+    async deleteOrphans(period, listReferencedIds) {
+      let deletedCount = 0;
+      for (const shardName of (await readdir(directory)).filter((name) => SHARD_NAME.test(name))) {
+        const names = await readdir(path.join(directory, shardName));
+        const blobIds = names.filter((name) => BLOB_NAME.test(name));
+        const referencedIds = new Set(await listReferencedIds(blobIds));
+        const orphanNames = [
+          ...blobIds.filter((blobId) => !referencedIds.has(blobId)),
+          ...names.filter((name) => name.endsWith(TEMPORARY_SUFFIX)),
+        ];
+        for (const name of orphanNames) {
+          const filePath = path.join(directory, shardName, name);
+          if (!(await wasWrittenWithin(filePath, period))) continue;
+          await rm(filePath, { force: true });
+          deletedCount++;
+        }
+      }
+      return deletedCount;
     },
   };
 }

@@ -45,6 +45,31 @@ test('a message stays queued during an SMTP outage, and is delivered after it', 
   expect(server.inbox.messages).toMatchObject([{ to: recipient }]);
 });
 
+test('permanently refused content marks the message as failed', async () => {
+  server.inbox.dataFailureCode = 554;
+
+  const { recipient } = await sendMail();
+
+  expect(await listRows(recipient)).toMatchObject([{ status: 'failed' }]);
+});
+
+test('a message waits while the SMTP server demands authentication', async () => {
+  server.inbox.failureCode = 530;
+  const { recipient } = await sendMail();
+
+  server.inbox.failureCode = undefined;
+  await server.runQueuedJobs();
+
+  expect(server.inbox.messages).toMatchObject([{ to: recipient }]);
+});
+
+test("a message's Message-ID is its row's id, so that a repeated delivery has the same one", async () => {
+  const { recipient } = await sendMail();
+
+  const [row] = await listRows(recipient);
+  expect(server.inbox.messages).toMatchObject([{ messageId: `<${row!.id}@jangbiro.example>` }]);
+});
+
 test('a permanently refused recipient marks the message as failed', async () => {
   server.inbox.failureCode = 550;
   const { recipient } = await sendMail();

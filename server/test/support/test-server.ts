@@ -90,6 +90,7 @@ export function setUpTestServer() {
     server.setSeoulTime(TODAY);
     server.inbox.messages.length = 0;
     server.inbox.failureCode = undefined;
+    server.inbox.dataFailureCode = undefined;
     server.logLines.length = 0;
     onTestFailed(() => console.error(server.logLines.filter((line) => line.includes('"level":50')).join('')));
   });

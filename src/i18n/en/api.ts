@@ -15,6 +15,7 @@ export const api = {
     idempotencyKeyReused: 'This was already sent. Check it before sending again.',
     validationFailed: 'Check the marked entries.',
     mailLimitReached: 'Too many e-mails were sent today. Try again tomorrow.',
+    tooManyRequests: 'That was a lot in a short time. Try again in 15 minutes.',
     internalError: 'Something went wrong on our side. Try again in a moment.',
     serviceUnavailable: 'The service is unavailable right now. Try again in a moment.',
 

@@ -39,13 +39,8 @@ async function notifyRequester(
   if (contactId !== approverId) await notifyUsers(context, transaction, { dispatch, userIds: [contactId] }, notice);
 }
 
-async function buildApproval(
-  context: AppContext,
-  user: CurrentUser,
-  document: LoadedDocument,
-  reviewedSha256: string,
-): Promise<Approval> {
-  const file = await context.db
+async function requireReviewedHash(db: Database, document: LoadedDocument, reviewedSha256: string): Promise<void> {
+  const file = await db
     .selectFrom('files')
     .select('sha256')
     .where('key', '=', document.fileKey)
@@ -53,6 +48,15 @@ async function buildApproval(
   if (file.sha256 !== reviewedSha256) {
     throw new ApiError('staleVersion', `sha256 is not the hash of version ${document.version}.`);
   }
+}
+
+async function buildApproval(
+  context: AppContext,
+  user: CurrentUser,
+  document: LoadedDocument,
+  reviewedSha256: string,
+): Promise<Approval> {
+  await requireReviewedHash(context.db, document, reviewedSha256);
   const { companyName, isSelfApprover } = await context.db
     .selectFrom('users')
     .innerJoin('companies', 'companies.id', 'users.companyId')
@@ -83,6 +87,7 @@ export async function approveDocument(
   await runInTransaction(context.db, async (transaction) => {
     const locked = await lockDocumentForUser(transaction, user, documentId);
     const { document } = locked;
+    await requireReviewedHash(transaction, document, sha256);
     await transaction
       .updateTable('generatedDocs')
       .set({

@@ -35,7 +35,10 @@ async function loadSignatures(db: Database, termsId: string): Promise<GeneratedD
 async function loadReport(context: AppContext, document: LoadedDocument): Promise<WorkReportInput['report']> {
   const { photoBlobId, submittedAt, confirmedAt, ...report } = await context.db
     .selectFrom('workReports')
-    .leftJoin('files as photo', 'photo.key', 'workReports.photoKey')
+    // The requester receives the PDF, so a photo that needs review stays out of it.
+    .leftJoin('files as photo', (join) =>
+      join.onRef('photo.key', '=', 'workReports.photoKey').on('photo.maskStatus', '!=', 'needsReview'),
+    )
     .select(['date', 'dayType', 'hours', 'overtime', 'description', 'submittedAt', 'confirmedAt'])
     .select('photo.blobId as photoBlobId')
     .where('workReports.id', '=', document.workReportId)

@@ -9,7 +9,13 @@ const BUSY_RETRY_SECONDS = 5;
 // Memory storage keeps the unmasked original off the disk.
 const parseParts = multer({
   storage: multer.memoryStorage(),
-  limits: { fileSize: MAX_FILE_MEGABYTES * 1024 * 1024, files: MAX_PAGE_COUNT, fields: 10, fieldSize: 4096 },
+  limits: {
+    fileSize: MAX_FILE_MEGABYTES * 1024 * 1024,
+    files: MAX_PAGE_COUNT,
+    fields: 10,
+    fieldSize: 4096,
+    fieldNestingDepth: 0,
+  },
 }).array('file');
 
 export function convertRefusal({ code, message }: UploadRefusal): ApiError {

@@ -8,6 +8,7 @@ import type { CurrentUser } from '../../http/authentication.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { burnBoxes, type ManualBox } from '../../masking/output/burn-boxes.js';
 import { buildStoredDocument } from '../../masking/output/stored-document.js';
+import { replaceReportPhotoJob } from '../documents/replace-report-photo.js';
 import { refreshVerificationForFile } from '../qual-docs/refresh-verification.js';
 import { deleteBlobJob } from './delete-files.js';
 import { describeUpload, getOwnUpload, readPages, type FileRow } from './read-file.js';
@@ -52,6 +53,8 @@ export async function addMasks(
       const changes = { blobId, sha256: computeSha256(content), maskStatus: 'masked' } as const;
       const maskedFile = await completeReview(context, transaction, file, changes);
       await enqueueJob(transaction, deleteBlobJob, file.blobId);
+      const mayBeInReport = file.purpose === 'workPhoto' && file.maskStatus !== 'needsReview';
+      if (mayBeInReport) await enqueueJob(transaction, replaceReportPhotoJob, key);
       return describeUpload(maskedFile, pages);
     });
   } catch (error) {

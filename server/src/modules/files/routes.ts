@@ -14,6 +14,8 @@ import {
 } from './schemas.js';
 import { uploadFile } from './upload-file.js';
 
+export const UPLOAD_RATE_LIMIT = 120;
+
 export const fileRoutes: Route[] = [
   // No Idempotency-Key: it would hold a transaction open during the scan, and a duplicate upload is deleted unattached.
   defineRoute({
@@ -22,6 +24,7 @@ export const fileRoutes: Route[] = [
     method: 'post',
     path: '/files',
     access: ['requester', 'supplier'],
+    rateLimit: UPLOAD_RATE_LIMIT,
     multipart: { parser: parseUpload, schema: uploadFormSchema },
     body: uploadFieldsSchema,
     response: uploadResultSchema,
@@ -55,6 +58,7 @@ export const fileRoutes: Route[] = [
     path: '/files/{key}/masks',
     access: 'signedIn',
     params: fileParamsSchema,
+    rateLimit: UPLOAD_RATE_LIMIT,
     body: masksInputSchema,
     response: uploadedFileSchema,
     handler: ({ context, user, params, body }) => addMasks(context, user, params.key, body.boxes),

@@ -30,6 +30,12 @@ const REFUSALS = {
     title: '서류를 만들고 있습니다',
     description: '잠시 후 메일의 링크를 다시 열어 주세요.',
   },
+  rateLimited: {
+    status: 429,
+    icon: 'clock',
+    title: '짧은 시간에 너무 많이 내려받았습니다',
+    description: '15분 뒤에 메일의 링크를 다시 열어 주세요.',
+  },
 } satisfies Record<string, Omit<PublicPage, 'tone'> & { status: number }>;
 
 export function renderRefusalPage(reason: keyof typeof REFUSALS): RawResponse {

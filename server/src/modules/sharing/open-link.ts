@@ -1,12 +1,16 @@
 import type { AppContext } from '../../context.js';
 import { computeSha256 } from '../../domain/hash.js';
 import { ApiError } from '../../http/api-error.js';
+import { createRateCounter } from '../../http/rate-limit.js';
 import type { RawResponse } from '../../http/raw-response.js';
 import type { Viewer } from './access.js';
 import { createBundle } from './create-bundle.js';
 import { renderLinkPage, renderRefusalPage } from './link-pages.js';
 import { getLink } from './link-status.js';
 import { selectDocuments } from './select-documents.js';
+
+/** Per link, in 15 minutes. Each download merges and watermarks the files again. */
+export const LINK_DOWNLOAD_RATE_LIMIT = 20;
 
 interface ActiveLink {
   shareLogId: string;
@@ -42,6 +46,7 @@ async function serveActiveLink(
     });
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
+    if (error.code === 'tooManyRequests') return renderRefusalPage('rateLimited');
     return renderRefusalPage(error.code === 'documentNotRendered' ? 'pending' : 'forbidden');
   }
 }
@@ -53,5 +58,8 @@ export function openLink(context: AppContext, token: string): Promise<RawRespons
 }
 
 export function downloadLinkBundle(context: AppContext, token: string): Promise<RawResponse> {
-  return serveActiveLink(context, token, (link) => createBundle(context, link.sender, link));
+  return serveActiveLink(context, token, async (link) => {
+    await createRateCounter(context, `link:${link.shareLogId}`, LINK_DOWNLOAD_RATE_LIMIT).increment();
+    return createBundle(context, link.sender, link);
+  });
 }
