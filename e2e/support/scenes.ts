@@ -59,11 +59,12 @@ async function waitUntilSettled(page: Page, pendingRequests: Set<Request>, heldR
     [...pendingRequests]
       .map((request) => request.url())
       .filter((url) => !heldRequest || !matchesPath(url, heldRequest));
+  const busyViews = page.locator('[data-testid=pdf-view][aria-busy=true], svg[aria-busy=true]');
   do {
     await expect.poll(listPendingUrls, { intervals: [50] }).toEqual([]);
-    await expect(page.locator('[data-testid=pdf-view][aria-busy=true], svg[aria-busy=true]')).toHaveCount(0);
+    await expect(busyViews).toHaveCount(0);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-  } while (listPendingUrls().length > 0);
+  } while (listPendingUrls().length > 0 || (await busyViews.count()) > 0);
 }
 
 function defineCapture(name: string, scene: Scene, prepare?: (page: Page) => Promise<void>): void {
