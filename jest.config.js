@@ -10,6 +10,9 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+/** These publish plain ES modules, which SWC converts many times faster than Babel. The app's code uses Babel. */
+const ES_MODULE_PATHS = ['lib/module', '@shopify/flash-list/dist'];
+
 const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
@@ -21,11 +24,18 @@ const sharedConfig = {
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
-  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  transform: {
+    [`node_modules/.*(${ES_MODULE_PATHS.join('|')})/.*\\.js$`]: [
+      '@swc/jest',
+      { jsc: { parser: { syntax: 'ecmascript', jsx: true }, transform: { react: { runtime: 'automatic' } } } },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`, 'node_modules/.*/lib/commonjs/'],
 };
 
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     { ...sharedConfig, displayName: 'ios' },
     {

@@ -1,5 +1,6 @@
 import { createAccount } from '@dev/jest/createAccount';
 import { createTestAdapters, type TestAdapters } from '@dev/jest/createTestAdapters';
+import '@dev/jest/setUpRendering';
 import { startTestServices } from '@dev/jest/startTestServices';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import { renderAsync, screen } from '@testing-library/react-native';

@@ -8,6 +8,7 @@ import type { RootStackParams } from '@/navigation/types';
 import { queryClient } from '@/services/queryClient';
 import type { TestAdapters } from './createTestAdapters';
 import { startTestServices, type TestServiceOptions } from './startTestServices';
+import './setUpRendering';
 import './stubApi';
 
 const TestStack = createNativeStackNavigator();

@@ -1,5 +1,3 @@
-import { setUpTests } from 'react-native-reanimated';
-
 // Rendering libraries with native code use the mocks that their authors publish.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -7,5 +5,3 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-
-setUpTests();

@@ -5,6 +5,7 @@ import BackgroundFetch from 'react-native-background-fetch';
 import { setGenericPassword } from 'react-native-keychain';
 import { createAccount } from '@dev/jest/createAccount';
 import { createOfferTask, createTaskList } from '@dev/jest/createTasks';
+import '@dev/jest/setUpRendering';
 import '@dev/jest/startTestServices';
 import { stubApi } from '@dev/jest/stubApi';
 import { signIn } from '@/services/authService';
