@@ -14,7 +14,7 @@ async function renderDetail(overrides: Partial<Dispatch>, tab = 'overview') {
     destinations: ['DocumentViewer', 'NewRequest', 'RevisionForm'],
   });
   await screen.findByText('Excavator 14 t');
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
   return { api, ...rendered };
 }
 
@@ -98,6 +98,6 @@ describe('the Documents tab', () => {
     const { api } = await renderDetail(pendingDocuments, 'documents');
     expect(screen.getByText('Documents pending')).toBeVisible();
     api.setStub(DISPATCH_ROUTE, buildDispatch());
-    await waitFor(() => expect(screen.queryByText('Documents pending')).toBeNull(), { timeout: 10_000 });
+    await waitFor(() => expect(screen.queryByText('Documents pending')).not.toBeOnTheScreen(), { timeout: 10_000 });
   });
 });

@@ -39,5 +39,5 @@ it('disappears when a unit and an operator are verified', async () => {
 
   void queryClient.invalidateQueries();
 
-  await waitFor(() => expect(screen.queryByText('Get ready for offers')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Get ready for offers')).not.toBeOnTheScreen());
 });
