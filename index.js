@@ -3,7 +3,7 @@ import { name as appName } from './app.json';
 import { registerHeadlessTask } from './src/adapters/backgroundFetch/phoneBackgroundFetch';
 import { createPhoneAdapters } from './src/adapters/createPhoneAdapters';
 import { App } from './src/App';
-import { checkForAlerts } from './src/services/alerts';
+import { runBackgroundSync } from './src/services/backgroundSync';
 import { startServices } from './src/services/startServices';
 
 // Babel replaces both constants with their values from buildSettings.js.
@@ -18,5 +18,5 @@ AppRegistry.registerComponent(appName, () => PhoneApp);
 
 registerHeadlessTask(async () => {
   await startServices({ adapters, apiBaseUrl });
-  await checkForAlerts();
+  await runBackgroundSync();
 });

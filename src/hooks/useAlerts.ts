@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/registry';
-import { checkForAlerts, updateAlerts } from '@/services/alerts';
+import { updateAlerts } from '@/services/alerts';
+import { runBackgroundSync } from '@/services/backgroundSync';
 import { useAuthStore } from '@/stores/useAuthStore';
 import { useCurrentUser } from './useCurrentUser';
 import { useTasks } from './useTasks';
@@ -54,7 +55,7 @@ function logAlertFailure(error: unknown): void {
   console.warn('Alerts are unavailable', error);
 }
 
-/** Keeps the phone's alerts in step with the task list while a user is signed in. */
+/** Keeps the phone's alerts synchronised with the task list while a user is signed in. */
 export function useAlerts(): void {
   const { backgroundFetch } = useAdapters();
   const userId = useCurrentUser().id;
@@ -71,7 +72,7 @@ export function useAlerts(): void {
 
   useEffect(() => {
     // iOS rejects this when the user has turned off Background App Refresh.
-    backgroundFetch.start(checkForAlerts).catch(logAlertFailure);
+    backgroundFetch.start(runBackgroundSync).catch(logAlertFailure);
     return () => {
       // Android also unmounts the app when it is closed, which is when background fetch is needed.
       if (!useAuthStore.getState().account) backgroundFetch.stop().catch(logAlertFailure);

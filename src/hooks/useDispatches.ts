@@ -27,7 +27,9 @@ import {
   type WorkDetailsInput,
 } from '@/services/dispatchService';
 import { useAction, type Action, type ActionOptions } from './useAction';
+import { useCurrentUser } from './useCurrentUser';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useTasks } from './useTasks';
 
 /** How often a screen asks whether a pending PDF is ready. */
 export const RENDERING_POLL_INTERVAL_MS = 1500;
@@ -50,24 +52,34 @@ export function useDispatch(dispatchId: string): UseQueryResult<Dispatch> {
   });
 }
 
-/** Also caches the detail of each dispatch that the user has to report on. */
-export function useDispatches(status?: DispatchStatus): PagedQuery<DispatchSummary> {
-  const queryClient = useQueryClient();
-  const query = usePagedQuery({
+export function useDispatches(status?: DispatchStatus, { enabled = true } = {}): PagedQuery<DispatchSummary> {
+  return usePagedQuery({
     queryKey: ['dispatchList', status ?? 'all'],
     fetchPage: (cursor, signal) => listDispatches({ status, cursor }, signal),
+    enabled,
     meta: { persist: true },
   });
+}
+
+function isActiveSupply({ status, sides }: DispatchSummary): boolean {
+  return sides.includes('supplier') && (status === 'scheduled' || status === 'inProgress');
+}
+
+/** Caches the dispatches that the user has to report on, so that the report form opens offline. */
+export function useReportableDispatchPrefetch(): void {
+  const queryClient = useQueryClient();
+  const { data: dispatches } = useDispatches(undefined, { enabled: useCurrentUser().roles.includes('supplier') });
+  const { data: taskList } = useTasks();
 
   useEffect(() => {
-    for (const dispatch of query.data ?? []) {
-      const isActive = dispatch.status === 'scheduled' || dispatch.status === 'inProgress';
-      if (!isActive || !dispatch.sides.includes('supplier')) continue;
-      void queryClient.prefetchQuery({ ...getDispatchQueryOptions(dispatch.id), staleTime: PREFETCH_STALE_TIME_MS });
+    const activeIds = (dispatches ?? []).filter(isActiveSupply).map(({ id }) => id);
+    const taskIds = (taskList?.items ?? []).flatMap((task) =>
+      task.type === 'writeReports' || task.type === 'correctReports' ? task.dispatchId : [],
+    );
+    for (const id of [...activeIds, ...taskIds]) {
+      void queryClient.prefetchQuery({ ...getDispatchQueryOptions(id), staleTime: PREFETCH_STALE_TIME_MS });
     }
-  }, [query.data, queryClient]);
-
-  return query;
+  }, [dispatches, taskList, queryClient]);
 }
 
 /** Returns a function that refetches the dispatch and every query under its key, such as its files and share log. */

@@ -15,6 +15,7 @@ import {
 import type { DispatchRequest } from '@/services/requestService';
 import { useAction, type Action, type ActionOptions } from './useAction';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useTasks } from './useTasks';
 
 /** There is no push service, so a screen that waits on the other party asks again at this interval. */
 export const OFFER_POLL_INTERVAL_MS = 30_000;
@@ -27,6 +28,14 @@ export function useOffers(state: OfferState, { enabled = true } = {}): PagedQuer
     refetchInterval: state === 'open' && OFFER_POLL_INTERVAL_MS,
     meta: { persist: true },
   });
+}
+
+/** The list is paged, so beyond its loaded pages the count comes from the task list, which has one task per open offer. */
+export function useOpenOfferCount(options: { enabled: boolean }): number | undefined {
+  const { data: offers, hasNextPage } = useOffers('open', options);
+  const { data: taskList } = useTasks();
+  if (!hasNextPage || !taskList) return offers?.length;
+  return taskList.items.filter(({ type }) => type === 'answerOffer').length;
 }
 
 export function useOffer(id: string): UseQueryResult<Offer> {

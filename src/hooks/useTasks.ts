@@ -15,6 +15,7 @@ const TABS_BY_TASK_TYPE: Record<Task['type'], TabName> = {
   writeReports: 'Jobs',
   correctReports: 'Jobs',
   confirmReports: 'Jobs',
+  reviewWorkPhoto: 'Jobs',
   fileGuarantee: 'Jobs',
   approveDocument: 'Approvals',
   reviewQualDoc: 'MyEquipment',

@@ -29,10 +29,12 @@ export function useReturnReport(): UseMutationResult<WorkReport, Error, { report
   return useMutation({ mutationFn: ({ report, reason }) => returnWorkReport(report, reason) });
 }
 
+/** Not cached after use, because masking changes the photo and keeps its key. */
 export function useWorkPhoto(photoKey: string): UseQueryResult<LocalFile> {
   return useQuery({
     queryKey: ['workPhotos', photoKey],
     queryFn: ({ signal }) => downloadWorkPhoto(photoKey, signal),
     staleTime: 'static',
+    gcTime: 0,
   });
 }

@@ -15,6 +15,7 @@ import { TabBar } from '@/components/common/TabBar';
 import { useAccountQuery } from '@/hooks/useAccount';
 import { useAlerts } from '@/hooks/useAlerts';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useReportableDispatchPrefetch } from '@/hooks/useDispatches';
 import { useReportReplay } from '@/hooks/useReportQueue';
 import { useTabBadges } from '@/hooks/useTasks';
 import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
@@ -45,6 +46,7 @@ export function MainTabs(): ReactElement {
   const badges = useTabBadges();
   useAccountQuery();
   useReportReplay();
+  useReportableDispatchPrefetch();
   useAlerts();
   usePendingInvitation();
 

@@ -20,6 +20,7 @@ const ROUTE_BUILDERS: Record<string, (id: string, date?: string) => DeepLinkRout
     name: 'WorkReportForm',
     params: { dispatchId, date },
   }),
+  [`work-photos/${ID}`]: (fileKey) => ({ name: 'WorkPhoto', params: { fileKey } }),
   [`my/equipment/${ID}`]: (equipmentId) => ({ name: 'OwnEquipment', params: { equipmentId } }),
   [`my/operators/${ID}`]: (operatorId) => ({ name: 'OwnOperator', params: { operatorId } }),
 };

@@ -1,7 +1,8 @@
 import { createOfferTask, createTaskList, JOB, QUAL_DOC, ROW_ID } from '@dev/jest/createTasks';
 import { startTestServices } from '@dev/jest/startTestServices';
 import { stubApi } from '@dev/jest/stubApi';
-import { checkForAlerts, updateAlerts } from './alerts';
+import { updateAlerts } from './alerts';
+import { runBackgroundSync } from './backgroundSync';
 
 const USER_ID = 'user-1';
 const OFFER_LIST = createTaskList([createOfferTask()]);
@@ -26,7 +27,7 @@ test('background fetch raises an alert that links to a new offer', async () => {
   const notifications = await startKnownDevice();
   stubApi({ 'GET /tasks': OFFER_LIST });
 
-  await checkForAlerts();
+  await runBackgroundSync();
 
   expect(notifications.displayed).toMatchObject([
     { title: 'Answer offer: Crane 50 t', body: 'By 21:30 · Dongtan Logistics', url: `jangbiro://offers/${ROW_ID}` },

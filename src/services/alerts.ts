@@ -2,8 +2,9 @@ import type { LocalNotification } from '@/adapters/notifications/types';
 import { getAdapters } from '@/adapters/registry';
 import { i18n } from '@/i18n/i18n';
 import { useAuthStore } from '@/stores/useAuthStore';
+import { createSerialRunner } from '@/utils/createSerialRunner';
 import { describeTask } from '@/utils/taskDescription';
-import { fetchTasks, type Task, type TaskList } from './taskService';
+import type { Task, TaskList } from './taskService';
 
 /** Tasks that another person causes. The others follow from the user's own actions, or from the date. */
 const ALERTING_TYPES: Task['type'][] = [
@@ -17,7 +18,7 @@ const ALERTING_TYPES: Task['type'][] = [
 ];
 
 /** Updates run one at a time, so that the foreground and background fetch cannot both raise the same alert. */
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const runSerially = createSerialRunner();
 
 function createNotification(task: Task): LocalNotification {
   const { title, subtitle, url } = describeTask(task, i18n.t);
@@ -70,13 +71,5 @@ async function applyTaskList(userId: string, { items, reminders }: TaskList): Pr
 
 /** Raises an alert for each new task, removes those of resolved tasks, and schedules the expiry reminders. */
 export function updateAlerts(userId: string, taskList: TaskList): Promise<void> {
-  const update = lastUpdate.then(() => applyTaskList(userId, taskList));
-  lastUpdate = Promise.allSettled([update]);
-  return update;
-}
-
-/** The task that background fetch runs. */
-export async function checkForAlerts(): Promise<void> {
-  const userId = useAuthStore.getState().account?.id;
-  if (userId) await updateAlerts(userId, await fetchTasks());
+  return runSerially(() => applyTaskList(userId, taskList));
 }

@@ -1,6 +1,7 @@
 import { nanoid } from 'nanoid/non-secure';
 import { getAdapters } from '@/adapters/registry';
 import type { LocalFile } from '@/adapters/types';
+import { createSerialRunner } from '@/utils/createSerialRunner';
 import { queryClient } from './queryClient';
 import type { WorkReportInput } from './workReportService';
 
@@ -20,7 +21,7 @@ export interface QueuedReport extends ReportDraft {
 }
 
 /** Serialises the read-modify-write cycles of the form and the replay. */
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const runSerially = createSerialRunner();
 
 /** Each account has its own queue, which survives signing out. */
 function getStorageKey(userId: string): string {
@@ -34,7 +35,7 @@ export function getQueueQueryKey(userId: string): string[] {
 /** Returns the reports in the order in which they were written. */
 export async function readQueue(userId: string): Promise<QueuedReport[]> {
   const { storage, fileSystem } = getAdapters();
-  const reports = JSON.parse((await storage.getItem(getStorageKey(userId))) ?? '[]') as QueuedReport[];
+  const reports: QueuedReport[] = JSON.parse((await storage.getItem(getStorageKey(userId))) ?? '[]');
   return Promise.all(
     reports.map(async (report) => ({
       ...report,
@@ -45,7 +46,7 @@ export async function readQueue(userId: string): Promise<QueuedReport[]> {
 
 function updateQueue(userId: string, computeQueue: (reports: QueuedReport[]) => QueuedReport[]): Promise<void> {
   const { storage, fileSystem } = getAdapters();
-  const update = lastUpdate.then(async () => {
+  return runSerially(async () => {
     const previousReports = await readQueue(userId);
     const reports = computeQueue(previousReports);
     await storage.setItem(getStorageKey(userId), JSON.stringify(reports));
@@ -56,8 +57,6 @@ function updateQueue(userId: string, computeQueue: (reports: QueuedReport[]) => 
       if (photo && isRemoved) await fileSystem.deleteFile(photo);
     }
   });
-  lastUpdate = update.catch(() => undefined);
-  return update;
 }
 
 /** Resolves once the report and its photo are stored. It replaces the queued report with `replacedId`. */

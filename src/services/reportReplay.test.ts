@@ -1,7 +1,9 @@
 import { createAccount } from '@dev/jest/createAccount';
+import { createTaskList } from '@dev/jest/createTasks';
 import { startTestServices } from '@dev/jest/startTestServices';
 import { createProblem, stubApi, TIMEOUT } from '@dev/jest/stubApi';
 import { TEST_PHOTO } from '@dev/jest/testViews';
+import { runBackgroundSync } from './backgroundSync';
 import { enqueueReport, readQueue } from './reportQueue';
 import { replayReportQueue } from './reportReplay';
 import { endSession, startSession } from './session';
@@ -27,6 +29,16 @@ test('reports are sent in the order in which they were written', async () => {
 
   expect(listSubmittedDates(api)).toEqual(['2027-06-02', '2027-06-01']);
   expect(await readQueue(USER_ID)).toEqual([]);
+});
+
+test('background fetch sends the waiting reports', async () => {
+  await startTestServices();
+  const api = stubApi({ 'GET /tasks': createTaskList([]), [SUBMIT_ROUTE]: {} });
+  await enqueueDay('2027-06-01');
+
+  await runBackgroundSync();
+
+  expect(listSubmittedDates(api)).toEqual(['2027-06-01']);
 });
 
 test('a timeout keeps the later reports waiting', async () => {

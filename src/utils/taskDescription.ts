@@ -29,6 +29,7 @@ function getJobDetail(task: JobTask, equipment: string, t: TFunction): string {
   if (task.type === 'answerOffer') return t('tasks.answerBy', { time: formatTime(task.lapsesAt) });
   if (task.type === 'pickAnotherUnit') return t(`tasks.pickReasons.${task.reason}`);
   if (task.type === 'fileGuarantee') return formatDaysLeft(task.daysLeft, t);
+  if (task.type === 'reviewWorkPhoto') return formatDate(task.date, getLanguage());
   return 'firstDate' in task ? `${formatReportDates(task.firstDate, task.dayCount, t)} · ${equipment}` : equipment;
 }
 
@@ -44,6 +45,8 @@ function getJobPath(task: JobTask): string {
     case 'answerRevision':
     case 'fileGuarantee':
       return `dispatches/${task.dispatchId}`;
+    case 'reviewWorkPhoto':
+      return `work-photos/${task.fileKey}`;
     case 'confirmReports':
       return `dispatches/${task.dispatchId}/reports`;
     case 'writeReports':

@@ -12,8 +12,9 @@ export const tasks = {
     writeReports: 'Write work report',
     correctReports: 'Correct returned report',
     confirmReports: 'Confirm work report',
+    reviewWorkPhoto: 'Check site photo for an ID number',
     fileGuarantee: 'File for the guarantee',
-    reviewQualDoc: 'Cover ID number: {{document}}',
+    reviewQualDoc: 'Hide ID number: {{document}}',
     renewQualDoc: 'Renew: {{document}}',
   },
   pickReasons: {

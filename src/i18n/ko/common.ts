@@ -89,7 +89,7 @@ export const common: Translation<typeof englishCommon> = {
     dump: '1종 대형 운전면허',
     other: '건설기계조종사면허',
   },
-  roles: { requester: '현장 관리자', supplier: '장비 사업자', approver: '결재자' },
+  roles: { requester: '현장 관리자', supplier: '장비 업체', approver: '결재자' },
   verification: { pending: '서류 대기', verified: '검증 완료', rejected: '반려', expired: '기한 만료' },
   qualDocTypes: {
     registration: '등록증',
@@ -100,7 +100,7 @@ export const common: Translation<typeof englishCommon> = {
     idCard: '신분증',
   },
   generatedDocTypes: {
-    rentalContract: '임대차 계약서',
+    rentalContract: '임대차계약서',
     workPlan: '작업계획서',
     workReport: '작업일보',
     realNameCard: '장비 실명제 카드',

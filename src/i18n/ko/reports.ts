@@ -21,7 +21,10 @@ export const reports: Translation<typeof english> = {
   retakePhoto: '다시 촬영',
   library: '앨범',
   removePhoto: '사진 삭제',
-  photoWithheld: '주민등록번호가 보일 수 있어 사진을 가렸어요.',
+  photoWithheld: '주민번호가 보일 수 있어 사진을 가렸어요.',
+  photoNeedsReview: '주민번호가 보일 수 있어 현장에 사진이 아직 안 보여요',
+  reviewPhoto: '사진 확인',
+  lockedNotice: '현장에서 확인한 일보라 고칠 수 없어요',
   offlineHint: '신호가 없어도 연결되면 자동으로 보내요.',
   submit: '일보 제출',
   submitHours: '일보 제출 · {{hours}}시간',
@@ -62,7 +65,7 @@ export const reports: Translation<typeof english> = {
 
   errors: {
     reportExists: '이 날짜의 작업일보가 이미 있어요.',
-    dateOutsideHire: '사용 기간에 없는 날짜예요.',
+    dateOutsideHire: '작업 기간에 없는 날짜예요.',
     photoUnavailable: '사진을 첨부하지 못했어요. 다시 넣어 주세요.',
     hoursOnUnworkedDay: '미작업일에는 시간을 적을 수 없어요.',
   },

@@ -6,10 +6,10 @@ export const sharing: Translation<typeof english> = {
   downloadAll: '모두 받기',
   showMore: '더 보기',
   bundleTitle: '배차 서류',
-  groups: { equipment: '장비 서류', operator: '조종사 서류', job: '작업 서류' },
+  groups: { equipment: '장비 서류', operator: '조종사 서류', job: '현장 서류' },
   channels: { kakao: '카카오톡', email: '이메일', other: '다른 앱' },
 
-  viewer: { loading: '문서를 여는 중', page: '{{pageCount}}쪽 중 {{pageNumber}}쪽' },
+  viewer: { loading: '서류를 여는 중', page: '{{pageCount}}쪽 중 {{pageNumber}}쪽' },
 
   qualDocs: {
     title: '자격 서류',
@@ -19,7 +19,7 @@ export const sharing: Translation<typeof english> = {
     cancelled: '배차가 취소되어 자격 서류를 볼 수 없어요.',
     expired: '작업이 끝난 지 3년이 지나 자격 서류를 볼 수 없어요.',
     withheld: '아직 받을 수 없는 서류: {{names}}',
-    withheldDetail: '장비 사업자가 내 장비에서 주민등록번호를 가리면 받을 수 있어요.',
+    withheldDetail: '장비 업체가 내 장비에서 주민번호를 가리면 받을 수 있어요.',
   },
 
   sheet: {
@@ -27,15 +27,15 @@ export const sharing: Translation<typeof english> = {
     channel: '보내는 방법',
     recipient: '받는 사람 이메일',
     hints: {
-      kakao: '이어서 열리는 목록에서 카카오톡을 골라 주세요. 주민등록번호는 가려서 보내요.',
-      email: '링크로 보내요. 주민등록번호는 가려져 있어요.',
+      kakao: '이어서 열리는 목록에서 카카오톡을 골라 주세요. 주민번호는 가려서 보내요.',
+      email: '링크로 보내요. 주민번호는 가려져 있어요.',
     },
     submit: { kakao_other: '서류 {{count}}건 PDF로 보내기', email_other: '서류 {{count}}건 링크 보내기' },
     chooseDocuments: '보낼 서류를 골라 주세요',
     queued: '이메일을 곧 보내요',
     shared: '공유 기록에 남겼어요',
     confirmTitle: '카카오톡으로 보내셨나요?',
-    confirmMessage: '휴대전화가 전송 결과를 알려 주지 않아요. 보내셨다면 공유 기록에 남길게요.',
+    confirmMessage: '휴대폰가 전송 결과를 알려 주지 않아요. 보내셨다면 공유 기록에 남길게요.',
     confirmSent: '네, 보냈어요',
     confirmNotSent: '아니요',
   },
@@ -70,7 +70,7 @@ export const sharing: Translation<typeof english> = {
   },
 
   errors: {
-    fileNeedsReview: '올린 사람이 주민등록번호를 가린 뒤에 열 수 있어요.',
+    fileNeedsReview: '올린 사람이 주민번호를 가린 뒤에 열 수 있어요.',
     qualDocAccessEnded: '이 배차의 자격 서류는 더 이상 받을 수 없어요.',
     documentNotRendered: '아직 만들고 있는 서류가 있어요. 잠시 후 다시 시도해 주세요.',
   },

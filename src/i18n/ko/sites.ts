@@ -21,7 +21,7 @@ export const sites: Translation<typeof english> = {
   contract: '계약서에 들어갈 정보',
   clientName: '발주자',
   guaranteeType: '대여대금 지급보증',
-  guaranteeHint: '장비 사업자는 계약 후 15일 안에 보증기관에 계약서를 내야 해요.',
+  guaranteeHint: '장비 업체는 계약 후 15일 안에 보증기관에 계약서를 내야 해요.',
   guarantor: '보증기관',
   guaranteeNo: '보증서 번호',
   saved: '현장을 저장했어요',

@@ -29,6 +29,7 @@ const APPEARANCES: Record<Task['type'], { icon: LucideIcon; tone: Tone }> = {
   writeReports: { icon: ClipboardPen, tone: 'info' },
   correctReports: { icon: Undo2, tone: 'error' },
   confirmReports: { icon: ClipboardCheck, tone: 'info' },
+  reviewWorkPhoto: { icon: EyeOff, tone: 'warning' },
   fileGuarantee: { icon: ShieldCheck, tone: 'success' },
   reviewQualDoc: { icon: EyeOff, tone: 'error' },
   renewQualDoc: { icon: CalendarClock, tone: 'warning' },

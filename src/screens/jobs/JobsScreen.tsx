@@ -8,7 +8,7 @@ import { SegmentedTabs, type Segment } from '@/components/common/SegmentedTabs';
 import { TitleHeader } from '@/components/common/TitleHeader';
 import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useOffers } from '@/hooks/useOffers';
+import { useOpenOfferCount } from '@/hooks/useOffers';
 import type { TabScreenProps } from '@/navigation/types';
 import { DispatchList } from '@/screens/dispatches/DispatchList';
 import { OfferList } from '@/screens/offers/OfferList';
@@ -21,7 +21,7 @@ export function JobsScreen({ navigation, route }: TabScreenProps<'Jobs'>): React
   const { t } = useTranslation();
   const { roles } = useCurrentUser();
   const isSupplier = roles.includes('supplier');
-  const openOffers = useOffers('open', { enabled: isSupplier });
+  const openOfferCount = useOpenOfferCount({ enabled: isSupplier });
 
   const names: SegmentName[] = [];
   if (roles.includes('requester')) names.push('requests');
@@ -31,7 +31,7 @@ export function JobsScreen({ navigation, route }: TabScreenProps<'Jobs'>): React
   const segments: Segment<SegmentName>[] = names.map((name) => ({
     value: name,
     label: t(`requests.segments.${name}`),
-    count: name === 'offers' ? openOffers.data?.length : undefined,
+    count: name === 'offers' ? openOfferCount : undefined,
   }));
   const SelectedList = SEGMENT_LISTS[selectedName];
 

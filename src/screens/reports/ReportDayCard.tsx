@@ -12,6 +12,7 @@ import { ReportBadge } from './ReportBadge';
 import type { ReportDay } from './reportDays';
 import { ReportProblem } from './ReportProblem';
 import { useReportSummary } from './useReportSummary';
+import { WithheldPhotoNotice } from './WithheldPhotoNotice';
 
 interface ReportDayCardProps {
   day: ReportDay;
@@ -70,6 +71,7 @@ export function ReportDayCard({ day, onPress, selection }: ReportDayCardProps): 
         )}
       </View>
       <ReportProblem day={day} flush />
+      {day.report && <WithheldPhotoNotice report={day.report} />}
     </Card>
   );
 }

@@ -97,7 +97,7 @@ export function ReportsTab({ dispatch }: { dispatch: Schema<'Dispatch'> }): Reac
         empty={<EmptyView illustration="documents" title={t('reports.notStartedTitle')} message={emptyMessage} />}
       />
       {renderFooter()}
-      {sheet && <ReportSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}
+      {sheet && <ReportSheet key={sheet.report.id} {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />}
     </>
   );
 }

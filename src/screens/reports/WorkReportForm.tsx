@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/common/ActionFooter';
 import { InlineError } from '@/components/common/InlineError';
+import { NoticeRow } from '@/components/common/NoticeRow';
 import { ChipField } from '@/components/form/ChipField';
 import { DateField } from '@/components/form/DateField';
 import { FormBody } from '@/components/form/FormScreen';
@@ -35,15 +37,22 @@ interface WorkReportFormProps {
   getDay: (date: string) => ReportDay;
 }
 
+/** `hours` is HH:mm-HH:mm. */
+function isNightShift(hours: string): boolean {
+  const [startTime = '', endTime = ''] = hours.split('-');
+  return endTime < startTime;
+}
+
 export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: WorkReportFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showSnackbar } = useOverlay();
   const isOnline = useIsOnline();
   const enqueueReport = useEnqueueReport();
-  // Fixed when the form opens, so that a correction replaces only the version that the supplier saw.
-  const [editedDay] = useState(() => getDay(initialDate));
-  const form = useForm({ defaultValues: getInitialValues(editedDay) });
+  const [editedDate] = useState(initialDate);
+  // The form opens from the cache, which may lack the day's report, so untouched fields follow the refetched list.
+  const editedDay = getDay(editedDate);
+  const form = useForm({ values: getInitialValues(editedDay), resetOptions: { keepDirtyValues: true } });
   const { control } = form;
   const [date, dayType, hours, overtime] = useWatch({ control, name: ['date', 'dayType', 'hours', 'overtime'] });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
@@ -54,11 +63,11 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
     navigation.goBack();
   }
 
-  /** The server's answer can be days away, so the mistakes that the controls allow are caught here. */
+  /** A queued report can reach the server days later, so the errors that the controls allow are checked here. */
   function listFieldErrors(values: ReportFormValues): FieldError[] {
     const errors: FieldError[] = [];
     const limit = LIMITS.maxReportDescriptionLength;
-    if (values.date !== editedDay.date && getDay(values.date).status !== 'missing') {
+    if (values.date !== editedDate && getDay(values.date).status !== 'missing') {
       errors.push({ field: 'date', code: 'reportExists' });
     }
     if (values.description.trim() === '') errors.push({ field: 'description', code: 'required' });
@@ -69,7 +78,7 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
     const fieldErrors = listFieldErrors(values);
     if (fieldErrors.length > 0) throw new ApiError('validationFailed', { fieldErrors });
-    await enqueueReport(createDraft(dispatch, values, editedDay.report?.version), editedDay.queuedReport?.id);
+    await enqueueReport(createDraft(dispatch, values, getDay(values.date).report?.version), editedDay.queuedReport?.id);
     showSnackbar(
       isOnline
         ? { variant: 'success', message: t('reports.queuedOnline') }
@@ -80,8 +89,8 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
 
   function suggestHours(): void {
     const selectedDayType = form.getValues('dayType');
-    form.setValue('hours', DEFAULT_HOURS[selectedDayType]);
-    if (selectedDayType === 'notWorked') form.setValue('overtime', 0);
+    form.setValue('hours', DEFAULT_HOURS[selectedDayType], { shouldDirty: true });
+    if (selectedDayType === 'notWorked') form.setValue('overtime', 0, { shouldDirty: true });
   }
 
   const submitLabel = isWorked ? t('reports.submitHours', { hours: hours + overtime }) : t('reports.submit');
@@ -92,19 +101,20 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
       footer={
         <ActionFooter
           hint={{ icon: CloudUpload, text: t('reports.offlineHint') }}
-          primary={{ label: submitLabel, loading: isSubmitting, onPress: submit }}
+          primary={{ label: submitLabel, loading: isSubmitting, disabled: editedDay.status === 'confirmed', onPress: submit }}
         >
           <InlineError message={errorMessage} />
         </ActionFooter>
       }
     >
       <HireSummary dispatch={dispatch} date={date} />
-      <ReportProblem day={getDay(editedDay.date)} />
+      <ReportProblem day={editedDay} />
+      {editedDay.status === 'confirmed' && <NoticeRow tone="neutral" icon={Lock} text={t('reports.lockedNotice')} />}
       <DateField
         control={control}
         name="date"
         label={t('reports.date')}
-        hint={t('reports.dateHint')}
+        hint={isNightShift(dispatch.terms.hire.hours) ? t('reports.dateHint') : undefined}
         minimumDate={dispatch.startDate}
         maximumDate={maximumDate}
         disabled={editedDay.report !== undefined}

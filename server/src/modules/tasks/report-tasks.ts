@@ -39,6 +39,19 @@ export function listConfirmationTasks({ db, user }: TaskQuery): Promise<Task[]> 
   return listTasksByReportStatus(dispatches, 'submitted', 'confirmReports');
 }
 
+/** One task per work photo that is withheld from the requester until the supplier masks it. */
+export async function listPhotoReviewTasks({ db, user }: TaskQuery): Promise<Task[]> {
+  const rows = await selectDispatches(db)
+    .innerJoin('workReports', 'workReports.dispatchId', 'dispatches.id')
+    .innerJoin('files', 'files.key', 'workReports.photoKey')
+    .select(['files.key as fileKey', 'workReports.date'])
+    .where('supplierId', '=', user.id)
+    .where((builder) => builder.and({ maskStatus: 'needsReview', contentDeletedAt: null }))
+    .orderBy('workReports.date')
+    .execute();
+  return rows.map((row) => ({ ...row, type: 'reviewWorkPhoto', id: `reviewWorkPhoto:${row.fileKey}` }));
+}
+
 /** One task per dispatch, for its hire dates up to today that have no report. */
 export async function listMissingReportTasks({ db, user, today }: TaskQuery): Promise<Task[]> {
   const earliestDate = addCalendarDays(today, -MISSING_REPORT_LOOKBACK_DAYS);

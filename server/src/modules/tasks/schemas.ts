@@ -35,6 +35,7 @@ const taskSchema = z
       firstDate: z.iso.date(),
       dayCount: z.int(),
     }),
+    z.object({ type: z.literal('reviewWorkPhoto'), ...jobShape, fileKey: z.uuid(), date: z.iso.date() }),
     z.object({ type: z.literal('fileGuarantee'), ...jobShape, dispatchId: z.uuid(), daysLeft: z.int() }),
     z.object({ type: z.literal('reviewQualDoc'), ...qualDocShape }),
     z.object({

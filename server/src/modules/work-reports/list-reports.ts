@@ -16,7 +16,7 @@ async function selectReports(
     .selectFrom('workReports')
     .leftJoin('files', 'files.key', 'workReports.photoKey')
     .selectAll('workReports')
-    .select('files.maskStatus')
+    .select(['files.maskStatus', 'files.contentDeletedAt'])
     .select(({ selectFrom }) =>
       selectFrom('generatedDocs')
         .select('id')
@@ -28,12 +28,12 @@ async function selectReports(
     .where((builder) => builder.and(filter))
     .orderBy('date', 'desc')
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    isPhotoWithheld: row.maskStatus === 'needsReview',
-    confirmedByRequester: row.status === 'confirmed',
-    allowedActions: listAllowedActions(WORK_REPORT_MACHINE, row.status, actors),
-  }));
+  return rows.map((row) => {
+    const isPhotoWithheld = row.maskStatus === 'needsReview';
+    const allowedActions: WorkReport['allowedActions'] = listAllowedActions(WORK_REPORT_MACHINE, row.status, actors);
+    if (isPhotoWithheld && !row.contentDeletedAt && actors.includes('supplier')) allowedActions.push('reviewPhoto');
+    return { ...row, isPhotoWithheld, confirmedByRequester: row.status === 'confirmed', allowedActions };
+  });
 }
 
 /** The caller has already checked access to the report's dispatch. */

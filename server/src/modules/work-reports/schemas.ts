@@ -60,7 +60,7 @@ export const workReportSchema = z
     submittedAt: z.date(),
     confirmedAt: z.date().nullable(),
     documentId: z.uuid().nullable(),
-    allowedActions: z.array(z.enum(['correct', 'confirm', 'return'])),
+    allowedActions: z.array(z.enum(['correct', 'confirm', 'return', 'reviewPhoto'])),
   })
   .meta({ id: 'WorkReport' });
 export type WorkReport = z.infer<typeof workReportSchema>;

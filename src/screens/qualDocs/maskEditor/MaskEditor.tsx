@@ -23,7 +23,7 @@ interface MaskEditorProps {
   file: UploadedFile;
   subtitle: string;
   initialPageIndex: number;
-  onRetake: () => void;
+  onRetake?: () => void;
   /** Called on leaving, whether or not the file was changed. */
   onClose: () => void;
 }
@@ -95,7 +95,7 @@ export function MaskEditor({ file, subtitle, initialPageIndex, onRetake, onClose
         subtitle={subtitle}
         onBack={() => void closeEditor()}
         trailing={
-          task === 'review' && (
+          task === 'review' && onRetake && (
             <IconButton icon={Camera} color="onInverse" label={t('fleet.document.retake')} onPress={onRetake} />
           )
         }
