@@ -12,9 +12,9 @@ import {
   cancelDispatch,
   declineRevision,
   finishDispatchEarly,
-  getDispatch,
-  listDispatches,
-  listReplacementOperators,
+  fetchDispatch,
+  fetchDispatches,
+  fetchReplacementOperators,
   proposeRevision,
   retryDocuments,
   updateWorkDetails,
@@ -40,7 +40,7 @@ const PREFETCH_STALE_TIME_MS = 10 * 60 * 1000;
 function getDispatchQueryOptions(dispatchId: string): FetchQueryOptions<Dispatch> {
   return {
     queryKey: ['dispatches', dispatchId],
-    queryFn: ({ signal }) => getDispatch(dispatchId, signal),
+    queryFn: ({ signal }) => fetchDispatch(dispatchId, signal),
     meta: { persist: true },
   };
 }
@@ -55,7 +55,7 @@ export function useDispatch(dispatchId: string): UseQueryResult<Dispatch> {
 export function useDispatches(status?: DispatchStatus, { enabled = true } = {}): PagedQuery<DispatchSummary> {
   return usePagedQuery({
     queryKey: ['dispatchList', status ?? 'all'],
-    fetchPage: (cursor, signal) => listDispatches({ status, cursor }, signal),
+    fetchPage: (cursor, signal) => fetchDispatches({ status, cursor }, signal),
     enabled,
     meta: { persist: true },
   });
@@ -111,7 +111,7 @@ export function useDocumentRetry(dispatchId: string): Action {
 export function useReplacementOperators(dispatchId: string): UseQueryResult<ReplacementOperator[]> {
   return useQuery({
     queryKey: ['dispatches', dispatchId, 'replacementOperators'],
-    queryFn: ({ signal }) => listReplacementOperators(dispatchId, signal),
+    queryFn: ({ signal }) => fetchReplacementOperators(dispatchId, signal),
   });
 }
 

@@ -1,8 +1,8 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import {
   approveDocument,
-  getDocument,
-  listApprovals,
+  fetchDocument,
+  fetchApprovals,
   reissueDocument,
   rejectDocument,
   requestApproval,
@@ -18,7 +18,7 @@ import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 export function useDocument(documentId: string): UseQueryResult<GeneratedDoc> {
   return useQuery({
     queryKey: ['documents', documentId],
-    queryFn: ({ signal }) => getDocument(documentId, signal),
+    queryFn: ({ signal }) => fetchDocument(documentId, signal),
     refetchInterval: ({ state }) => (state.data?.fileKey === null && !state.error ? RENDERING_POLL_INTERVAL_MS : false),
   });
 }
@@ -26,7 +26,7 @@ export function useDocument(documentId: string): UseQueryResult<GeneratedDoc> {
 export function useApprovals(approval: ApprovalFilter): PagedQuery<ApprovalRequest> {
   return usePagedQuery({
     queryKey: ['approvals', approval],
-    fetchPage: (cursor, signal) => listApprovals({ approval, cursor }, signal),
+    fetchPage: (cursor, signal) => fetchApprovals({ approval, cursor }, signal),
     meta: { persist: true },
   });
 }

@@ -35,7 +35,7 @@ export function useOpenOfferCount(options: { enabled: boolean }): number | undef
   const { data: offers, hasNextPage } = useOffers('open', options);
   const { data: taskList } = useTasks();
   if (!hasNextPage || !taskList) return offers?.length;
-  return taskList.items.filter(({ type }) => type === 'answerOffer').length;
+  return Math.max(offers?.length ?? 0, taskList.items.filter(({ type }) => type === 'answerOffer').length);
 }
 
 export function useOffer(id: string): UseQueryResult<Offer> {

@@ -1,9 +1,9 @@
 import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
-  getDispatchFiles,
-  listQualDocDownloads,
-  listShareLogs,
+  fetchDispatchFiles,
+  fetchQualDocDownloads,
+  fetchShareLogs,
   revokeLink,
   shareDocuments,
   type DispatchFiles,
@@ -19,7 +19,7 @@ const DELIVERY_POLL_INTERVAL_MS = 5000;
 export function useDispatchFiles(dispatchId: string): UseQueryResult<DispatchFiles> {
   return useQuery({
     queryKey: ['dispatches', dispatchId, 'files'],
-    queryFn: ({ signal }) => getDispatchFiles(dispatchId, signal),
+    queryFn: ({ signal }) => fetchDispatchFiles(dispatchId, signal),
   });
 }
 
@@ -27,7 +27,7 @@ export function useDispatchFiles(dispatchId: string): UseQueryResult<DispatchFil
 export function useShareLogs(dispatchId: string): PagedQuery<ShareLog> {
   return usePagedQuery({
     queryKey: ['dispatches', dispatchId, 'shareLogs'],
-    fetchPage: (cursor, signal) => listShareLogs(dispatchId, cursor, signal),
+    fetchPage: (cursor, signal) => fetchShareLogs(dispatchId, cursor, signal),
     refetchInterval: ({ state }) => {
       const shareLogs = state.data?.pages.flatMap((page) => page.items) ?? [];
       return shareLogs.some(({ deliveryStatus }) => deliveryStatus === 'queued') && DELIVERY_POLL_INTERVAL_MS;
@@ -38,7 +38,7 @@ export function useShareLogs(dispatchId: string): PagedQuery<ShareLog> {
 export function useQualDocDownloads(dispatchId: string): PagedQuery<QualDocDownload> {
   return usePagedQuery({
     queryKey: ['dispatches', dispatchId, 'downloads'],
-    fetchPage: (cursor, signal) => listQualDocDownloads(dispatchId, cursor, signal),
+    fetchPage: (cursor, signal) => fetchQualDocDownloads(dispatchId, cursor, signal),
   });
 }
 

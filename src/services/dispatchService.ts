@@ -9,14 +9,14 @@ export type RevisionInput = RequestBody<'post', '/dispatches/{id}/revisions'>;
 export type WorkDetailsInput = RequestBody<'put', '/dispatches/{id}/work-details'>;
 export type ReplacementOperator = ResponseBody<'get', '/dispatches/{id}/replacement-operators'>['items'][number];
 
-export function listDispatches(
+export function fetchDispatches(
   query: { status?: DispatchStatus; cursor?: string },
   signal: AbortSignal,
 ): Promise<Page<DispatchSummary>> {
   return api.get('/dispatches', { query, signal });
 }
 
-export function getDispatch(id: string, signal: AbortSignal): Promise<Dispatch> {
+export function fetchDispatch(id: string, signal: AbortSignal): Promise<Dispatch> {
   return api.get('/dispatches/{id}', { path: { id }, signal });
 }
 
@@ -36,7 +36,7 @@ export function updateWorkDetails(id: string, body: WorkDetailsInput): Promise<D
   return api.put('/dispatches/{id}/work-details', { path: { id }, body });
 }
 
-export async function listReplacementOperators(id: string, signal: AbortSignal): Promise<ReplacementOperator[]> {
+export async function fetchReplacementOperators(id: string, signal: AbortSignal): Promise<ReplacementOperator[]> {
   return (await api.get('/dispatches/{id}/replacement-operators', { path: { id }, signal })).items;
 }
 

@@ -13,11 +13,11 @@ export interface ReviewedDocument {
   sha256: string;
 }
 
-export function getDocument(id: string, signal: AbortSignal): Promise<GeneratedDoc> {
+export function fetchDocument(id: string, signal: AbortSignal): Promise<GeneratedDoc> {
   return api.get('/documents/{id}', { path: { id }, signal });
 }
 
-export function listApprovals(
+export function fetchApprovals(
   query: { approval: ApprovalFilter; cursor?: string },
   signal: AbortSignal,
 ): Promise<Page<ApprovalRequest>> {

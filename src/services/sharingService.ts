@@ -9,15 +9,15 @@ export type QualDocDownload = Schema<'QualDocDownload'>;
 /** Both histories are sections of a longer screen, so they start short. */
 const HISTORY_PAGE_SIZE = 5;
 
-export function getDispatchFiles(id: string, signal: AbortSignal): Promise<DispatchFiles> {
+export function fetchDispatchFiles(id: string, signal: AbortSignal): Promise<DispatchFiles> {
   return api.get('/dispatches/{id}/files', { path: { id }, signal });
 }
 
-export function listShareLogs(id: string, cursor: string | undefined, signal: AbortSignal): Promise<Page<ShareLog>> {
+export function fetchShareLogs(id: string, cursor: string | undefined, signal: AbortSignal): Promise<Page<ShareLog>> {
   return api.get('/dispatches/{id}/share-logs', { path: { id }, query: { cursor, limit: HISTORY_PAGE_SIZE }, signal });
 }
 
-export function listQualDocDownloads(
+export function fetchQualDocDownloads(
   id: string,
   cursor: string | undefined,
   signal: AbortSignal,

@@ -32,7 +32,6 @@ export const dispatches = {
     qualDocExpires: '{{name}} expires on {{date}}, before the last day',
     qualDocExpired: '{{name}} expired on {{date}}',
     qualDocDetail: 'The dispatch continues. A renewal is added to it when the supplier uploads one.',
-    requestAgain: 'Request again',
   },
 
   cancel: {

@@ -37,7 +37,6 @@ export const tasks = {
     enabled: 'Alerts are on',
     denied: 'Alerts are off',
     deniedDetail: "You can turn them on in your phone's settings.",
-    openSettings: 'Open settings',
   },
   errors: {},
 };

@@ -35,7 +35,6 @@ export const dispatches: Translation<typeof english> = {
     qualDocExpires: '{{name}} 기한이 작업 종료 전인 {{date}}에 끝나요',
     qualDocExpired: '{{name}} 기한이 {{date}}에 끝났어요',
     qualDocDetail: '배차는 유지돼요. 장비 업체가 갱신한 서류를 올리면 이 배차에도 반영돼요.',
-    requestAgain: '다시 요청',
   },
 
   cancel: {

@@ -5,7 +5,7 @@ export const requests: Translation<typeof english> = {
   segments: { requests: '내 요청', offers: '받은 제안', dispatches: '배차 내역' },
   statements: '거래명세서',
   newRequest: '배차 요청',
-  requestAgain: '다시 요청하기',
+  requestAgain: '다시 요청',
   openDispatch: '배차 보기',
   ratePerDay: '일대 {{rate}}',
   kilometers: '{{distance}}km',

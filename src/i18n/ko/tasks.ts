@@ -39,7 +39,6 @@ export const tasks: Translation<typeof english> = {
     enabled: '알림을 켰어요',
     denied: '알림이 꺼져 있어요',
     deniedDetail: '휴대폰 설정에서 켤 수 있어요.',
-    openSettings: '설정 열기',
   },
   errors: {},
 };

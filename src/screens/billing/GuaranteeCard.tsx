@@ -10,8 +10,8 @@ import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { LabelValueRow } from '@/components/common/LabelValueRow';
 import { ListRow } from '@/components/common/ListRow';
+import { QuerySection } from '@/components/common/QuerySection';
 import { useGuarantee, useSetGuaranteeFiled } from '@/hooks/useGuarantee';
-import { QuerySection } from '@/screens/sharing/QuerySection';
 import type { Guarantee } from '@/services/guaranteeService';
 import { FilingNotice } from './FilingNotice';
 

@@ -1,16 +1,15 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/form/DateField';
-import { FieldRow } from '@/components/form/FieldRow';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { TimeRangeField } from '@/components/form/TimeRangeField';
 import { ToggleRow } from '@/components/form/ToggleRow';
+import { HireDateFields } from '@/components/offers/HireDateFields';
 import { TermsSection } from '@/components/offers/TermsSection';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useServerToday } from '@/hooks/useServerTime';
 import type { Dispatch, ReplacementOperator } from '@/services/dispatchService';
 import { addCalendarDays } from '@/utils/dates';
 import type { RevisionFormValues } from './revisionFormValues';
@@ -30,13 +29,12 @@ export function ExtensionField({ dispatch }: { dispatch: Dispatch }): ReactEleme
   );
 }
 
-export function OperatorField({
-  dispatch,
-  operators,
-}: {
+interface OperatorFieldProps {
   dispatch: Dispatch;
   operators: ReplacementOperator[];
-}): ReactElement {
+}
+
+export function OperatorField({ dispatch, operators }: OperatorFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { control } = useFormContext<RevisionFormValues>();
@@ -59,28 +57,10 @@ export function OperatorField({
 
 export function TermsFields({ dispatch }: { dispatch: Dispatch }): ReactElement {
   const { t } = useTranslation();
-  const today = useServerToday();
   const { control } = useFormContext<RevisionFormValues>();
-  const startDate = useWatch({ control, name: 'startDate' });
   return (
     <>
-      <FieldRow>
-        <DateField
-          control={control}
-          name="startDate"
-          label={t('requests.form.startDate')}
-          dateStyle="weekday"
-          minimumDate={today}
-          disabled={!dispatch.allowedActions.includes('changeStartDate')}
-        />
-        <DateField
-          control={control}
-          name="endDate"
-          label={t('requests.form.endDate')}
-          dateStyle="weekday"
-          minimumDate={startDate > today ? startDate : today}
-        />
-      </FieldRow>
+      <HireDateFields isStartDateLocked={!dispatch.allowedActions.includes('changeStartDate')} />
       <TimeRangeField control={control} name="hours" label={t('requests.terms.hours')} />
       <TextField control={control} name="dailyRate" type="won" label={t('common.dailyRate')} required />
       <ToggleRow control={control} name="signalman" icon={Flag} label={t('requests.form.signalman')} />

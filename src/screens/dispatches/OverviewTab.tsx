@@ -52,7 +52,7 @@ export function OverviewTab({ dispatch }: { dispatch: Dispatch }): ReactElement 
       {dispatch.allowedActions.includes('requestAgain') && (
         <ActionFooter
           primary={{
-            label: t('dispatches.overview.requestAgain'),
+            label: t('requests.requestAgain'),
             icon: RotateCcw,
             onPress: () => openNewRequest({ sourceRequestId: dispatch.requestId }),
           }}

@@ -25,7 +25,7 @@ export function FileButtons({ document, file }: { document: GeneratedDoc; file: 
           <ShareSheet
             dispatchId={document.dispatchId}
             document={{ id: document.id, title: file.title }}
-            isVisible={isSharing}
+            visible={isSharing}
             onClose={() => setIsSharing(false)}
           />
         </>

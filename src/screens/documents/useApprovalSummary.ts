@@ -10,7 +10,7 @@ interface ApprovalSummary extends StatusAppearance {
   detail: string;
 }
 
-/** Says where a document stands. An approver's decision comes first, because it never changes. */
+/** Describes a document's approval state. An approver's decision comes first, because it never changes. */
 export function useApprovalSummary(document: GeneratedDoc): ApprovalSummary {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();

@@ -22,7 +22,7 @@ export function AlertPrompt(): ReactElement | null {
     const shouldOpenSettings = await confirm({
       title: t('tasks.alerts.denied'),
       message: t('tasks.alerts.deniedDetail'),
-      confirmLabel: t('tasks.alerts.openSettings'),
+      confirmLabel: t('common.openSettings'),
       cancelLabel: t('tasks.alerts.dismiss'),
     });
     if (shouldOpenSettings) await linking.openSettings();

@@ -15,8 +15,9 @@ import { OfferTerms } from '@/components/offers/OfferTerms';
 import { useAcceptOffer, useOffer } from '@/hooks/useOffers';
 import type { ScreenProps } from '@/navigation/types';
 import type { Offer } from '@/services/offerService';
-import { OfferJobCard, RequesterCard } from './OfferFacts';
+import { OfferJobCard } from './OfferJobCard';
 import { OperatorChoice } from './OperatorChoice';
+import { RequesterCard } from './RequesterCard';
 import { useDeclineConfirmation } from './useDeclineConfirmation';
 
 /** The supplier's choice, else the operator that the offer names, else the first who is eligible. */

@@ -101,7 +101,12 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
       footer={
         <ActionFooter
           hint={{ icon: CloudUpload, text: t('reports.offlineHint') }}
-          primary={{ label: submitLabel, loading: isSubmitting, disabled: editedDay.status === 'confirmed', onPress: submit }}
+          primary={{
+            label: submitLabel,
+            loading: isSubmitting,
+            disabled: editedDay.status === 'confirmed',
+            onPress: submit,
+          }}
         >
           <InlineError message={errorMessage} />
         </ActionFooter>

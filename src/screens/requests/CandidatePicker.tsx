@@ -22,26 +22,30 @@ interface CandidatePickerProps {
   onRefresh: () => Promise<unknown>;
 }
 
-/** The unit that the user asked for comes first, because its turn by distance may be many pages down. */
-function movePreferredFirst(candidates: Candidate[], preferred: Candidate | null | undefined): Candidate[] {
-  if (!preferred) return candidates;
-  return [preferred, ...candidates.filter((candidate) => candidate.equipmentId !== preferred.equipmentId)];
+/** The unit that the user asked for comes first, because its position by distance may be on a later page. */
+function movePreferredFirst(candidates: Candidate[], preferredCandidate: Candidate | null | undefined): Candidate[] {
+  if (!preferredCandidate) return candidates;
+  return [
+    preferredCandidate,
+    ...candidates.filter((candidate) => candidate.equipmentId !== preferredCandidate.equipmentId),
+  ];
 }
 
 /** The content of an open request: its candidates, and the footer that sends one an offer. */
 export function CandidatePicker({ request, onRefresh }: CandidatePickerProps): ReactElement {
   const { t } = useTranslation();
-  const preferred = request.preferredUnit?.candidate;
+  const preferredCandidate = request.preferredUnit?.candidate;
   const [hideLabelled, setHideLabelled] = useState(false);
-  const [picked, setPicked] = useState(preferred);
+  const [pickedCandidate, setPickedCandidate] = useState(preferredCandidate);
   const [pickedRadiusKm, setPickedRadiusKm] = useState<number>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const query = useCandidates(request, hideLabelled);
   const widenRadius = useWidenRadius(request.id);
 
-  const candidates = query.data && movePreferredFirst(query.data, preferred);
-  const selected = candidates?.find(
-    ({ equipmentId, allowedActions }) => equipmentId === picked?.equipmentId && allowedActions.includes('sendOffer'),
+  const candidates = query.data && movePreferredFirst(query.data, preferredCandidate);
+  const selectedCandidate = candidates?.find(
+    ({ equipmentId, allowedActions }) =>
+      equipmentId === pickedCandidate?.equipmentId && allowedActions.includes('sendOffer'),
   );
   const hasNoMatches = candidates?.length === 0 && !hideLabelled;
   const radiusKm = request.widerRadiiKm.find((value) => value === pickedRadiusKm) ?? request.widerRadiiKm[0];
@@ -53,13 +57,13 @@ export function CandidatePicker({ request, onRefresh }: CandidatePickerProps): R
       return <ActionFooter primary={{ label, icon: Radar, onPress, loading: widenRadius.isPending }} />;
     }
     if (!candidates?.length) return null;
-    const label = selected
-      ? t('requests.candidates.sendTo', { name: selected.supplierName })
+    const label = selectedCandidate
+      ? t('requests.candidates.sendTo', { name: selectedCandidate.supplierName })
       : t('requests.candidates.pickUnit');
     return (
       <ActionFooter
         hint={{ icon: Timer, text: t('requests.candidates.replyHint') }}
-        primary={{ label, icon: Send, disabled: !selected, onPress: () => setIsSheetOpen(true) }}
+        primary={{ label, icon: Send, disabled: !selectedCandidate, onPress: () => setIsSheetOpen(true) }}
       />
     );
   }
@@ -69,7 +73,7 @@ export function CandidatePicker({ request, onRefresh }: CandidatePickerProps): R
       <PagedList
         query={{ ...query, data: candidates, refetch: () => Promise.all([onRefresh(), query.refetch()]) }}
         getKey={(candidate) => candidate.equipmentId}
-        extraData={selected}
+        extraData={selectedCandidate}
         header={
           <View style={styles.header}>
             <RequestOverview request={request} />
@@ -91,9 +95,9 @@ export function CandidatePicker({ request, onRefresh }: CandidatePickerProps): R
             candidate={candidate}
             offeredRate={request.offeredRate}
             lastOffer={request.offers.find((offer) => offer.equipmentId === candidate.equipmentId)}
-            isPreferred={candidate === preferred}
-            isSelected={candidate === selected}
-            onSelect={() => setPicked(candidate)}
+            isPreferred={candidate === preferredCandidate}
+            isSelected={candidate === selectedCandidate}
+            onSelect={() => setPickedCandidate(candidate)}
           />
         )}
         empty={
@@ -109,14 +113,14 @@ export function CandidatePicker({ request, onRefresh }: CandidatePickerProps): R
         }
       />
       {renderFooter()}
-      {/* If a refusal removes the unit from the list, the sheet stays open on `picked` to show the reason. */}
-      {picked && (
+      {/* If a refusal removes the unit from the list, the sheet stays open on `pickedCandidate` to show the reason. */}
+      {pickedCandidate && (
         <SendOfferSheet
-          key={picked.equipmentId}
+          key={pickedCandidate.equipmentId}
           visible={isSheetOpen}
           onClose={() => setIsSheetOpen(false)}
           request={request}
-          candidate={selected ?? picked}
+          candidate={selectedCandidate ?? pickedCandidate}
         />
       )}
     </>

@@ -14,25 +14,25 @@ import { RequestForm } from './RequestForm';
 
 export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'>): ReactElement {
   const { t } = useTranslation();
-  const draftQuery = route.params ?? {};
-  const draft = useRequestDraft(draftQuery);
-  const sites = useSites();
+  const draftParameters = route.params ?? {};
+  const draftQuery = useRequestDraft(draftParameters);
+  const sitesQuery = useSites();
 
   function renderContent(): ReactElement {
-    if (!draft.data || !sites.data) {
+    if (!draftQuery.data || !sitesQuery.data) {
       return (
         <ScrollContent>
           <QueryPlaceholder
-            query={draft.data ? sites : draft}
+            query={draftQuery.data ? sitesQuery : draftQuery}
             skeleton={<SkeletonPage blockHeights={[60, 168, 60, 60, 60]} />}
           />
         </ScrollContent>
       );
     }
-    if (!draft.data.siteId) {
+    if (!draftQuery.data.siteId) {
       const addSite = (): void => navigation.navigate('SiteForm');
       return (
-        <ScrollContent onRefresh={draft.refetch}>
+        <ScrollContent onRefresh={draftQuery.refetch}>
           <EmptyView
             illustration="sites"
             title={t('requests.form.noSitesTitle')}
@@ -43,8 +43,8 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
     }
     return (
       <RequestForm
-        draft={draft.data}
-        draftQuery={draftQuery}
+        draft={draftQuery.data}
+        draftParameters={draftParameters}
         onCreated={(requestId) => navigation.replace('RequestDetail', { requestId })}
       />
     );

@@ -9,7 +9,6 @@ import { ActionFooter } from '@/components/common/ActionFooter';
 import { InlineError } from '@/components/common/InlineError';
 import { NoticeRow } from '@/components/common/NoticeRow';
 import { CapacityField } from '@/components/form/CapacityField';
-import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormBody } from '@/components/form/FormScreen';
 import { KindSelector } from '@/components/form/KindSelector';
@@ -17,6 +16,7 @@ import { TextField } from '@/components/form/TextField';
 import { TimeRangeField } from '@/components/form/TimeRangeField';
 import { ToggleRow } from '@/components/form/ToggleRow';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { HireDateFields } from '@/components/offers/HireDateFields';
 import { TermsSection } from '@/components/offers/TermsSection';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
@@ -33,11 +33,11 @@ import { useRememberedTerms } from './useRememberedTerms';
 
 interface RequestFormProps {
   draft: RequestDraft;
-  draftQuery: DraftQuery;
+  draftParameters: DraftQuery;
   onCreated: (requestId: string) => void;
 }
 
-export function RequestForm({ draft, draftQuery, onCreated }: RequestFormProps): ReactElement {
+export function RequestForm({ draft, draftParameters, onCreated }: RequestFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatWon } = useFormatters();
   const isOnline = useIsOnline();
@@ -49,7 +49,7 @@ export function RequestForm({ draft, draftQuery, onCreated }: RequestFormProps):
     name: ['siteId', 'kind', 'startDate', 'endDate', 'offeredRate'],
   });
   const [pickedSiteId, setPickedSiteId] = useState<string>();
-  useRememberedTerms(form, { ...draftQuery, siteId: pickedSiteId });
+  useRememberedTerms(form, { ...draftParameters, siteId: pickedSiteId });
   const preferredUnit = kind === draft.kind ? draft.preferredUnit : null;
   const dayCount = countDays(startDate, endDate);
 
@@ -68,10 +68,6 @@ export function RequestForm({ draft, draftQuery, onCreated }: RequestFormProps):
   function resetKindDefaults(): void {
     form.setValue('capacity', null);
     if (!form.getFieldState('signalman').isDirty) form.setValue('signalman', form.getValues('kind') === 'crane');
-  }
-
-  function keepEndDateInOrder(newStartDate: string): void {
-    if (endDate < newStartDate) form.setValue('endDate', newStartDate);
   }
 
   const footer = (
@@ -94,51 +90,35 @@ export function RequestForm({ draft, draftQuery, onCreated }: RequestFormProps):
   );
 
   return (
-    <FormBody footer={footer}>
-      {draft.isPreferredUnitUnlisted && (
-        <NoticeRow
-          tone="warning"
-          icon={TriangleAlert}
-          text={t('requests.form.unitUnlistedTitle')}
-          detail={t('requests.form.unitUnlistedHint')}
-        />
-      )}
-      {preferredUnit && <PreferredUnitNotice unit={preferredUnit} query={{ siteId, startDate, endDate }} />}
-      <SiteField control={control} onSelect={setPickedSiteId} />
-      <KindSelector control={control} name="kind" label={t('common.kind')} required onSelect={resetKindDefaults} />
-      <FieldRow>
-        <DateField
+    <FormProvider {...form}>
+      <FormBody footer={footer}>
+        {draft.isPreferredUnitUnlisted && (
+          <NoticeRow
+            tone="warning"
+            icon={TriangleAlert}
+            text={t('requests.form.unitUnlistedTitle')}
+            detail={t('requests.form.unitUnlistedHint')}
+          />
+        )}
+        {preferredUnit && <PreferredUnitNotice unit={preferredUnit} query={{ siteId, startDate, endDate }} />}
+        <SiteField onSelect={setPickedSiteId} />
+        <KindSelector control={control} name="kind" label={t('common.kind')} required onSelect={resetKindDefaults} />
+        <HireDateFields />
+        <FieldRow>
+          <CapacityField control={control} name="capacity" label={t('common.capacity')} kind={kind} required />
+          <TimeRangeField control={control} name="hours" label={t('requests.terms.hours')} />
+        </FieldRow>
+        <TextField control={control} name="offeredRate" type="won" label={t('requests.form.offeredRate')} required />
+        <ToggleRow
           control={control}
-          name="startDate"
-          label={t('requests.form.startDate')}
-          dateStyle="weekday"
-          minimumDate={today}
-          onSelect={keepEndDateInOrder}
+          name="signalman"
+          icon={Flag}
+          label={t('requests.form.signalman')}
+          description={t('requests.form.signalmanHint')}
         />
-        <DateField
-          control={control}
-          name="endDate"
-          label={t('requests.form.endDate')}
-          dateStyle="weekday"
-          minimumDate={startDate}
-        />
-      </FieldRow>
-      <FieldRow>
-        <CapacityField control={control} name="capacity" label={t('common.capacity')} kind={kind} required />
-        <TimeRangeField control={control} name="hours" label={t('requests.terms.hours')} />
-      </FieldRow>
-      <TextField control={control} name="offeredRate" type="won" label={t('requests.form.offeredRate')} required />
-      <ToggleRow
-        control={control}
-        name="signalman"
-        icon={Flag}
-        label={t('requests.form.signalman')}
-        description={t('requests.form.signalmanHint')}
-      />
-      <TextField control={control} name="notes" label={t('requests.form.notes')} multiline optional />
-      <FormProvider {...form}>
+        <TextField control={control} name="notes" label={t('requests.form.notes')} multiline optional />
         <TermsSection />
-      </FormProvider>
-    </FormBody>
+      </FormBody>
+    </FormProvider>
   );
 }

@@ -8,6 +8,7 @@ import { EmptyView } from '@/components/common/EmptyView';
 import { PagedList } from '@/components/common/PagedList';
 import { EquipmentCard } from '@/components/equipment/EquipmentCard';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useNewRequest } from '@/hooks/useNewRequest';
 import { useRequests } from '@/hooks/useRequests';
 import { RequestStatusBadge } from './RequestStatusBadge';
 
@@ -15,11 +16,12 @@ export function RequestList(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateRange, formatEquipment } = useFormatters();
+  const openNewRequest = useNewRequest();
   const query = useRequests();
   const newRequestButton = {
     label: t('requests.newRequest'),
     icon: Plus,
-    onPress: () => navigation.navigate('NewRequest'),
+    onPress: () => openNewRequest(),
   };
 
   return (

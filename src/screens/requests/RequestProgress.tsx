@@ -11,6 +11,7 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { OfferTerms } from '@/components/offers/OfferTerms';
 import { useOverlay } from '@/components/overlay/overlayContext';
+import { useNewRequest } from '@/hooks/useNewRequest';
 import { useWithdrawOffer } from '@/hooks/useOffers';
 import type { DispatchRequest } from '@/services/requestService';
 import { RequestOverview } from './RequestOverview';
@@ -25,6 +26,7 @@ interface RequestProgressProps {
 export function RequestProgress({ request, onRefresh }: RequestProgressProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openNewRequest = useNewRequest();
   const { confirm } = useOverlay();
   const withdrawOffer = useWithdrawOffer({ successMessage: t('requests.detail.withdrawn') });
   const hasCurrentOffer = request.status === 'offered' || request.status === 'matched';
@@ -59,7 +61,7 @@ export function RequestProgress({ request, onRefresh }: RequestProgressProps): R
     const requestAgain = request.allowedActions.includes('requestAgain')
       ? {
           label: t('requests.requestAgain'),
-          onPress: () => navigation.navigate('NewRequest', { sourceRequestId: request.id }),
+          onPress: () => openNewRequest({ sourceRequestId: request.id }),
         }
       : undefined;
     const dispatchId = currentOffer?.dispatchId;

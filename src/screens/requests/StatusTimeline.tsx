@@ -16,7 +16,7 @@ import type { StepName, TimelineStep } from './timelineSteps';
 const MARKER_SIZE = 26;
 
 /** The events that did not move the request forward. Every other past step shows a tick. */
-const SETBACK_ICONS: Partial<Record<StepName, LucideIcon>> = {
+const INTERRUPTION_ICONS: Partial<Record<StepName, LucideIcon>> = {
   offerDeclined: X,
   offerWithdrawn: Undo2,
   offerLapsed: TimerOff,
@@ -36,11 +36,11 @@ function StepMarker({ step }: { step: TimelineStep }): ReactElement {
       </View>
     );
   }
-  const SetbackIcon = SETBACK_ICONS[step.name];
+  const InterruptionIcon = INTERRUPTION_ICONS[step.name];
   return (
-    <View style={[styles.marker, SetbackIcon ? styles.setbackMarker : styles.pastMarker]}>
-      {SetbackIcon ? (
-        <SetbackIcon size={iconSizes.badge} color={tones.neutral.foreground} />
+    <View style={[styles.marker, InterruptionIcon ? styles.interruptionMarker : styles.pastMarker]}>
+      {InterruptionIcon ? (
+        <InterruptionIcon size={iconSizes.badge} color={tones.neutral.foreground} />
       ) : (
         <Check size={iconSizes.badge} color={colors.onInverse} strokeWidth={3} />
       )}
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pastMarker: { backgroundColor: colors.inverse },
-  setbackMarker: { backgroundColor: tones.neutral.background },
+  interruptionMarker: { backgroundColor: tones.neutral.background },
   currentMarker: { borderWidth: 3, borderColor: colors.info },
   currentDot: { width: 10, height: 10, borderRadius: radii.full, backgroundColor: colors.info },
   futureMarker: { borderWidth: 2, borderColor: colors.outline },

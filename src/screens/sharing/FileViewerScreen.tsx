@@ -43,7 +43,7 @@ export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactEle
         <ShareSheet
           dispatchId={qualDocs.dispatchId}
           initialGroups={[qualDocs.subjectType]}
-          isVisible={isSheetVisible}
+          visible={isSheetVisible}
           onClose={() => setIsSheetVisible(false)}
         />
       )}

@@ -11,13 +11,13 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { NoticeRow } from '@/components/common/NoticeRow';
+import { QuerySection } from '@/components/common/QuerySection';
 import { RowGroup } from '@/components/common/RowGroup';
 import { spacing } from '@/constants/theme';
 import { getBundlePath, useSaveFile } from '@/hooks/useFiles';
 import { useDispatchFiles } from '@/hooks/useSharing';
 import type { DispatchFiles } from '@/services/sharingService';
 import { listGroupDocIds, listShareableQualDocs, SUBJECT_TYPES, type SubjectType } from './documentGroups';
-import { QuerySection } from './QuerySection';
 
 const SUBJECT_ICONS = { equipment: Truck, operator: HardHat };
 

@@ -15,7 +15,7 @@ async function renderSheet(props: { document?: { id: string; title: string } } =
   });
   const onClose = jest.fn();
   const { adapters } = await renderScreen(() => (
-    <ShareSheet dispatchId="dispatch-1" isVisible onClose={onClose} {...props} />
+    <ShareSheet dispatchId="dispatch-1" visible onClose={onClose} {...props} />
   ));
   await screen.findByRole('radio', { name: 'KakaoTalk' });
   return { api, adapters, onClose, listSharedBodies: () => api.getRequests(SHARE_ROUTE).map(({ body }) => body) };

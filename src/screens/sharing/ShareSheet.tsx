@@ -20,7 +20,7 @@ import { useShareSubmission, type ShareFormValues } from './useShareSubmission';
 
 interface ShareSheetProps {
   dispatchId: string;
-  isVisible: boolean;
+  visible: boolean;
   onClose: () => void;
   /** A generated document that is offered, and checked, instead of all job documents. */
   document?: { id: string; title: string };
@@ -30,7 +30,7 @@ interface ShareSheetProps {
 
 export function ShareSheet({
   dispatchId,
-  isVisible,
+  visible,
   onClose,
   document,
   initialGroups = document ? ['job'] : SUBJECT_TYPES,
@@ -90,7 +90,7 @@ export function ShareSheet({
   );
 
   return (
-    <ModalSheet visible={isVisible} onClose={onClose} title={t('sharing.sheet.title')} footer={query.data && footer}>
+    <ModalSheet visible={visible} onClose={onClose} title={t('sharing.sheet.title')} footer={query.data && footer}>
       {query.data ? (
         <>
           <View>

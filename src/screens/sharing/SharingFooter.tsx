@@ -28,7 +28,7 @@ export function SharingFooter({ dispatchId }: { dispatchId: string }): ReactElem
         }}
         primary={{ label: t('common.share'), icon: Share2, disabled, onPress: () => setIsSheetVisible(true) }}
       />
-      <ShareSheet dispatchId={dispatchId} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <ShareSheet dispatchId={dispatchId} visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </>
   );
 }

@@ -7,12 +7,12 @@ import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { QuerySection } from '@/components/common/QuerySection';
 import { RowGroup } from '@/components/common/RowGroup';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useDispatchFiles, useQualDocDownloads, useShareLogs } from '@/hooks/useSharing';
 import type { QualDocDownload } from '@/services/sharingService';
-import { QuerySection } from './QuerySection';
 import { ShareLogRow } from './ShareLogRow';
 
 interface HistorySectionProps<Item> {

@@ -5,7 +5,12 @@ import type { CurrentUser } from '../../http/authentication.js';
 import { listApprovalTasks, listGuaranteeTasks, listRejectionTasks, listRevisionTasks } from './dispatch-tasks.js';
 import { listOfferTasks, listUnansweredRequestTasks } from './offer-tasks.js';
 import { listExpiryReminders, listQualDocTasks } from './qual-doc-tasks.js';
-import { listConfirmationTasks, listCorrectionTasks, listMissingReportTasks, listPhotoReviewTasks } from './report-tasks.js';
+import {
+  listConfirmationTasks,
+  listCorrectionTasks,
+  listMissingReportTasks,
+  listPhotoReviewTasks,
+} from './report-tasks.js';
 import type { TaskList } from './schemas.js';
 import type { TaskSource } from './task-source.js';
 
@@ -19,7 +24,7 @@ const TASK_SOURCES: { roles: Role[]; listTasks: TaskSource }[] = [
   { roles: ['supplier'], listTasks: listCorrectionTasks },
   { roles: ['supplier'], listTasks: listPhotoReviewTasks },
   { roles: ['requester'], listTasks: listConfirmationTasks },
-  { roles: ['supplier'], listTasks: listMissingReportTasks, listPhotoReviewTasks },
+  { roles: ['supplier'], listTasks: listMissingReportTasks },
   { roles: ['supplier'], listTasks: listQualDocTasks },
   { roles: ['supplier'], listTasks: listGuaranteeTasks },
 ];

@@ -95,7 +95,8 @@ export function MaskEditor({ file, subtitle, initialPageIndex, onRetake, onClose
         subtitle={subtitle}
         onBack={() => void closeEditor()}
         trailing={
-          task === 'review' && onRetake && (
+          task === 'review' &&
+          onRetake && (
             <IconButton icon={Camera} color="onInverse" label={t('fleet.document.retake')} onPress={onRetake} />
           )
         }

@@ -7,12 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
 import { IconText } from '@/components/common/IconText';
-import { LabelValueRow } from '@/components/common/LabelValueRow';
 import { OfferStatusStrip } from '@/components/offers/OfferStatus';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Offer } from '@/services/offerService';
-import { formatBizRegNo, formatNumber } from '@/utils/numbers';
 import { OfferOverview } from './OfferOverview';
 
 export function OfferJobCard({ offer }: { offer: Offer }): ReactElement {
@@ -34,19 +32,6 @@ export function OfferJobCard({ offer }: { offer: Offer }): ReactElement {
           />
         )}
       </View>
-    </Card>
-  );
-}
-
-export function RequesterCard({ offer }: { offer: Offer }): ReactElement {
-  const { t } = useTranslation();
-  const { companyName, bizRegNo, completedDispatchCount } = offer.requester;
-  return (
-    <Card>
-      <LabelValueRow label={t('requests.offer.company')} value={companyName} />
-      <LabelValueRow label={t('requests.offer.bizRegNo')} value={formatBizRegNo(bizRegNo)} />
-      <LabelValueRow label={t('requests.offer.completedDispatches')} value={formatNumber(completedDispatchCount)} />
-      <LabelValueRow label={t('requests.offer.guarantee')} value={t(`common.guaranteeTypes.${offer.guaranteeType}`)} />
     </Card>
   );
 }

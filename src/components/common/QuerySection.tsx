@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { InlineError } from '@/components/common/InlineError';
-import { SectionHeader } from '@/components/common/SectionHeader';
-import { Skeleton } from '@/components/common/Skeleton';
+import { InlineError } from './InlineError';
+import { SectionHeader } from './SectionHeader';
+import { Skeleton } from './Skeleton';
 import { radii, spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 
