@@ -95,7 +95,8 @@ export const dispatchSchema = dispatchBaseSchema
     expiringQualDocs: z.array(
       z.object({ docType: qualDocTypeSchema, expiresOn: z.iso.date(), isExpired: z.boolean() }),
     ),
-    endedBy: dispatchSideSchema.nullable(),
+    // `.nullable()` on a named schema generates an `allOf` that excludes null.
+    endedBy: z.union([dispatchSideSchema, z.null()]),
     endedAt: z.date().nullable(),
     endReason: z.string().nullable(),
     allowedActions: z.array(dispatchActionSchema),
