@@ -55,7 +55,7 @@ async function pickTwoPhotos(context: SceneContext): Promise<void> {
   await openUploadSheet(context);
   await pickFile(getButton(context, context.t('fleet.upload.library')), ID_CARD_PATH);
   await getButton(context, context.t('fleet.upload.camera')).click();
-  await getButton(context, context.t('fleet.photo.shutter')).click();
+  await getButton(context, context.t('common.photo.shutter')).click();
 }
 
 async function openUpload({ page, account }: SceneContext, docType: Schema<'QualDocType'>, images: Buffer[]) {

@@ -67,6 +67,20 @@ async function waitUntilSettled(page: Page, pendingRequests: Set<Request>, heldR
   } while (listPendingUrls().length > 0 || (await busyViews.count()) > 0);
 }
 
+/** Approximates the phone's font size setting. Unlike a phone, it also scales text that opts out or shrinks to fit. */
+function scaleText(page: Page, fontScale: number): Promise<void> {
+  return page.locator('[dir=auto], [dir=auto] span, input, textarea').evaluateAll((elements, scale) => {
+    const textStyles = elements.map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { style: element.style, fontSize, lineHeight };
+    });
+    for (const { style, fontSize, lineHeight } of textStyles) {
+      style.fontSize = `calc(${fontSize} * ${scale})`;
+      style.lineHeight = `calc(${lineHeight} * ${scale})`;
+    }
+  }, fontScale);
+}
+
 function defineCapture(name: string, scene: Scene, prepare?: (page: Page) => Promise<void>): void {
   test(name, async ({ page, locale }, { project, titlePath }) => {
     const area = path.basename(titlePath[0]!, '.ts');
@@ -78,6 +92,7 @@ function defineCapture(name: string, scene: Scene, prepare?: (page: Page) => Pro
     await scene.open?.({ page, t: i18n.getFixedT(locale!.slice(0, 2)), account: account! });
     await page.mouse.move(0, 0);
     await waitUntilSettled(page, pendingRequests, scene.heldRequest);
+    if (process.env.FONT_SCALE) await scaleText(page, Number(process.env.FONT_SCALE));
     await page.screenshot({ path: path.join(PROJECT_ROOT, 'screenshots', project.name, area, `${name}.png`) });
   });
 }

@@ -33,7 +33,6 @@ export function useFormSubmission<Values extends FieldValues>(
   function showError(error: unknown): void {
     if (hasErrorCode(error, 'cancelled')) return;
     const fieldErrors = error instanceof ApiError ? error.fieldErrors : [];
-    // A marked field may be scrolled out of view, so the inline error points to it.
     let message = getErrorMessage(fieldErrors.length > 0 ? 'validationFailed' : error);
     let shouldFocus = true;
     for (const { field, code, limit } of fieldErrors) {

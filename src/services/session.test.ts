@@ -3,6 +3,7 @@ import { startTestServices } from '@dev/jest/startTestServices';
 import { stubApi } from '@dev/jest/stubApi';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { useAuthStore } from '@/stores/useAuthStore';
+import { selectFilterKind, useFilterStore } from '@/stores/useFilterStore';
 import { ApiError } from './apiError';
 import { signOut } from './authService';
 import { queryClient } from './queryClient';
@@ -100,4 +101,13 @@ describe('sign-out', () => {
     expect(queryClient.getQueriesData({})).toEqual([]);
     expect(fileSystem.clearCache).toHaveBeenCalled();
   });
+});
+
+test("clears Home's filter at sign-out", async () => {
+  await startTestServices();
+  selectFilterKind('crane');
+
+  await signOut();
+
+  expect(useFilterStore.getState().filter).toEqual({});
 });

@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getAdapters } from '@/adapters/registry';
 import { useAuthStore, type Account, type SignOutReason } from '@/stores/useAuthStore';
+import { clearFilter } from '@/stores/useFilterStore';
 import type { Schema } from './apiTypes';
 import { queryClient } from './queryClient';
 import { persistOptions } from './queryPersistence';
@@ -44,6 +45,7 @@ export async function endSession(signOutReason: SignOutReason): Promise<void> {
   const tokenRemoval = clearTokens();
   useAuthStore.setState({ account: null, signOutReason });
   queryClient.clear();
+  clearFilter();
   await Promise.all([
     tokenRemoval,
     storage.removeItem(ACCOUNT_STORAGE_KEY),

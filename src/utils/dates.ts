@@ -22,12 +22,12 @@ const DATE_PATTERNS = {
 };
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
-function toSeoulTimestamp(instant: Instant): string {
+function formatSeoulTimestamp(instant: Instant): string {
   return new Date(new Date(instant).getTime() + SEOUL_OFFSET_MS).toISOString();
 }
 
 export function getSeoulDate(instant: Instant): string {
-  return toSeoulTimestamp(instant).slice(0, 'YYYY-MM-DD'.length);
+  return formatSeoulTimestamp(instant).slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
@@ -40,7 +40,7 @@ export function countDays(startDate: string, endDate: string): number {
 
 /** Returns `HH:mm`. */
 export function formatTime(instant: Instant): string {
-  return toSeoulTimestamp(instant).slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDTHH:mm'.length);
+  return formatSeoulTimestamp(instant).slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDTHH:mm'.length);
 }
 
 /** With the `month` style, `date` may be `YYYY-MM`. */

@@ -22,20 +22,25 @@ export function DateFilterSheet({ visible, onClose }: { visible: boolean; onClos
   const { t } = useTranslation();
   const today = useServerToday();
   const { filter } = useFilterStore();
-  const { control, setValue } = useForm({
+  const { control, setValue, reset } = useForm({
     values: { startDate: filter.startDate ?? '', endDate: filter.endDate ?? '' },
   });
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
 
+  function closeSheet(): void {
+    reset();
+    onClose();
+  }
+
   function applyDates(firstDate?: string, lastDate?: string): void {
     updateFilter({ startDate: firstDate, endDate: lastDate });
-    onClose();
+    closeSheet();
   }
 
   return (
     <ModalSheet
       visible={visible}
-      onClose={onClose}
+      onClose={closeSheet}
       title={t('home.filters.dates')}
       description={t('home.filters.datesHint')}
       footer={

@@ -33,7 +33,7 @@ export function FilterSheets({ openFilter, onClose }: FilterSheetsProps): ReactE
           <ActionButton variant="secondary" label={t('home.filters.allKinds')} onPress={() => selectKind(undefined)} />
         }
       >
-        <KindGrid role="radio" isChosen={(kind) => kind === filter.kind} onPress={selectKind} />
+        <KindGrid role="radio" isSelected={(kind) => kind === filter.kind} onPress={selectKind} />
       </ModalSheet>
       <TonnageFilterSheet visible={openFilter === 'tonnage'} onClose={onClose} />
       <DateFilterSheet visible={openFilter === 'dates'} onClose={onClose} />

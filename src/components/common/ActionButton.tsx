@@ -46,7 +46,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps): ReactElement {
   const { surface } = VARIANTS[variant];
-  const isGreyedOut = disabled && variant !== 'text';
+  const hasDisabledSurface = disabled && variant !== 'text';
   const color = disabled ? 'textTertiary' : VARIANTS[variant].color;
   return (
     <AppPressable
@@ -54,7 +54,7 @@ export function ActionButton({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      style={[styles.button, styles[size], surface, isGreyedOut && styles.disabled, style]}
+      style={[styles.button, styles[size], surface, hasDisabledSurface && styles.disabled, style]}
     >
       {loading && <ActivityIndicator color={colors[color]} />}
       {!loading && Icon && <Icon size={size === 'small' ? iconSizes.small : iconSizes.medium} color={colors[color]} />}

@@ -24,13 +24,13 @@ export function MonthStepper({ month, maximumMonth, onChange }: MonthStepperProp
 
   return (
     <View style={styles.row}>
-      <IconButton icon={ChevronLeft} label={t('billing.previousMonth')} onPress={() => stepMonth(-1)} />
+      <IconButton icon={ChevronLeft} label={t('common.previousMonth')} onPress={() => stepMonth(-1)} />
       <AppText variant="heading" align="center" aria-live="polite" style={styles.title}>
         {formatDate(month, 'month')}
       </AppText>
       <IconButton
         icon={ChevronRight}
-        label={t('billing.nextMonth')}
+        label={t('common.nextMonth')}
         disabled={maximumMonth !== undefined && month >= maximumMonth}
         onPress={() => stepMonth(1)}
       />

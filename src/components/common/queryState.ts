@@ -1,5 +1,4 @@
 import type { FetchStatus } from '@tanstack/react-query';
-import { ApiError } from '@/services/apiError';
 
 /** The part of a TanStack query result that the state views read. */
 export interface QueryState<Data> {
@@ -10,9 +9,8 @@ export interface QueryState<Data> {
   refetch: () => Promise<unknown>;
 }
 
-/** Returns why the last fetch gave no result, or null. A query that waits for the network counts as offline. */
+/** Returns why the last fetch gave no result, or null. A running retry hides the earlier failure. */
 export function getQueryFailure({ error, fetchStatus }: QueryState<unknown>): unknown {
-  if (fetchStatus === 'paused') return new ApiError('offline');
   return fetchStatus === 'fetching' ? null : error;
 }
 

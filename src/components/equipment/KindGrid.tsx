@@ -10,11 +10,11 @@ import { colors, radii, spacing, tones } from '@/constants/theme';
 
 interface KindGridProps {
   role: 'radio' | 'checkbox';
-  isChosen: (kind: EquipmentKind) => boolean;
+  isSelected: (kind: EquipmentKind) => boolean;
   onPress: (kind: EquipmentKind) => void;
 }
 
-export function KindGrid({ role, isChosen, onPress }: KindGridProps): ReactElement {
+export function KindGrid({ role, isSelected, onPress }: KindGridProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.grid}>
@@ -24,18 +24,18 @@ export function KindGrid({ role, isChosen, onPress }: KindGridProps): ReactEleme
             <AppPressable
               key={kind}
               role={role}
-              aria-checked={isChosen(kind)}
+              aria-checked={isSelected(kind)}
               onPress={() => onPress(kind)}
               style={[
                 styles.tile,
-                isChosen(kind) && { backgroundColor: tones[kind].background, borderColor: colors.text },
+                isSelected(kind) && { backgroundColor: tones[kind].background, borderColor: colors.text },
               ]}
             >
               <Image aria-hidden source={kindImages[kind]} style={styles.image} />
               <AppText variant="label" align="center">
                 {t(`common.kinds.${kind}`)}
               </AppText>
-              {isChosen(kind) && (
+              {isSelected(kind) && (
                 <View style={styles.mark}>
                   <SelectionMark checked shape={role} size={20} />
                 </View>

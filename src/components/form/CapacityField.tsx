@@ -26,6 +26,7 @@ export function CapacityField<Values extends FieldValues>({
   return (
     <>
       <PickerBox
+        fieldRef={field.ref}
         label={label}
         valueText={tonnage ? formatTonnage(tonnage) : undefined}
         placeholder={kind ? undefined : t('common.chooseKindFirst')}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ChoiceRow } from './ChoiceRow';
 import { FieldMessage } from './FieldMessage';
 import { useField, type FieldProps } from './useField';
+import { useScrollOnFocus } from './useScrollOnFocus';
 
 interface CheckboxRowProps<Values extends FieldValues> extends FieldProps<Values> {
   description?: string;
@@ -18,8 +19,9 @@ export function CheckboxRow<Values extends FieldValues>({
   ...fieldProps
 }: CheckboxRowProps<Values>): ReactElement {
   const { field, label, errorMessage } = useField(fieldProps);
+  const viewRef = useScrollOnFocus(field.ref);
   return (
-    <View>
+    <View ref={viewRef}>
       <ChoiceRow
         role="checkbox"
         label={label}

@@ -22,9 +22,9 @@ export function ChipField<Values extends FieldValues>({
   onSelect,
   ...choicesProps
 }: ChipFieldProps<Values>): ReactElement {
-  const { label, errorMessage, isChosen, chooseValue } = useChoices(choicesProps);
+  const { viewRef, label, errorMessage, isSelected, selectValue } = useChoices(choicesProps);
   return (
-    <View role="group" aria-label={label}>
+    <View ref={viewRef} role="group" aria-label={label}>
       <AppText variant="label" color="textSecondary" style={styles.label}>
         {label}
       </AppText>
@@ -33,9 +33,9 @@ export function ChipField<Values extends FieldValues>({
           <Chip
             key={option.value}
             label={option.label}
-            selected={isChosen(option.value)}
+            selected={isSelected(option.value)}
             onPress={() => {
-              chooseValue(option.value);
+              selectValue(option.value);
               onSelect?.();
             }}
           />

@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getServerNow } from '@/stores/useServerTimeStore';
 import { clampDate, getSeoulDate, type DateStyle } from '@/utils/dates';
 import { DateTimePicker } from './DateTimePicker';
 import { PickerBox } from './PickerBox';
@@ -37,6 +38,7 @@ export function DateField<Values extends FieldValues>({
   return (
     <>
       <PickerBox
+        fieldRef={field.ref}
         label={label}
         valueText={date && formatDate(date, dateStyle)}
         placeholder={placeholder}
@@ -50,7 +52,7 @@ export function DateField<Values extends FieldValues>({
       <DateTimePicker
         isVisible={isOpen}
         mode="date"
-        value={clampDate(date || getSeoulDate(new Date()), minimumDate, maximumDate)}
+        value={clampDate(date || getSeoulDate(getServerNow()), minimumDate, maximumDate)}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
         onCancel={() => setIsOpen(false)}

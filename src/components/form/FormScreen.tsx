@@ -1,10 +1,15 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { Screen } from '@/components/common/Screen';
 import { spacing } from '@/constants/theme';
+import { ScrollToFieldContext } from './useScrollOnFocus';
 
 interface FormBodyProps {
   children: ReactNode;
@@ -16,15 +21,27 @@ interface FormBodyProps {
 export function FormBody({ children, footer }: FormBodyProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  const scrollToField = useCallback((fieldView: View) => {
+    if (!contentRef.current) return;
+    fieldView.measureLayout(contentRef.current, (_x, y) => {
+      scrollViewRef.current?.scrollTo({ y: Math.max(y - spacing.xxl, 0) });
+    });
+  }, []);
+
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
-        contentContainerStyle={styles.content}
       >
-        {children}
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: Math.max(bottom - spacing.md, 0) }}

@@ -14,15 +14,15 @@ export function KindSelector<Values extends FieldValues>({
   onSelect,
   ...choicesProps
 }: KindSelectorProps<Values>): ReactElement {
-  const { label, errorMessage, role, isChosen, chooseValue } = useChoices(choicesProps);
+  const { viewRef, label, errorMessage, role, isSelected, selectValue } = useChoices(choicesProps);
   return (
-    <View role="group" aria-label={label}>
+    <View ref={viewRef} role="group" aria-label={label}>
       <KindGrid
         role={role}
-        isChosen={isChosen}
+        isSelected={isSelected}
         onPress={(kind) => {
-          if (role === 'radio' && isChosen(kind)) return;
-          chooseValue(kind);
+          if (role === 'radio' && isSelected(kind)) return;
+          selectValue(kind);
           onSelect?.();
         }}
       />

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import type { RefCallBack } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppPressable } from '@/components/common/AppPressable';
@@ -9,6 +10,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { colors, spacing } from '@/constants/theme';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 import { fieldStyles } from './fieldStyles';
+import { useScrollOnFocus } from './useScrollOnFocus';
 
 interface PickerBoxProps extends FieldMessageProps {
   label: string;
@@ -19,6 +21,8 @@ interface PickerBoxProps extends FieldMessageProps {
   /** Replaces the icon with a clear button while there is a value. */
   onClear?: () => void;
   disabled?: boolean;
+  /** The `ref` of the form field that the box shows. */
+  fieldRef?: RefCallBack;
 }
 
 /** A field whose value is chosen in a sheet or a system picker. */
@@ -30,13 +34,15 @@ export function PickerBox({
   onPress,
   onClear,
   disabled = false,
+  fieldRef,
   errorMessage,
   hint,
 }: PickerBoxProps): ReactElement {
   const { t } = useTranslation();
+  const viewRef = useScrollOnFocus(fieldRef);
   const isClearable = onClear !== undefined && Boolean(valueText);
   return (
-    <View>
+    <View ref={viewRef}>
       <View
         style={[fieldStyles.box, disabled && fieldStyles.disabled, errorMessage !== undefined && fieldStyles.invalid]}
       >

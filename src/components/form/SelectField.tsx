@@ -44,6 +44,7 @@ export function SelectField<Values extends FieldValues, Value extends string | n
   return (
     <>
       <PickerBox
+        fieldRef={field.ref}
         label={label}
         valueText={selectedOption?.label}
         placeholder={placeholder}

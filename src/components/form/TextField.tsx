@@ -61,7 +61,7 @@ export function TextField<Values extends FieldValues>({
         onPress={() => inputRef.current?.focus()}
         style={[
           fieldStyles.box,
-          inputProps.editable === false && fieldStyles.disabled,
+          inputProps.readOnly && fieldStyles.disabled,
           isFocused && fieldStyles.focused,
           errorMessage !== undefined && fieldStyles.invalid,
         ]}

@@ -32,6 +32,7 @@ export function TimeRangeField<Values extends FieldValues>(fieldProps: FieldProp
   return (
     <>
       <PickerBox
+        fieldRef={field.ref}
         label={label}
         valueText={formatTimeRange(hours)}
         icon={Clock}

@@ -1,5 +1,8 @@
+import type { RefObject } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import type { View } from 'react-native';
 import { useField, type FieldProps } from './useField';
+import { useScrollOnFocus } from './useScrollOnFocus';
 
 export interface ChoicesProps<Values extends FieldValues> extends FieldProps<Values> {
   /** The value is then an array. */
@@ -7,11 +10,13 @@ export interface ChoicesProps<Values extends FieldValues> extends FieldProps<Val
 }
 
 interface Choices {
+  /** For the field's outer view. */
+  viewRef: RefObject<View | null>;
   label: string;
   errorMessage: string | undefined;
   role: 'radio' | 'checkbox';
-  isChosen: (value: string) => boolean;
-  chooseValue: (value: string) => void;
+  isSelected: (value: string) => boolean;
+  selectValue: (value: string) => void;
 }
 
 /** Binds a field whose options are all on screen. */
@@ -20,19 +25,22 @@ export function useChoices<Values extends FieldValues>({
   ...fieldProps
 }: ChoicesProps<Values>): Choices {
   const { field, label, errorMessage } = useField(fieldProps);
-  const chosenValues: string[] = multiple ? (field.value ?? []) : [field.value];
+  const viewRef = useScrollOnFocus(field.ref);
+  const selectedValues: string[] = multiple ? (field.value ?? []) : [field.value];
 
-  function chooseValue(value: string): void {
+  function selectValue(value: string): void {
     if (!multiple) field.onChange(value);
-    else if (chosenValues.includes(value)) field.onChange(chosenValues.filter((chosen) => chosen !== value));
-    else field.onChange([...chosenValues, value]);
+    else if (selectedValues.includes(value))
+      field.onChange(selectedValues.filter((selectedValue) => selectedValue !== value));
+    else field.onChange([...selectedValues, value]);
   }
 
   return {
+    viewRef,
     label,
     errorMessage,
     role: multiple ? 'checkbox' : 'radio',
-    isChosen: (value) => chosenValues.includes(value),
-    chooseValue,
+    isSelected: (value) => selectedValues.includes(value),
+    selectValue,
   };
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useOverlay } from '@/components/overlay/overlayContext';
 
 interface DiscardGuard {
-  /** Call after a successful save, before navigating away. */
-  allowLeaving: () => void;
+  /** Leaves without asking, after a save or a deletion. `navigate` defaults to going back. */
+  leaveScreen: (navigate?: () => void) => void;
 }
 
 /** Asks before the screen is removed while `isDirty`: by its header, a swipe or Android's back button. */
@@ -31,9 +31,11 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     });
   });
 
-  return {
-    allowLeaving: () => {
-      isLeavingAllowed.current = true;
-    },
-  };
+  function leaveScreen(navigate: () => void = navigation.goBack): void {
+    isLeavingAllowed.current = true;
+    // If the user left while the request was pending, `navigate` would remove the screen that they are on now.
+    if (navigation.isFocused()) navigate();
+  }
+
+  return { leaveScreen };
 }

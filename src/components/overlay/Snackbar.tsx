@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppPressable } from '@/components/common/AppPressable';
@@ -32,44 +33,43 @@ export function Snackbar({ options, onHide }: SnackbarProps): ReactElement {
   }, [options, onHide]);
 
   return (
-    <Animated.View
-      role="alert"
-      entering={FadeIn.duration(durations.transition)}
-      style={[styles.bar, !action && styles.passive, { bottom: bottom + BOTTOM_OFFSET }]}
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[styles.position, !action && styles.passive, { bottom: bottom + BOTTOM_OFFSET }]}
     >
-      <Icon size={iconSizes.large} color={colors.accent} />
-      <View style={styles.texts}>
-        <AppText variant="strong" color="onInverse">
-          {message}
-        </AppText>
-        {detail ? (
-          <AppText variant="bodySmall" color="onInverseSecondary">
-            {detail}
+      <Animated.View role="alert" entering={FadeIn.duration(durations.transition)} style={styles.bar}>
+        <Icon size={iconSizes.large} color={colors.accent} />
+        <View style={styles.texts}>
+          <AppText variant="strong" color="onInverse">
+            {message}
           </AppText>
-        ) : null}
-      </View>
-      {action && (
-        <AppPressable
-          onPress={() => {
-            onHide();
-            action.onPress();
-          }}
-          style={styles.action}
-        >
-          <AppText variant="strong" color="accent">
-            {action.label}
-          </AppText>
-        </AppPressable>
-      )}
-    </Animated.View>
+          {detail ? (
+            <AppText variant="bodySmall" color="onInverseSecondary">
+              {detail}
+            </AppText>
+          ) : null}
+        </View>
+        {action && (
+          <AppPressable
+            onPress={() => {
+              onHide();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText variant="strong" color="accent">
+              {action.label}
+            </AppText>
+          </AppPressable>
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  position: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
   bar: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
     minHeight: sizes.button,
     flexDirection: 'row',
     alignItems: 'center',

@@ -48,12 +48,12 @@ export function CameraModal({ title, hint, onCapture, onChooseFile, onClose }: C
           <View style={styles.unavailable}>
             <CameraOff size={48} color={colors.onInverseSecondary} />
             <AppText role="alert" color="onInverse" align="center">
-              {t('fleet.photo.cameraUnavailable')}
+              {t('common.photo.cameraUnavailable')}
             </AppText>
             <ActionButton
               variant="light"
               icon={FolderOpen}
-              label={t('fleet.photo.chooseFile')}
+              label={t('common.photo.chooseFile')}
               onPress={onChooseFile}
             />
           </View>
@@ -68,15 +68,15 @@ export function CameraModal({ title, hint, onCapture, onChooseFile, onClose }: C
             />
             <View style={styles.hint}>
               <AppText aria-live="polite" variant="label" color="onInverse" align="center">
-                {status === 'captureFailed' ? t('fleet.photo.captureFailed') : hint}
+                {status === 'captureFailed' ? t('common.photo.captureFailed') : hint}
               </AppText>
             </View>
           </View>
         )}
         <View style={[styles.controls, { paddingBottom: bottom + spacing.lg }]}>
-          <IconButton variant="onBrand" icon={FolderOpen} label={t('fleet.photo.chooseFile')} onPress={onChooseFile} />
+          <IconButton variant="onBrand" icon={FolderOpen} label={t('common.photo.chooseFile')} onPress={onChooseFile} />
           <AppPressable
-            aria-label={t('fleet.photo.shutter')}
+            aria-label={t('common.photo.shutter')}
             disabled={isShutterDisabled}
             onPress={capturePhoto}
             style={[styles.shutterRing, isShutterDisabled && styles.disabled]}
@@ -87,7 +87,7 @@ export function CameraModal({ title, hint, onCapture, onChooseFile, onClose }: C
             variant="onBrand"
             icon={isTorchOn ? Flashlight : FlashlightOff}
             color={isTorchOn ? 'accent' : 'onInverse'}
-            label={t(isTorchOn ? 'fleet.photo.torchOff' : 'fleet.photo.torchOn')}
+            label={t(isTorchOn ? 'common.photo.torchOff' : 'common.photo.torchOn')}
             disabled={status === 'unavailable'}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />

@@ -44,7 +44,7 @@ export function usePhotoSource({ title, hint, accept, onPick }: PhotoSourceOptio
 
   function showFailure(): void {
     closeOverlay();
-    showSnackbar({ message: t('fleet.photo.pickFailed'), variant: 'error' });
+    showSnackbar({ message: t('common.photo.pickFailed'), variant: 'error' });
   }
 
   function acceptFile(file: LocalFile): void {
@@ -85,11 +85,11 @@ export function usePhotoSource({ title, hint, accept, onPick }: PhotoSourceOptio
       <ModalSheet
         visible={openOverlay === 'permission'}
         onClose={closeOverlay}
-        title={t(`fleet.photo.denied.${deniedSource}`)}
-        description={t('fleet.photo.settingsHint')}
+        title={t(`common.photo.denied.${deniedSource}`)}
+        description={t('common.photo.settingsHint')}
         footer={
           <>
-            <ActionButton icon={FolderOpen} label={t('fleet.photo.chooseFile')} onPress={chooseFile} />
+            <ActionButton icon={FolderOpen} label={t('common.photo.chooseFile')} onPress={chooseFile} />
             <ActionButton
               variant="secondary"
               icon={Settings}

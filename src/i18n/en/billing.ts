@@ -3,8 +3,6 @@ export const billing = {
   fileTitle: 'Statement {{month}} {{siteName}}',
   views: { month: 'By month', unpaid: 'Unpaid' },
   sides: { supplier: 'To receive', requester: 'To pay' },
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
   groupBySite: 'By site',
   groupByCompany: { supplier: 'By customer', requester: 'By supplier' },
   emptyMonthTitle: 'No work reported in {{month}}',

@@ -44,6 +44,8 @@ export const common = {
   hidePassword: 'Hide password',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   startTime: 'Start time',
   endTime: 'End time',
   kind: 'Kind',
@@ -69,6 +71,18 @@ export const common = {
     mapHint: 'Tap the map to move the pin',
     mapUnavailableTitle: 'The map is not available',
     mapUnavailableMessage: 'Choose a district, then correct the coordinates if you know them.',
+  },
+
+  photo: {
+    shutter: 'Take photo',
+    torchOn: 'Turn the light on',
+    torchOff: 'Turn the light off',
+    chooseFile: 'Choose a file',
+    captureFailed: 'The photo was not taken. Try again.',
+    cameraUnavailable: 'The camera cannot be used right now. Choose a file instead.',
+    pickFailed: 'We could not open that. Try another photo or file.',
+    denied: { camera: 'Camera access is off', library: 'Photo access is off' },
+    settingsHint: 'Choose a file instead, or allow access for Jangbiro in your phone’s settings.',
   },
 
   kinds: {

@@ -141,18 +141,6 @@ export const fleet = {
     scanning: 'Looking for ID numbers',
   },
 
-  photo: {
-    shutter: 'Take photo',
-    torchOn: 'Turn the light on',
-    torchOff: 'Turn the light off',
-    chooseFile: 'Choose a file',
-    captureFailed: 'The photo was not taken. Try again.',
-    cameraUnavailable: 'The camera cannot be used right now. Choose a file instead.',
-    pickFailed: 'We could not open that. Try another photo or file.',
-    denied: { camera: 'Camera access is off', library: 'Photo access is off' },
-    settingsHint: 'Choose a file instead, or allow access for Jangbiro in your phone’s settings.',
-  },
-
   mask: {
     review: {
       title: 'Hide the ID number',

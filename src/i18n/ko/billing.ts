@@ -6,8 +6,6 @@ export const billing: Translation<typeof english> = {
   fileTitle: '거래명세서 {{month}} {{siteName}}',
   views: { month: '월별', unpaid: '미정산' },
   sides: { supplier: '받을 돈', requester: '줄 돈' },
-  previousMonth: '이전 달',
-  nextMonth: '다음 달',
   groupBySite: '현장별',
   groupByCompany: { supplier: '거래처별', requester: '장비 업체별' },
   emptyMonthTitle: '{{month}} 작업 내역이 없어요',

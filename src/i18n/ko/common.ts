@@ -36,10 +36,10 @@ export const common: Translation<typeof englishCommon> = {
   cannotCall: '이 기기에서는 전화를 걸 수 없어요',
   errorTitle: '불러오지 못했어요',
 
-  discardTitle: '작성을 그만둘까요?',
-  discardMessage: '입력한 내용은 저장되지 않아요.',
-  discard: '나가기',
-  keepEditing: '계속 작성',
+  discardTitle: '입력한 내용을 버릴까요?',
+  discardMessage: '지금 나가면 저장되지 않아요.',
+  discard: '버리기',
+  keepEditing: '계속하기',
 
   optionalLabel: '{{label}} (선택)',
   clearField: '{{label}} 지우기',
@@ -47,6 +47,8 @@ export const common: Translation<typeof englishCommon> = {
   hidePassword: '비밀번호 숨기기',
   increase: '{{label}} 늘리기',
   decrease: '{{label}} 줄이기',
+  previousMonth: '이전 달',
+  nextMonth: '다음 달',
   startTime: '시작 시간',
   endTime: '종료 시간',
   kind: '장비 종류',
@@ -71,6 +73,18 @@ export const common: Translation<typeof englishCommon> = {
     mapHint: '지도를 눌러 위치를 맞춰 주세요',
     mapUnavailableTitle: '지도를 표시할 수 없어요',
     mapUnavailableMessage: '시·군·구를 고르고, 좌표를 알면 직접 고쳐 주세요.',
+  },
+
+  photo: {
+    shutter: '촬영',
+    torchOn: '조명 켜기',
+    torchOff: '조명 끄기',
+    chooseFile: '파일에서 고르기',
+    captureFailed: '사진이 찍히지 않았어요. 다시 찍어 주세요.',
+    cameraUnavailable: '지금은 카메라를 쓸 수 없어요. 파일에서 골라 주세요.',
+    pickFailed: '열 수 없어요. 다른 사진이나 파일을 골라 주세요.',
+    denied: { camera: '카메라 권한이 꺼져 있어요', library: '사진 권한이 꺼져 있어요' },
+    settingsHint: '파일에서 고르거나, 휴대폰 설정에서 장비로의 권한을 켜 주세요.',
   },
 
   kinds: {

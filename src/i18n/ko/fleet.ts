@@ -135,18 +135,6 @@ export const fleet: Translation<typeof english> = {
     scanning: '주민번호를 찾고 있어요',
   },
 
-  photo: {
-    shutter: '촬영',
-    torchOn: '조명 켜기',
-    torchOff: '조명 끄기',
-    chooseFile: '파일에서 고르기',
-    captureFailed: '사진이 찍히지 않았어요. 다시 찍어 주세요.',
-    cameraUnavailable: '지금은 카메라를 쓸 수 없어요. 파일에서 골라 주세요.',
-    pickFailed: '열 수 없어요. 다른 사진이나 파일을 골라 주세요.',
-    denied: { camera: '카메라 권한이 꺼져 있어요', library: '사진 권한이 꺼져 있어요' },
-    settingsHint: '파일에서 고르거나, 휴대폰 설정에서 장비로의 권한을 켜 주세요.',
-  },
-
   mask: {
     review: {
       title: '주민번호 가리기',

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormIntroduction } from '@/components/account/FormIntroduction';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { Screen } from '@/components/common/Screen';
+import { FormIntroduction } from '@/components/form/FormIntroduction';
 import { FormBody } from '@/components/form/FormScreen';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { useCheckInvitationCode } from '@/hooks/useCompany';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { ScreenProps } from '@/navigation/types';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormIntroduction } from '@/components/account/FormIntroduction';
 import { NewPasswordField } from '@/components/account/NewPasswordField';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
 import { ActionButton } from '@/components/common/ActionButton';
+import { FormIntroduction } from '@/components/form/FormIntroduction';
 import { FormBody } from '@/components/form/FormScreen';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { useResendResetCode, useResetPassword } from '@/hooks/useAuth';
 import { useFormSubmission } from '@/hooks/useFormSubmission';

@@ -19,17 +19,17 @@ const ROLE_CARDS = [
 
 export function RoleCards<Values extends FieldValues>(props: FieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { label, errorMessage, isChosen, chooseValue } = useChoices({ ...props, multiple: true });
+  const { viewRef, label, errorMessage, isSelected, selectValue } = useChoices({ ...props, multiple: true });
   return (
-    <View role="group" aria-label={label}>
+    <View ref={viewRef} role="group" aria-label={label}>
       <View style={styles.cards}>
         {ROLE_CARDS.map(({ role, tone }) => (
           <AppPressable
             key={role}
             role="checkbox"
-            aria-checked={isChosen(role)}
-            onPress={() => chooseValue(role)}
-            style={[styles.card, isChosen(role) && styles.chosenCard]}
+            aria-checked={isSelected(role)}
+            onPress={() => selectValue(role)}
+            style={[styles.card, isSelected(role) && styles.selectedCard]}
           >
             <IconTile icon={ROLE_ICONS[role]} tone={tone} />
             <View style={styles.texts}>
@@ -38,7 +38,7 @@ export function RoleCards<Values extends FieldValues>(props: FieldProps<Values>)
                 {t(`account.roleDescriptions.${role}`)}
               </AppText>
             </View>
-            <SelectionMark shape="checkbox" checked={isChosen(role)} />
+            <SelectionMark shape="checkbox" checked={isSelected(role)} />
           </AppPressable>
         ))}
       </View>
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     borderColor: colors.fill,
     backgroundColor: colors.fill,
   },
-  chosenCard: { borderColor: colors.text, backgroundColor: colors.surface },
+  selectedCard: { borderColor: colors.text, backgroundColor: colors.surface },
   texts: { flex: 1 },
 });

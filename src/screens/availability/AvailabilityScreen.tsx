@@ -19,6 +19,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useServerToday } from '@/hooks/useServerTime';
 import type { ScreenProps } from '@/navigation/types';
 import type { CalendarEntry } from '@/services/availabilityService';
+import { getMonth } from '@/utils/dates';
 import { getSubjectName } from '@/utils/fleet';
 import { selectDate, type DateRange } from './calendarDates';
 import { CalendarEntryList } from './CalendarEntryList';
@@ -29,7 +30,7 @@ export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availabil
   const { formatDateRange } = useFormatters();
   const { confirm } = useOverlay();
   const today = useServerToday();
-  const [month, setMonth] = useState(today.slice(0, 'YYYY-MM'.length));
+  const [month, setMonth] = useState(getMonth(today));
   const [selection, setSelection] = useState<DateRange | null>(null);
   const subject = useSubject(route.params).data;
   const query = useCalendarEntries(route.params, month);

@@ -43,13 +43,12 @@ function RevisionForm({
     values: buildFormValues(dispatch, kind),
     resetOptions: { keepDirtyValues: true },
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: proposeRevision } = useProposeRevision(dispatch.id);
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
     const updatedDispatch = await proposeRevision(buildRevisionInput(values, kind));
     showSnackbar({ message: t('dispatches.revision.sent'), variant: 'success' });
-    allowLeaving();
-    onProposed(updatedDispatch);
+    leaveScreen(() => onProposed(updatedDispatch));
   });
 
   return (

@@ -53,13 +53,12 @@ function WorkDetailsForm({
     values: buildFormValues(dispatch.workDetails),
     resetOptions: { keepDirtyValues: true },
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: updateWorkDetails } = useUpdateWorkDetails(dispatch.id);
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
     const updatedDispatch = await updateWorkDetails(values);
     showSnackbar({ message: t('common.saved'), variant: 'success' });
-    allowLeaving();
-    onSaved(updatedDispatch);
+    leaveScreen(() => onSaved(updatedDispatch));
   });
 
   // No field blocks saving: a site may learn the answers one at a time. Approval is what needs them all.

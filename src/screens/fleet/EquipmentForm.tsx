@@ -2,15 +2,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionFooter } from '@/components/common/ActionFooter';
 import { AppText } from '@/components/common/AppText';
-import { InlineError } from '@/components/common/InlineError';
 import { NoticeRow } from '@/components/common/NoticeRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { CapacityField } from '@/components/form/CapacityField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormBody } from '@/components/form/FormScreen';
 import { KindSelector } from '@/components/form/KindSelector';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { LocationPicker } from '@/components/map/LocationPicker';
@@ -52,7 +51,7 @@ export function EquipmentForm({ equipment, defaultBase, onSaved }: EquipmentForm
   const form = useForm({ defaultValues: getDefaultValues(equipment, defaultBase) });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: saveEquipment } = useSaveEquipment(equipment?.id);
   const isPlateLocked = equipment !== undefined && !equipment.allowedActions.includes('changePlateOrKind');
 
@@ -70,29 +69,25 @@ export function EquipmentForm({ equipment, defaultBase, onSaved }: EquipmentForm
     });
   }
 
-  const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
+  const submission = useFormSubmission(form, async (values) => {
     if (willLoseDocuments(values) && !(await confirmNewDocuments())) return;
     const { id } = await saveEquipment(values);
     if (equipment) showSnackbar({ message: t('common.saved'), variant: 'success' });
-    allowLeaving();
-    onSaved(id);
+    leaveScreen(() => onSaved(id));
   });
 
   return (
-    <FormBody
-      footer={
-        <ActionFooter primary={{ label: t('common.save'), onPress: submit, loading: isSubmitting }}>
-          <InlineError message={errorMessage} />
-        </ActionFooter>
-      }
-    >
-      {isPlateLocked && <NoticeRow tone="neutral" icon={Lock} text={t('fleet.equipment.plateLocked')} />}
-      <KindSelector
-        control={control}
-        name="kind"
-        label={t('common.kind')}
-        onSelect={() => form.setValue('capacity', '')}
-      />
+    <FormBody footer={<SubmitFooter label={t('common.save')} submission={submission} />}>
+      {isPlateLocked ? (
+        <NoticeRow tone="neutral" icon={Lock} text={t('fleet.equipment.plateLocked')} />
+      ) : (
+        <KindSelector
+          control={control}
+          name="kind"
+          label={t('common.kind')}
+          onSelect={() => form.setValue('capacity', '')}
+        />
+      )}
       <FieldRow>
         <CapacityField control={control} name="capacity" label={t('common.capacity')} kind={kind} required />
         <TextField

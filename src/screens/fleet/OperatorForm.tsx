@@ -3,16 +3,15 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionFooter } from '@/components/common/ActionFooter';
 import { Divider } from '@/components/common/Divider';
 import { IconText } from '@/components/common/IconText';
-import { InlineError } from '@/components/common/InlineError';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { CheckboxRow } from '@/components/form/CheckboxRow';
 import { FormBody } from '@/components/form/FormScreen';
 import { KindSelector } from '@/components/form/KindSelector';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
-import { SwitchRow } from '@/components/form/ToggleRow';
+import { SwitchRow } from '@/components/form/SwitchRow';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useOverlay } from '@/components/overlay/overlayContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -42,13 +41,12 @@ export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactEle
   });
   const { control } = form;
   const licenseKinds = useWatch({ control, name: 'licenseKinds' });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: saveOperator } = useSaveOperator(operator?.id);
-  const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
+  const submission = useFormSubmission(form, async (values) => {
     const { id } = await saveOperator(values);
     if (operator) showSnackbar({ message: t('common.saved'), variant: 'success' });
-    allowLeaving();
-    onSaved(id);
+    leaveScreen(() => onSaved(id));
   });
 
   function toggleSelf(isChecked: boolean): void {
@@ -59,13 +57,7 @@ export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactEle
   }
 
   return (
-    <FormBody
-      footer={
-        <ActionFooter primary={{ label: t('common.save'), onPress: submit, loading: isSubmitting }}>
-          <InlineError message={errorMessage} />
-        </ActionFooter>
-      }
-    >
+    <FormBody footer={<SubmitFooter label={t('common.save')} submission={submission} />}>
       {!operator && (
         <SwitchRow icon={UserRound} label={t('fleet.operator.isSelf')} checked={isSelf} onChange={toggleSelf} />
       )}

@@ -8,7 +8,7 @@ import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { SkeletonPage } from '@/components/common/SkeletonPage';
-import { SwitchRow } from '@/components/form/ToggleRow';
+import { SwitchRow } from '@/components/form/SwitchRow';
 import { useOverlay } from '@/components/overlay/overlayContext';
 import { useOwnEquipment, useSetEquipmentActive } from '@/hooks/useFleet';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -4,6 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
 import { ListedEquipmentCard } from '@/components/catalog/ListedEquipmentCard';
 import { NoUnitsView } from '@/components/catalog/NoUnitsView';
+import { OverscrollBackdrop } from '@/components/common/OverscrollBackdrop';
 import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
 import { loadNextPage } from '@/components/common/queryState';
 import { Screen } from '@/components/common/Screen';
@@ -62,7 +63,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
 
   return (
     <Screen statusBar="light">
-      <View style={styles.overscrollBackdrop} />
+      <OverscrollBackdrop />
       <HomeBar isCollapsed={isCollapsed} />
       <StaleDataBanner query={listQuery} />
       <SectionList
@@ -98,7 +99,6 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
 }
 
 const styles = StyleSheet.create({
-  overscrollBackdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%', backgroundColor: colors.brand },
   content: { backgroundColor: colors.background },
   row: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });

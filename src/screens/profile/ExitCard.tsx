@@ -20,8 +20,8 @@ export function ExitCard(): ReactElement {
   const { confirm } = useOverlay();
   const { id, company, allowedActions } = useCurrentUser();
   const queuedReports = useQueuedReportSummary();
-  const signingOut = useSignOut();
-  const leaving = useLeaveCompany({ successMessage: t('account.company.left') });
+  const signOutAction = useSignOut();
+  const leaveAction = useLeaveCompany({ successMessage: t('account.company.left') });
   const spinner = <ActivityIndicator color={colors.textSecondary} />;
 
   async function confirmSignOut(): Promise<void> {
@@ -31,7 +31,7 @@ export function ExitCard(): ReactElement {
       message: queuedReports ? t('account.profile.signOutQueued', queuedReports) : t('account.profile.signOutMessage'),
       confirmLabel: t('account.profile.signOut'),
     });
-    if (isConfirmed) signingOut.run();
+    if (isConfirmed) signOutAction.run();
   }
 
   async function confirmLeaving(): Promise<void> {
@@ -42,7 +42,7 @@ export function ExitCard(): ReactElement {
       confirmLabel: t('account.company.leaveConfirm'),
       destructive: true,
     });
-    if (isConfirmed) leaving.run();
+    if (isConfirmed) leaveAction.run();
   }
 
   return (
@@ -50,14 +50,14 @@ export function ExitCard(): ReactElement {
       <ListRow
         icon={LogOut}
         title={t('account.profile.signOut')}
-        trailing={signingOut.isPending && spinner}
+        trailing={signOutAction.isPending && spinner}
         onPress={() => void confirmSignOut()}
       />
       {allowedActions.includes('leaveCompany') && (
         <ListRow
           icon={DoorOpen}
           title={t('account.company.leave')}
-          trailing={leaving.isPending && spinner}
+          trailing={leaveAction.isPending && spinner}
           onPress={() => void confirmLeaving()}
         />
       )}

@@ -16,8 +16,8 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
   const { formatDate } = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
-  const resending = useResendInvitation({ successMessage: t('account.members.sent'), onSuccess: closeSheet });
-  const revocation = useRevokeInvitation({ successMessage: t('account.members.revoked'), onSuccess: closeSheet });
+  const resendAction = useResendInvitation({ successMessage: t('account.members.sent'), onSuccess: closeSheet });
+  const revokeAction = useRevokeInvitation({ successMessage: t('account.members.revoked'), onSuccess: closeSheet });
   const { id, email, role, expiresAt, allowedActions } = invitation;
   const expiry = t('common.until', { date: formatDate(getSeoulDate(expiresAt)) });
 
@@ -41,14 +41,14 @@ export function InvitationRow({ invitation }: { invitation: Invitation }): React
             <ActionButton
               variant="secondary"
               label={t('account.members.resend')}
-              loading={resending.isPending}
-              onPress={() => resending.run({ email, role })}
+              loading={resendAction.isPending}
+              onPress={() => resendAction.run({ email, role })}
             />
             <ActionButton
               variant="danger"
               label={t('account.members.revoke')}
-              loading={revocation.isPending}
-              onPress={() => revocation.run(id)}
+              loading={revokeAction.isPending}
+              onPress={() => revokeAction.run(id)}
             />
           </>
         }

@@ -7,26 +7,18 @@ import { View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { InlineError } from '@/components/common/InlineError';
-import { getQueryFailure } from '@/components/common/queryState';
-import { Skeleton } from '@/components/common/Skeleton';
+import { InlineQueryPlaceholder } from '@/components/common/InlineQueryPlaceholder';
 import { sizes } from '@/constants/theme';
 import { useAddRole } from '@/hooks/useAccount';
 import type { CompanyOverview } from '@/hooks/useCompany';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { InvitationRow } from './InvitationRow';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
 
 function MemberList({ query }: { query: UseQueryResult<CompanyOverview> }): ReactElement {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  if (!query.data) {
-    const failure = getQueryFailure(query);
-    if (!failure) return <Skeleton height={sizes.field} />;
-    return <InlineError message={getErrorMessage(failure)} onRetry={() => void query.refetch()} />;
-  }
+  if (!query.data) return <InlineQueryPlaceholder query={query} height={sizes.field} />;
 
   const { members, invitations } = query.data;
   const hasApprover = members.some((member) => member.roles.includes('approver'));

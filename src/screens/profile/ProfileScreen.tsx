@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStatusBarBackdrop } from '@/components/account/useStatusBarBackdrop';
+import { OverscrollBackdrop } from '@/components/common/OverscrollBackdrop';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { StaleDataBanner } from '@/components/common/StaleDataBanner';
 import { usePullToRefresh } from '@/components/common/usePullToRefresh';
+import { useStatusBarBackdrop } from '@/components/common/useStatusBarBackdrop';
 import { colors, spacing } from '@/constants/theme';
 import { useAccountQuery } from '@/hooks/useAccount';
 import { useCompanyOverview } from '@/hooks/useCompany';
@@ -32,7 +33,7 @@ export function ProfileScreen(): ReactElement {
 
   return (
     <Screen statusBar="light">
-      <View style={styles.overscroll} />
+      <OverscrollBackdrop />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.page} {...scrollProps}>
         <ProfileHeader />
         <View style={styles.content}>
@@ -56,8 +57,6 @@ export function ProfileScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Continues the header while iOS bounces at the top.
-  overscroll: { height: '50%', position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.brand },
   page: { flexGrow: 1, backgroundColor: colors.background },
   content: { marginTop: -CARD_OVERLAP, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl, gap: spacing.md },
 });

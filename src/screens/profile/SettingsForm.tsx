@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormIntroduction } from '@/components/account/FormIntroduction';
-import { SubmitFooter } from '@/components/account/SubmitFooter';
+import { FormIntroduction } from '@/components/form/FormIntroduction';
 import { FormScreen } from '@/components/form/FormScreen';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useOverlay } from '@/components/overlay/overlayContext';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
@@ -31,17 +30,14 @@ export function SettingsForm<Values extends FieldValues>({
   children,
 }: SettingsFormProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showSnackbar } = useOverlay();
   const { isDirty } = useFormState({ control: form.control });
-  const { allowLeaving } = useDiscardGuard(isDirty);
+  const { leaveScreen } = useDiscardGuard(isDirty);
   const submission = useFormSubmission(form, async (values) => {
     if (confirmValues && !(await confirmValues(values))) return;
     await onSave(values);
     showSnackbar({ message: successMessage ?? t('common.saved'), variant: 'success' });
-    allowLeaving();
-    // The user may have left while the request was pending.
-    if (navigation.isFocused()) navigation.goBack();
+    leaveScreen();
   });
   return (
     <FormScreen leading="back" title={title} footer={<SubmitFooter label={t('common.save')} submission={submission} />}>

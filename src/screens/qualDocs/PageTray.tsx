@@ -5,7 +5,7 @@ import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import type { LocalFile } from '@/adapters/types';
 import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
-import { DocumentIcon } from '@/components/equipment/DocumentRow';
+import { DocumentIcon } from '@/components/equipment/DocumentIcon';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 interface PageTrayProps {

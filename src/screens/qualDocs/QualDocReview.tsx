@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -30,7 +29,6 @@ interface QualDocReviewProps {
 export function QualDocReview(props: QualDocReviewProps): ReactElement {
   const { subject, docType, file, suggestedExpiresOn, onReplace } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showSnackbar } = useOverlay();
   const documentName = t(`common.qualDocTypes.${docType}`);
   const currentDocument = findDocument(subject, docType);
@@ -50,13 +48,8 @@ export function QualDocReview(props: QualDocReviewProps): ReactElement {
     },
   });
   const hasChanges = form.formState.isDirty || !savedDocument;
-  const { allowLeaving } = useDiscardGuard(hasChanges);
+  const { leaveScreen } = useDiscardGuard(hasChanges);
   const { mutateAsync: attachQualDoc } = useAttachQualDoc();
-
-  function leaveScreen(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
 
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
     await attachQualDoc({ ...getSubjectKey(subject), docType, fileKey: file.fileKey, ...values });
@@ -78,7 +71,7 @@ export function QualDocReview(props: QualDocReviewProps): ReactElement {
 
   const saveButton = hasChanges
     ? { label: t(needsReview ? 'fleet.document.saveForLater' : 'common.save'), onPress: submit, loading: isSubmitting }
-    : { label: t('common.done'), onPress: leaveScreen };
+    : { label: t('common.done'), onPress: () => leaveScreen() };
   const reviewButton = {
     label: t('fleet.document.hideNumber'),
     icon: EyeOff,
@@ -89,7 +82,7 @@ export function QualDocReview(props: QualDocReviewProps): ReactElement {
     <FormScreen
       title={documentName}
       subtitle={getSubjectName(subject)}
-      trailing={canDelete && <DeleteDocumentButton qualDocId={savedDocument.id} onDeleted={leaveScreen} />}
+      trailing={canDelete && <DeleteDocumentButton qualDocId={savedDocument.id} onDeleted={() => leaveScreen()} />}
       footer={
         <ActionFooter
           primary={needsReview ? reviewButton : saveButton}

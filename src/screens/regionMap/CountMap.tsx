@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useAdapters } from '@/adapters/registry';
 import type { RegionCount } from '@/components/catalog/regionCounts';
 import type { RegionSelection } from '@/services/catalogService';
+import type { Size } from '@/utils/geometry';
 import { CountMarker, DotMarker } from './CountMarker';
-import { getCamera, placeMarkers } from './mapLayout';
-import { getVisibleRegion, type Size } from './projection';
+import { getCamera, positionMarkers } from './mapLayout';
+import { getVisibleRegion } from './projection';
 import { useUnitCountLabel } from './useUnitCountLabel';
 
 /** The zoom is rounded to this step, so that the small drift of a pan does not move the markers. */
@@ -39,9 +40,9 @@ export function CountMap({ size, coveredHeight, areas, selection, onSelect }: Co
     const orderedAreas = [...areas].sort(
       (first, second) => Number(second.code === district) - Number(first.code === district),
     );
-    return placeMarkers(orderedAreas, region, size, scale);
+    return positionMarkers(orderedAreas, region, size, scale);
   }, [areas, region, district, size, scale]);
-  const unplacedAreas = areas.filter((area) => !markers.some(({ code }) => code === area.code));
+  const areasWithoutMarker = areas.filter((area) => !markers.some(({ code }) => code === area.code));
 
   function getMarkerLabel({ name, count }: RegionCount): string {
     return t('home.map.marker', { region: name, units: getUnitCountLabel(count) });
@@ -57,7 +58,7 @@ export function CountMap({ size, coveredHeight, areas, selection, onSelect }: Co
       }}
       style={StyleSheet.absoluteFill}
     >
-      {unplacedAreas.map((area) => (
+      {areasWithoutMarker.map((area) => (
         <Marker
           key={`dot-${area.code}`}
           coordinate={{ latitude: area.latitude, longitude: area.longitude }}

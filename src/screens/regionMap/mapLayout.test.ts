@@ -1,7 +1,7 @@
 import type { RegionCount } from '@/components/catalog/regionCounts';
 import type { Language } from '@/i18n/i18n';
 import { findProvince, formatDistrict, formatProvince, PROVINCES } from '@/utils/regions';
-import { getCamera, placeMarkers, type PlacedMarker } from './mapLayout';
+import { getCamera, positionMarkers, type PositionedMarker } from './mapLayout';
 import { areOverlapping } from './markerLayout';
 
 const SMALL_MAP = { width: 360, height: 400 };
@@ -23,7 +23,7 @@ function layOut(
   provinceCode: string | undefined,
   { size = LARGE_MAP, language = 'en' as Language, count = 100, zoom = 1 } = {},
 ) {
-  return placeMarkers(
+  return positionMarkers(
     listAreas(provinceCode, language, count),
     provinceCode,
     size,
@@ -31,7 +31,7 @@ function layOut(
   );
 }
 
-function listOverlappingNames(markers: PlacedMarker[]) {
+function listOverlappingNames(markers: PositionedMarker[]) {
   return markers
     .filter((marker) => markers.some((other) => other !== marker && areOverlapping(marker, other)))
     .map(({ name }) => name);

@@ -1,9 +1,10 @@
 import type { Coordinate } from '@/adapters/map/types';
 import type { RegionCount } from '@/components/catalog/regionCounts';
+import type { Size } from '@/utils/geometry';
 import { findProvince, PROVINCES } from '@/utils/regions';
 import { layOutMarkers, type Box } from './markerLayout';
 import { getMarkerSize } from './markerSize';
-import { fitCamera, projectCoordinate, unprojectPoint, type Camera, type Size } from './projection';
+import { fitCamera, projectCoordinate, unprojectPoint, type Camera } from './projection';
 
 /** The strip at the map's right edge that the filter toolbar covers. */
 const TOOLBAR_WIDTH = 72;
@@ -18,7 +19,7 @@ const FOCUS_ZOOM = 2;
 /** Ongjin and Ulleung lie so far offshore that fitting them would shrink the rest of their provinces to a few markers. */
 const REMOTE_DISTRICT_CODES = ['28720', '47940'];
 
-export type PlacedMarker = RegionCount & Box & { coordinate: Coordinate };
+export type PositionedMarker = RegionCount & Box & { coordinate: Coordinate };
 
 function getMarkerArea({ width, height }: Size): Size {
   return { width: width - TOOLBAR_WIDTH - EDGE_MARGIN, height: height - 2 * EDGE_MARGIN };
@@ -54,12 +55,12 @@ export function getCamera(
  * Positions markers for `areas`, in order of priority, so that none overlap at the camera's `scale`. Zooming in makes
  * room for more of them. The result does not depend on panning, so markers stay still under the finger.
  */
-export function placeMarkers(
+export function positionMarkers(
   areas: RegionCount[],
   provinceCode: string | undefined,
   mapSize: Size,
   scale: number,
-): PlacedMarker[] {
+): PositionedMarker[] {
   const { center, scale: fittedScale } = fitMarkerArea(provinceCode, mapSize);
   const zoom = scale / fittedScale;
   const { width, height } = getMarkerArea(mapSize);

@@ -1,4 +1,4 @@
-import type { Point, Size } from './projection';
+import type { Point, Size } from '@/utils/geometry';
 
 /** A marker's centre and size, in screen points from the centre of the layout area. */
 export type Box = Point & Size;

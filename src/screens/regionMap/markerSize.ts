@@ -1,7 +1,7 @@
 import type { RegionCount } from '@/components/catalog/regionCounts';
 import { sizes } from '@/constants/theme';
+import type { Size } from '@/utils/geometry';
 import { formatNumber } from '@/utils/numbers';
-import type { Size } from './projection';
 
 export const LABEL_HEIGHT = 20;
 export const LABEL_OVERLAP = 10;

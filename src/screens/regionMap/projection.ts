@@ -1,16 +1,7 @@
 import type { Coordinate, MapRegion } from '@/adapters/map/types';
+import type { Point, Size } from '@/utils/geometry';
 
 // Web Mercator, as on Apple's and Google's maps. One projected unit is one degree of longitude, and y points south.
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** The projected point at the centre of the map, and the zoom in screen points per projected unit. */
 export interface Camera {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
@@ -45,7 +44,6 @@ function isNightShift(hours: string): boolean {
 
 export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: WorkReportFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showSnackbar } = useOverlay();
   const isOnline = useIsOnline();
   const enqueueReport = useEnqueueReport();
@@ -55,13 +53,8 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
   const form = useForm({ values: getInitialValues(editedDay), resetOptions: { keepDirtyValues: true } });
   const { control } = form;
   const [date, dayType, hours, overtime] = useWatch({ control, name: ['date', 'dayType', 'hours', 'overtime'] });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const isWorked = dayType !== 'notWorked';
-
-  function closeForm(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
 
   /** A queued report can reach the server days later, so the errors that the controls allow are checked here. */
   function listFieldErrors(values: ReportFormValues): FieldError[] {
@@ -84,7 +77,7 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
         ? { variant: 'success', message: t('reports.queuedOnline') }
         : { variant: 'offline', message: t('reports.queuedOffline'), detail: t('reports.queuedOfflineDetail') },
     );
-    closeForm();
+    leaveScreen();
   });
 
   function suggestHours(): void {
@@ -160,7 +153,9 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
         name="photo"
         render={({ field }) => <PhotoField photo={field.value} onChange={field.onChange} />}
       />
-      {editedDay.queuedReport && <DiscardReportButton reportId={editedDay.queuedReport.id} onDiscard={closeForm} />}
+      {editedDay.queuedReport && (
+        <DiscardReportButton reportId={editedDay.queuedReport.id} onDiscard={() => leaveScreen()} />
+      )}
     </FormBody>
   );
 }

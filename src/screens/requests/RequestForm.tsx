@@ -53,7 +53,7 @@ export function RequestForm({ draft, draftParameters, onCreated }: RequestFormPr
   const preferredUnit = kind === draft.kind ? draft.preferredUnit : null;
   const dayCount = countDays(startDate, endDate);
 
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: createRequest } = useCreateRequest();
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
     const request = await createRequest({
@@ -61,8 +61,7 @@ export function RequestForm({ draft, draftParameters, onCreated }: RequestFormPr
       capacity: values.capacity ?? '',
       preferredEquipmentId: preferredUnit?.id,
     });
-    allowLeaving();
-    onCreated(request.id);
+    leaveScreen(() => onCreated(request.id));
   });
 
   function resetKindDefaults(): void {

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionFooter } from '@/components/common/ActionFooter';
 import { AppText } from '@/components/common/AppText';
-import { InlineError } from '@/components/common/InlineError';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { FormBody } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { LocationPicker } from '@/components/map/LocationPicker';
@@ -24,34 +22,22 @@ const GUARANTEE_TYPES: Site['guaranteeType'][] = ['perSite', 'perContract', 'dir
 
 export function SiteForm({ site }: { site?: Site }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showSnackbar } = useOverlay();
   const saveSite = useSaveSite(site?.id);
   // `values` brings in a colleague's edit when a cached site is refetched, without touching what has been typed.
   const form = useForm({ values: getSiteFormValues(site, useCurrentUser()), resetOptions: { keepDirtyValues: true } });
   const { control } = form;
   const guaranteeType = useWatch({ control, name: 'guaranteeType' });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
-  function closeForm(): void {
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
+  const submission = useFormSubmission(form, async (values) => {
     await saveSite.mutateAsync(values);
     showSnackbar({ message: t('sites.saved') });
-    closeForm();
+    leaveScreen();
   });
 
   return (
-    <FormBody
-      footer={
-        <ActionFooter primary={{ label: t('common.save'), loading: isSubmitting, onPress: submit }}>
-          <InlineError message={errorMessage} />
-        </ActionFooter>
-      }
-    >
+    <FormBody footer={<SubmitFooter label={t('common.save')} submission={submission} />}>
       <TextField control={control} name="name" label={t('sites.name')} required />
       <TextField control={control} name="address" label={t('sites.address')} autoComplete="street-address" required />
 
@@ -93,7 +79,7 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
         </>
       )}
 
-      {site && <DeleteSiteButton site={site} onDeleted={closeForm} />}
+      {site && <DeleteSiteButton site={site} onDeleted={() => leaveScreen()} />}
     </FormBody>
   );
 }

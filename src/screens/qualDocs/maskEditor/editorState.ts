@@ -1,4 +1,5 @@
 import type { MaskBox } from '@/services/qualDocService';
+import type { Point, Size } from '@/utils/geometry';
 import {
   alignZoom,
   containsPoint,
@@ -8,9 +9,7 @@ import {
   MIN_SCALE,
   moveBox,
   spanBox,
-  type Point,
   type Rectangle,
-  type Size,
   type Viewport,
 } from './geometry';
 

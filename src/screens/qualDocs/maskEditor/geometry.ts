@@ -1,15 +1,7 @@
+import type { Point, Size } from '@/utils/geometry';
+
 // Two coordinate spaces: "canvas" is in points from the editor's top left corner, and "page" is in fractions of the
 // page image. Boxes are kept in page space, so zooming never changes what they cover.
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export type Rectangle = Point & Size;
 
