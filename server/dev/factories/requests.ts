@@ -4,6 +4,9 @@ import type { AppContext } from '../../src/context.js';
 import type { DispatchRequests, Equipment, Offers, Sites } from '../../src/db/generated/schema.js';
 import { addCalendarDays } from '../../src/domain/calendar.js';
 import { getLapseTime } from '../../src/modules/offers/status.js';
+import { createAccount, type Account } from './accounts.js';
+import { createEquipment, createOperator } from './fleet.js';
+import { createSite } from './sites.js';
 
 /** Inserts an open request for an excavator, for five days from tomorrow. */
 export function createRequest(
@@ -56,4 +59,31 @@ export async function createOffer(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+interface OpenOfferFixture {
+  requester: Account;
+  supplier: Account;
+  request: Selectable<DispatchRequests>;
+  equipment: Selectable<Equipment>;
+  offer: Selectable<Offers>;
+}
+
+/** Inserts an open offer with its own site, request, unit and operator, and whichever party `parties` leaves out. */
+export async function createOpenOffer(
+  context: AppContext,
+  parties: { requester?: Account; supplier?: Account; sender?: Account } = {},
+): Promise<OpenOfferFixture> {
+  const requester = parties.requester ?? (await createAccount(context, { roles: ['requester'] }));
+  const supplier = parties.supplier ?? (await createAccount(context, { roles: ['supplier'] }));
+  const request = await createRequest(context, await createSite(context, requester));
+  const equipment = await createEquipment(context, supplier);
+  const operator = await createOperator(context, supplier);
+  const offer = await createOffer(
+    context,
+    { ...request, requesterId: (parties.sender ?? requester).id },
+    equipment,
+    operator,
+  );
+  return { requester, supplier, request, equipment, offer };
 }

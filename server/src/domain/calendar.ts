@@ -1,5 +1,13 @@
 import { tz } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, eachDayOfInterval, format, lastDayOfMonth, parseISO } from 'date-fns';
+import {
+  addDays,
+  addYears,
+  differenceInCalendarDays,
+  eachDayOfInterval,
+  format,
+  lastDayOfMonth,
+  parseISO,
+} from 'date-fns';
 
 // Calendar dates are `YYYY-MM-DD` strings, which compare correctly with `<` and `>`. Ranges include both ends.
 
@@ -21,6 +29,10 @@ export function getSeoulDate(instant: Date): string {
 
 export function addCalendarDays(date: string, dayCount: number): string {
   return format(addDays(parseISO(date), dayCount), DATE_FORMAT);
+}
+
+export function addCalendarYears(date: string, yearCount: number): string {
+  return format(addYears(parseISO(date), yearCount), DATE_FORMAT);
 }
 
 /** Negative when `toDate` is before `fromDate`. */

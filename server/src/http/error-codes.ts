@@ -67,6 +67,7 @@ export const ERROR_STATUSES = {
   uploadUnavailable: 422,
 
   // Requests and offers.
+  bizRegNoRequired: 409,
   requestExpired: 409,
   offerAlreadyOpen: 409,
   offerLapsed: 409,

@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns';
 import { sql } from 'kysely';
 import type { AppContext } from '../context.js';
 import { enqueueJob, type ModuleJobs, type QueuedJob } from '../jobs/job.js';
@@ -39,7 +40,21 @@ async function requeueUndeliveredMail({ db }: AppContext): Promise<void> {
   for (const message of messages) await enqueueJob(db, deliverMailJob, message.id);
 }
 
+/** An address serves only delivery and the 24-hour limits, and would otherwise outlast a deleted account. */
+async function eraseRecipients({ db, clock }: AppContext): Promise<void> {
+  await db
+    .updateTable('mailMessages')
+    .set({ recipient: '' })
+    .where('recipient', '>', '')
+    .where('status', '<>', 'queued')
+    .where('createdAt', '<', subDays(clock.getNow(), 1))
+    .execute();
+}
+
 export const mailJobs: ModuleJobs = {
   queued: [deliverMailJob],
-  scheduled: [{ name: 'requeueUndeliveredMail', schedule: 'everyFiveMinutes', run: requeueUndeliveredMail }],
+  scheduled: [
+    { name: 'requeueUndeliveredMail', schedule: 'everyFiveMinutes', run: requeueUndeliveredMail },
+    { name: 'eraseRecipients', schedule: 'daily', run: eraseRecipients },
+  ],
 };

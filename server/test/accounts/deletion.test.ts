@@ -1,9 +1,7 @@
 import { expect, test } from 'vitest';
 import { createAccount, type Account } from '../../dev/factories/accounts.js';
 import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
-import { createEquipment, createOperator } from '../../dev/factories/fleet.js';
-import { createOffer, createRequest } from '../../dev/factories/requests.js';
-import { createSite } from '../../dev/factories/sites.js';
+import { createOpenOffer } from '../../dev/factories/requests.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createConfirmedReport, createRunningHire } from '../work-reports/report-requests.js';
 import { getAccount, signIn, signUp } from './account-requests.js';
@@ -20,16 +18,6 @@ function deleteAccount(account: Account, password = account.password) {
 
 async function previewDeletion(account: Account) {
   return (await server.requestAs(account).get('/account/deletion').expect(200)).body;
-}
-
-async function createOpenOffer() {
-  const { context } = server;
-  const requester = await createRequester();
-  const supplier = await createAccount(context, { roles: ['supplier'] });
-  const request = await createRequest(context, await createSite(context, requester));
-  const equipment = await createEquipment(context, supplier);
-  const offer = await createOffer(context, request, equipment, await createOperator(context, supplier));
-  return { requester, supplier, request, equipment, offer };
 }
 
 async function getStatus(table: 'offers' | 'dispatchRequests', id: string) {
@@ -90,7 +78,7 @@ test("a company's last member is blocked by a former colleague's dispatch", asyn
 });
 
 test("a requester's open request is cancelled and its offer withdrawn", async () => {
-  const { requester, request, offer } = await createOpenOffer();
+  const { requester, request, offer } = await createOpenOffer(server.context);
 
   await deleteAccount(requester).expect(204);
 
@@ -99,7 +87,7 @@ test("a requester's open request is cancelled and its offer withdrawn", async ()
 });
 
 test("a supplier's open offer is withdrawn and its request reopened", async () => {
-  const { supplier, request, offer } = await createOpenOffer();
+  const { supplier, request, offer } = await createOpenOffer(server.context);
 
   await deleteAccount(supplier).expect(204);
 
@@ -108,7 +96,7 @@ test("a supplier's open offer is withdrawn and its request reopened", async () =
 });
 
 test("a supplier's units are no longer listed", async () => {
-  const { requester, supplier, equipment } = await createOpenOffer();
+  const { requester, supplier, equipment } = await createOpenOffer(server.context);
 
   await deleteAccount(supplier).expect(204);
 
@@ -147,4 +135,16 @@ test.each(['requester', 'supplier'] as const)("the preview names the %s's unpaid
   const { unpaidStatements } = await previewDeletion(hire[side]);
 
   expect(unpaidStatements).toMatchObject([{ siteId: hire.site.id, month: '2027-05', outstandingAmount: 825_000 }]);
+});
+
+test('the mail log loses the address within two days', async () => {
+  const account = await createRequester();
+  await server.requestAnonymously().post('/auth/reset-code').send({ email: account.email }).expect(204);
+  await server.runQueuedJobs();
+  await deleteAccount(account).expect(204);
+
+  await server.advanceClock(48);
+
+  const messages = await server.context.db.selectFrom('mailMessages').select('recipient').execute();
+  expect(messages).not.toContainEqual({ recipient: account.email });
 });

@@ -5,7 +5,8 @@ import { setUpTestServer } from '../support/test-server.js';
 import { createDispatchHelpers, stubPdfRendering } from './dispatch-helpers.js';
 
 const server = setUpTestServer();
-const { getDispatch, proposeRevision, createPendingContract, listBookings, listMail } = createDispatchHelpers(server);
+const { getDispatch, applyRevision, proposeRevision, createPendingContract, listBookings, listMail } =
+  createDispatchHelpers(server);
 stubPdfRendering(server);
 
 function cancelDispatch({ dispatch }: DispatchFixture, account: Account, reason = '공정이 미뤄졌습니다') {
@@ -76,6 +77,17 @@ describe('cancellation', () => {
     await cancelDispatch(fixture, fixture[side]).expect(204);
 
     expect(await getRequestStatus(fixture)).toBe(expectedStatus);
+  });
+
+  test('by the supplier reopens the request on the revised dates', async () => {
+    const fixture = await createScheduledDispatch(server.context);
+    const revisedDates = { startDate: '2027-05-27', endDate: '2027-05-29' };
+    await applyRevision(fixture, revisedDates);
+    server.setSeoulTime('2027-05-24');
+    await cancelDispatch(fixture, fixture.supplier).expect(204);
+
+    const { body } = await server.requestAs(fixture.requester).get(`/requests/${fixture.request.id}`);
+    expect(body).toMatchObject({ status: 'open', ...revisedDates });
   });
 
   test('mails the reason to the other side', async () => {

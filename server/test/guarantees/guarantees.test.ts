@@ -4,6 +4,7 @@ import { createScheduledDispatch, type DispatchFixture } from '../../dev/factori
 import { createEquipment } from '../../dev/factories/fleet.js';
 import { createSite } from '../../dev/factories/sites.js';
 import { listOpenFilingDeadlines } from '../../src/modules/guarantees/filing-deadline.js';
+import { createFleetClient } from '../fleet/support.js';
 import { readPdfText } from '../pdf/read-pdf.js';
 import { setUpTestServer, TODAY } from '../support/test-server.js';
 import { createConfirmedReport, createRunningHire, submitReport } from '../work-reports/report-requests.js';
@@ -83,4 +84,13 @@ test('the evidence bundle leaves out an unconfirmed report', async () => {
   await submitReport(server, hire, { description: '미확인 터파기' });
 
   expect(await readEvidenceText(hire)).not.toContain('미확인 터파기');
+});
+
+test('the evidence bundle is exported once an unreadable registration has been replaced', async () => {
+  const hire = await createRunningHire(server);
+  const fleet = createFleetClient(server, hire.supplier);
+  await fleet.attachDocument(hire.equipment.id, 'registration', { maskStatus: 'needsReview' });
+  await fleet.attachDocument(hire.equipment.id, 'registration');
+
+  expect(await readEvidenceText(hire)).toContain('임대차계약서');
 });

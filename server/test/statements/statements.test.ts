@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import type { DispatchFixture } from '../../dev/factories/dispatches.js';
+import { createDispatchHelpers } from '../dispatches/dispatch-helpers.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createConfirmedReport, createRunningHire, submitReport } from '../work-reports/report-requests.js';
 
@@ -155,4 +156,16 @@ test('a paid statement leaves the unpaid list', async () => {
   const { body } = await server.requestAs(hire.requester).get('/statements/unpaid').query({ side: 'requester' });
 
   expect(body.items).toEqual([]);
+});
+
+test("a statement names the supplier as the month's latest revision does", async () => {
+  const hire = await createRunningHire(server);
+  const asSupplier = server.requestAs(hire.supplier);
+  await createConfirmedReport(server, hire, { date: '2027-05-27' });
+  await asSupplier.put('/company').send({ name: '한울건기', bizRegNo: '1234567891' }).expect(200);
+  await createDispatchHelpers(server).applyRevision(hire, {});
+  await createConfirmedReport(server, hire, { date: '2027-05-28' });
+
+  const { body } = await asSupplier.get(`/statements/${hire.site.id}/${hire.supplier.id}/2027-05`).expect(200);
+  expect(body.supplierName).toBe('한울건기');
 });

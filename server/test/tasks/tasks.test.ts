@@ -1,9 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
-import { createEquipment, createOperator } from '../../dev/factories/fleet.js';
-import { createOffer, createRequest } from '../../dev/factories/requests.js';
-import { createSite } from '../../dev/factories/sites.js';
+import { createOperator } from '../../dev/factories/fleet.js';
+import { createOpenOffer } from '../../dev/factories/requests.js';
 import { addCalendarDays } from '../../src/domain/calendar.js';
 import { setUpTestServer, TODAY } from '../support/test-server.js';
 
@@ -29,29 +28,15 @@ test("an unrelated account sees none of a dispatch's tasks", async () => {
 });
 
 describe('offers', () => {
-  async function sendOffer() {
-    const { context } = server;
-    const requester = await createAccount(context, { roles: ['requester'] });
-    const supplier = await createAccount(context, { roles: ['supplier'] });
-    const request = await createRequest(context, await createSite(context, requester, { name: '동탄 물류센터' }));
-    const offer = await createOffer(
-      context,
-      request,
-      await createEquipment(context, supplier),
-      await createOperator(context, supplier),
-    );
-    return { requester, supplier, request, offer };
-  }
-
   test('an open offer is a task of the supplier only', async () => {
-    const { requester, supplier, offer } = await sendOffer();
+    const { requester, supplier, offer } = await createOpenOffer(server.context);
 
     expect(await listTasks(supplier, 'answerOffer')).toMatchObject([{ offerId: offer.id, siteName: '동탄 물류센터' }]);
     expect((await getTaskList(requester)).items).toEqual([]);
   });
 
   test('at 12 hours the task passes to the requester, before the job has run', async () => {
-    const { requester, supplier, request } = await sendOffer();
+    const { requester, supplier, request } = await createOpenOffer(server.context);
 
     server.setSeoulTime(TODAY, '21:01');
 
@@ -60,7 +45,7 @@ describe('offers', () => {
   });
 
   test('a declined offer asks the requester to pick again', async () => {
-    const { requester, supplier, offer } = await sendOffer();
+    const { requester, supplier, offer } = await createOpenOffer(server.context);
 
     await server.requestAs(supplier).post(`/offers/${offer.id}/decline`).send({});
 
@@ -68,7 +53,7 @@ describe('offers', () => {
   });
 
   test("the requester's own withdrawal is not a task", async () => {
-    const { requester, offer } = await sendOffer();
+    const { requester, offer } = await createOpenOffer(server.context);
 
     await updateRow('offers', offer.id, { status: 'withdrawn', withdrawalReason: 'byRequester' });
 
@@ -76,7 +61,7 @@ describe('offers', () => {
   });
 
   test('a request whose start date has passed is not a task', async () => {
-    const { requester, request } = await sendOffer();
+    const { requester, request } = await createOpenOffer(server.context);
 
     server.setSeoulTime(addCalendarDays(request.startDate, 1));
 

@@ -192,6 +192,7 @@ export const requests = {
     unitKindDiffers: 'This unit is a different kind of machine.',
     unitBooked: 'This unit is booked on these dates.',
     unitOutsideRadius: 'This unit is outside the search radius.',
+    bizRegNoRequired: 'A contract needs both companies’ business registration numbers. Check yours in Profile.',
     noEligibleOperator: 'No verified operator is free for this unit on these dates.',
     operatorNotEligible: 'This operator cannot take these dates. Choose another.',
     hirePeriodTooLong: 'Choose a period of two years or less.',

@@ -186,6 +186,7 @@ export const requests: Translation<typeof english> = {
     unitKindDiffers: '요청한 기종과 다른 장비예요.',
     unitBooked: '이 날짜에 이미 일정이 있는 장비예요.',
     unitOutsideRadius: '검색 반경 밖에 있는 장비예요.',
+    bizRegNoRequired: '계약에는 양쪽 회사의 사업자등록번호가 필요해요. 내 정보에서 확인해 주세요.',
     noEligibleOperator: '이 날짜에 이 장비를 맡을 검증된 조종사가 없어요.',
     operatorNotEligible: '이 날짜에 투입할 수 없는 조종사예요. 다른 조종사를 선택해 주세요.',
     hirePeriodTooLong: '기간은 2년 이내로 선택해 주세요.',

@@ -4,27 +4,27 @@ import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { lockCompany } from '../companies/company.js';
 import { releaseMembership } from '../companies/membership.js';
+import { hasColleagues } from '../companies/read-members.js';
 import { ACTIVE_STATUSES } from '../dispatches/status.js';
 import { deleteFleetOfUser } from '../equipment/delete-fleet.js';
 import { cancelRequestsOfSite, closeOpenWorkOfUser } from '../requests/cancel-requests.js';
 import { listUnpaidStatements } from '../statements/list-statements.js';
 import { requirePassword } from './credentials.js';
-import { hasColleagues } from './get-account.js';
 import type { DeletionPreview } from './schemas.js';
 import { revokeUserAccess } from './sessions.js';
 
 const ANONYMOUS_NAME = '탈퇴한 사용자';
 const PREVIEWED_STATEMENT_LIMIT = 20;
 
-/** The last member also answers for the dispatches that former colleagues requested. */
+/** The last member also answers for the dispatches that former colleagues requested. A former company's do not count. */
 async function countActiveDispatches(db: Database, user: CurrentUser): Promise<number> {
-  const requesterFilter = (await hasColleagues(db, user))
-    ? { requesterId: user.id }
-    : { requesterCompanyId: user.companyId };
+  const requesterId = (await hasColleagues(db, user)) ? user.id : undefined;
   const { dispatchCount } = await db
     .selectFrom('dispatches')
     .select(({ fn }) => fn.countAll<number>().as('dispatchCount'))
-    .where((builder) => builder.or({ supplierId: user.id, ...requesterFilter }))
+    .where((builder) =>
+      builder('supplierId', '=', user.id).or(builder.and({ requesterCompanyId: user.companyId, requesterId })),
+    )
     .where('status', 'in', ACTIVE_STATUSES)
     .executeTakeFirstOrThrow();
   return dispatchCount;
@@ -74,6 +74,14 @@ async function anonymizeUser({ clock }: AppContext, transaction: Database, userI
     })
     .where('id', '=', userId)
     .execute();
+  // The company that a departing member receives has their name until they enter a business.
+  await transaction
+    .updateTable('companies')
+    .set({ name: ANONYMOUS_NAME })
+    .where((builder) => builder.and({ ownerUserId: userId, bizRegNo: '' }))
+    .execute();
+  // Stored responses repeat names and phone numbers.
+  await transaction.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute();
 }
 
 export async function deleteAccount(context: AppContext, user: CurrentUser, password: string): Promise<void> {
@@ -84,7 +92,7 @@ export async function deleteAccount(context: AppContext, user: CurrentUser, pass
     await anonymizeUser(context, transaction, user.id);
     await revokeUserAccess(transaction, user.id);
     await deleteFleetOfUser(context, transaction, user.id);
-    await closeOpenWorkOfUser(context, transaction, user.id);
+    await closeOpenWorkOfUser(context, transaction, user);
     await releaseMembership(context, transaction, user.id);
     if (!(await hasColleagues(transaction, user))) await closeCompany(context, transaction, user.companyId);
     // An offer may have been accepted before its request was locked above.

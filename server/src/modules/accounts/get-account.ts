@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database.js';
 import type { Role } from '../../domain/roles.js';
 import { ApiError } from '../../http/api-error.js';
+import { hasColleagues } from '../companies/read-members.js';
 import type { Account, AccountAction } from './schemas.js';
 
 interface Membership {
@@ -22,18 +23,6 @@ function listAllowedActions({ roles, isOwner, isOnlyMember }: Membership): Accou
     ['leaveCompany', !isOnlyMember],
   ];
   return conditions.filter(([, isAllowed]) => isAllowed).map(([action]) => action);
-}
-
-export async function hasColleagues(db: Database, user: { id: string; companyId: string }): Promise<boolean> {
-  const colleague = await db
-    .selectFrom('users')
-    .select('id')
-    .where('companyId', '=', user.companyId)
-    .where('id', '!=', user.id)
-    .where('deletedAt', 'is', null)
-    .limit(1)
-    .executeTakeFirst();
-  return colleague !== undefined;
 }
 
 export async function getAccount(db: Database, userId: string): Promise<Account> {

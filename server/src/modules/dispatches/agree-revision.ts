@@ -9,7 +9,7 @@ import { getOppositeSide } from './access.js';
 import { beginRevisionAction, getRevisionForUser } from './close-revision.js';
 import { notifySide } from './mail.js';
 import { REVISION_AGREED_NOTICE } from './notices.js';
-import { pinCurrentQualDocs } from './pinned-qual-docs.js';
+import { pinCurrentQualDocs, unpinQualDocs } from './pinned-qual-docs.js';
 import { findDateError, getEffectiveDate, requireAvailability } from './revision-rules.js';
 import { signTerms } from './signatures.js';
 
@@ -38,8 +38,9 @@ export function agreeToRevision(context: AppContext, user: CurrentUser, revision
       operatorId: snapshot.operator.id,
     };
 
+    const today = getToday(context.clock);
     const effectiveFrom = await getEffectiveDate(transaction, dispatchId, changes.startDate);
-    const dateError = findDateError(dispatch, changes, { today: getToday(context.clock), effectiveFrom });
+    const dateError = findDateError(dispatch, changes, { today, effectiveFrom });
     if (dateError) throw new ApiError('revisionOutdated', dateError.message);
     await requireAvailability(context, transaction, dispatch, { snapshot, effectiveFrom });
 
@@ -51,6 +52,9 @@ export function agreeToRevision(context: AppContext, user: CurrentUser, revision
     await signTerms(context, transaction, user, { termsId, side: getOppositeSide(proposedBy) });
     await transaction.updateTable('dispatches').set(changes).where('id', '=', dispatchId).execute();
     await rebookDispatch(transaction, { ...changes, dispatchId, equipmentId }, effectiveFrom);
+    if (changes.operatorId !== dispatch.operatorId && today < dispatch.startDate) {
+      await unpinQualDocs(transaction, dispatchId, dispatch.operatorId);
+    }
     await pinCurrentQualDocs(transaction, dispatchId, [changes.operatorId]);
 
     await adoptProposedContract(transaction, dispatchId);

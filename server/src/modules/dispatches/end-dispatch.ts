@@ -58,7 +58,7 @@ export function cancelDispatch(
     await recordEnding(context, transaction, { ...dispatch, status }, { ...CANCELLED_NOTICE, reason });
     await releaseBookings(transaction, dispatchId);
     await recallApprovalRequests(transaction, { dispatchId });
-    if (getActingSide(dispatch) === 'supplier') await reopenRequest(context, transaction, requestId);
+    if (getActingSide(dispatch) === 'supplier') await reopenRequest(context, transaction, dispatch);
     else await cancelMatchedRequest(context, transaction, requestId);
   });
 }

@@ -3,7 +3,8 @@ import type { Database } from '../../db/database.js';
 import type { DispatchSide, Language } from '../../db/generated/schema.js';
 import { formatDateRange } from '../../domain/korean-format.js';
 import { createAppLink } from '../../mail/app-link.js';
-import { enqueueSystemMail } from '../../mail/outbox.js';
+import { notifyUsers } from '../accounts/notify-users.js';
+import { getCompanyContactId } from '../companies/read-members.js';
 import type { DispatchRow } from './access.js';
 import { getCurrentTerms } from './agreed-terms.js';
 
@@ -18,49 +19,24 @@ export interface DispatchNotice {
 
 const REASON_LABELS: Record<Language, string> = { ko: '사유', en: 'Reason' };
 
-/** Mails each of `userIds` who has an e-mail address, in their language, naming the site, the unit and the dates. */
-export async function notifyUsers(
+/** Mails the notice to `userIds`, with the dispatch's site, unit and dates. */
+export async function sendDispatchNotice(
   context: AppContext,
   transaction: Database,
   { dispatch, userIds }: { dispatch: DispatchRow; userIds: string[] },
   { template, text, reason, documentId }: DispatchNotice,
 ): Promise<void> {
-  if (userIds.length === 0) return;
   const { site, equipment } = (await getCurrentTerms(transaction, dispatch.id)).snapshot;
-  const recipients = await transaction
-    .selectFrom('users')
-    .select(['email', 'language'])
-    .where('id', 'in', userIds)
-    .execute();
-  for (const { email, language } of recipients) {
-    if (!email) continue;
-    const { subject, body } = text[language];
-    const paragraphs = [body, `${site.name} · ${equipment.plateNo} · ${formatDateRange(dispatch)}`];
-    if (reason) paragraphs.push(`${REASON_LABELS[language]}: ${reason}`);
-    const link = createAppLink(language, documentId ? `documents/${documentId}` : `dispatches/${dispatch.id}`);
-    await enqueueSystemMail(context, transaction, {
-      template,
-      recipient: email,
-      content: { subject, paragraphs, link },
-    });
-  }
-}
-
-/** Returns `userId` while that account belongs to the requester's company, and otherwise the company's owner. */
-export async function getRequesterContactId(
-  db: Database,
-  dispatch: DispatchRow,
-  userId: string | null,
-): Promise<string> {
-  const { memberId, ownerUserId } = await db
-    .selectFrom('companies')
-    .leftJoin('users', (join) =>
-      join.onRef('users.companyId', '=', 'companies.id').on('users.id', '=', userId).on('users.deletedAt', 'is', null),
-    )
-    .select(['users.id as memberId', 'companies.ownerUserId'])
-    .where('companies.id', '=', dispatch.requesterCompanyId)
-    .executeTakeFirstOrThrow();
-  return memberId ?? ownerUserId;
+  await notifyUsers(context, transaction, userIds, {
+    template,
+    writeContent(language) {
+      const { subject, body } = text[language];
+      const paragraphs = [body, `${site.name} · ${equipment.plateNo} · ${formatDateRange(dispatch)}`];
+      if (reason) paragraphs.push(`${REASON_LABELS[language]}: ${reason}`);
+      const link = createAppLink(language, documentId ? `documents/${documentId}` : `dispatches/${dispatch.id}`);
+      return { subject, paragraphs, link };
+    },
+  });
 }
 
 export async function notifySide(
@@ -72,6 +48,6 @@ export async function notifySide(
   const userId =
     side === 'supplier'
       ? dispatch.supplierId
-      : await getRequesterContactId(transaction, dispatch, dispatch.requesterId);
-  await notifyUsers(context, transaction, { dispatch, userIds: [userId] }, notice);
+      : await getCompanyContactId(transaction, dispatch.requesterCompanyId, dispatch.requesterId);
+  await sendDispatchNotice(context, transaction, { dispatch, userIds: [userId] }, notice);
 }

@@ -37,3 +37,12 @@ export async function pinRenewedQualDoc(
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
+
+/** For an operator who was replaced before the first day, and whose documents the dispatch therefore never used. */
+export async function unpinQualDocs(transaction: Database, dispatchId: string, subjectId: string): Promise<void> {
+  await transaction
+    .deleteFrom('pinnedQualDocs')
+    .where('dispatchId', '=', dispatchId)
+    .where('qualDocId', 'in', transaction.selectFrom('qualDocs').select('id').where('subjectId', '=', subjectId))
+    .execute();
+}

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/database.js';
 import type { QualDocType } from '../../domain/equipment.js';
 import type { ContractParty, HireTerms, TermsSnapshot } from '../../domain/terms.js';
+import { requireBizRegNo } from '../companies/biz-reg-no.js';
 
 interface PartySource {
   companyId: string;
@@ -26,6 +27,7 @@ export function loadPartySource(db: Database, userId: string): Promise<PartySour
 }
 
 async function loadParty(db: Database, { companyId, contactName, phone }: PartySource): Promise<ContractParty> {
+  await requireBizRegNo(db, companyId);
   const company = await db
     .selectFrom('companies')
     .select(['name as companyName', 'bizRegNo', 'representativeName', 'address', 'phone'])

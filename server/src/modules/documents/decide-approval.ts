@@ -5,7 +5,8 @@ import { applyTransition } from '../../domain/status-machine.js';
 import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import type { Approval } from '../../pdf/inputs.js';
-import { getRequesterContactId, notifyUsers, type DispatchNotice } from '../dispatches/mail.js';
+import { getCompanyContactId } from '../companies/read-members.js';
+import { sendDispatchNotice, type DispatchNotice } from '../dispatches/mail.js';
 import { getDocumentForUser, lockDocumentForUser, requireDocumentInForce, type AccessibleDocument } from './access.js';
 import { buildDocumentInput } from './document-input.js';
 import type { LoadedDocument } from './load-documents.js';
@@ -35,8 +36,9 @@ async function notifyRequester(
   { dispatch, document, approverId }: AccessibleDocument & { approverId: string },
   notice: DispatchNotice,
 ): Promise<void> {
-  const contactId = await getRequesterContactId(transaction, dispatch, document.requestedBy);
-  if (contactId !== approverId) await notifyUsers(context, transaction, { dispatch, userIds: [contactId] }, notice);
+  const contactId = await getCompanyContactId(transaction, dispatch.requesterCompanyId, document.requestedBy);
+  if (contactId !== approverId)
+    await sendDispatchNotice(context, transaction, { dispatch, userIds: [contactId] }, notice);
 }
 
 async function requireReviewedHash(db: Database, document: LoadedDocument, reviewedSha256: string): Promise<void> {

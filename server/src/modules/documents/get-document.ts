@@ -1,11 +1,11 @@
 import type { AppContext } from '../../context.js';
 import { listAllowedActions } from '../../domain/status-machine.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { listApproverIds } from '../companies/read-members.js';
 import { getOppositeSide } from '../dispatches/access.js';
 import { isDispatchActive } from '../dispatches/status.js';
 import { getDocumentForUser, type AccessibleDocument } from './access.js';
 import { listMissingDetails } from './printed-content.js';
-import { listApproverIds } from './request-approval.js';
 import type { DocumentAction, GeneratedDoc } from './schemas.js';
 import { APPROVAL_MACHINE } from './status.js';
 

@@ -1,25 +1,14 @@
-import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
-import { runInTransaction, type Database } from '../../db/database.js';
+import { runInTransaction } from '../../db/database.js';
 import { applyTransition } from '../../domain/status-machine.js';
 import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import { notifyUsers } from '../dispatches/mail.js';
+import { listApproverIds } from '../companies/read-members.js';
+import { sendDispatchNotice } from '../dispatches/mail.js';
 import { lockDocumentForUser, requireDocumentInForce } from './access.js';
 import { createApprovalRequestNotice } from './notices.js';
 import { listMissingDetails } from './printed-content.js';
 import { APPROVAL_MACHINE } from './status.js';
-
-export async function listApproverIds(db: Database, companyId: string): Promise<string[]> {
-  const approvers = await db
-    .selectFrom('users')
-    .select('id')
-    .where('companyId', '=', companyId)
-    .where('deletedAt', 'is', null)
-    .where(sql<boolean>`'approver' = any(roles)`)
-    .execute();
-  return approvers.map(({ id }) => id);
-}
 
 /** Puts a draft in the inbox of every approver of the requester's company. */
 export function requestApproval(context: AppContext, user: CurrentUser, documentId: string): Promise<void> {
@@ -48,7 +37,7 @@ export function requestApproval(context: AppContext, user: CurrentUser, document
       .where('id', '=', documentId)
       .execute();
     const userIds = approverIds.filter((id) => id !== user.id);
-    await notifyUsers(
+    await sendDispatchNotice(
       context,
       transaction,
       { dispatch, userIds },

@@ -8,6 +8,7 @@ import type { MergePart } from '../../pdf/inputs.js';
 import { getDispatchForUser, type DispatchRow } from '../dispatches/access.js';
 import { renderPendingDocuments } from '../documents/render-documents.js';
 import { createBundle } from '../sharing/create-bundle.js';
+import { getDispatchFiles } from '../sharing/select-documents.js';
 import { renderStatementPdf } from '../statements/export-statement.js';
 import { loadStatements } from '../statements/load-statements.js';
 
@@ -38,17 +39,6 @@ function listReportDocuments(db: Database, dispatchId: string): Promise<{ id: st
     .execute();
 }
 
-function listRegistrations(db: Database, dispatchId: string): Promise<{ id: string }[]> {
-  return db
-    .selectFrom('pinnedQualDocs')
-    .innerJoin('qualDocs', 'qualDocs.id', 'pinnedQualDocs.qualDocId')
-    .select('qualDocs.id')
-    .where('dispatchId', '=', dispatchId)
-    .where('docType', '=', 'registration')
-    .orderBy('uploadedAt')
-    .execute();
-}
-
 async function renderStatements(context: AppContext, user: CurrentUser, dispatch: DispatchRow): Promise<MergePart[]> {
   const months = [...new Set(listDates(dispatch).map(getMonth))];
   const keys = months.map((month) => ({ siteId: dispatch.siteId, supplierId: dispatch.supplierId, month }));
@@ -66,13 +56,14 @@ export async function createEvidenceBundle(
   if (!dispatch.actors.includes('supplier')) throw new ApiError('forbidden', 'Only the supplier exports the evidence.');
   if (dispatch.status === 'cancelled') throw new ApiError('invalidTransition', 'The dispatch is cancelled.');
 
-  const documentLists = await Promise.all(
-    [listContracts, listReportDocuments, listRegistrations].map((listRows) => listRows(context.db, dispatchId)),
-  );
+  const contracts = await listContracts(context.db, dispatchId);
+  const reportDocuments = await listReportDocuments(context.db, dispatchId);
+  const { qualDocs } = await getDispatchFiles(context, user, dispatchId);
+  const registrations = qualDocs.filter(({ docType }) => docType === 'registration');
   await renderPendingDocuments(context, dispatchId);
   return createBundle(context, user, {
     dispatchId,
-    docIds: documentLists.flat().map(({ id }) => id),
+    docIds: [...contracts, ...reportDocuments, ...registrations].map(({ id }) => id),
     extraParts: await renderStatements(context, user, dispatch),
     title: '대여대금 증빙 서류',
     isWatermarked: false,

@@ -21,13 +21,13 @@ import type { Acceptance, AcceptanceInput } from './schemas.js';
 
 /**
  * The users' lock makes a supplier's acceptances run one at a time, which covers every offer that can clash, and holds
- * back the deletion of either account. The other locks hold back edits to the rows that the contract is made from.
+ * back the deletion of their accounts. The other locks hold back edits to the rows that the contract is made from.
  */
 async function lockContractRows(transaction: Database, offer: IncomingOfferRow, operatorId: string): Promise<void> {
   await transaction
     .selectFrom('users')
     .select('id')
-    .where('id', 'in', [offer.supplierId, offer.requesterId])
+    .where('id', 'in', [offer.supplierId, offer.requesterId, offer.senderId])
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

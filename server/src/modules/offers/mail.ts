@@ -4,7 +4,8 @@ import type { Language } from '../../db/generated/schema.js';
 import { formatDateRange, formatSeoulDateTime, formatWon } from '../../domain/korean-format.js';
 import { createAppLink } from '../../mail/app-link.js';
 import type { MailContent } from '../../mail/layout.js';
-import { enqueueSystemMail } from '../../mail/outbox.js';
+import { notifyUsers } from '../accounts/notify-users.js';
+import { getCompanyContactId } from '../companies/read-members.js';
 
 interface OfferFacts {
   siteName: string;
@@ -66,29 +67,37 @@ const TEMPLATES: Record<OfferTemplate, Record<Language, (offer: OfferFacts) => M
   },
 };
 
-/** A new offer is announced to its supplier, and a reply to its sender. A phone-only account gets no mail. */
+/** A new offer is announced to its supplier, and a reply to its sender's company. */
 export async function enqueueOfferMail(
   context: AppContext,
   transaction: Database,
   template: OfferTemplate,
   offerId: string,
 ): Promise<void> {
-  const isForSupplier = template === 'offerSent';
-  const { email, language, ...offer } = await transaction
+  const offer = await transaction
     .selectFrom('offers')
-    .innerJoin('users', 'users.id', isForSupplier ? 'offers.supplierId' : 'offers.senderId')
+
     .innerJoin('dispatchRequests as request', 'request.id', 'offers.requestId')
     .innerJoin('sites', 'sites.id', 'request.siteId')
     .innerJoin('equipment', 'equipment.id', 'offers.equipmentId')
     .innerJoin('companies as requester', 'requester.id', 'request.companyId')
     .innerJoin('companies as supplier', 'supplier.id', 'equipment.companyId')
-    .select(['users.email', 'users.language', 'sites.name as siteName', 'equipment.model'])
+    .select(['offers.supplierId', 'offers.senderId', 'request.companyId', 'sites.name as siteName', 'equipment.model'])
     .select(['requester.name as requesterName', 'supplier.name as supplierName'])
     .select(['request.startDate', 'request.endDate', 'offers.dailyRate', 'offers.lapsesAt', 'offers.requestId'])
     .where('offers.id', '=', offerId)
     .executeTakeFirstOrThrow();
-  if (!email) return;
-  const link = createAppLink(language, isForSupplier ? `offers/${offerId}` : `requests/${offer.requestId}`);
-  const content = { ...TEMPLATES[template][language](offer), link };
-  await enqueueSystemMail(context, transaction, { template, recipient: email, content });
+
+  const isForSupplier = template === 'offerSent';
+  const userId = isForSupplier
+    ? offer.supplierId
+    : await getCompanyContactId(transaction, offer.companyId, offer.senderId);
+  const screenPath = isForSupplier ? `offers/${offerId}` : `requests/${offer.requestId}`;
+  await notifyUsers(context, transaction, [userId], {
+    template,
+    writeContent: (language) => ({
+      ...TEMPLATES[template][language](offer),
+      link: createAppLink(language, screenPath),
+    }),
+  });
 }

@@ -2,6 +2,7 @@ import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
 import { ApiError, createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { requireBizRegNo } from '../companies/biz-reg-no.js';
 import { getRequestForUser } from '../requests/access.js';
 import { listLabels, requireCandidateUnit } from '../requests/candidate.js';
 import { getRequest } from '../requests/get-request.js';
@@ -29,6 +30,7 @@ export function sendOffer(
   return runInTransaction(context.db, async (transaction) => {
     const transactionContext = { ...context, db: transaction };
     const { lat, lng } = await getRequestForUser(transaction, user, requestId);
+    await requireBizRegNo(transaction, user.companyId);
     await lockUnitAndOwner(transaction, equipmentId);
     const request = await lockRequest(context, transaction, requestId);
     if (request.openOffer) throw new ApiError('offerAlreadyOpen', `Request ${requestId} already has an open offer.`);

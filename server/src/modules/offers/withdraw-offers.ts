@@ -1,14 +1,16 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
+import type { WithdrawalReason } from '../../db/generated/schema.js';
 import { lockRequest, lockRequestRows, withdrawOpenOffer } from '../requests/transitions.js';
 
-type OfferFilter = { equipmentId: string } | { operatorId: string } | { supplierId: string };
+type OfferFilter = { equipmentId: string } | { operatorId: string } | { supplierId: string } | { senderId: string };
 
-/** For a unit, operator or supplier that can no longer serve as offered. The offers' requests become open again. */
+/** For a unit, operator or party that can no longer honour its offers. The offers' requests become open again. */
 export async function withdrawOpenOffers(
   context: AppContext,
   transaction: Database,
   filter: OfferFilter,
+  reason: WithdrawalReason = 'supplyChanged',
 ): Promise<void> {
   const offers = await transaction
     .selectFrom('offers')
@@ -22,6 +24,6 @@ export async function withdrawOpenOffers(
 
   for (const offer of offers) {
     const request = await lockRequest(context, transaction, offer.requestId);
-    if (request.openOffer?.id === offer.id) await withdrawOpenOffer(context, transaction, request, 'supplyChanged');
+    if (request.openOffer?.id === offer.id) await withdrawOpenOffer(context, transaction, request, reason);
   }
 }

@@ -3,7 +3,9 @@ import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
 import { addCalendarDays } from '../../domain/calendar.js';
-import { enqueueSystemMail } from '../../mail/outbox.js';
+import { createAppLink } from '../../mail/app-link.js';
+import { notifyUsers } from '../accounts/notify-users.js';
+import { getCompanyContactId } from '../companies/read-members.js';
 import { writeExpiryMail, type ExpiryNotice } from './expiry-mail.js';
 import { EXPIRY_WARNING_DAYS } from './verification.js';
 
@@ -70,21 +72,14 @@ async function sendNotice(context: AppContext, transaction: Database, notice: Du
     .executeTakeFirst();
   if (!insertedRow) return;
 
-  const recipients = await transaction
-    .selectFrom('users')
-    .select(['email', 'language'])
-    .where((builder) =>
-      builder.or([
-        builder('id', '=', notice.supplierId),
-        builder.and({ id: notice.requesterId, companyId: notice.requesterCompanyId }),
-      ]),
-    )
-    .execute();
-  for (const { email, language } of recipients) {
-    if (!email) continue;
-    const content = writeExpiryMail(notice, language);
-    await enqueueSystemMail(context, transaction, { template: 'documentExpiry', recipient: email, content });
-  }
+  const contactId = await getCompanyContactId(transaction, notice.requesterCompanyId, notice.requesterId);
+  await notifyUsers(context, transaction, [notice.supplierId, contactId], {
+    template: 'documentExpiry',
+    writeContent: (language) => ({
+      ...writeExpiryMail(notice, language),
+      link: createAppLink(language, `dispatches/${dispatchId}`),
+    }),
+  });
 }
 
 /** E-mails both sides of a dispatch about a document that expires before its last day: once ahead, and once after. */

@@ -1,5 +1,6 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
+import type { CurrentUser } from '../../http/authentication.js';
 import { withdrawOpenOffers } from '../offers/withdraw-offers.js';
 import { UNMATCHED_STATUSES } from './status.js';
 import { lockRequest, transitionRequest, withdrawOpenOffer, type LockedRequest } from './transitions.js';
@@ -16,7 +17,7 @@ export async function cancelLockedRequest(
 async function cancelUnmatchedRequests(
   context: AppContext,
   transaction: Database,
-  filter: { siteId: string } | { requesterId: string },
+  filter: { siteId: string } | { requesterId: string; companyId: string },
 ): Promise<void> {
   const rows = await transaction
     .selectFrom('dispatchRequests')
@@ -38,8 +39,16 @@ export function cancelRequestsOfSite(context: AppContext, transaction: Database,
   return cancelUnmatchedRequests(context, transaction, { siteId });
 }
 
-/** Withdraws the offers that the user has received, and cancels the unmatched requests that they made. */
-export async function closeOpenWorkOfUser(context: AppContext, transaction: Database, userId: string): Promise<void> {
-  await withdrawOpenOffers(context, transaction, { supplierId: userId });
-  await cancelUnmatchedRequests(context, transaction, { requesterId: userId });
+/**
+ * Withdraws the offers that the user has received or signed, and cancels the unmatched requests that they made. The
+ * requests of a company that they have left are that company's, and stay open.
+ */
+export async function closeOpenWorkOfUser(
+  context: AppContext,
+  transaction: Database,
+  user: CurrentUser,
+): Promise<void> {
+  await withdrawOpenOffers(context, transaction, { supplierId: user.id });
+  await cancelUnmatchedRequests(context, transaction, { requesterId: user.id, companyId: user.companyId });
+  await withdrawOpenOffers(context, transaction, { senderId: user.id }, 'byRequester');
 }

@@ -1,11 +1,18 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
+import type { DateRange } from '../../domain/calendar.js';
 import { lockRequest, transitionRequest } from './transitions.js';
 
-/** For a dispatch that its supplier cancelled: the requester can pick another unit. */
-export async function reopenRequest(context: AppContext, transaction: Database, requestId: string): Promise<void> {
+/** For a dispatch that its supplier cancelled. The request takes the dispatch's dates, which a revision may have moved. */
+export async function reopenRequest(
+  context: AppContext,
+  transaction: Database,
+  { requestId, startDate, endDate }: DateRange & { requestId: string },
+): Promise<void> {
   const request = await lockRequest(context, transaction, requestId);
   await transitionRequest(transaction, request, 'reopen', {
+    startDate,
+    endDate,
     reopenedAt: context.clock.getNow(),
     preferredEquipmentId: null,
   });

@@ -1,8 +1,8 @@
-import { addYears, format, parseISO } from 'date-fns';
 import type { SelectQueryBuilder } from 'kysely';
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { DB, DispatchStatus, MaskStatus } from '../../db/generated/schema.js';
+import { addCalendarYears } from '../../domain/calendar.js';
 import { ApiError, createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { isDispatchParty } from '../dispatches/access.js';
@@ -47,10 +47,14 @@ export async function getSharedDispatch(
     .executeTakeFirstOrThrow(() => createNotFoundError('Dispatch', dispatchId));
 }
 
+/** A dispatch that ended before this date no longer gives access to its qualification documents. */
+export function getEarliestAccessibleEndDate(today: string): string {
+  return addCalendarYears(today, -QUAL_DOC_ACCESS_YEARS);
+}
+
 export function getQualDocAccess({ clock }: AppContext, dispatch: SharedDispatch): DispatchFiles['qualDocAccess'] {
   if (dispatch.status === 'cancelled') return 'cancelled';
-  const lastAccessDate = format(addYears(parseISO(dispatch.endDate), QUAL_DOC_ACCESS_YEARS), 'yyyy-MM-dd');
-  return getToday(clock) > lastAccessDate ? 'expired' : 'open';
+  return dispatch.endDate < getEarliestAccessibleEndDate(getToday(clock)) ? 'expired' : 'open';
 }
 
 export function requireQualDocAccess(context: AppContext, dispatch: SharedDispatch): void {

@@ -40,6 +40,7 @@ export function isQualDoc(document: SelectedDocument): document is PinnedQualDoc
   return qualDocTypeSchema.safeParse(document.docType).success;
 }
 
+/** Leaves out a document that was retired before its review, because its owner can no longer release it. */
 function listPinnedQualDocs({ db }: AppContext, dispatchId: string): Promise<PinnedQualDoc[]> {
   return db
     .selectFrom('pinnedQualDocs')
@@ -47,6 +48,7 @@ function listPinnedQualDocs({ db }: AppContext, dispatchId: string): Promise<Pin
     .innerJoin('files', 'files.key', 'qualDocs.fileKey')
     .select(['qualDocs.id', 'subjectType', 'docType', 'expiresOn', 'fileKey', 'maskStatus'])
     .where('dispatchId', '=', dispatchId)
+    .where((builder) => builder('retiredAt', 'is', null).or('maskStatus', '<>', 'needsReview'))
     .orderBy('docType')
     .orderBy('uploadedAt', 'desc')
     .execute();

@@ -42,7 +42,8 @@ export function buildStatement({ reports, ...source }: StatementSource, today: s
     getDueDate(source.month, hireEndDate, terms.hire.paymentDays),
   );
   const dueDate = dueDates.sort()[0] ?? null;
-  const { lessor, lessee } = reports[0].terms;
+  // The latest terms, because a revision is how a company's details are corrected.
+  const { lessor, lessee } = (reports.at(-1) ?? reports[0]).terms;
 
   return {
     ...source,

@@ -1,3 +1,4 @@
+import { selectColleagueIds } from '../companies/read-members.js';
 import { getDispatchAccess, getOppositeSide, isDispatchParty } from '../dispatches/access.js';
 import { ACTIVE_STATUSES } from '../dispatches/status.js';
 import { listOpenFilingDeadlines } from '../guarantees/filing-deadline.js';
@@ -29,14 +30,18 @@ export async function listApprovalTasks({ db, user }: TaskQuery): Promise<Task[]
   return rows.map((row) => ({ ...row, type: 'approveDocument', id: `approveDocument:${row.documentId}` }));
 }
 
-/** A rejected document goes back to whoever asked for its approval, until a new version exists or the job ends. */
+/**
+ * A rejected document goes back to whoever asked for its approval, until a new version exists or the job ends. Once they
+ * have left the company, it goes to every requester.
+ */
 export async function listRejectionTasks({ db, user }: TaskQuery): Promise<Task[]> {
+  const colleagueIds = selectColleagueIds(db, user);
   const rows = await selectDispatches(db)
     .innerJoin('generatedDocs', 'generatedDocs.dispatchId', 'dispatches.id')
     .select(['generatedDocs.id as documentId', 'docType'])
-    .where(isDispatchParty(user))
+    .where('approvalCompanyId', '=', user.companyId)
     .where('dispatches.status', 'in', ACTIVE_STATUSES)
-    .where('requestedBy', '=', user.id)
+    .where('requestedBy', 'not in', colleagueIds)
     .where('approval', '=', 'rejected')
     .where('standing', '=', 'current')
     // A confirmed work report is locked, so there is nothing to revise.

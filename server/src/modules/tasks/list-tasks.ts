@@ -20,7 +20,7 @@ const TASK_SOURCES: { roles: Role[]; listTasks: TaskSource }[] = [
   { roles: ['requester'], listTasks: listUnansweredRequestTasks },
   { roles: ['requester', 'supplier'], listTasks: listRevisionTasks },
   { roles: ['approver'], listTasks: listApprovalTasks },
-  { roles: ['requester', 'supplier'], listTasks: listRejectionTasks },
+  { roles: ['requester'], listTasks: listRejectionTasks },
   { roles: ['supplier'], listTasks: listCorrectionTasks },
   { roles: ['supplier'], listTasks: listPhotoReviewTasks },
   { roles: ['requester'], listTasks: listConfirmationTasks },
