@@ -20,7 +20,7 @@ import type { Candidate, CandidateQuery } from './schemas.js';
 /** The cursor holds only the last unit's id: its exact distance would reveal where the unit is based. */
 const candidateCursorSchema = z.tuple([z.uuid()]);
 
-type UnitIdQuery = SelectQueryBuilder<DB, 'equipment', { id: string }>;
+export type UnitIdQuery = SelectQueryBuilder<DB, 'equipment', { id: string }>;
 
 function getRateGap(criteria: MatchCriteria): RawBuilder<number> {
   return sql`abs(equipment.daily_rate - ${criteria.offeredRate})`;
@@ -31,7 +31,7 @@ function getSortKey(criteria: MatchCriteria): RawBuilder<unknown> {
 }
 
 /** The negation of each label in `listLabels`. The first two conditions are columns of `equipment_matching`. */
-function excludeLabelledUnits(context: AppContext, query: UnitIdQuery, criteria: MatchCriteria): UnitIdQuery {
+export function excludeLabelledUnits(context: AppContext, query: UnitIdQuery, criteria: MatchCriteria): UnitIdQuery {
   const operators = selectOwnerOperators(context, criteria).where(hasDocumentsValidOn('operators', criteria.endDate));
   return query
     .where('equipment.tonnage', '>=', criteria.tonnage)
