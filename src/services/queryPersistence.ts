@@ -1,10 +1,22 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { getAdapters } from '@/adapters/registry';
 import { version } from '../../package.json';
 
 /** Bounds the stored value: every filter combination is a query of its own. */
 const MAX_QUERY_COUNT = 40;
+/** A restored list refetches its pages one after another, and shows nothing new until the last has arrived. */
+const MAX_PAGE_COUNT = 3;
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function keepFirstPages(data: unknown): unknown {
+  if (!isPagedData(data)) return data;
+  return { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) };
+}
 
 /** Stores each query as its last successful fetch, so that a failed refetch is not restored as an error. */
 function serializeClient(client: PersistedClient): string {
@@ -32,6 +44,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   // Response shapes can differ between app versions.
   buster: version,
   dehydrateOptions: {
+    serializeData: keepFirstPages,
     shouldDehydrateQuery: (query) => query.meta?.persist === true && query.state.data !== undefined,
   },
 };

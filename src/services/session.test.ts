@@ -51,6 +51,22 @@ describe('a cold start', () => {
     expect(queryClient.getQueriesData({})).toEqual([[['units'], ['DX140']]]);
   });
 
+  test('restores only the first three pages of a long list', async () => {
+    await startTestServices();
+    await queryClient.fetchInfiniteQuery({
+      ...PERSISTED_QUERY,
+      queryFn: async ({ pageParam }) => pageParam,
+      initialPageParam: 1,
+      getNextPageParam: (lastPage: number) => lastPage + 1,
+      pages: 10,
+    });
+    await saveQueryCache();
+
+    await restartApp();
+
+    expect(queryClient.getQueryData(['units'])).toEqual({ pages: [1, 2, 3], pageParams: [1, 2, 3] });
+  });
+
   test('restores the last data and its fetch time after a failed refetch', async () => {
     await startTestServices();
     await queryClient.fetchQuery(PERSISTED_QUERY);

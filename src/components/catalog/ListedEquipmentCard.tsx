@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -9,10 +9,14 @@ import type { ListedEquipment } from '@/services/catalogService';
 
 interface ListedEquipmentCardProps {
   unit: ListedEquipment;
-  onPress: () => void;
+  /** Keep it stable: a list renders all of its mounted rows again whenever it scrolls. */
+  onPress: (equipmentId: string) => void;
 }
 
-export function ListedEquipmentCard({ unit, onPress }: ListedEquipmentCardProps): ReactElement {
+export const ListedEquipmentCard = memo(function ListedEquipmentCard({
+  unit,
+  onPress,
+}: ListedEquipmentCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatEquipment, formatRegion, formatWon } = useFormatters();
   return (
@@ -20,7 +24,7 @@ export function ListedEquipmentCard({ unit, onPress }: ListedEquipmentCardProps)
       kind={unit.kind}
       title={formatEquipment(unit.kind, unit.tonnage)}
       subtitle={`${unit.model} · ${formatRegion(unit.region, unit.district)}`}
-      onPress={onPress}
+      onPress={() => onPress(unit.id)}
     >
       <AppText variant="button" style={styles.rate}>
         {formatWon(unit.dailyRate)}
@@ -31,6 +35,6 @@ export function ListedEquipmentCard({ unit, onPress }: ListedEquipmentCardProps)
       <VerificationBadge verification={unit.verification} />
     </EquipmentCard>
   );
-}
+});
 
 const styles = StyleSheet.create({ rate: { flexGrow: 1 } });

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { ActivityIndicator, SectionList, StyleSheet, View } from 'react-native';
 import { ListedEquipmentCard } from '@/components/catalog/ListedEquipmentCard';
 import { NoUnitsView } from '@/components/catalog/NoUnitsView';
@@ -35,6 +35,10 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const [viewportHeight, setViewportHeight] = useState(0);
   useScrollToTop(listRef);
   const refreshControl = usePullToRefresh(refetchScreen, 'onBrand');
+  const openUnit = useCallback(
+    (equipmentId: string) => navigation.navigate('EquipmentDetail', { equipmentId }),
+    [navigation],
+  );
 
   function refetchScreen(): Promise<void> {
     return queryClient.refetchQueries({ type: 'active' });
@@ -79,10 +83,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
         renderSectionHeader={() => <BrowsePanel selection={selection} onSelect={selectRegion} />}
         renderItem={({ item }) => (
           <View style={styles.row}>
-            <ListedEquipmentCard
-              unit={item}
-              onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: item.id })}
-            />
+            <ListedEquipmentCard unit={item} onPress={openUnit} />
           </View>
         )}
         ListFooterComponent={<View style={styles.row}>{renderFooter()}</View>}
