@@ -13,7 +13,7 @@ export default defineConfig({
   cacheDir: path.join(projectRoot, '.cache/vite'),
   clearScreen: false,
   plugins: [createImageDensityPlugin(), createWorkletsPlugin()],
-  define: { __DEV__: 'true', global: 'globalThis', 'process.env': '{}' },
+  define: { __DEV__: String(process.env.NODE_ENV !== 'production'), global: 'globalThis', 'process.env': '{}' },
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: {
     extensions,

@@ -27,8 +27,17 @@ export const BROWSER_OPTIONS: PlaywrightTestConfig['use'] = {
   launchOptions: { executablePath: findChromium() },
 };
 
+interface WebServerOptions {
+  hasDemoData: boolean;
+  /** A development build keeps React's warnings, such as text outside <Text>, which fail a test. */
+  buildMode?: 'development' | 'production';
+}
+
 /** A server with a temporary database, and a build of the preview, which loads faster than Vite's dev server. */
-export function createWebServers({ hasDemoData }: { hasDemoData: boolean }): PlaywrightTestConfig['webServer'] {
+export function createWebServers({
+  hasDemoData,
+  buildMode = 'development',
+}: WebServerOptions): PlaywrightTestConfig['webServer'] {
   const sharedOptions = {
     cwd: PROJECT_ROOT,
     timeout: 180_000,
@@ -51,8 +60,7 @@ export function createWebServers({ hasDemoData }: { hasDemoData: boolean }): Pla
       name: 'preview',
       command: 'npx vite build -c dev/vite.config.mts -l error && npx vite preview -c dev/vite.config.mts',
       url: PREVIEW_URL,
-      // A development build keeps React's warnings, such as text outside <Text>, which fail a test.
-      env: { ...env, NODE_ENV: 'development' },
+      env: { ...env, NODE_ENV: buildMode },
     },
   ];
 }
