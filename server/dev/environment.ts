@@ -1,3 +1,6 @@
+import type { MailInbox } from './mail-inbox.js';
+import type { Workspace } from './workspace.js';
+
 /** Settings that development, tests and benchmarks share. The secrets are public: they protect only invented data. */
 export const DEVELOPMENT_ENVIRONMENT = {
   HOST: '127.0.0.1',
@@ -5,3 +8,23 @@ export const DEVELOPMENT_ENVIRONMENT = {
   MASTER_KEYS: `1:${Buffer.alloc(32, 'development-only').toString('base64')}`,
   MAIL_FROM: '장비로 <no-reply@jangbiro.example>',
 };
+
+type ServerEnvironment = Record<
+  keyof typeof DEVELOPMENT_ENVIRONMENT | 'DATABASE_URL' | 'FILE_DIRECTORY' | 'SMTP_URL' | 'PUBLIC_URL',
+  string
+>;
+
+/** Returns every required setting, for a server that uses `workspace` and `inbox`. */
+export function createDevelopmentEnvironment(
+  workspace: Workspace,
+  inbox: MailInbox,
+  publicUrl: string,
+): ServerEnvironment {
+  return {
+    ...DEVELOPMENT_ENVIRONMENT,
+    DATABASE_URL: workspace.databaseUrl,
+    FILE_DIRECTORY: workspace.directory,
+    SMTP_URL: inbox.smtpUrl,
+    PUBLIC_URL: publicUrl,
+  };
+}

@@ -13,7 +13,7 @@ import { restoreClock } from './clock-store.js';
 import { createControlRoutes } from './control-routes.js';
 import { requireDatabaseServer } from './databases.js';
 import { loadDemoData } from './demo/load-demo-data.js';
-import { DEVELOPMENT_ENVIRONMENT } from './environment.js';
+import { createDevelopmentEnvironment } from './environment.js';
 import { fixtureRoutes } from './fixture-routes.js';
 import { startMailInbox } from './mail-inbox.js';
 import { createDisposableWorkspace, openPersistentWorkspace } from './workspace.js';
@@ -34,13 +34,9 @@ const workspace = settings.DEV_DISPOSABLE
   : await openPersistentWorkspace(settings.DEV_DATABASE_NAME);
 const inbox = await startMailInbox();
 const config = loadConfig({
-  ...DEVELOPMENT_ENVIRONMENT,
-  DATABASE_URL: workspace.databaseUrl,
-  FILE_DIRECTORY: workspace.directory,
-  SMTP_URL: inbox.smtpUrl,
+  ...createDevelopmentEnvironment(workspace, inbox, `http://${settings.DEV_HOST}:${settings.API_PORT}`),
   HOST: settings.DEV_HOST,
   PORT: settings.API_PORT,
-  PUBLIC_URL: `http://${settings.DEV_HOST}:${settings.API_PORT}`,
 });
 const logger = createLogger('warn');
 const clock = new AdjustableClock();

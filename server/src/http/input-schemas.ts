@@ -9,11 +9,12 @@ import { maskResidentNumbers } from '../masking/mask-text.js';
 const MAX_TONNAGE = 2000;
 const MAX_WON = 100_000_000;
 
-/** Composes Hangul, drops control characters other than line feeds, and masks resident numbers. */
+/** Composes Hangul, narrows full-width digits, drops control characters other than line feeds, and masks resident numbers. */
 function normalizeText(text: string): string {
   const printableText = text
     .replaceAll('\t', ' ')
     .replaceAll(/(?!\n)[\p{Cc}\p{Cs}]/gu, '')
+    .replaceAll(/[０-９]/g, (digit) => digit.normalize('NFKC'))
     .normalize('NFC');
   return maskResidentNumbers(printableText).trim();
 }

@@ -4,7 +4,7 @@ import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { AdjustableClock } from '../../dev/adjustable-clock.js';
 import { advanceClock, runQueuedJobs } from '../../dev/due-jobs.js';
-import { DEVELOPMENT_ENVIRONMENT } from '../../dev/environment.js';
+import { createDevelopmentEnvironment } from '../../dev/environment.js';
 import { startMailInbox, type MailInbox } from '../../dev/mail-inbox.js';
 import { createDisposableWorkspace, type Workspace } from '../../dev/workspace.js';
 import { createApp } from '../../src/app.js';
@@ -35,13 +35,7 @@ export class TestServer {
   async start() {
     this.workspace = await createDisposableWorkspace('test', inject('templateDatabaseName'));
     this.inbox = await startMailInbox();
-    const config = loadConfig({
-      ...DEVELOPMENT_ENVIRONMENT,
-      DATABASE_URL: this.workspace.databaseUrl,
-      FILE_DIRECTORY: this.workspace.directory,
-      SMTP_URL: this.inbox.smtpUrl,
-      PUBLIC_URL: 'https://jangbiro.example',
-    });
+    const config = loadConfig(createDevelopmentEnvironment(this.workspace, this.inbox, 'https://jangbiro.example'));
     const logger = createLogger('info', { write: (line) => this.logLines.push(line) });
     this.context = { ...(await createContext(config, this.clock, logger)), maskingPool, pdfPool };
     this.httpServer = await startHttpServer(createApp(this.context, apiRoutes), config.HOST, 0);
