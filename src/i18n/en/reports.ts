@@ -50,7 +50,7 @@ export const reports = {
   confirmCount_one: 'Confirm {{count}} report',
   confirmCount_other: 'Confirm {{count}} reports',
   confirmHint: 'A confirmed report is billed and cannot be changed.',
-  confirmed: 'Confirmed',
+  confirmed: 'Report confirmed',
   selectReport: 'Select {{date}}',
   return: 'Return',
   returnTitle: 'Return this report?',

@@ -52,7 +52,7 @@ export const reports: Translation<typeof english> = {
   confirm: '확인',
   confirmCount_other: '일보 {{count}}건 확인',
   confirmHint: '확인한 일보는 청구되고 고칠 수 없어요.',
-  confirmed: '확인했어요',
+  confirmed: '작업일보를 확인했어요',
   selectReport: '{{date}} 선택',
   return: '반려',
   returnTitle: '작업일보를 반려할까요?',

@@ -1,6 +1,7 @@
+import { createOfferTask, createTaskList } from '@dev/jest/createTasks';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createOffer, createRequest, SERVER_TIME } from '@dev/jest/requestFixtures';
-import { stubApi, TIMEOUT } from '@dev/jest/stubApi';
+import { stubApi, TIMEOUT, type RecordedRequest } from '@dev/jest/stubApi';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { JobsScreen } from './JobsScreen';
 
@@ -62,4 +63,14 @@ test('loads the offers on retry after a timeout', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('Dongtan Logistics Center')).toBeOnTheScreen();
+});
+
+test('the Offers count includes the pages that are not loaded', async () => {
+  await renderJobs('supplier', {
+    'GET /offers': ({ query }: RecordedRequest) =>
+      query.cursor ? TIMEOUT : { items: [createOffer()], nextCursor: 'page-2' },
+    'GET /tasks': createTaskList(['first', 'second', 'third'].map((id) => createOfferTask(id))),
+  });
+
+  expect(await screen.findByRole('tab', { name: /Offers\s*3/ })).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { renderScreen } from '@dev/jest/renderScreen';
 import { createDraft, createRequest, SERVER_TIME } from '@dev/jest/requestFixtures';
 import { createProblem, stubApi, type RecordedRequest } from '@dev/jest/stubApi';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/services/queryClient';
 import { NewRequestScreen } from './NewRequestScreen';
 
 const SITES = [
@@ -17,7 +18,10 @@ async function renderForm(stubs: Parameters<typeof stubApi>[0] = {}) {
     'POST /requests': createRequest(),
     ...stubs,
   });
-  const view = await renderScreen(NewRequestScreen, { serverTime: SERVER_TIME, destinations: ['RequestDetail'] });
+  const view = await renderScreen(NewRequestScreen, {
+    serverTime: SERVER_TIME,
+    destinations: ['RequestDetail', 'SiteForm'],
+  });
   return { api, ...view };
 }
 
@@ -94,4 +98,15 @@ test('names the requested unit in the saved request', async () => {
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('RequestDetail'));
   expect(api.getRequests('POST /requests')[0]?.body).toMatchObject({ preferredEquipmentId: 'unit-1' });
+});
+
+test('selects a site that was added from the form', async () => {
+  const { api } = await renderForm();
+  fireEvent.press(await screen.findByRole('button', { name: /^Site/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Add site' }));
+
+  api.setStub('GET /sites', { items: [...SITES, { id: 'site-3', name: 'Osan Depot' }], nextCursor: null });
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByText('Osan Depot', { includeHiddenElements: true })).toBeOnTheScreen();
 });
