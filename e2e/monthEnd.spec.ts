@@ -58,7 +58,8 @@ test('month end: a ten-day job gives two correct statements and an evidence bund
     await getButton(page, 'Increase Overtime').click({ clickCount: 2, delay: 50 });
     await submitForm(page, /^Work done/, 'Topsoil');
     await openScreen(page, 'WorkReportForm', { dispatchId, date: getDay(1) });
-    await getButton(page, 'Not worked').click();
+    await page.getByRole('button', { name: /^Day/ }).click();
+    await page.getByRole('radio', { name: 'Not worked' }).click();
     await submitForm(page, /^Reason/, 'Heavy rain');
     await postFullDay(hire, getDay(2));
   });

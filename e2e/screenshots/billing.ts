@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 import type { Schema } from '@/services/apiTypes';
-import { callApi, getServerDate, type TestAccount } from '../support/api';
+import type { WorkReport } from '@/services/workReportService';
+import { callApi, type TestAccount } from '../support/api';
 import { openScreen, setOffline } from '../support/app';
-import { captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
+import { stubResponse } from '../support/requestStates';
+import { addButtonPress, captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
@@ -15,9 +17,37 @@ async function openReportsTab({ page, account }: SceneContext): Promise<void> {
   await openScreen(page, 'DispatchDetail', { dispatchId: await getDispatchId(account, 'inProgress'), tab: 'reports' });
 }
 
-async function openReportForm({ page, account }: SceneContext, dayOffset: number): Promise<void> {
-  const dispatchId = await getDispatchId(account, 'inProgress');
-  await openScreen(page, 'WorkReportForm', { dispatchId, date: await getServerDate(dayOffset) });
+async function findReport(account: TestAccount, isMatch: (report: WorkReport) => boolean): Promise<WorkReport> {
+  const path = `/dispatches/${await getDispatchId(account, 'inProgress')}/work-reports`;
+  const { items } = await callApi<Schema<'WorkReportList'>>(account, 'GET', path);
+  return items.find(isMatch)!;
+}
+
+async function openReportForm(
+  { page, account }: SceneContext,
+  isMatch: (report: WorkReport) => boolean,
+): Promise<void> {
+  const { dispatchId, date } = await findReport(account, isMatch);
+  await openScreen(page, 'WorkReportForm', { dispatchId, date });
+}
+
+function hasPhoto({ photoKey }: WorkReport): boolean {
+  return photoKey !== null;
+}
+
+async function openReportSheet(context: SceneContext): Promise<void> {
+  await openReportsTab(context);
+  await context.page.getByRole('button', { name: /42 m/ }).click();
+}
+
+async function queueReportOffline(context: SceneContext): Promise<void> {
+  const { page, t } = context;
+  await openReportsTab(context);
+  await page.getByRole('button', { name: t('reports.write') }).click();
+  await page.getByLabel(t('reports.description')).fill('맨홀 터파기');
+  await setOffline(page, true);
+  await page.getByRole('button', { name: t('reports.submitHours', { hours: 8 }) }).click();
+  await expect(page.getByText(t('reports.queuedOffline'))).toBeVisible();
 }
 
 async function openLatestStatement({ page, account }: SceneContext): Promise<void> {
@@ -37,32 +67,53 @@ captureScene('reports-not-started', {
   },
 });
 
-captureScene('report-sheet', {
-  login: 'requester',
+captureScene('reports-withheld-photo', {
+  login: 'supplier',
   async open(context) {
+    const report = await findReport(context.account, hasPhoto);
+    const items = [{ ...report, isPhotoWithheld: true, allowedActions: ['correct', 'reviewPhoto'] }];
+    await stubResponse(context.page, '/dispatches/*/work-reports', { items });
     await openReportsTab(context);
-    await context.page.getByRole('button', { name: /42 m/ }).click();
+    await context.page.getByRole('button', { name: context.t('reports.reviewPhoto') }).scrollIntoViewIfNeeded();
   },
+});
+
+captureScreenStates('work-photo', {
+  login: 'supplier',
+  request: '/files/*/metadata',
+  open: async ({ page, account }) =>
+    openScreen(page, 'WorkPhoto', { fileKey: (await findReport(account, hasPhoto)).photoKey! }),
+});
+
+captureScene('report-sheet', { login: 'requester', open: openReportSheet });
+captureScene('report-return-sheet', {
+  login: 'requester',
+  open: addButtonPress(openReportSheet, (t) => t('reports.return')),
 });
 
 captureScreenStates('report-form', {
   login: 'supplier',
   request: '/dispatches/*',
-  open: (context) => openReportForm(context, -1),
+  open: (context) => openReportForm(context, hasPhoto),
 });
-captureScene('report-form-new', { login: 'supplier', open: (context) => openReportForm(context, 0) });
-captureScene('report-form-returned', { login: 'supplier', open: (context) => openReportForm(context, -3) });
+captureScene('report-form-new', { login: 'supplier', open: addButtonPress(openReportsTab, (t) => t('reports.write')) });
+captureScene('report-form-returned', {
+  login: 'supplier',
+  open: (context) => openReportForm(context, ({ status }) => status === 'returned'),
+});
+captureScene('report-form-confirmed', {
+  login: 'supplier',
+  open: (context) => openReportForm(context, ({ status }) => status === 'confirmed'),
+});
 
-captureScene('report-waiting', {
+captureScene('report-waiting', { login: 'supplier', open: queueReportOffline });
+captureScene('report-waiting-on-home', {
   login: 'supplier',
   async open(context) {
     const { page, t } = context;
-    await openReportsTab(context);
-    await page.getByRole('button', { name: t('reports.write') }).click();
-    await page.getByLabel(t('reports.description')).fill('맨홀 터파기');
-    await setOffline(page, true);
-    await page.getByRole('button', { name: t('reports.submitHours', { hours: 8 }) }).click();
-    await expect(page.getByText(t('reports.queuedOffline'))).toBeVisible();
+    await queueReportOffline(context);
+    await page.getByRole('button', { name: t('common.back') }).click();
+    await page.getByText(t('reports.queueTitle')).scrollIntoViewIfNeeded();
   },
 });
 
@@ -87,10 +138,11 @@ captureScreenStates('statement', { login: 'supplier', request: '/statements/*/*/
 
 captureScene('statement-pdf', {
   login: 'supplier',
-  async open(context) {
-    await openLatestStatement(context);
-    await context.page.getByRole('button', { name: context.t('billing.openPdf') }).click();
-  },
+  open: addButtonPress(openLatestStatement, (t) => t('billing.openPdf')),
+});
+captureScene('statement-payment-sheet', {
+  login: 'supplier',
+  open: addButtonPress(openLatestStatement, (t) => t('billing.markPaid')),
 });
 
 captureScene('guarantee', {

@@ -10,7 +10,7 @@ import {
   type TestDispatch,
 } from '../support/dispatches';
 import { stubResponse } from '../support/requestStates';
-import { captureScene, captureScreenStates, type Scene, type SceneContext } from '../support/scenes';
+import { addButtonPress, captureScene, captureScreenStates, type Scene } from '../support/scenes';
 
 type Viewer = 'requester' | 'supplier' | 'approver';
 type Fixture = TestDispatch & { approver: TestAccount };
@@ -82,13 +82,6 @@ function createRevisionOpener(kind: RevisionKind): NonNullable<Scene['open']> {
     openScreen(page, 'RevisionForm', { dispatchId: (await findDispatch(account)).id, kind });
 }
 
-function addButtonPress(open: NonNullable<Scene['open']>, getName: (t: SceneContext['t']) => string): Scene['open'] {
-  return async (context) => {
-    await open(context);
-    await context.page.getByRole('button', { name: getName(context.t), exact: true }).click();
-  };
-}
-
 const openOverview = createDetailOpener('overview');
 const openContract = createViewerOpener('rentalContract');
 
@@ -124,6 +117,20 @@ captureScene('agree-sheet', {
   login: createLogin('supplier', proposeRevision),
   open: addButtonPress(openOverview, (t) => t('dispatches.revision.agree')),
 });
+captureScene('decline-revision-sheet', {
+  login: createLogin('supplier', proposeRevision),
+  open: addButtonPress(openOverview, (t) => t('dispatches.revision.decline')),
+});
+captureScene('finish-sheet', {
+  login: 'requester',
+  open: addButtonPress(
+    async ({ page, account }) => {
+      const { items } = await callApi<Page<{ id: string }>>(account, 'GET', '/dispatches?status=inProgress');
+      await openScreen(page, 'DispatchDetail', { dispatchId: items[0]!.id });
+    },
+    (t) => t('dispatches.finish.action'),
+  ),
+});
 captureScene('cancel-sheet', {
   login: createLogin('requester'),
   open: addButtonPress(openOverview, (t) => t('dispatches.cancel.action')),
@@ -153,6 +160,10 @@ captureScene('viewer-unsigned', { login: createLogin('requester', proposeRevisio
 captureScene('reject-sheet', {
   login: createLogin('approver', requestContractApproval),
   open: addButtonPress(openContract, (t) => t('dispatches.viewer.reject')),
+});
+captureScene('no-approver-sheet', {
+  login: async () => (await createDispatch()).requester,
+  open: addButtonPress(openContract, (t) => t('dispatches.viewer.requestApproval')),
 });
 captureScene('version-history', {
   login: createLogin('requester', (fixture) => rejectContract(fixture).then(() => proposeRevision(fixture))),

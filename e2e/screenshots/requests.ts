@@ -10,7 +10,7 @@ import {
   type TestUnit,
 } from '../support/requests';
 import { stubResponse } from '../support/requestStates';
-import { captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
+import { addButtonPress, captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 /** At sea, so that these scenes' units are not candidates in the demo data's requests. */
@@ -80,6 +80,15 @@ async function openForm({ page, account }: SceneContext): Promise<void> {
   await openScreen(page, 'NewRequest', { equipmentId: unit.id });
 }
 
+async function openOfferedRequest({ page, account }: SceneContext): Promise<void> {
+  const { requestId } = await createOfferedJob(account);
+  await openScreen(page, 'RequestDetail', { requestId });
+}
+
+async function openIncomingOffer({ page, account }: SceneContext): Promise<void> {
+  await openScreen(page, 'OfferDetail', { offerId: await createIncomingOffer(account) });
+}
+
 captureScreenStates('request-list', {
   login: 'requester',
   request: '/requests',
@@ -108,6 +117,16 @@ captureScene('new-request-terms', {
     const { page, t } = context;
     await page.getByRole('button', { name: t('requests.form.terms') }).click();
     await page.getByText(t('requests.form.fuelPayer'), { exact: true }).evaluate((label) => label.scrollIntoView());
+  },
+});
+captureScene('new-request-site-sheet', {
+  login: 'requester',
+  async open({ page, t }) {
+    await openScreen(page, 'NewRequest');
+    await page
+      .getByRole('button', { name: new RegExp(`^${t('requests.form.site')}`) })
+      .first()
+      .click();
   },
 });
 captureScene('new-request-disconnected', {
@@ -145,12 +164,18 @@ captureScene('request-no-matches', {
     await openScreen(page, 'RequestDetail', { requestId: request.id });
   },
 });
-captureScene('request-offered', {
+captureScene('request-radius-sheet', {
   login: createRequester,
-  async open({ page, account }) {
-    const { requestId } = await createOfferedJob(account);
-    await openScreen(page, 'RequestDetail', { requestId });
-  },
+  open: addButtonPress(openCandidates, (t) => t('requests.candidates.widen')),
+});
+captureScene('request-offered', { login: createRequester, open: openOfferedRequest });
+captureScene('request-withdraw-sheet', {
+  login: createRequester,
+  open: addButtonPress(openOfferedRequest, (t) => t('requests.detail.withdraw')),
+});
+captureScene('request-cancel-sheet', {
+  login: createRequester,
+  open: addButtonPress(openOfferedRequest, (t) => t('requests.detail.cancel')),
 });
 captureScene('request-matched', {
   login: createRequester,
@@ -186,7 +211,7 @@ captureScene('offer-list-past', {
 captureScreenStates('offer-detail', {
   login: createSupplier,
   request: '/offers/*',
-  open: async ({ page, account }) => openScreen(page, 'OfferDetail', { offerId: await createIncomingOffer(account) }),
+  open: openIncomingOffer,
 });
 captureScene('offer-terms', {
   login: createSupplier,
@@ -194,4 +219,8 @@ captureScene('offer-terms', {
     await openScreen(page, 'OfferDetail', { offerId: await createIncomingOffer(account) });
     await page.getByText(t('requests.offer.guarantee')).evaluate((label) => label.scrollIntoView());
   },
+});
+captureScene('offer-decline-sheet', {
+  login: createSupplier,
+  open: addButtonPress(openIncomingOffer, (t) => t('requests.offers.decline')),
 });

@@ -117,3 +117,11 @@ export function captureScreenStates(name: string, scene: ScreenScene): void {
   }
   defineCapture(`${name}-offline`, { ...scene, open: openOffline }, (page) => disconnectRequests(page, request));
 }
+
+/** Returns an `open` that goes on to press the button named by `getName`, such as one that opens a sheet. */
+export function addButtonPress(open: NonNullable<Scene['open']>, getName: (t: TFunction) => string): Scene['open'] {
+  return async (context) => {
+    await open(context);
+    await context.page.getByRole('button', { name: getName(context.t), exact: true }).click();
+  };
+}

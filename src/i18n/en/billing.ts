@@ -1,6 +1,6 @@
 export const billing = {
   title: 'Monthly statements',
-  fileTitle: 'Statement {{month}} {{siteName}}',
+  documentTitle: 'Statement',
   views: { month: 'By month', unpaid: 'Unpaid' },
   sides: { supplier: 'To receive', requester: 'To pay' },
   groupBySite: 'By site',
@@ -37,7 +37,7 @@ export const billing = {
 
   guarantee: {
     title: 'Payment guarantee',
-    type: 'This site',
+    type: 'Type',
     guarantor: 'Guarantor',
     number: 'Guarantee no.',
     notCovered: 'An aerial lift truck is not covered by the construction machinery guarantee.',

@@ -49,7 +49,7 @@ export const reports = {
   confirm: 'Confirm',
   confirmCount_one: 'Confirm {{count}} report',
   confirmCount_other: 'Confirm {{count}} reports',
-  confirmHint: 'A confirmed report is billed and cannot be changed.',
+  confirmHint: 'Confirmed reports are billed and locked',
   confirmed: 'Report confirmed',
   selectReport: 'Select {{date}}',
   return: 'Return',

@@ -3,13 +3,13 @@ import type { Translation } from '../translation';
 
 export const billing: Translation<typeof english> = {
   title: '거래명세서',
-  fileTitle: '거래명세서 {{month}} {{siteName}}',
+  documentTitle: '거래명세서',
   views: { month: '월별', unpaid: '미정산' },
   sides: { supplier: '받을 돈', requester: '줄 돈' },
   groupBySite: '현장별',
   groupByCompany: { supplier: '거래처별', requester: '장비 업체별' },
   emptyMonthTitle: '{{month}} 작업 내역이 없어요',
-  emptyMonthMessage: '확인된 작업일보를 현장과 업체별로 합산해 드려요.',
+  emptyMonthMessage: '확인된 작업일보를 현장과 장비 업체별로 합산해 드려요.',
   emptyUnpaidTitle: '미정산 금액이 없어요',
   emptyUnpaidMessage: '장비 업체가 입금을 확인할 때까지 여기에 표시돼요.',
 
@@ -20,7 +20,7 @@ export const billing: Translation<typeof english> = {
   paidAmount: '입금액',
   dueDate: '지급 기한 {{date}}',
   unconfirmedCount_other: '미확인 일보 {{count}}건',
-  statuses: { nothingBilled: '청구 없음', unpaid: '미입금', overdue: '기한 지남', paid: '입금 완료' },
+  statuses: { nothingBilled: '청구 없음', unpaid: '미정산', overdue: '기한 지남', paid: '정산 완료' },
   items: { overtime: '연장', transport: '운반비' },
   rowsTitle: '청구 내역',
   unconfirmedTitle: '미확인 작업일보',
@@ -32,8 +32,8 @@ export const billing: Translation<typeof english> = {
   disclaimer: '세금계산서가 아니며, 장비로에서 송금되지 않아요.',
   markPaid: '입금 확인',
   markPaidTitle: '{{amount}}을 받으셨나요?',
-  markPaidMessage: '{{customerName}}에도 입금 완료로 표시돼요.',
-  markedPaid: '입금 완료로 표시했어요',
+  markPaidMessage: '{{customerName}}에도 정산 완료로 표시돼요.',
+  markedPaid: '정산 완료로 표시했어요',
   markUnpaid: '입금 확인 취소',
   markUnpaidTitle: '입금 기록을 지울까요?',
 

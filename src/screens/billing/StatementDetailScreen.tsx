@@ -11,6 +11,7 @@ import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { spacing, type Tone } from '@/constants/theme';
 import { DAY_TYPES, type DayType } from '@/constants/workReports';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -68,7 +69,7 @@ export function StatementDetailScreen({ route }: ScreenProps<'StatementDetail'>)
         title={t('reports.statement', { month: formatDate(route.params.month, 'month') })}
         subtitle={query.data?.siteName}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[236, 72, 120, 180]} />}>
         {(statement) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

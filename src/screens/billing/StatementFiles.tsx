@@ -19,15 +19,16 @@ export function StatementFiles({ statement }: { statement: Statement }): ReactEl
   const shareFile = useShareFile();
   const { siteId, supplierId, month, siteName } = statement;
   const basePath = `/statements/${siteId}/${supplierId}/${month}`;
-  const title = t('billing.fileTitle', { month, siteName });
-  const spreadsheet: RemoteFile = { path: `${basePath}/xlsx`, title, format: 'xlsx' };
+  const title = t('billing.documentTitle');
+  const subtitle = `${month} ${siteName}`;
+  const spreadsheet: RemoteFile = { path: `${basePath}/xlsx`, title: `${title} ${subtitle}`, format: 'xlsx' };
 
   return (
     <RowGroup>
       <ListRow
         leading={<IconTile icon={FileText} tone="brand" />}
         title={t('billing.openPdf')}
-        onPress={() => navigation.navigate('FileViewer', { path: `${basePath}/pdf`, title })}
+        onPress={() => navigation.navigate('FileViewer', { path: `${basePath}/pdf`, title, subtitle })}
       />
       <ListRow
         leading={<IconTile icon={FileSpreadsheet} tone="success" />}

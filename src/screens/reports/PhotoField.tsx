@@ -4,20 +4,18 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { LocalFile } from '@/adapters/types';
 import { ActionButton } from '@/components/common/ActionButton';
+import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
 import { usePhotoSource } from '@/components/photo/usePhotoSource';
 import { colors, radii, spacing } from '@/constants/theme';
-import { PhotoImage, StoredPhoto } from './StoredPhoto';
-
-/** A photo on this phone, or the key of one that the server already has. */
-export type ReportPhoto = { file: LocalFile } | { key: string } | null;
+import { WorkPhoto, type PhotoSource } from './WorkPhoto';
 
 interface PhotoFieldProps {
-  photo: ReportPhoto;
-  onChange: (photo: ReportPhoto) => void;
+  photo: PhotoSource | null;
+  onChange: (photo: PhotoSource | null) => void;
 }
 
 export function PhotoField({ photo, onChange }: PhotoFieldProps): ReactElement {
@@ -32,9 +30,9 @@ export function PhotoField({ photo, onChange }: PhotoFieldProps): ReactElement {
 
   return (
     <View style={styles.frame}>
-      {photo && (
+      {photo ? (
         <View>
-          {'file' in photo ? <PhotoImage uri={photo.file.uri} /> : <StoredPhoto photoKey={photo.key} />}
+          <WorkPhoto source={photo} resizeMode="cover" />
           <View style={styles.removeButton}>
             <IconButton
               variant="floating"
@@ -44,6 +42,13 @@ export function PhotoField({ photo, onChange }: PhotoFieldProps): ReactElement {
             />
           </View>
         </View>
+      ) : (
+        <AppPressable onPress={() => takePhoto()} style={styles.placeholder}>
+          <IconTile icon={Camera} />
+          <AppText variant="note" color="textSecondary" align="center">
+            {t('reports.photoHint')}
+          </AppText>
+        </AppPressable>
       )}
       <View style={styles.strip}>
         <AppText variant="label" color="onInverse" style={styles.label}>
@@ -63,9 +68,16 @@ export function PhotoField({ photo, onChange }: PhotoFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radii.card, overflow: 'hidden', backgroundColor: colors.inverse },
+  frame: { borderRadius: radii.card, overflow: 'hidden' },
+  placeholder: { alignItems: 'center', gap: spacing.sm, padding: spacing.xxl, backgroundColor: colors.fill },
   removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
-  strip: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingVertical: 2 },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    paddingVertical: 2,
+    backgroundColor: colors.inverse,
+  },
   label: { flex: 1 },
   button: { backgroundColor: colors.transparent, paddingHorizontal: spacing.md },
 });

@@ -17,8 +17,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useConfirmReports, useReturnReport } from '@/hooks/useWorkReports';
 import type { WorkReport } from '@/services/workReportService';
 import { ReportBadge } from './ReportBadge';
-import { StoredPhoto } from './StoredPhoto';
 import { useReportSummary } from './useReportSummary';
+import { WorkPhoto } from './WorkPhoto';
 
 interface ReportSheetProps {
   /** The report as it was when the sheet opened, so that a decision names the version that was read. */
@@ -37,7 +37,7 @@ export function ReportSheet({ report, visible, onClose }: ReportSheetProps): Rea
   const confirmReports = useConfirmReports(dispatchId, { successMessage: t('reports.confirmed') });
   const { mutateAsync: returnReport } = useReturnReport();
 
-  function closeAndRun(action: () => void): () => void {
+  function createClosingHandler(action: () => void): () => void {
     return () => {
       onClose();
       action();
@@ -48,11 +48,11 @@ export function ReportSheet({ report, visible, onClose }: ReportSheetProps): Rea
     <View style={styles.stack}>
       {allowedActions.includes('confirm') && (
         <ButtonRow
-          secondary={{ label: t('reports.return'), onPress: closeAndRun(() => setIsReturning(true)) }}
+          secondary={{ label: t('reports.return'), onPress: createClosingHandler(() => setIsReturning(true)) }}
           primary={{
             label: t('reports.confirm'),
             icon: Check,
-            onPress: closeAndRun(() => confirmReports.run([report])),
+            onPress: createClosingHandler(() => confirmReports.run([report])),
           }}
         />
       )}
@@ -61,7 +61,7 @@ export function ReportSheet({ report, visible, onClose }: ReportSheetProps): Rea
           variant="secondary"
           icon={Pencil}
           label={t('reports.correct')}
-          onPress={closeAndRun(() => navigation.navigate('WorkReportForm', { dispatchId, date }))}
+          onPress={createClosingHandler(() => navigation.navigate('WorkReportForm', { dispatchId, date }))}
         />
       )}
       {documentId && (
@@ -69,7 +69,7 @@ export function ReportSheet({ report, visible, onClose }: ReportSheetProps): Rea
           variant="secondary"
           icon={FileText}
           label={t('reports.openDocument')}
-          onPress={closeAndRun(() => navigation.navigate('DocumentViewer', { documentId }))}
+          onPress={createClosingHandler(() => navigation.navigate('DocumentViewer', { documentId }))}
         />
       )}
     </View>
@@ -87,7 +87,7 @@ export function ReportSheet({ report, visible, onClose }: ReportSheetProps): Rea
           {report.isPhotoWithheld && <NoticeRow tone="neutral" icon={EyeOff} text={t('reports.photoWithheld')} />}
           {photoKey && !report.isPhotoWithheld && (
             <View style={styles.photo}>
-              <StoredPhoto photoKey={photoKey} />
+              <WorkPhoto source={{ key: photoKey }} resizeMode="contain" />
             </View>
           )}
           {allowedActions.includes('confirm') && (

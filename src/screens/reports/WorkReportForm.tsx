@@ -6,14 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/common/ActionFooter';
 import { InlineError } from '@/components/common/InlineError';
 import { NoticeRow } from '@/components/common/NoticeRow';
-import { ChipField } from '@/components/form/ChipField';
 import { DateField } from '@/components/form/DateField';
+import { FieldRow } from '@/components/form/FieldRow';
 import { FormBody } from '@/components/form/FormScreen';
 import { NumberStepper } from '@/components/form/NumberStepper';
+import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useOverlay } from '@/components/overlay/overlayContext';
-import { DAY_TYPES, DEFAULT_HOURS } from '@/constants/workReports';
+import { DAY_TYPES, DEFAULT_HOURS, type DayType } from '@/constants/workReports';
 import { LIMITS } from '@/generated/limits';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -80,8 +81,7 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
     leaveScreen();
   });
 
-  function suggestHours(): void {
-    const selectedDayType = form.getValues('dayType');
+  function suggestHours(selectedDayType: DayType): void {
     form.setValue('hours', DEFAULT_HOURS[selectedDayType], { shouldDirty: true });
     if (selectedDayType === 'notWorked') form.setValue('overtime', 0, { shouldDirty: true });
   }
@@ -108,22 +108,25 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
       <HireSummary dispatch={dispatch} date={date} />
       <ReportProblem day={editedDay} />
       {editedDay.status === 'confirmed' && <NoticeRow tone="neutral" icon={Lock} text={t('reports.lockedNotice')} />}
-      <DateField
-        control={control}
-        name="date"
-        label={t('reports.date')}
-        hint={isNightShift(dispatch.terms.hire.hours) ? t('reports.dateHint') : undefined}
-        minimumDate={dispatch.startDate}
-        maximumDate={maximumDate}
-        disabled={editedDay.report !== undefined}
-      />
-      <ChipField
-        control={control}
-        name="dayType"
-        label={t('reports.dayType')}
-        options={DAY_TYPES.map((value) => ({ value, label: t(`reports.dayTypes.${value}`) }))}
-        onSelect={suggestHours}
-      />
+      <FieldRow>
+        <DateField
+          dateStyle="weekday"
+          control={control}
+          name="date"
+          label={t('reports.date')}
+          hint={isNightShift(dispatch.terms.hire.hours) ? t('reports.dateHint') : undefined}
+          minimumDate={dispatch.startDate}
+          maximumDate={maximumDate}
+          disabled={editedDay.report !== undefined}
+        />
+        <SelectField
+          control={control}
+          name="dayType"
+          label={t('reports.dayType')}
+          options={DAY_TYPES.map((value) => ({ value, label: t(`reports.dayTypes.${value}`) }))}
+          onSelect={suggestHours}
+        />
+      </FieldRow>
       {isWorked && (
         <>
           <NumberStepper

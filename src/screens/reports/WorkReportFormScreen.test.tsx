@@ -20,7 +20,7 @@ function enterDescription(text: string) {
 }
 
 async function submitForm() {
-  fireEvent.press(screen.getByRole('button', { name: /^Submit report/ }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Submit report/ }));
   await screen.findByText('Sending your report');
   return (await readQueue('user-1'))[0]?.input;
 }
@@ -38,7 +38,8 @@ test('an unworked day has no hours', async () => {
   enterDescription('Rain');
 
   fireEvent.press(screen.getByRole('button', { name: 'Increase Overtime' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Not worked' }));
+  fireEvent.press(screen.getByRole('button', { name: /^Day/ }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Not worked' }));
 
   expect(await submitForm()).toMatchObject({ dayType: 'notWorked', hours: 0, overtime: 0 });
 });

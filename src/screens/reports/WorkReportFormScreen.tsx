@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useDispatch } from '@/hooks/useDispatches';
 import { useReportQueueQuery } from '@/hooks/useReportQueue';
 import { useServerToday } from '@/hooks/useServerTime';
@@ -42,7 +43,12 @@ export function WorkReportFormScreen({ route }: ScreenProps<'WorkReportForm'>): 
   return (
     <Screen background="surface">
       <NavigationHeader leading="close" title={t('reports.title')} />
-      <QueryView query={{ ...dispatchQuery, data: isReady ? dispatchQuery.data : undefined }}>{renderForm}</QueryView>
+      <QueryView
+        query={{ ...dispatchQuery, data: isReady ? dispatchQuery.data : undefined }}
+        skeleton={<SkeletonPage blockHeights={[52, 60, 108, 110, 190]} />}
+      >
+        {renderForm}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { DEFAULT_HOURS, type DayType } from '@/constants/workReports';
 import type { Schema } from '@/services/apiTypes';
 import type { ReportDraft } from '@/services/reportQueue';
-import type { ReportPhoto } from './PhotoField';
 import type { ReportDay } from './reportDays';
+import type { PhotoSource } from './WorkPhoto';
 
 export interface ReportFormValues {
   date: string;
@@ -10,7 +10,7 @@ export interface ReportFormValues {
   hours: number;
   overtime: number;
   description: string;
-  photo: ReportPhoto;
+  photo: PhotoSource | null;
 }
 
 /** Starts from the day's unsent report, else its report on the server, else a full day. */

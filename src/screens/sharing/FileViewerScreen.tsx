@@ -12,7 +12,8 @@ import { ShareSheet } from './ShareSheet';
 
 export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactElement {
   const { t } = useTranslation();
-  const { path, title, qualDocs } = route.params;
+  const { path, title, subtitle, qualDocs } = route.params;
+  const file = { path, title: subtitle ? `${title} ${subtitle}` : title };
   const saveAction = useSaveFile();
   const shareAction = useShareFile();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -21,24 +22,25 @@ export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactEle
     <Screen>
       <NavigationHeader
         title={title}
+        subtitle={subtitle}
         trailing={
           <>
             <IconButton
               icon={Download}
               label={t('common.download')}
               loading={saveAction.isPending}
-              onPress={() => saveAction.run({ path, title })}
+              onPress={() => saveAction.run(file)}
             />
             <IconButton
               icon={Share2}
               label={t('common.share')}
               loading={shareAction.isPending}
-              onPress={() => (qualDocs ? setIsSheetVisible(true) : shareAction.run({ path, title }))}
+              onPress={() => (qualDocs ? setIsSheetVisible(true) : shareAction.run(file))}
             />
           </>
         }
       />
-      <PdfPane path={path} title={title} />
+      <PdfPane {...file} />
       {qualDocs && (
         <ShareSheet
           dispatchId={qualDocs.dispatchId}
