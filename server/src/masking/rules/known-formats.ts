@@ -4,7 +4,7 @@ import { DASH } from '../number-pattern.js';
 const KNOWN_FORMATS = [
   // Dates, with separators or Hangul units.
   String.raw`(?:19|20)\d\d[년./\s-]{1,2}[01]?\d[월./\s-]{1,2}[0-3]?\d(?:\D{0,2}24:?00)?`,
-  String.raw`(?:19|20)\d\d년[^일]{2,6}일`,
+  String.raw`\d{4}년[^일]{2,6}일`,
   // Dates whose Hangul units the digit model skipped.
   String.raw`(?:19|20)\d\d\D{0,3}(?:0[1-9]|1[0-2])\D{0,3}(?:0[1-9]|[12]\d|3[01])(?:\D{0,2}24:?00)?`,
   // Phone, business, licence and account numbers, but not a resident number in which a scratch reads as a second dash.

@@ -2,8 +2,8 @@ import type { TextLine } from '../ocr/text-line.js';
 import { findNumbers } from './numbers.js';
 
 const MAX_CARD_LINE_COUNT = 16;
-/** One card's lines span under three widths of its number; two cards' lines span over four. */
-const MAX_SPAN_IN_NUMBER_WIDTHS = 3.3;
+/** One card's lines span about three widths of its number; two cards' lines span four or more. */
+const MAX_SPAN_IN_NUMBER_WIDTHS = 3.7;
 
 /** Whether the page shows one card whose number was read. A card has one number, so no label needs checking. */
 export function isSingleCardWithNumber(lines: TextLine[]): boolean {

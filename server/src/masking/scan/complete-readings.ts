@@ -56,7 +56,8 @@ export async function completeReadings(models: OcrModels, page: GreyImage, lines
   const isSingleCard = isSingleCardWithNumber(lines);
   const readings: LineReading[] = [];
   for (const line of lines) {
-    const isOpen = !isSingleCard && needsKoreanReading(line, lines);
+    const isRelevant = !isSingleCard || countUnknownDigits(line.text) >= MIN_SUSPECT_DIGIT_COUNT;
+    const isOpen = isRelevant && needsKoreanReading(line, lines);
     readings.push(isOpen ? await readLine(models, page, line) : { line, korean: null });
   }
   return readings;

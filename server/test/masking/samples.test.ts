@@ -1,0 +1,45 @@
+import { fileURLToPath } from 'node:url';
+import { expect, it } from 'vitest';
+import { readManifest } from '../../bench/masking/corpus.js';
+import { scoreMasks } from '../../bench/masking/score-masks.js';
+import { readFixture } from '../files/support.js';
+import { maskingPool, TODAY } from '../support/test-server.js';
+
+const samples = await readManifest(fileURLToPath(new URL('../fixtures/masking', import.meta.url)));
+
+async function maskSample(file: string) {
+  const sample = samples.find((candidate) => candidate.file === file);
+  const upload = await maskingPool.maskUpload({
+    contents: [await readFixture(file)],
+    purpose: sample.docType,
+    today: TODAY,
+  });
+  return { ...upload, ...scoreMasks(sample, upload.pages) };
+}
+
+it.each([
+  ['upside-down-card.webp', 'masked'],
+  ['fax.png', 'masked'],
+  ['two-cards-one-reversed.webp', 'masked'],
+  ['sideways-already-masked.webp', 'masked'],
+  ['no-number.webp', 'notApplicable'],
+])('%s is released as %s, with masks on the last six digits only', async (file, maskStatus) => {
+  expect(await maskSample(file)).toMatchObject({
+    maskStatus,
+    exposedNumberCount: 0,
+    hiddenPrefixCount: 0,
+    strayMaskCount: 0,
+  });
+});
+
+it.each([
+  'glare-over-birth-date.webp',
+  'grey-seal-beside-label.webp',
+  'grey-seal-in-sentence.webp',
+  'faded.webp',
+  'blurred.webp',
+  'tiny.webp',
+])('%s is not released with a readable number', async (file) => {
+  const { maskStatus, exposedNumberCount } = await maskSample(file);
+  expect(maskStatus === 'needsReview' ? 0 : exposedNumberCount).toBe(0);
+});
