@@ -45,6 +45,15 @@ test('a message stays queued during an SMTP outage, and is delivered after it', 
   expect(server.inbox.messages).toMatchObject([{ to: recipient }]);
 });
 
+test('a line break in a subject cannot start another header', async () => {
+  const mail = createMail();
+  mail.content.subject = '현장\r\nBcc: other@example.com';
+
+  await sendMail(mail);
+
+  expect(server.inbox.messages).toMatchObject([{ to: mail.recipient, subject: '현장 Bcc: other@example.com' }]);
+});
+
 test('permanently refused content marks the message as failed', async () => {
   server.inbox.dataFailureCode = 554;
 

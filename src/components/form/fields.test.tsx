@@ -38,6 +38,15 @@ it('groups the digits of an amount as it is typed', async () => {
   expect(getValue()).toBe('750,000');
 });
 
+it('leaves Hangul untouched while it is being composed', async () => {
+  await renderField('', (props) => <TextField {...props} />);
+
+  fireEvent.changeText(screen.getByLabelText('Field'), ' 세진 거ㄴ ');
+
+  expect(screen.getByLabelText('Field')).toHaveDisplayValue(' 세진 거ㄴ ', { normalizer: (text) => text });
+  expect(screen.getByLabelText('Field')).not.toHaveProp('maxLength');
+});
+
 it('reveals a password on request', async () => {
   await renderField('secret', (props) => <TextField {...props} type="password" />);
 
