@@ -1,13 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useOverlay, type ConfirmOptions } from '@/components/overlay/overlayContext';
 import { hasErrorCode, isTransientError } from '@/services/apiError';
 import { useErrorMessage } from './useErrorMessage';
 
 export interface ActionOptions<Result, Variables> {
   onSuccess?: (result: Result, variables: Variables) => void;
   successMessage?: string;
+  /** Shown before the mutation, which runs only if the user confirms. */
+  confirmation?: ConfirmOptions;
   /** False for an action that changes no server data, such as a download. */
   invalidates?: boolean;
 }
@@ -22,10 +24,10 @@ export interface Action<Variables = void> {
 /** A one-tap mutation. It ignores a second tap, and shows a failure in a snackbar, with a retry where one can help. */
 export function useAction<Result, Variables = void>(
   mutationFn: (variables: Variables) => Promise<Result>,
-  { onSuccess, successMessage, invalidates }: ActionOptions<Result, Variables> = {},
+  { onSuccess, successMessage, confirmation, invalidates }: ActionOptions<Result, Variables> = {},
 ): Action<Variables> {
   const { t } = useTranslation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar, confirm } = useOverlay();
   const getErrorMessage = useErrorMessage();
   const isLocked = useRef(false);
   const mutation = useMutation({ mutationFn: (variables: Variables) => mutationFn(variables), meta: { invalidates } });
@@ -51,5 +53,13 @@ export function useAction<Result, Variables = void>(
     }
   }
 
-  return { run: (variables) => void runOnce(variables), isPending: mutation.isPending, variables: mutation.variables };
+  async function confirmAndRun(variables: Variables): Promise<void> {
+    if (!confirmation || (await confirm(confirmation))) await runOnce(variables);
+  }
+
+  return {
+    run: (variables) => void confirmAndRun(variables),
+    isPending: mutation.isPending,
+    variables: mutation.variables,
+  };
 }

@@ -11,7 +11,7 @@ import {
   type ShareInput,
   type ShareLog,
 } from '@/services/sharingService';
-import { useAction, type Action } from './useAction';
+import { useAction, type Action, type ActionOptions } from './useAction';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 const DELIVERY_POLL_INTERVAL_MS = 5000;
@@ -56,7 +56,6 @@ export function useRecordShare(dispatchId: string): Action<ShareInput> {
   });
 }
 
-export function useRevokeLink(): Action<string> {
-  const { t } = useTranslation();
-  return useAction(revokeLink, { successMessage: t('sharing.log.revoked') });
+export function useRevokeLink(options: ActionOptions<ShareLog, string>): Action<string> {
+  return useAction(revokeLink, options);
 }

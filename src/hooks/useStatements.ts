@@ -36,6 +36,6 @@ export function useMarkStatementPaid(key: StatementKey, options: ActionOptions<v
   return useAction((total: number) => markStatementPaid(key, total), options);
 }
 
-export function useMarkStatementUnpaid(key: StatementKey): Action {
-  return useAction(() => markStatementUnpaid(key));
+export function useMarkStatementUnpaid(key: StatementKey, options: ActionOptions<void, void>): Action {
+  return useAction(() => markStatementUnpaid(key), options);
 }

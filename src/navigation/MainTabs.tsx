@@ -16,6 +16,7 @@ import { useAccountQuery } from '@/hooks/useAccount';
 import { useAlerts } from '@/hooks/useAlerts';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useReportableDispatchPrefetch } from '@/hooks/useDispatches';
+import { useRefetchOnTaskChange } from '@/hooks/useRefetchOnTaskChange';
 import { useReportReplay } from '@/hooks/useReportQueue';
 import { useTabBadges } from '@/hooks/useTasks';
 import { ApprovalsScreen } from '@/screens/approvals/ApprovalsScreen';
@@ -48,6 +49,7 @@ export function MainTabs(): ReactElement {
   useReportReplay();
   useReportableDispatchPrefetch();
   useAlerts();
+  useRefetchOnTaskChange();
   usePendingInvitation();
 
   function getTabOptions(name: keyof TabParams): BottomTabNavigationOptions {

@@ -53,6 +53,8 @@ export const dispatches = {
     explanation: 'Nothing changes until the other side agrees. Days that are already reported keep their terms.',
     currentEndDate: 'Current end date: {{date}}',
     newEndDate: 'New end date',
+    addedDays: 'Added days',
+    addedAmount: 'Estimated extra',
     newOperator: 'New operator',
     currentOperator: 'Current operator: {{name}}',
     noOperatorsTitle: 'No other operator is available',

@@ -56,6 +56,8 @@ export const dispatches: Translation<typeof english> = {
     explanation: '상대방이 동의해야 바뀌어요. 작업일보를 이미 낸 날에는 기존 조건이 적용돼요.',
     currentEndDate: '현재 종료일 {{date}}',
     newEndDate: '새 종료일',
+    addedDays: '늘어나는 기간',
+    addedAmount: '예상 추가 금액',
     newOperator: '새 조종사',
     currentOperator: '현재 조종사 {{name}}',
     noOperatorsTitle: '바꿀 수 있는 조종사가 없어요',
@@ -127,7 +129,7 @@ export const dispatches: Translation<typeof english> = {
   viewer: {
     title: '서류',
     history: '개정 이력',
-    currentVersion: '{{versionLabel}} (최신)',
+    currentVersion: '{{versionLabel}} (현행)',
     renderingTitle: 'PDF를 만들고 있어요',
     renderingMessage: '준비되면 바로 열려요.',
     draft: '초안',
@@ -161,7 +163,7 @@ export const dispatches: Translation<typeof english> = {
     reissue: '그대로 재발행',
     readOnly: '승인된 서류는 수정할 수 없어요',
     reviewChange: '변경 내용 보기',
-    openCurrent: '최신판 열기',
+    openCurrent: '현행 서류 열기',
   },
 
   approvals: {

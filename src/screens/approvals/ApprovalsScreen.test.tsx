@@ -26,18 +26,18 @@ function renderInbox() {
   return renderScreen(ApprovalsScreen, { account: { roles: ['approver'] }, destinations: ['DocumentViewer'] });
 }
 
-it('counts the waiting documents', async () => {
+test('counts the waiting documents', async () => {
   await renderInbox();
   expect(await screen.findByText('1 document is waiting for you')).toBeVisible();
 });
 
-it('opens a document for review', async () => {
+test('opens a document for review', async () => {
   const { getCurrentRoute } = await renderInbox();
   fireEvent.press(await screen.findByText('Review'));
   expect(getCurrentRoute()).toMatchObject({ name: 'DocumentViewer', params: { documentId: 'document-1' } });
 });
 
-it('has an empty state for each list', async () => {
+test('has an empty state for each list', async () => {
   await renderInbox();
   fireEvent.press(screen.getByRole('tab', { name: 'Rejected' }));
   expect(await screen.findByText('No rejected documents')).toBeVisible();

@@ -3,7 +3,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/common/ActionFooter';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMarkStatementPaid, useMarkStatementUnpaid } from '@/hooks/useStatements';
 import type { Statement } from '@/services/statementService';
@@ -11,25 +10,20 @@ import type { Statement } from '@/services/statementService';
 export function PaymentFooter({ statement }: { statement: Statement }): ReactElement | null {
   const { t } = useTranslation();
   const { formatWon } = useFormatters();
-  const { confirm } = useOverlay();
   const { siteId, supplierId, month, allowedActions, customerName } = statement;
-  const markPaid = useMarkStatementPaid({ siteId, supplierId, month }, { successMessage: t('billing.markedPaid') });
-  const markUnpaid = useMarkStatementUnpaid({ siteId, supplierId, month });
+  const key = { siteId, supplierId, month };
   const outstandingAmount = formatWon(statement.outstandingAmount);
-
-  async function confirmPayment(): Promise<void> {
-    const isConfirmed = await confirm({
+  const markPaid = useMarkStatementPaid(key, {
+    successMessage: t('billing.markedPaid'),
+    confirmation: {
       title: t('billing.markPaidTitle', { amount: outstandingAmount }),
       message: t('billing.markPaidMessage', { customerName }),
       confirmLabel: t('billing.markPaid'),
-    });
-    if (isConfirmed) markPaid.run(statement.totals.total);
-  }
-
-  async function confirmRemoval(): Promise<void> {
-    const title = t('billing.markUnpaidTitle');
-    if (await confirm({ title, confirmLabel: t('billing.markUnpaid'), destructive: true })) markUnpaid.run();
-  }
+    },
+  });
+  const markUnpaid = useMarkStatementUnpaid(key, {
+    confirmation: { title: t('billing.markUnpaidTitle'), confirmLabel: t('billing.markUnpaid'), destructive: true },
+  });
 
   if (allowedActions.includes('markPaid')) {
     return (
@@ -39,7 +33,7 @@ export function PaymentFooter({ statement }: { statement: Statement }): ReactEle
           label: t('billing.markPaid'),
           icon: CircleCheck,
           loading: markPaid.isPending,
-          onPress: () => void confirmPayment(),
+          onPress: () => markPaid.run(statement.totals.total),
         }}
       />
     );
@@ -52,7 +46,7 @@ export function PaymentFooter({ statement }: { statement: Statement }): ReactEle
         icon: Undo2,
         variant: 'secondary',
         loading: markUnpaid.isPending,
-        onPress: () => void confirmRemoval(),
+        onPress: () => markUnpaid.run(),
       }}
     />
   );

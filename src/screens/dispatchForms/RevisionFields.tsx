@@ -1,7 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StatisticsRow } from '@/components/common/StatisticsRow';
 import { DateField } from '@/components/form/DateField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
@@ -11,21 +12,35 @@ import { HireDateFields } from '@/components/offers/HireDateFields';
 import { TermsSection } from '@/components/offers/TermsSection';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Dispatch, ReplacementOperator } from '@/services/dispatchService';
-import { addCalendarDays } from '@/utils/dates';
+import { addCalendarDays, countDays } from '@/utils/dates';
 import type { RevisionFormValues } from './revisionFormValues';
 
 export function ExtensionField({ dispatch }: { dispatch: Dispatch }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatWon } = useFormatters();
   const { control } = useFormContext<RevisionFormValues>();
+  const firstAddedDate = addCalendarDays(dispatch.endDate, 1);
+  const addedDayCount = countDays(firstAddedDate, useWatch({ control, name: 'endDate' }));
   return (
-    <DateField
-      control={control}
-      name="endDate"
-      label={t('dispatches.revision.newEndDate')}
-      hint={t('dispatches.revision.currentEndDate', { date: formatDate(dispatch.endDate, 'weekday') })}
-      minimumDate={addCalendarDays(dispatch.endDate, 1)}
-    />
+    <>
+      <DateField
+        control={control}
+        name="endDate"
+        label={t('dispatches.revision.newEndDate')}
+        hint={t('dispatches.revision.currentEndDate', { date: formatDate(dispatch.endDate, 'weekday') })}
+        minimumDate={firstAddedDate}
+      />
+      <StatisticsRow
+        variant="filled"
+        items={[
+          { label: t('dispatches.revision.addedDays'), value: t('common.dayCount', { count: addedDayCount }) },
+          {
+            label: t('dispatches.revision.addedAmount'),
+            value: formatWon(addedDayCount * dispatch.terms.hire.dailyRate),
+          },
+        ]}
+      />
+    </>
   );
 }
 

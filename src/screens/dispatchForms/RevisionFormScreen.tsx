@@ -82,7 +82,7 @@ function OperatorChangeForm(props: RevisionFormProps): ReactElement {
         ) : (
           <ScrollContent onRefresh={query.refetch}>
             <EmptyView
-              illustration="matches"
+              illustration="documents"
               title={t('dispatches.revision.noOperatorsTitle')}
               message={t('dispatches.revision.noOperatorsMessage')}
               action={{

@@ -23,14 +23,14 @@ async function sendRevision() {
 }
 
 describe('the revision form', () => {
-  it('proposes one more day as an extension, and no other term', async () => {
+  test('proposes one more day as an extension, and no other term', async () => {
     const api = await renderRevisionForm('extension');
     await sendRevision();
     await screen.findByText('Sent for agreement');
     expect(api.getRequests(REVISION_ROUTE)[0]?.body).toEqual({ endDate: '2027-06-19', reason: '' });
   });
 
-  it('shows the server refusal of the end date', async () => {
+  test('shows the server refusal of the end date', async () => {
     const api = await renderRevisionForm('extension');
     api.setStub(
       REVISION_ROUTE,
@@ -40,7 +40,7 @@ describe('the revision form', () => {
     expect(await screen.findByText('Work is already reported after this date.')).toBeVisible();
   });
 
-  it('sends a changed rate with the current terms', async () => {
+  test('sends a changed rate with the current terms', async () => {
     const api = await renderRevisionForm('terms');
     await fireEventAsync.changeText(await screen.findByLabelText('Daily rate'), '800000');
     await sendRevision();
@@ -52,7 +52,7 @@ describe('the revision form', () => {
     });
   });
 
-  it('proposes the chosen operator', async () => {
+  test('proposes the chosen operator', async () => {
     const api = await renderRevisionForm('operator', [
       { id: 'operator-2', name: 'Oh Tae-sik', documentsValidUntil: null },
     ]);
@@ -63,7 +63,7 @@ describe('the revision form', () => {
     expect(api.getRequests(REVISION_ROUTE)[0]?.body).toEqual({ operatorId: 'operator-2', reason: '' });
   });
 
-  it('says why there is no operator to choose', async () => {
+  test('says why there is no operator to choose', async () => {
     await renderRevisionForm('operator');
     expect(await screen.findByText('No other operator is available')).toBeVisible();
   });
@@ -82,12 +82,12 @@ describe('the work details form', () => {
     return { api, ...rendered };
   }
 
-  it('saves a partial answer', async () => {
+  test('saves a partial answer', async () => {
     const { api } = await saveTravelRoute();
     expect(api.getRequests(DETAILS_ROUTE)[0]?.body).toMatchObject({ travelRoute: 'Gate 2', workMethod: '' });
   });
 
-  it('returns to the newest version of the document that was being edited', async () => {
+  test('returns to the newest version of the document that was being edited', async () => {
     const { getCurrentRoute } = await saveTravelRoute('rentalContract');
     await waitFor(() =>
       expect(getCurrentRoute()).toMatchObject({ name: 'DocumentViewer', params: { documentId: 'document-1' } }),

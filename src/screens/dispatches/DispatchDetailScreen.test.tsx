@@ -22,13 +22,13 @@ async function pressButton(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
-it('calls the operator', async () => {
+test('calls the operator', async () => {
   const { adapters } = await renderDetail({});
   await pressButton('Call Park Sang-chul');
   expect(adapters.linking.dialPhoneNumber).toHaveBeenCalledWith('01055500217');
 });
 
-it('offers only the actions that the server allows', async () => {
+test('offers only the actions that the server allows', async () => {
   await renderDetail({ allowedActions: ['revise', 'finishEarly'] });
   expect(screen.getByText('Extend')).toBeVisible();
   expect(screen.getByText('Finish early')).toBeVisible();
@@ -36,7 +36,7 @@ it('offers only the actions that the server allows', async () => {
   expect(screen.queryByText('Cancel dispatch')).toBeNull();
 });
 
-it('cancels with the typed reason', async () => {
+test('cancels with the typed reason', async () => {
   const { api } = await renderDetail({ allowedActions: ['cancel'] });
   api.setStub('POST /dispatches/dispatch-1/cancel', undefined);
   await pressButton('Cancel dispatch');
@@ -46,30 +46,30 @@ it('cancels with the typed reason', async () => {
   expect(api.getRequests('POST /dispatches/dispatch-1/cancel')[0]?.body).toEqual({ reason: 'Work postponed' });
 });
 
-it('starts a new request from a completed dispatch', async () => {
+test('starts a new request from a completed dispatch', async () => {
   const { getCurrentRoute } = await renderDetail({ status: 'completed', allowedActions: ['requestAgain'] });
   await pressButton('Request again');
   expect(getCurrentRoute()).toMatchObject({ name: 'NewRequest', params: { sourceRequestId: 'request-1' } });
 });
 
-it('warns about a qualification document that expired during the job', async () => {
+test('warns about a qualification document that expired during the job', async () => {
   await renderDetail({ expiringQualDocs: [{ docType: 'insurance', expiresOn: '2027-06-15', isExpired: true }] });
   expect(screen.getByText('Insurance expired on 15 Jun')).toBeVisible();
 });
 
 describe('a pending revision', () => {
-  it('shows each change as before and after', async () => {
+  test('shows each change as before and after', async () => {
     await renderDetail({ latestProposal: buildRevision() });
     expect(screen.getByLabelText('Daily rate: from ₩750,000 to ₩800,000')).toBeVisible();
   });
 
-  it('shows only the part of the site that changed', async () => {
+  test('shows only the part of the site that changed', async () => {
     const terms = { ...TERMS, site: { ...TERMS.site, address: '50 Dongtan Mullyu-ro' } };
     await renderDetail({ latestProposal: buildRevision({ terms, changedFields: ['site'] }) });
     expect(screen.getByLabelText('Site: from 48 Dongtan Mullyu-ro to 50 Dongtan Mullyu-ro')).toBeVisible();
   });
 
-  it('is signed only after a confirmation', async () => {
+  test('is signed only after a confirmation', async () => {
     const { api } = await renderDetail({ latestProposal: buildRevision() });
     api.setStub('POST /revisions/revision-2/agree', undefined);
     await pressButton('Agree');
@@ -78,7 +78,7 @@ describe('a pending revision', () => {
     expect(await screen.findByText('Contract changed')).toBeVisible();
   });
 
-  it('can only be withdrawn by the side that proposed it', async () => {
+  test('can only be withdrawn by the side that proposed it', async () => {
     await renderDetail({ latestProposal: buildRevision({ proposedBy: 'requester', allowedActions: ['withdraw'] }) });
     expect(screen.getByRole('button', { name: 'Withdraw' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Agree' })).toBeNull();
@@ -88,13 +88,13 @@ describe('a pending revision', () => {
 describe('the Documents tab', () => {
   const pendingDocuments = { documentsPending: true, documents: [buildDocumentSummary({ fileKey: null })] };
 
-  it('opens a document', async () => {
+  test('opens a document', async () => {
     const { getCurrentRoute } = await renderDetail({}, 'documents');
     await pressButton(/Rental contract/);
     expect(getCurrentRoute()).toMatchObject({ name: 'DocumentViewer', params: { documentId: 'document-1' } });
   });
 
-  it('notices without a tap that pending documents are ready', async () => {
+  test('notices without a tap that pending documents are ready', async () => {
     const { api } = await renderDetail(pendingDocuments, 'documents');
     expect(screen.getByText('Documents pending')).toBeVisible();
     api.setStub(DISPATCH_ROUTE, buildDispatch());

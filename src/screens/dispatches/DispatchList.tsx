@@ -21,7 +21,7 @@ export function DispatchList(): ReactElement {
 
   const emptyView = status ? (
     <EmptyView
-      illustration="matches"
+      illustration="documents"
       title={t('dispatches.list.noMatchTitle')}
       action={{ label: t('dispatches.list.showAll'), variant: 'outline', onPress: () => setStatus(undefined) }}
     />

@@ -29,7 +29,7 @@ async function pressButton(name: string | RegExp) {
   await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
-it('approves the version and the hash that are on screen', async () => {
+test('approves the version and the hash that are on screen', async () => {
   const { api } = await renderViewer(PENDING);
   api.setStub('POST /documents/document-1/approve', undefined);
   await pressButton('Approve');
@@ -41,13 +41,13 @@ it('approves the version and the hash that are on screen', async () => {
   );
 });
 
-it('does not allow approving a PDF that failed to load', async () => {
+test('does not allow approving a PDF that failed to load', async () => {
   await renderViewer(PENDING, createProblem(500, 'internalError'));
   await screen.findByText('We could not load this');
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
 });
 
-it('rejects with the typed reason', async () => {
+test('rejects with the typed reason', async () => {
   const { api } = await renderViewer(PENDING);
   api.setStub('POST /documents/document-1/reject', undefined);
   await pressButton('Reject');
@@ -61,12 +61,12 @@ it('rejects with the typed reason', async () => {
   );
 });
 
-it('shows the approver and the Seoul time of an approval', async () => {
+test('shows the approver and the Seoul time of an approval', async () => {
   await renderViewer({ approval: 'approved', approverName: 'Jung Ha-eun', approvedAt: '2027-06-08T01:05:00.000Z' });
   expect(await screen.findByText(/^Jung Ha-eun · 8 Jun 2027.* 10:05$/)).toBeVisible();
 });
 
-it('opens the terms form to edit a rejected contract', async () => {
+test('opens the terms form to edit a rejected contract', async () => {
   const { getCurrentRoute } = await renderViewer({
     approval: 'rejected',
     rejectReason: 'Add Saturday',
@@ -76,7 +76,7 @@ it('opens the terms form to edit a rejected contract', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'RevisionForm', params: { kind: 'terms' } });
 });
 
-it('asks for missing work details instead of offering approval', async () => {
+test('asks for missing work details instead of offering approval', async () => {
   const { getCurrentRoute } = await renderViewer({ ...DRAFT, docType: 'workPlan', missingDetails: ['travelRoute'] });
   await screen.findByText('Work details needed');
   expect(screen.queryByRole('button', { name: 'Request approval' })).toBeNull();
@@ -84,13 +84,13 @@ it('asks for missing work details instead of offering approval', async () => {
   expect(getCurrentRoute()?.name).toBe('WorkDetailsForm');
 });
 
-it('points to Profile when the company has no approver', async () => {
+test('points to Profile when the company has no approver', async () => {
   await renderViewer({ ...DRAFT, hasApprover: false });
   await pressButton('Request approval');
   expect(await screen.findByRole('button', { name: 'Open Profile' })).toBeVisible();
 });
 
-it('opens an earlier version from the history', async () => {
+test('opens an earlier version from the history', async () => {
   const earlierVersion = buildDocumentSummary({ id: 'document-0', standing: 'superseded' });
   const { api } = await renderViewer({ version: 2, versions: [buildDocumentSummary({ version: 2 }), earlierVersion] });
   api.setStub('GET /documents/document-0', buildDocument(earlierVersion));
@@ -99,7 +99,7 @@ it('opens an earlier version from the history', async () => {
   expect(await screen.findByText('No longer in force')).toBeVisible();
 });
 
-it('retries a PDF that is still pending', async () => {
+test('retries a PDF that is still pending', async () => {
   const { api } = await renderViewer({ fileKey: null, sha256: null });
   await screen.findByText('Preparing the PDF');
   api.setStub('POST /dispatches/dispatch-1/retry-documents', () =>

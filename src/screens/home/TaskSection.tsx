@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,14 +9,12 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { CountBadge } from '@/components/common/CountBadge';
 import { IconTile } from '@/components/common/IconTile';
-import { InlineError } from '@/components/common/InlineError';
+import { InlineQueryPlaceholder } from '@/components/common/InlineQueryPlaceholder';
 import { ListRow } from '@/components/common/ListRow';
-import { Skeleton } from '@/components/common/Skeleton';
-import { radii, spacing } from '@/constants/theme';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTasks } from '@/hooks/useTasks';
-import type { Task, TaskList } from '@/services/taskService';
+import type { Task } from '@/services/taskService';
 import { AlertPrompt } from './AlertPrompt';
 import { TaskRow } from './TaskRow';
 
@@ -49,19 +46,6 @@ function TaskRows({ tasks }: { tasks: Task[] }): ReactElement {
   );
 }
 
-function TaskPlaceholder({ query }: { query: UseQueryResult<TaskList> }): ReactElement {
-  const getErrorMessage = useErrorMessage();
-  return (
-    <View style={styles.placeholder}>
-      {query.error ? (
-        <InlineError message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
-      ) : (
-        <Skeleton height={44} radius={radii.field} />
-      )}
-    </View>
-  );
-}
-
 /** Home's "To do today" card. It loads its own data, and keeps showing the last list while offline. */
 export function TaskSection(): ReactElement {
   const { t } = useTranslation();
@@ -82,7 +66,13 @@ export function TaskSection(): ReactElement {
           </AppText>
         )}
       </View>
-      {data ? <TaskRows tasks={data.items} /> : <TaskPlaceholder query={query} />}
+      {data ? (
+        <TaskRows tasks={data.items} />
+      ) : (
+        <View style={styles.placeholder}>
+          <InlineQueryPlaceholder query={query} height={44} />
+        </View>
+      )}
       <AlertPrompt />
     </Card>
   );

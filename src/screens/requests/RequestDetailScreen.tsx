@@ -5,7 +5,6 @@ import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { SkeletonPage } from '@/components/common/SkeletonPage';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { useCancelRequest, useRequest } from '@/hooks/useRequests';
 import type { ScreenProps } from '@/navigation/types';
 import { CandidatePicker } from './CandidatePicker';
@@ -13,21 +12,18 @@ import { RequestProgress } from './RequestProgress';
 
 export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { confirm } = useOverlay();
   const { requestId } = route.params;
   const query = useRequest(requestId);
-  const cancelRequest = useCancelRequest({ successMessage: t('requests.detail.cancelled') });
-
-  async function confirmCancellation(): Promise<void> {
-    const isConfirmed = await confirm({
+  const cancelRequest = useCancelRequest({
+    successMessage: t('requests.detail.cancelled'),
+    confirmation: {
       title: t('requests.detail.cancelTitle'),
       message: t('requests.detail.cancelMessage'),
       confirmLabel: t('requests.detail.cancel'),
       cancelLabel: t('requests.detail.keep'),
       destructive: true,
-    });
-    if (isConfirmed) cancelRequest.run(requestId);
-  }
+    },
+  });
 
   const cancelButton = query.data?.allowedActions.includes('cancel') && (
     <ActionButton
@@ -35,7 +31,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
       size="small"
       label={t('requests.detail.cancel')}
       loading={cancelRequest.isPending}
-      onPress={() => void confirmCancellation()}
+      onPress={() => cancelRequest.run(requestId)}
     />
   );
 

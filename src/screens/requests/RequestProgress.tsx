@@ -10,7 +10,6 @@ import { NoticeRow } from '@/components/common/NoticeRow';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { OfferTerms } from '@/components/offers/OfferTerms';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { useNewRequest } from '@/hooks/useNewRequest';
 import { useWithdrawOffer } from '@/hooks/useOffers';
 import type { DispatchRequest } from '@/services/requestService';
@@ -27,22 +26,19 @@ export function RequestProgress({ request, onRefresh }: RequestProgressProps): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openNewRequest = useNewRequest();
-  const { confirm } = useOverlay();
-  const withdrawOffer = useWithdrawOffer({ successMessage: t('requests.detail.withdrawn') });
-  const hasCurrentOffer = request.status === 'offered' || request.status === 'matched';
-  const currentOffer = hasCurrentOffer ? request.offers[0] : undefined;
-  const earlierOffers = request.offers.filter((offer) => offer !== currentOffer);
-
-  async function confirmWithdrawal(offerId: string): Promise<void> {
-    const isConfirmed = await confirm({
+  const withdrawOffer = useWithdrawOffer({
+    successMessage: t('requests.detail.withdrawn'),
+    confirmation: {
       title: t('requests.detail.withdrawTitle'),
       message: t('requests.detail.withdrawMessage'),
       confirmLabel: t('requests.detail.withdraw'),
       cancelLabel: t('requests.detail.keepWaiting'),
       destructive: true,
-    });
-    if (isConfirmed) withdrawOffer.run(offerId);
-  }
+    },
+  });
+  const hasCurrentOffer = request.status === 'offered' || request.status === 'matched';
+  const currentOffer = hasCurrentOffer ? request.offers[0] : undefined;
+  const earlierOffers = request.offers.filter((offer) => offer !== currentOffer);
 
   function renderFooter(): ReactElement | null {
     if (currentOffer && request.allowedActions.includes('withdrawOffer')) {
@@ -52,7 +48,7 @@ export function RequestProgress({ request, onRefresh }: RequestProgressProps): R
           primary={{
             variant: 'secondary',
             label: t('requests.detail.withdraw'),
-            onPress: () => void confirmWithdrawal(currentOffer.id),
+            onPress: () => withdrawOffer.run(currentOffer.id),
             loading: withdrawOffer.isPending,
           }}
         />

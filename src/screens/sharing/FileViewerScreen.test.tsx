@@ -14,7 +14,7 @@ async function renderViewer(response: string | object = 'pdf') {
   return { api, adapters };
 }
 
-it('counts the pages', async () => {
+test('counts the pages', async () => {
   await renderViewer();
   const pdfView = await screen.findByTestId('pdf-view');
   fireEvent(pdfView, 'load', 3);
@@ -22,7 +22,7 @@ it('counts the pages', async () => {
   expect(screen.getByText('2 / 3')).toBeVisible();
 });
 
-it('saves the open file without downloading it again', async () => {
+test('saves the open file without downloading it again', async () => {
   const { api, adapters } = await renderViewer();
   await screen.findByTestId('pdf-view');
   fireEvent.press(screen.getByRole('button', { name: 'Download' }));
@@ -31,14 +31,14 @@ it('saves the open file without downloading it again', async () => {
   expect(api.getRequests(FILE_ROUTE)).toHaveLength(1);
 });
 
-it('does not download again when other data is invalidated', async () => {
+test('does not download again when other data is invalidated', async () => {
   const { api } = await renderViewer();
   await screen.findByTestId('pdf-view');
   await act(() => queryClient.invalidateQueries());
   expect(api.getRequests(FILE_ROUTE)).toHaveLength(1);
 });
 
-it('explains a refusal, and shows the file after a successful retry', async () => {
+test('explains a refusal, and shows the file after a successful retry', async () => {
   const { api } = await renderViewer(createProblem(403, 'fileNeedsReview'));
   await screen.findByText('This file is available once its owner has masked the ID number.');
   api.setStub(FILE_ROUTE, 'pdf');
@@ -46,7 +46,7 @@ it('explains a refusal, and shows the file after a successful retry', async () =
   expect(await screen.findByTestId('pdf-view')).toBeVisible();
 });
 
-it('offers a retry when the PDF cannot be displayed', async () => {
+test('offers a retry when the PDF cannot be displayed', async () => {
   await renderViewer();
   fireEvent(await screen.findByTestId('pdf-view'), 'error', new Error('Corrupt file'));
   expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();

@@ -9,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { StatusBadge, type StatusAppearance } from '@/components/common/StatusBadge';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRevokeLink } from '@/hooks/useSharing';
@@ -30,19 +29,16 @@ function getDisplayStatus({ deliveryStatus, link }: ShareLog): keyof typeof STAT
 
 function RevokeButton({ shareLog: { id, recipient } }: { shareLog: ShareLog }): ReactElement {
   const { t } = useTranslation();
-  const { confirm } = useOverlay();
-  const revokeAction = useRevokeLink();
-
-  async function confirmRevocation(): Promise<void> {
-    const isConfirmed = await confirm({
+  const revokeAction = useRevokeLink({
+    successMessage: t('sharing.log.revoked'),
+    confirmation: {
       title: t('sharing.log.revokeTitle'),
       message: t('sharing.log.revokeMessage', { recipient }),
       confirmLabel: t('sharing.log.revokeConfirm'),
       icon: Ban,
       destructive: true,
-    });
-    if (isConfirmed) revokeAction.run(id);
-  }
+    },
+  });
 
   return (
     <ActionButton
@@ -51,7 +47,7 @@ function RevokeButton({ shareLog: { id, recipient } }: { shareLog: ShareLog }): 
       label={t('sharing.log.revoke')}
       accessibilityLabel={t('sharing.log.revokeLabel', { recipient })}
       loading={revokeAction.isPending}
-      onPress={() => void confirmRevocation()}
+      onPress={() => revokeAction.run(id)}
     />
   );
 }

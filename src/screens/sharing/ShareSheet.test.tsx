@@ -35,7 +35,7 @@ function sendLinkTo(recipient: string) {
   fireEvent.press(screen.getByRole('button', { name: /^Send link/ }));
 }
 
-it('e-mails a link to the checked groups', async () => {
+test('e-mails a link to the checked groups', async () => {
   const { listSharedBodies, onClose } = await renderSheet();
   fireEvent.press(screen.getByRole('checkbox', { name: /Equipment documents/ }));
   fireEvent.press(screen.getByRole('checkbox', { name: /Job documents/ }));
@@ -48,13 +48,13 @@ it('e-mails a link to the checked groups', async () => {
   expect(onClose).toHaveBeenCalled();
 });
 
-it('starts with only the open document when it comes from the viewer', async () => {
+test('starts with only the open document when it comes from the viewer', async () => {
   const { listSharedBodies } = await renderSheet({ document: { id: 'plan', title: 'Work plan' } });
   sendLinkTo('safety@sejin.example');
   await waitFor(() => expect(listSharedBodies()).toMatchObject([{ docIds: ['plan'] }]));
 });
 
-it('keeps a refused address and stays open', async () => {
+test('keeps a refused address and stays open', async () => {
   const { api, onClose } = await renderSheet();
   api.setStub(SHARE_ROUTE, createProblem(422, 'validationFailed', [{ field: 'recipient', code: 'invalidEmail' }]));
   sendLinkTo('safety@');
@@ -64,7 +64,7 @@ it('keeps a refused address and stays open', async () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
-it('does not require an address after switching back to KakaoTalk', async () => {
+test('does not require an address after switching back to KakaoTalk', async () => {
   const { adapters } = await renderSheet();
   fireEvent.press(screen.getByRole('radio', { name: 'E-mail' }));
   fireEvent.press(screen.getByRole('radio', { name: 'KakaoTalk' }));
@@ -73,14 +73,14 @@ it('does not require an address after switching back to KakaoTalk', async () => 
   expect(await screen.findByText('Added to the share log')).toBeVisible();
 });
 
-it('cannot be submitted with nothing checked', async () => {
+test('cannot be submitted with nothing checked', async () => {
   await renderSheet();
   fireEvent.press(screen.getByRole('checkbox', { name: /Equipment documents/ }));
   fireEvent.press(screen.getByRole('checkbox', { name: /Operator documents/ }));
   expect(screen.getByRole('button', { name: 'Choose documents to share' })).toBeDisabled();
 });
 
-it.each([
+test.each([
   ['com.iwilab.KakaoTalk.Share', 'kakao'],
   ['com.apple.UIKit.activity.Message', 'other'],
 ])('records a share to %s as channel %s', async (target, channel) => {
@@ -89,14 +89,14 @@ it.each([
   expect(listSharedBodies()).toEqual([{ channel, docIds: QUAL_DOC_IDS }]);
 });
 
-it('shows no error and records nothing when the system sheet is cancelled', async () => {
+test('shows no error and records nothing when the system sheet is cancelled', async () => {
   const { listSharedBodies } = await shareThroughSystemSheet({ status: 'cancelled' });
   await waitFor(() => expect(screen.getByRole('button', { name: /^Share 3/ })).toBeEnabled());
   expect(screen.queryByRole('alert')).toBeNull();
   expect(listSharedBodies()).toEqual([]);
 });
 
-it.each([
+test.each([
   ['Yes, I sent it', 1],
   ['No', 0],
 ])('asks when the system gives no result, and after "%s" has %i records', async (answer, expectedCount) => {

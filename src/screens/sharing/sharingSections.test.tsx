@@ -37,13 +37,13 @@ async function renderSections({ files = createDispatchFiles(), shareLog = create
 }
 
 describe('qualification documents', () => {
-  it("opens a subject's documents as one PDF", async () => {
+  test("opens a subject's documents as one PDF", async () => {
     const { getCurrentRoute } = await renderSections();
     fireEvent.press(await screen.findByText('Registration, Insurance'));
     expect(getCurrentRoute()?.params).toMatchObject({ path: `${DISPATCH_PATH}/bundle?docIds=registration,insurance` });
   });
 
-  it('saves everything with Download all', async () => {
+  test('saves everything with Download all', async () => {
     const { adapters } = await renderSections();
     fireEvent.press(screen.getByRole('button', { name: 'Download all' }));
     await screen.findByText('Saved');
@@ -52,7 +52,7 @@ describe('qualification documents', () => {
     );
   });
 
-  it('names a document that needs review instead of offering it', async () => {
+  test('names a document that needs review instead of offering it', async () => {
     const qualDocs = createDispatchFiles().qualDocs.map((qualDoc) => ({
       ...qualDoc,
       needsReview: qualDoc.id === 'idCard',
@@ -62,20 +62,20 @@ describe('qualification documents', () => {
     expect(screen.queryByRole('button', { name: 'Download Operator documents' })).toBeNull();
   });
 
-  it('says why access ended', async () => {
+  test('says why access ended', async () => {
     await renderSections({ files: createDispatchFiles({ qualDocAccess: 'cancelled', qualDocs: [] }) });
     expect(await screen.findByText('Access ended when the dispatch was cancelled.')).toBeVisible();
   });
 });
 
 describe('history', () => {
-  it('shows an undelivered e-mail with what to do', async () => {
+  test('shows an undelivered e-mail with what to do', async () => {
     await renderSections({ shareLog: createShareLog({ deliveryStatus: 'failed' }) });
     expect(screen.getByText('Not delivered')).toBeVisible();
     expect(screen.getByText('Check the address and share again.')).toBeVisible();
   });
 
-  it('revokes a link after a confirmation', async () => {
+  test('revokes a link after a confirmation', async () => {
     const { api } = await renderSections();
     fireEvent.press(screen.getByRole('button', { name: 'Revoke the link sent to safety@sejin.example' }));
     const confirmButton = await screen.findByRole('button', { name: 'Revoke link' });
@@ -85,7 +85,7 @@ describe('history', () => {
     expect(api.getRequests('POST /share-logs/share-1/revoke')).toHaveLength(1);
   });
 
-  it('shows the supplier who downloaded', async () => {
+  test('shows the supplier who downloaded', async () => {
     await renderSections({ files: createDispatchFiles({ allowedActions: ['listDownloads'] }) });
     expect(await screen.findByText('Jung Seo-yeon')).toBeVisible();
   });

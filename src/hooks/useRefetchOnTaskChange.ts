@@ -1,0 +1,17 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTasks } from './useTasks';
+
+/**
+ * Tabs stay mounted, and most of their lists do not poll. A changed task list means that another person has acted, so
+ * the mounted screens refetch and agree with the badges.
+ */
+export function useRefetchOnTaskChange(): void {
+  const queryClient = useQueryClient();
+  // Structural sharing keeps the array's identity while the tasks are unchanged.
+  const tasks = useTasks().data?.items;
+
+  useEffect(() => {
+    if (tasks) void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+  }, [tasks, queryClient]);
+}
