@@ -22,4 +22,5 @@ create table files (
   content_deleted_at timestamptz(3)
 );
 create index on files (owner_user_id);
+create index files_awaiting_review on files (owner_user_id) where mask_status = 'needsReview';
 create index on files (created_at) where mask_status = 'needsReview' and content_deleted_at is null;

@@ -63,6 +63,7 @@ create table qual_docs (
 create unique index qual_docs_current on qual_docs (subject_id, doc_type) where retired_at is null;
 create index on qual_docs (file_key);
 create index on qual_docs (subject_id);
+create index qual_docs_retired on qual_docs (retired_at) where retired_at is not null;
 
 -- The daily job reads only the rows whose verification can still become `expired`.
 create index on equipment (documents_valid_until) where verification in ('verified', 'pending') and deleted_at is null;

@@ -38,6 +38,9 @@ create table dispatch_requests (
 create index on dispatch_requests (company_id, created_at, id);
 create index on dispatch_requests (site_id, created_at);
 create index dispatch_requests_unmatched on dispatch_requests (start_date) where status in ('open', 'offered');
+create index dispatch_requests_unmatched_by_company on dispatch_requests (company_id, start_date)
+  where status in ('open', 'offered');
+create index dispatch_requests_unmatched_by_site on dispatch_requests (site_id) where status in ('open', 'offered');
 
 create table offers (
   id uuid primary key default gen_random_uuid(),

@@ -39,6 +39,17 @@ create index on dispatches (site_id, created_at);
 create index on dispatches (equipment_id) where status in ('scheduled', 'inProgress');
 create index on dispatches (operator_id) where status in ('scheduled', 'inProgress');
 
+-- Most of a party's dispatches are long over. These indexes reach the others without reading its whole history.
+create index dispatches_by_company_status on dispatches (requester_company_id, status, created_at, id);
+create index dispatches_by_supplier_status on dispatches (supplier_id, status, created_at, id);
+create index dispatches_by_company_end on dispatches (requester_company_id, end_date, start_date);
+create index dispatches_by_supplier_end on dispatches (supplier_id, end_date, start_date);
+create index dispatches_active_by_site on dispatches (site_id) where status in ('scheduled', 'inProgress');
+
+-- The daily job reads only the dispatches that start or end.
+create index dispatches_to_start on dispatches (start_date) where status = 'scheduled';
+create index dispatches_to_complete on dispatches (end_date) where status in ('scheduled', 'inProgress');
+
 -- Revision 1 is the accepted offer. A date is governed by the highest agreed revision that is effective on it.
 create table dispatch_terms (
   id uuid primary key default gen_random_uuid(),

@@ -6,6 +6,8 @@ create type work_report_status as enum ('submitted', 'confirmed', 'returned');
 create table work_reports (
   id uuid primary key default gen_random_uuid(),
   dispatch_id uuid not null references dispatches,
+  -- Copied from the dispatch, so that an index finds the reports that await a company's confirmation.
+  requester_company_id uuid not null references companies,
   date date not null,
   day_type day_type not null,
   hours double precision not null check (hours >= 0),
@@ -26,6 +28,8 @@ create table work_reports (
 );
 create index on work_reports (photo_key) where photo_key is not null;
 create index on work_reports (dispatch_id) where status <> 'confirmed';
+create index work_reports_to_confirm on work_reports (requester_company_id) where status = 'submitted';
+create index work_reports_to_correct on work_reports (submitted_by) where status = 'returned';
 create unique index on work_reports (dispatch_id) where bills_transport;
 
 alter table generated_docs add column work_report_id uuid references work_reports;

@@ -11,6 +11,8 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 /** Frees the locks of a machine that lost power or its network, whose sockets PostgreSQL still sees as open. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
 const MAX_TRANSACTION_ATTEMPTS = 3;
+/** A request's queries run for milliseconds, which is less than compiling one or starting its parallel workers takes. */
+const PLANNER_OPTIONS = '-c jit=off -c max_parallel_workers_per_gather=0';
 
 // By default pg parses `date` as local midnight, and returns `bigint` and `numeric` as strings.
 const typeParsers = new pg.TypeOverrides();
@@ -24,6 +26,7 @@ export function createConnectionPool(databaseUrl: string, poolSize: number, logg
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    options: PLANNER_OPTIONS,
     types: typeParsers,
   });
   // Without both listeners, a dropped connection raises an unhandled `error` event and ends the process.

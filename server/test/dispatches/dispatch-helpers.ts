@@ -87,7 +87,14 @@ export function createDispatchHelpers(server: TestServer) {
     const work = { dayType: 'full', hours: 8, overtime: 0, description: '터파기' } as const;
     return server.context.db
       .insertInto('workReports')
-      .values({ ...work, dispatchId: dispatch.id, date, submittedBy: supplier.id, submittedAt: server.clock.getNow() })
+      .values({
+        ...work,
+        dispatchId: dispatch.id,
+        requesterCompanyId: dispatch.requesterCompanyId,
+        date,
+        submittedBy: supplier.id,
+        submittedAt: server.clock.getNow(),
+      })
       .returningAll()
       .executeTakeFirstOrThrow();
   }

@@ -123,7 +123,14 @@ describe('generated documents and report photos', () => {
     const work = { date: TODAY, dayType: 'full', hours: 8, overtime: 0, description: '터파기' } as const;
     await server.context.db
       .insertInto('workReports')
-      .values({ ...work, dispatchId: dispatch.id, photoKey, submittedBy: supplier.id, submittedAt: new Date() })
+      .values({
+        ...work,
+        dispatchId: dispatch.id,
+        requesterCompanyId: dispatch.requesterCompanyId,
+        photoKey,
+        submittedBy: supplier.id,
+        submittedAt: new Date(),
+      })
       .execute();
     await getFile(requester, photoKey).expect(200);
   });

@@ -145,6 +145,7 @@ describe('work reports', () => {
       .insertInto('workReports')
       .values({
         dispatchId: fixture.dispatch.id,
+        requesterCompanyId: fixture.dispatch.requesterCompanyId,
         date: '2027-05-21',
         dayType: 'full',
         hours: 8,

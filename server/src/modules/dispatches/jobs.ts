@@ -9,15 +9,24 @@ function advanceDispatchStatuses(context: AppContext): Promise<void> {
   const today = getToday(context.clock);
   const { start, complete } = DISPATCH_MACHINE;
   return runInTransaction(context.db, async (transaction) => {
-    const completedDispatches = await transaction
+    await transaction
       .updateTable('dispatches')
       .set({ status: complete.to })
       .where('status', 'in', complete.from)
       .where('endDate', '<', today)
-      .returning('id')
       .execute();
-    const completedIds = completedDispatches.map(({ id }) => id);
-    await lapseRevisions(context, transaction, completedIds);
+    const unansweredRevisions = await transaction
+      .selectFrom('dispatchTerms')
+      .innerJoin('dispatches', 'dispatches.id', 'dispatchTerms.dispatchId')
+      .select('dispatchId')
+      .where('dispatchTerms.status', '=', 'proposed')
+      .where('dispatches.status', '=', complete.to)
+      .execute();
+    await lapseRevisions(
+      context,
+      transaction,
+      unansweredRevisions.map(({ dispatchId }) => dispatchId),
+    );
     await transaction
       .updateTable('dispatches')
       .set({ status: start.to })

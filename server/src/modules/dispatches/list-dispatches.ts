@@ -1,8 +1,9 @@
+import { sql, type Expression } from 'kysely';
 import type { AppContext } from '../../context.js';
 import { formatCapacity } from '../../domain/equipment.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { createPage, selectPageRows, type Page } from '../../http/pagination.js';
-import { getDispatchAccess, isDispatchParty } from './access.js';
+import { getDispatchAccess, type DispatchRow } from './access.js';
 import type { DispatchListQuery, DispatchSummary } from './schemas.js';
 
 /** Lists the caller's dispatches on both sides, newest first. */
@@ -11,12 +12,22 @@ export async function listDispatches(
   user: CurrentUser,
   { status, ...pageQuery }: DispatchListQuery,
 ): Promise<Page<DispatchSummary>> {
-  const dispatches = db.selectFrom('dispatches').selectAll().where(isDispatchParty(user));
-  const pageRows = selectPageRows(status ? dispatches.where('status', '=', status) : dispatches, pageQuery, {
-    table: 'dispatches',
-    timestampColumn: 'createdAt',
-    direction: 'desc',
-  });
+  const selectSidePage = (party: { supplierId: string } | { requesterCompanyId: string }): Expression<DispatchRow> => {
+    const sideRows = db
+      .selectFrom('dispatches')
+      .selectAll()
+      .where((builder) => builder.and({ ...party, status }));
+    return selectPageRows(sideRows, pageQuery, {
+      table: 'dispatches',
+      timestampColumn: 'createdAt',
+      direction: 'desc',
+    });
+  };
+  // Each side's page comes in order from its own index. With `or`, the planner sorts the caller's whole history.
+  const pageRows = sql<DispatchRow>`(
+    ${selectSidePage({ supplierId: user.id })} union ${selectSidePage({ requesterCompanyId: user.companyId })}
+    order by created_at desc, id desc limit ${pageQuery.limit + 1}
+  )`;
 
   const rows = await db
     .selectFrom(pageRows.as('page'))

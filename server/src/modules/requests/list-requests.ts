@@ -14,8 +14,9 @@ export async function listRequests(
   pageQuery: PageQuery,
 ): Promise<Page<RequestSummary>> {
   const now = context.clock.getNow();
-  const hasOpenOffer = sql<boolean>`exists (
-    select from offers where offers.request_id = dispatch_requests.id and ${isOfferOpen(now)}
+  // A count, because for `exists` the planner may hash every open offer in the country instead of looking up one page.
+  const hasOpenOffer = sql<boolean>`(
+    select count(*) > 0 from offers where offers.request_id = dispatch_requests.id and ${isOfferOpen(now)}
   )`;
   const query = selectCompanyRequests(context.db, user).select(hasOpenOffer.as('hasOpenOffer'));
   const page = await readPage(query, pageQuery, {

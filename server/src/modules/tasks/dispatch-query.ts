@@ -11,7 +11,7 @@ interface DispatchSummary {
   tonnage: number;
 }
 
-export type DispatchQuery = SelectQueryBuilder<DB, 'dispatches' | 'sites' | 'equipment', DispatchSummary>;
+type DispatchQuery = SelectQueryBuilder<DB, 'dispatches' | 'sites' | 'equipment', DispatchSummary>;
 
 /** Dispatches that are not cancelled, with the columns that describe a job in a task. */
 export function selectDispatches(db: Database): DispatchQuery {

@@ -21,7 +21,7 @@ interface OwnedDocument {
   expiresOn: string | null;
 }
 
-type SubjectTables = DB & { subjects: { id: string; name: string } };
+type SubjectTables = DB & { subjects: { id: string; name: string; documentsValidUntil: string | null } };
 
 /** The current documents of the user's units and operators, earliest expiry first. */
 function selectOwnedDocuments({
@@ -29,9 +29,11 @@ function selectOwnedDocuments({
   user,
 }: TaskQuery): SelectQueryBuilder<SubjectTables, 'qualDocs' | 'subjects', OwnedDocument> {
   const subjects = sql<SubjectTables['subjects']>`(
-    select id, plate_no as name from equipment where owner_user_id = ${user.id} and deleted_at is null
+    select id, plate_no as name, documents_valid_until from equipment
+    where owner_user_id = ${user.id} and deleted_at is null
     union all
-    select id, name from operators where owner_user_id = ${user.id} and deleted_at is null
+    select id, name, documents_valid_until from operators
+    where owner_user_id = ${user.id} and deleted_at is null
   )`;
   return db
     .selectFrom('qualDocs')
@@ -45,8 +47,17 @@ function selectOwnedDocuments({
 /** A document that is both due for renewal and unmasked gives one task: the renewal replaces it. */
 export async function listQualDocTasks(query: TaskQuery): Promise<Task[]> {
   const lastWarnedDate = addCalendarDays(query.today, EXPIRY_WARNING_DAYS);
+  const subjectsAwaitingReview = query.db
+    .selectFrom('files')
+    .innerJoin('qualDocs', 'qualDocs.fileKey', 'files.key')
+    .select('subjectId')
+    .where((builder) => builder.and({ ownerUserId: query.user.id, maskStatus: 'needsReview' }));
   const rows = await selectOwnedDocuments(query)
     .innerJoin('files', 'files.key', 'qualDocs.fileKey')
+    // Implied by the next condition, but spares a large fleet's other subjects the lookups of documents and files.
+    .where((builder) =>
+      builder('documentsValidUntil', '<=', lastWarnedDate).or('subjects.id', 'in', subjectsAwaitingReview),
+    )
     .where((builder) => builder('expiresOn', '<=', lastWarnedDate).or('maskStatus', '=', 'needsReview'))
     .limit(MAX_TASKS_PER_SOURCE)
     .execute();
@@ -59,6 +70,7 @@ export async function listQualDocTasks(query: TaskQuery): Promise<Task[]> {
 
 export async function listExpiryReminders(query: TaskQuery): Promise<ExpiryReminder[]> {
   const rows = await selectOwnedDocuments(query)
+    .where('documentsValidUntil', 'is not', null)
     .where('expiresOn', '>=', addCalendarDays(query.today, -1))
     .$narrowType<{ expiresOn: string }>()
     .limit(MAX_REMINDER_COUNT)

@@ -1,27 +1,34 @@
 import { sql } from 'kysely';
-import type { WorkReportStatus } from '../../db/generated/schema.js';
+import type { Database } from '../../db/database.js';
 import { addCalendarDays } from '../../domain/calendar.js';
-import { selectDispatches, type DispatchQuery } from './dispatch-query.js';
+import { selectDispatches } from './dispatch-query.js';
 import type { Task } from './schemas.js';
 import type { TaskQuery } from './task-source.js';
 
 /** Older days can still be reported, but would otherwise stay on the list for ever. */
 const MISSING_REPORT_LOOKBACK_DAYS = 62;
 
-/** One task per dispatch, for all of its reports in `status`. */
+/** One task per dispatch, for all of its reports that match `filter`. Each filter has a partial index. */
 async function listTasksByReportStatus(
-  dispatches: DispatchQuery,
-  status: WorkReportStatus,
+  db: Database,
+  filter: { status: 'returned'; submittedBy: string } | { status: 'submitted'; requesterCompanyId: string },
   type: 'correctReports' | 'confirmReports',
 ): Promise<Task[]> {
-  const rows = await dispatches
-    .innerJoin('workReports', 'workReports.dispatchId', 'dispatches.id')
+  const rows = await selectDispatches(db)
+    .innerJoin(
+      db
+        .selectFrom('workReports')
+        .selectAll()
+        .where((builder) => builder.and(filter))
+        .as('workReports'),
+      'workReports.dispatchId',
+      'dispatches.id',
+    )
     .select(({ fn }) => [
       fn.min('workReports.date').as('firstDate'),
       fn.max('submittedAt').as('lastSubmittedAt'),
       sql<number>`count(*)::integer`.as('dayCount'),
     ])
-    .where('workReports.status', '=', status)
     .groupBy(['dispatches.id', 'sites.id', 'equipment.id'])
     .orderBy('firstDate')
     .execute();
@@ -30,13 +37,11 @@ async function listTasksByReportStatus(
 }
 
 export function listCorrectionTasks({ db, user }: TaskQuery): Promise<Task[]> {
-  const dispatches = selectDispatches(db).where('supplierId', '=', user.id);
-  return listTasksByReportStatus(dispatches, 'returned', 'correctReports');
+  return listTasksByReportStatus(db, { status: 'returned', submittedBy: user.id }, 'correctReports');
 }
 
 export function listConfirmationTasks({ db, user }: TaskQuery): Promise<Task[]> {
-  const dispatches = selectDispatches(db).where('requesterCompanyId', '=', user.companyId);
-  return listTasksByReportStatus(dispatches, 'submitted', 'confirmReports');
+  return listTasksByReportStatus(db, { status: 'submitted', requesterCompanyId: user.companyId }, 'confirmReports');
 }
 
 /** One task per work photo that is withheld from the requester until the supplier masks it. */
@@ -46,6 +51,8 @@ export async function listPhotoReviewTasks({ db, user }: TaskQuery): Promise<Tas
     .innerJoin('files', 'files.key', 'workReports.photoKey')
     .select(['files.key as fileKey', 'workReports.date'])
     .where('supplierId', '=', user.id)
+    // Implied by the supplier, but lets the query start from `files_awaiting_review`.
+    .where('files.ownerUserId', '=', user.id)
     .where((builder) => builder.and({ maskStatus: 'needsReview', contentDeletedAt: null }))
     .orderBy('workReports.date')
     .execute();

@@ -76,7 +76,7 @@ export function submitWorkReport(
     } as const;
     const { id } = await transaction
       .insertInto('workReports')
-      .values({ dispatchId, date, ...content, ...submission })
+      .values({ dispatchId, requesterCompanyId: dispatch.requesterCompanyId, date, ...content, ...submission })
       .onConflict((conflict) => conflict.columns(['dispatchId', 'date']).doUpdateSet({ ...content, ...submission }))
       .returning('id')
       .executeTakeFirstOrThrow();
