@@ -19,7 +19,7 @@ function matchesFilter(
 ): Expression<SqlBool> {
   const { startDate, endDate } = getMonthRange(month);
   return builder.and([
-    builder.and({ siteId, supplierId, requesterCompanyId }),
+    builder.and({ siteId, supplierId, 'dispatches.requesterCompanyId': requesterCompanyId }),
     builder.between('workReports.date', startDate, endDate),
     // Implied by the report's date, but lets the planner skip the dispatches of other months.
     builder('dispatches.endDate', '>=', startDate),
