@@ -116,6 +116,14 @@ captureScene('site-form-invalid', {
     await pressButton(context, context.t('common.save'));
   },
 });
+captureScene('site-form-discard', {
+  login: 'requester',
+  async open(context) {
+    await openScreen(context.page, 'SiteForm');
+    await context.page.getByRole('textbox', { name: context.t('sites.name'), exact: true }).fill('동탄 물류센터');
+    await pressButton(context, context.t('common.close'));
+  },
+});
 captureScene('site-form-province', {
   login: 'requester',
   async open(context) {

@@ -106,6 +106,26 @@ captureScene('own-equipment-delete', {
 });
 captureScene('own-operator', { login, open: openOperator });
 captureScene('equipment-form', { login: createSupplier, open: ({ page }) => openScreen(page, 'EquipmentForm') });
+captureScene('equipment-form-capacity', {
+  login: createSupplier,
+  async open(context) {
+    await openScreen(context.page, 'EquipmentForm');
+    await getButton(context, context.t('common.capacity')).click();
+  },
+});
+captureScene('equipment-form-no-base', {
+  login: createSupplier,
+  async open(context) {
+    const { page, t } = context;
+    await openScreen(page, 'EquipmentForm');
+    await getButton(context, t('common.capacity')).click();
+    await page.getByRole('button', { name: '(06)' }).click();
+    await page.getByLabel(t('fleet.equipment.model')).fill('DX140LC-7');
+    await page.getByLabel(t('fleet.equipment.plateNo')).fill('경기02가4817');
+    await page.getByLabel(t('common.dailyRate')).fill('750000');
+    await getButton(context, t('common.save')).click();
+  },
+});
 captureScene('equipment-form-edit', {
   login,
   open: async ({ page, account }) =>

@@ -29,7 +29,7 @@ interface ReasonNotice {
   detail?: string;
 }
 
-/** Words each of the subject's verification reasons. */
+/** Returns the text for each of the subject's verification reasons. */
 export function useReasonNotices(subject: Subject): ReasonNotice[] {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormatters();

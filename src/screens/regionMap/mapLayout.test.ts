@@ -68,6 +68,6 @@ it('zooms to mainland Incheon, not to its remote islands', () => {
   expect(layOut('28').length).toBeGreaterThanOrEqual(8);
 });
 
-it('places the only district of Sejong', () => {
+it('positions the only district of Sejong', () => {
   expect(layOut('36')).toHaveLength(1);
 });

@@ -7,7 +7,7 @@ const GAP = 3;
 const MAX_ITERATION_COUNT = 400;
 /** Each push overshoots slightly, so that the iteration ends instead of approaching the gap forever. */
 const OVERSHOOT = 1;
-/** Pushes start small, so that no box jumps past its neighbours, and grow by this many points to break up a jam. */
+/** Pushes start small, so that no box jumps past its neighbours, and grow by this many points to resolve a deadlock. */
 const PUSH_GROWTH_PER_ITERATION = 0.25;
 
 function getOverlap(first: Box, second: Box): Point {

@@ -39,7 +39,7 @@ async function renderSavedSite(changes: Partial<Site> = {}) {
 }
 
 describe('Sites', () => {
-  it('invites the first site', async () => {
+  it('prompts for the first site when there is none', async () => {
     stubApi({ 'GET /sites': { items: [], nextCursor: null } });
     await renderScreen(SitesScreen);
 

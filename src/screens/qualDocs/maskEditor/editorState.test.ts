@@ -49,7 +49,7 @@ describe('drawing', () => {
     expect(applyActions(...createDrag(0, 0, 432, 432)).boxes).toMatchObject([matchRectangle(0, 0, 1, 1)]);
   });
 
-  it('ignores a slip of the finger', () => {
+  it('ignores a drag thinner than the minimum box side', () => {
     expect(applyActions(...createDrag(116, 166, 216, 169)).boxes).toEqual([]);
   });
 

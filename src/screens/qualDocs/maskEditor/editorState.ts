@@ -16,7 +16,7 @@ import {
 const HANDLE_SIZE = 48;
 /** In points. The handle hangs off the box's corner so that the thumb does not cover the digits. */
 const HANDLE_OVERLAP = 12;
-/** In points. A thinner box is a slip of the finger. */
+/** In points. A thinner box counts as an accidental touch. */
 const MIN_BOX_SIDE = 6;
 
 /** `start` is the page point that the touch began on. */
