@@ -6,11 +6,11 @@ import { updateWorkDetails } from '../../src/modules/dispatches/update-work-deta
 import { rejectDocument } from '../../src/modules/documents/decide-approval.js';
 import { setGuaranteeFiled } from '../../src/modules/guarantees/guarantee.js';
 import { declineOffer } from '../../src/modules/offers/close-offer.js';
-import { getDispatchFiles } from '../../src/modules/sharing/select-documents.js';
-import { shareDocuments } from '../../src/modules/sharing/share-documents.js';
 import { createBundle } from '../../src/modules/sharing/create-bundle.js';
-import { markStatementPaid } from '../../src/modules/statements/balances.js';
+import { getDispatchFiles } from '../../src/modules/sharing/get-dispatch-files.js';
+import { shareDocuments } from '../../src/modules/sharing/share-documents.js';
 import { listUnpaidStatements } from '../../src/modules/statements/list-statements.js';
+import { markStatementPaid } from '../../src/modules/statements/record-payment.js';
 import { returnWorkReport } from '../../src/modules/work-reports/review-reports.js';
 import type { Account } from '../factories/accounts.js';
 import { createFile } from '../factories/files.js';

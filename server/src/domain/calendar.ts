@@ -27,6 +27,11 @@ export function getSeoulDate(instant: Date): string {
   return formatInSeoul(instant, DATE_FORMAT);
 }
 
+/** `time` is `HH:mm`. Korea has no daylight saving time. */
+export function getSeoulInstant(date: string, time: string): Date {
+  return new Date(`${date}T${time}:00+09:00`);
+}
+
 export function addCalendarDays(date: string, dayCount: number): string {
   return format(addDays(parseISO(date), dayCount), DATE_FORMAT);
 }

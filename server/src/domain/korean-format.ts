@@ -43,7 +43,7 @@ export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone, 'KR')?.formatNational() ?? phone;
 }
 
-export function formatCapacity({ kind, tonnage }: { kind: EquipmentKind; tonnage: number }): string {
+export function formatKoreanCapacity({ kind, tonnage }: { kind: EquipmentKind; tonnage: number }): string {
   const tradeName = CAPACITY_CLASSES[kind].find((capacityClass) => capacityClass.tonnage === tonnage)?.tradeName;
   return tradeName ? `${tonnage}톤 (${tradeName})` : `${tonnage}톤`;
 }

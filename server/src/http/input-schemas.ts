@@ -111,3 +111,5 @@ export const dateOrderCheck = z.refine<Partial<DateRange>>(
   ({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate,
   { path: ['endDate'], error: 'endBeforeStart' },
 );
+
+export const dailyRateSchema = createWonSchema(10_000);

@@ -1,3 +1,4 @@
+import type { DayType } from '../db/generated/schema.js';
 import type { EquipmentKind } from '../domain/equipment.js';
 import type { ContractParty, TermsSnapshot, WorkDetails } from '../domain/terms.js';
 
@@ -51,8 +52,6 @@ export interface SignalmanFormInput extends DispatchDocumentInput {
   docType: 'signalmanForm';
   workDetails: WorkDetails;
 }
-
-export type DayType = 'full' | 'half' | 'notWorked';
 
 export interface WorkReportInput extends DispatchDocumentInput {
   docType: 'workReport';

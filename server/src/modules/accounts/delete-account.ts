@@ -16,7 +16,7 @@ import { revokeUserAccess } from './sessions.js';
 const ANONYMOUS_NAME = '탈퇴한 사용자';
 const PREVIEWED_STATEMENT_LIMIT = 20;
 
-/** The last member also answers for the dispatches that former colleagues requested. A former company's do not count. */
+/** For the last member, every dispatch of the company counts. Those of a former company never do. */
 async function countActiveDispatches(db: Database, user: CurrentUser): Promise<number> {
   const requesterId = (await hasColleagues(db, user)) ? user.id : undefined;
   const { dispatchCount } = await db

@@ -10,7 +10,7 @@ interface Membership {
   isOnlyMember: boolean;
 }
 
-function listAllowedActions({ roles, isOwner, isOnlyMember }: Membership): AccountAction[] {
+function listAccountActions({ roles, isOwner, isOnlyMember }: Membership): AccountAction[] {
   const isRequester = roles.includes('requester');
   const conditions: [AccountAction, boolean][] = [
     ['editCompany', isOwner],
@@ -36,7 +36,7 @@ export async function getAccount(db: Database, userId: string): Promise<Account>
     .selectAll()
     .where('id', '=', user.companyId)
     .executeTakeFirstOrThrow();
-  const allowedActions = listAllowedActions({
+  const allowedActions = listAccountActions({
     roles: user.roles,
     isOwner: company.ownerUserId === userId,
     isOnlyMember: !(await hasColleagues(db, user)),

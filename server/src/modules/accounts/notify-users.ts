@@ -1,12 +1,12 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
+import type { Language } from '../../db/generated/schema.js';
 import type { MailContent } from '../../mail/layout.js';
 import { enqueueSystemMail } from '../../mail/outbox.js';
-import type { Language } from './schemas.js';
 
 interface UserNotice {
   template: string;
-  writeContent(language: Language): MailContent;
+  createContent(language: Language): MailContent;
 }
 
 /** Queues an automatic message, in their language, for each of `userIds` who has an e-mail address. */
@@ -23,7 +23,7 @@ export async function notifyUsers(
     .execute();
   for (const { email, language } of recipients) {
     if (!email) continue;
-    const content = notice.writeContent(language);
+    const content = notice.createContent(language);
     await enqueueSystemMail(context, transaction, { template: notice.template, recipient: email, content });
   }
 }

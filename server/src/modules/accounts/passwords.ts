@@ -2,13 +2,14 @@ import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns';
 import type { AppContext } from '../../context.js';
 import { runInTransaction } from '../../db/database.js';
+import type { Language } from '../../db/generated/schema.js';
 import { createFieldError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import type { MailContent } from '../../mail/layout.js';
 import { enqueueSystemMail } from '../../mail/outbox.js';
 import { limitFailedAttempts } from './attempt-limit.js';
 import { hashCode, hashPassword, requirePassword } from './credentials.js';
-import type { ChangePasswordInput, Language, ResetPasswordInput, Session } from './schemas.js';
+import type { ChangePasswordInput, ResetPasswordInput, Session } from './schemas.js';
 import { createSession, revokeUserAccess } from './sessions.js';
 
 const RESET_CODE_LENGTH = 8;

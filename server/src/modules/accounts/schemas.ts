@@ -15,7 +15,6 @@ const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
 const languageSchema = z.enum(['ko', 'en']).meta({ id: 'Language' });
-export type Language = z.infer<typeof languageSchema>;
 
 const selectableRoleSchema = z.enum(['requester', 'supplier']);
 const displayNameSchema = createLineSchema(40).min(1);

@@ -4,8 +4,6 @@ import type { Bookings } from '../../db/generated/schema.js';
 import { addCalendarDays, getEarlierDate, getLaterDate, type DateRange } from '../../domain/calendar.js';
 import { ApiError } from '../../http/api-error.js';
 
-// Lock the equipment row, then the operator row, before booking: concurrent inserts that overlap can deadlock.
-
 export interface DispatchBooking extends DateRange {
   dispatchId: string;
   equipmentId: string;
@@ -40,6 +38,20 @@ export function isEquipmentFree(query: FreeDatesQuery, idColumn = 'equipment.id'
 /** True when the operator in the outer query's `idColumn` has no dispatch and no unavailable date in the range. */
 export function isOperatorFree(query: FreeDatesQuery, idColumn = 'operators.id'): RawBuilder<boolean> {
   return hasNoBooking('bookings.operatorId', idColumn, query);
+}
+
+/** Call before booking a dispatch, because concurrent inserts that overlap can deadlock. */
+export async function lockUnitAndOperator(
+  transaction: Database,
+  { supplierId, equipmentId, operatorId }: { supplierId: string; equipmentId: string; operatorId: string },
+): Promise<void> {
+  await transaction.selectFrom('equipment').select('id').where('id', '=', equipmentId).forNoKeyUpdate().execute();
+  await transaction
+    .selectFrom('operators')
+    .select('id')
+    .where((builder) => builder.and({ id: operatorId, ownerUserId: supplierId }))
+    .forNoKeyUpdate()
+    .execute();
 }
 
 /** Returns the booking's id. Throws 409 `equipmentBooked` or `operatorBooked`, which aborts the transaction. */

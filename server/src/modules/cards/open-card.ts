@@ -3,7 +3,7 @@ import type { AppContext } from '../../context.js';
 import type { DispatchStatus } from '../../db/generated/schema.js';
 import type { DateRange } from '../../domain/calendar.js';
 import { KOREAN_KIND_NAMES, type Verification } from '../../domain/equipment.js';
-import { formatCapacity, formatSeoulDateTime } from '../../domain/korean-format.js';
+import { formatKoreanCapacity, formatSeoulDateTime } from '../../domain/korean-format.js';
 import { getSurname } from '../../domain/names.js';
 import { renderPublicPage, type PublicPage } from '../../http/public-page.js';
 import type { RawResponse } from '../../http/raw-response.js';
@@ -32,14 +32,14 @@ const INVALID_SUMMARY: PublicPage = {
 };
 
 /** Returns `null` when the dispatch covers `today`. */
-function explainAbsence(dispatch: DateRange & { status: DispatchStatus }, today: string): string | null {
+function describeInactiveDispatch(dispatch: DateRange & { status: DispatchStatus }, today: string): string | null {
   if (dispatch.status === 'cancelled') return '취소된 배차의 카드입니다.';
   if (today < dispatch.startDate) return '사용기간이 아직 시작되지 않았습니다.';
   return today > dispatch.endDate ? '사용기간이 끝난 카드입니다.' : null;
 }
 
 /** Compares the date as well, because `verification` is stale between midnight and the daily job. */
-function isInDate(verification: Verification, validUntil: string | null, today: string): boolean {
+function isVerifiedOn(verification: Verification, validUntil: string | null, today: string): boolean {
   return verification === 'verified' && (validUntil === null || validUntil >= today);
 }
 
@@ -70,7 +70,7 @@ export async function openCard({ db, clock }: AppContext, cardToken: string): Pr
 
   const today = getToday(clock);
   const footnote = `${formatSeoulDateTime(clock.getNow())} 기준입니다.`;
-  const description = explainAbsence(card, today);
+  const description = describeInactiveDispatch(card, today);
   if (description) {
     return renderPublicPage({
       icon: 'clock',
@@ -81,15 +81,15 @@ export async function openCard({ db, clock }: AppContext, cardToken: string): Pr
     });
   }
 
-  const isUnitValid = isInDate(card.unitVerification, card.unitValidUntil, today);
-  const isOperatorValid = isInDate(card.operatorVerification, card.operatorValidUntil, today);
+  const isUnitValid = isVerifiedOn(card.unitVerification, card.unitValidUntil, today);
+  const isOperatorValid = isVerifiedOn(card.operatorVerification, card.operatorValidUntil, today);
   return renderPublicPage({
     ...(isUnitValid && isOperatorValid ? VALID_SUMMARY : INVALID_SUMMARY),
     sections: [
       {
         title: '장비',
         rows: [
-          { label: '장비명', value: `${KOREAN_KIND_NAMES[card.kind]} ${formatCapacity(card)}` },
+          { label: '장비명', value: `${KOREAN_KIND_NAMES[card.kind]} ${formatKoreanCapacity(card)}` },
           { label: '등록번호 끝자리', value: card.plateNo.slice(-VISIBLE_PLATE_LENGTH) },
           createCheckRow('등록 · 검사 · 보험', isUnitValid),
         ],

@@ -4,6 +4,7 @@ import { formatCapacity } from '../../domain/equipment.js';
 import { getSurname } from '../../domain/names.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { isOperatorQualifiedFor } from '../operators/eligible-operators.js';
 import { isListed } from './filters.js';
 import type { ListedEquipmentDetail } from './schemas.js';
 
@@ -37,9 +38,7 @@ export async function getEquipment(
       .selectFrom('operators')
       .select(['name', 'licenseKinds'])
       .where('ownerUserId', '=', unit.ownerUserId)
-      .where('verification', '=', 'verified')
-      .where('deletedAt', 'is', null)
-      .where((builder) => builder(builder.val(unit.kind), '=', builder.fn.any('licenseKinds')))
+      .where(isOperatorQualifiedFor(unit.kind))
       .orderBy('createdAt')
       .limit(MAX_OPERATOR_COUNT)
       .execute(),

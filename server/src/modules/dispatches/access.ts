@@ -39,6 +39,16 @@ export function getDispatchAccess(
   return { sides, actors };
 }
 
+/** Throws 403 unless the caller may act as `actor` on the dispatch. */
+export function requireActor(dispatch: AccessibleDispatch, actor: DispatchActor): void {
+  if (dispatch.actors.includes(actor)) return;
+  throw new ApiError('forbidden', `This operation requires the ${actor} of dispatch ${dispatch.id}.`);
+}
+
+export function requireNotCancelled({ id, status }: DispatchRow): void {
+  if (status === 'cancelled') throw new ApiError('invalidTransition', `Dispatch ${id} is cancelled.`);
+}
+
 export function getOppositeSide(side: DispatchSide): DispatchSide {
   return side === 'requester' ? 'supplier' : 'requester';
 }

@@ -1,34 +1,24 @@
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
-import { runInTransaction, type Database } from '../../db/database.js';
+import { runInTransaction } from '../../db/database.js';
 import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import { rebookDispatch } from '../availability/bookings.js';
+import { lockUnitAndOperator, rebookDispatch } from '../availability/bookings.js';
 import { adoptProposedContract, issueChangedDocuments } from '../documents/issue-documents.js';
 import { getOppositeSide } from './access.js';
-import { beginRevisionAction, getRevisionForUser } from './close-revision.js';
 import { notifySide } from './mail.js';
 import { REVISION_AGREED_NOTICE } from './notices.js';
 import { pinCurrentQualDocs, unpinQualDocs } from './pinned-qual-docs.js';
+import { beginRevisionAction, getRevisionForUser } from './revision-access.js';
 import { findDateError, getEffectiveDate, requireAvailability } from './revision-rules.js';
 import { signTerms } from './signatures.js';
-
-/** Locks the unit and the operator before the dispatch, in the same order as an offer's acceptance. */
-async function lockRevisedSupply(transaction: Database, user: CurrentUser, revisionId: string): Promise<void> {
-  const { equipmentId, snapshot } = await getRevisionForUser(transaction, user, revisionId);
-  await transaction.selectFrom('equipment').select('id').where('id', '=', equipmentId).forNoKeyUpdate().execute();
-  await transaction
-    .selectFrom('operators')
-    .select('id')
-    .where('id', '=', snapshot.operator.id)
-    .forNoKeyUpdate()
-    .execute();
-}
 
 /** Adds the second signature and applies the revision. Reports and bookings may have changed since it was proposed. */
 export function agreeToRevision(context: AppContext, user: CurrentUser, revisionId: string): Promise<void> {
   return runInTransaction(context.db, async (transaction) => {
-    await lockRevisedSupply(transaction, user, revisionId);
+    // The unit and the operator are locked before the dispatch, as in an offer's acceptance.
+    const proposal = await getRevisionForUser(transaction, user, revisionId);
+    await lockUnitAndOperator(transaction, { ...proposal, operatorId: proposal.snapshot.operator.id });
     const { dispatch, revision } = await beginRevisionAction(transaction, user, revisionId, 'agree');
     const { id: dispatchId, equipmentId, workDetails } = dispatch;
     const { id: termsId, snapshot, proposedBy } = revision;

@@ -22,10 +22,13 @@ export async function listAgreedTerms(db: Database, dispatchIds: string[]): Prom
   return termsByDispatchId;
 }
 
-/** Returns the highest revision that is effective on `date`, which must be a date of the hire. */
-export function getTermsOnDate(termsList: AgreedTerms[], date: string): AgreedTerms {
-  const terms = termsList.findLast(({ effectiveFrom }) => effectiveFrom <= date);
-  if (!terms) throw new Error(`No agreed terms are effective on ${date}`);
+/** Returns the highest revision that is effective on the report's date. */
+export function getTermsOfReport(
+  termsByDispatchId: Map<string, AgreedTerms[]>,
+  { dispatchId, date }: { dispatchId: string; date: string },
+): AgreedTerms {
+  const terms = termsByDispatchId.get(dispatchId)?.findLast(({ effectiveFrom }) => effectiveFrom <= date);
+  if (!terms) throw new Error(`Dispatch ${dispatchId} has no agreed terms that are effective on ${date}`);
   return terms;
 }
 

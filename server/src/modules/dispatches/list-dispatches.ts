@@ -45,10 +45,7 @@ export async function listDispatches(
           .$notNull()
           .as('snapshot'),
         terms.select('proposedBy').where('status', '=', 'proposed').as('proposedBy'),
-        builder
-          .exists(documents.where('fileKey', 'is', null))
-          .$castTo<boolean>()
-          .as('documentsPending'),
+        sql<boolean>`exists ${documents.where('fileKey', 'is', null)}`.as('documentsPending'),
       ];
     })
     .orderBy('page.createdAt', 'desc')

@@ -1,8 +1,7 @@
 import type { AppContext } from '../../context.js';
-import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import { listEligibleOperators, type EligibleOperator } from '../offers/eligible-operators.js';
-import { getDispatchForUser } from './access.js';
+import { listEligibleOperators, type EligibleOperator } from '../operators/eligible-operators.js';
+import { getDispatchForUser, requireActor } from './access.js';
 import { getCurrentTerms } from './agreed-terms.js';
 import { getEffectiveDate } from './revision-rules.js';
 
@@ -12,8 +11,9 @@ export async function listReplacementOperators(
   user: CurrentUser,
   dispatchId: string,
 ): Promise<EligibleOperator[]> {
-  const { actors, operatorId, supplierId, startDate, endDate } = await getDispatchForUser(context.db, user, dispatchId);
-  if (!actors.includes('supplier')) throw new ApiError('forbidden', "Only the dispatch's supplier may list operators.");
+  const dispatch = await getDispatchForUser(context.db, user, dispatchId);
+  requireActor(dispatch, 'supplier');
+  const { operatorId, supplierId, startDate, endDate } = dispatch;
   const effectiveFrom = await getEffectiveDate(context.db, dispatchId, startDate);
   if (endDate < effectiveFrom) return [];
 

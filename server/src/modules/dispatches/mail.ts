@@ -29,7 +29,7 @@ export async function sendDispatchNotice(
   const { site, equipment } = (await getCurrentTerms(transaction, dispatch.id)).snapshot;
   await notifyUsers(context, transaction, userIds, {
     template,
-    writeContent(language) {
+    createContent(language) {
       const { subject, body } = text[language];
       const paragraphs = [body, `${site.name} · ${equipment.plateNo} · ${formatDateRange(dispatch)}`];
       if (reason) paragraphs.push(`${REASON_LABELS[language]}: ${reason}`);

@@ -7,7 +7,13 @@ import { ApiError, createFieldError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { insertDocumentVersion } from '../documents/issue-documents.js';
 import { buildHireTerms } from '../offers/hire-terms.js';
-import { getActingSide, getOppositeSide, lockDispatchForUser, type AccessibleDispatch } from './access.js';
+import {
+  getActingSide,
+  getOppositeSide,
+  lockDispatchForUser,
+  requireActor,
+  type AccessibleDispatch,
+} from './access.js';
 import { getCurrentTerms } from './agreed-terms.js';
 import { notifySide } from './mail.js';
 import { REVISION_PROPOSED_NOTICE } from './notices.js';
@@ -25,8 +31,7 @@ import { buildTermsSnapshot, loadPartySource } from './terms-snapshot.js';
 
 async function getProposingSide(db: Database, dispatch: AccessibleDispatch, operatorId: string): Promise<DispatchSide> {
   if (operatorId === dispatch.operatorId) return getActingSide(dispatch);
-  if (!dispatch.actors.includes('supplier'))
-    throw new ApiError('forbidden', 'Only the supplier may change the operator.');
+  requireActor(dispatch, 'supplier');
 
   const ownOperator = await db
     .selectFrom('operators')

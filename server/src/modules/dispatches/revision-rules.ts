@@ -5,8 +5,8 @@ import { addCalendarDays, countDays, type DateRange } from '../../domain/calenda
 import type { TermsSnapshot } from '../../domain/terms.js';
 import { createFieldError, type ApiError } from '../../http/api-error.js';
 import { isEquipmentFree, isOperatorFree } from '../availability/bookings.js';
-import { listEligibleOperators } from '../offers/eligible-operators.js';
 import { buildHireTerms } from '../offers/hire-terms.js';
+import { listEligibleOperators } from '../operators/eligible-operators.js';
 import { MAX_HIRE_DAYS } from '../requests/schemas.js';
 import type { DispatchRow } from './access.js';
 import { termsFieldSchema, type TermsField } from './schemas.js';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { equipmentKindSchema, qualDocTypeSchema } from '../../domain/equipment.js';
+import { dispatchSideSchema } from '../../domain/roles.js';
 import {
   hireTermsSchema,
   payerSchema,
@@ -12,14 +13,16 @@ import {
   createLineSchema,
   createParagraphSchema,
   createWonSchema,
+  dailyRateSchema,
   dateSchema,
   phoneSchema,
   reasonSchema,
   workHoursSchema,
 } from '../../http/input-schemas.js';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { dispatchSideSchema, documentSummarySchema } from '../documents/schemas.js';
-import { dailyRateSchema, MAX_PAYMENT_DAYS } from '../requests/schemas.js';
+import { documentSummarySchema } from '../documents/schemas.js';
+import { eligibleOperatorSchema } from '../offers/schemas.js';
+import { notesSchema, paymentDaysSchema } from '../requests/schemas.js';
 
 const dispatchStatusSchema = z
   .enum(['scheduled', 'inProgress', 'completed', 'cancelled'])
@@ -133,12 +136,12 @@ export const revisionInputSchema = z
     hours: workHoursSchema,
     dailyRate: dailyRateSchema,
     overtimeRate: createWonSchema(0).nullable().meta({ description: 'Null means the daily rate divided by 8.' }),
-    paymentDays: z.int().min(0).max(MAX_PAYMENT_DAYS),
+    paymentDays: paymentDaysSchema,
     transportFee: createWonSchema(0),
     transportPayer: payerSchema,
     fuelPayer: payerSchema,
     signalman: z.boolean(),
-    notes: createParagraphSchema(2000),
+    notes: notesSchema,
     operatorId: z.uuid(),
   })
   .partial()
@@ -146,5 +149,5 @@ export const revisionInputSchema = z
 export type RevisionInput = z.infer<typeof revisionInputSchema>;
 
 export const replacementOperatorsSchema = z.object({
-  items: z.array(z.object({ id: z.uuid(), name: z.string(), documentsValidUntil: z.iso.date().nullable() })),
+  items: z.array(eligibleOperatorSchema),
 });

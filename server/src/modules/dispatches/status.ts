@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.js';
 import type { DispatchSide, DispatchStatus, TermsStatus } from '../../db/generated/schema.js';
 import type { StatusMachine } from '../../domain/status-machine.js';
@@ -6,6 +7,9 @@ import type { DispatchActor } from './access.js';
 type RevisionActor = 'proposer' | 'counterparty' | 'system';
 
 export const ACTIVE_STATUSES: DispatchStatus[] = ['scheduled', 'inProgress'];
+
+/** A predicate on the table `dispatches`. Literal, so that it matches the predicate of the partial indexes. */
+export const hasActiveStatus = sql<boolean>`dispatches.status in (${sql.join(ACTIVE_STATUSES.map((status) => sql.lit(status)))})`;
 
 export const DISPATCH_MACHINE: StatusMachine<
   'start' | 'complete' | 'cancel' | 'finishEarly',

@@ -5,6 +5,7 @@ import {
   getDispatchForUser,
   isDispatchParty,
   lockDispatchForUser,
+  requireNotCancelled,
   type AccessibleDispatch,
 } from '../dispatches/access.js';
 import { loadDocuments, type LoadedDocument } from './load-documents.js';
@@ -54,7 +55,7 @@ export function lockDocumentForUser(
 
 /** Throws 409 unless the document is the version in force, on a dispatch that is not cancelled. */
 export function requireDocumentInForce({ dispatch, document }: AccessibleDocument): void {
-  if (dispatch.status === 'cancelled') throw new ApiError('invalidTransition', `Dispatch ${dispatch.id} is cancelled.`);
+  requireNotCancelled(dispatch);
   if (document.standing === 'proposed') {
     throw new ApiError('revisionPending', `Version ${document.version} lacks the other side's signature.`);
   }

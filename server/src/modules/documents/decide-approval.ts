@@ -16,7 +16,7 @@ import type { ApprovalInput, RejectionInput } from './schemas.js';
 import { APPROVAL_MACHINE } from './status.js';
 
 /** Returns the target status. Throws unless the caller may decide, and `version` is the one in force. */
-function checkDecision(
+function applyDecisionTransition(
   accessibleDocument: AccessibleDocument,
   action: 'approve' | 'reject',
   version: number,
@@ -82,7 +82,7 @@ export async function approveDocument(
   { version, sha256 }: ApprovalInput,
 ): Promise<void> {
   const reviewed = await getDocumentForUser(context.db, user, documentId);
-  checkDecision(reviewed, 'approve', version);
+  applyDecisionTransition(reviewed, 'approve', version);
   const record = await buildApproval(context, user, reviewed.document, sha256);
   const stampedPdf = await context.pdfPool.renderDocument(await buildDocumentInput(context, reviewed.document, record));
 
@@ -93,7 +93,7 @@ export async function approveDocument(
     await transaction
       .updateTable('generatedDocs')
       .set({
-        approval: checkDecision(locked, 'approve', version),
+        approval: applyDecisionTransition(locked, 'approve', version),
         approverId: user.id,
         approverName: record.approverName,
         approvedAt: record.approvedAt,
@@ -120,7 +120,7 @@ export function rejectDocument(
     await transaction
       .updateTable('generatedDocs')
       .set({
-        approval: checkDecision(locked, 'reject', version),
+        approval: applyDecisionTransition(locked, 'reject', version),
         approverId: user.id,
         approverName: user.displayName,
         rejectedAt: context.clock.getNow(),

@@ -22,8 +22,9 @@ function listDocumentActions(accessibleDocument: AccessibleDocument): DocumentAc
 
   const transitions = listAllowedActions(APPROVAL_MACHINE, document.approval, dispatch.actors);
   const actions: DocumentAction[] = [...transitions.filter((action) => action !== 'recall'), 'share'];
-  if (!dispatch.actors.includes('requester') || versions.some(({ standing }) => standing === 'proposed'))
+  if (!dispatch.actors.includes('requester') || versions.some(({ standing }) => standing === 'proposed')) {
     return actions;
+  }
 
   const isRejected = document.approval === 'rejected';
   if ((isRejected || document.approval === 'draft') && hasEditableSource(accessibleDocument)) actions.push('edit');

@@ -5,7 +5,7 @@ import type { Database } from '../../db/database.js';
 import type { GeneratedDocs } from '../../db/generated/schema.js';
 import type { TermsSnapshot, WorkDetails } from '../../domain/terms.js';
 import { enqueueJob } from '../../jobs/job.js';
-import { getTermsOnDate, listAgreedTerms } from '../dispatches/agreed-terms.js';
+import { getTermsOfReport, listAgreedTerms } from '../dispatches/agreed-terms.js';
 import { deleteBlobJob } from '../files/delete-files.js';
 import { loadDocuments } from './load-documents.js';
 import { getPrintedWorkDetails, JOB_DOC_TYPES, listPrintedValues } from './printed-content.js';
@@ -124,7 +124,7 @@ export async function createWorkReportDocument(
   return insertDocumentVersion(context, transaction, {
     ...signerNames,
     dispatchId,
-    termsId: getTermsOnDate(termsByDispatchId.get(dispatchId) ?? [], report.date).id,
+    termsId: getTermsOfReport(termsByDispatchId, report).id,
     docType: 'workReport',
     workReportId: report.id,
   });

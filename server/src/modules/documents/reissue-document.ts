@@ -2,6 +2,7 @@ import type { AppContext } from '../../context.js';
 import { runInTransaction } from '../../db/database.js';
 import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { requireActor } from '../dispatches/access.js';
 import { lockDocumentForUser, requireDocumentInForce } from './access.js';
 import { insertDocumentVersion, supersedeDocument } from './issue-documents.js';
 
@@ -10,9 +11,7 @@ export function reissueDocument(context: AppContext, user: CurrentUser, document
   return runInTransaction(context.db, async (transaction) => {
     const accessibleDocument = await lockDocumentForUser(transaction, user, documentId);
     const { dispatch, document, versions } = accessibleDocument;
-    if (!dispatch.actors.includes('requester')) {
-      throw new ApiError('forbidden', "Only a requester of the dispatch's company may reissue its documents.");
-    }
+    requireActor(dispatch, 'requester');
     requireDocumentInForce(accessibleDocument);
     if (document.approval !== 'rejected') {
       throw new ApiError('invalidTransition', `A document in status ${document.approval} cannot be reissued.`);

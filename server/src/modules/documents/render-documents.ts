@@ -38,8 +38,8 @@ async function renderDocument(context: AppContext, document: LoadedDocument): Pr
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow();
     // An agreement during the rendering adds a signature that `content` lacks, and queues another rendering.
-    const wasSignedMeanwhile = document.standing === 'proposed' && standing !== 'proposed' && standing !== 'void';
-    if (fileKey || wasSignedMeanwhile) return;
+    const wasSignedDuringRendering = document.standing === 'proposed' && standing !== 'proposed' && standing !== 'void';
+    if (fileKey || wasSignedDuringRendering) return;
 
     await transaction
       .updateTable('generatedDocs')

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { equipmentKindSchema } from '../../domain/equipment.js';
+import { dispatchSideSchema } from '../../domain/roles.js';
 import { workDetailsSchema } from '../../domain/terms.js';
 import { reasonSchema } from '../../http/input-schemas.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-
-export const dispatchSideSchema = z.enum(['requester', 'supplier']).meta({ id: 'DispatchSide' });
 
 const approvalStatusSchema = z.enum(['draft', 'pending', 'approved', 'rejected']).meta({ id: 'ApprovalStatus' });
 

@@ -7,6 +7,7 @@ import { formatCapacity } from '../../domain/equipment.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { readPage, type Page, type PageQuery } from '../../http/pagination.js';
+import { isOperatorQualifiedFor } from '../operators/eligible-operators.js';
 import { addQualifications } from '../qual-docs/current-documents.js';
 import { hasActiveDispatch } from '../qual-docs/subjects.js';
 import type { FleetSummary, OwnEquipment } from './schemas.js';
@@ -15,8 +16,7 @@ type EquipmentRow = Selectable<Equipment> & { hasActiveDispatch: boolean; hasOpe
 
 const hasOperator = sql<boolean>`exists (
   select from operators
-  where operators.owner_user_id = equipment.owner_user_id and operators.deleted_at is null
-    and operators.verification = 'verified' and equipment.kind::text = any(operators.license_kinds)
+  where operators.owner_user_id = equipment.owner_user_id and ${isOperatorQualifiedFor(sql.ref('equipment.kind'))}
 )`;
 
 function selectOwnEquipment(db: Database, user: CurrentUser): SelectQueryBuilder<DB, 'equipment', EquipmentRow> {
@@ -28,7 +28,7 @@ function selectOwnEquipment(db: Database, user: CurrentUser): SelectQueryBuilder
     .where('deletedAt', 'is', null);
 }
 
-function presentEquipment(context: AppContext, rows: EquipmentRow[]): Promise<OwnEquipment[]> {
+function buildOwnEquipment(context: AppContext, rows: EquipmentRow[]): Promise<OwnEquipment[]> {
   const rowsWithCapacity = rows.map((row) => ({ ...row, capacity: formatCapacity(row.tonnage) }));
   return addQualifications(context.db, 'equipment', rowsWithCapacity, getToday(context.clock));
 }
@@ -43,12 +43,12 @@ export async function listOwnEquipment(
     timestampColumn: 'createdAt',
     direction: 'desc',
   });
-  return { ...page, items: await presentEquipment(context, page.items) };
+  return { ...page, items: await buildOwnEquipment(context, page.items) };
 }
 
 export async function getOwnEquipment(context: AppContext, user: CurrentUser, id: string): Promise<OwnEquipment> {
   const rows = await selectOwnEquipment(context.db, user).where('id', '=', id).execute();
-  const [equipment] = await presentEquipment(context, rows);
+  const [equipment] = await buildOwnEquipment(context, rows);
   if (!equipment) throw createNotFoundError('Equipment', id);
   return equipment;
 }

@@ -12,11 +12,11 @@ import type { EquipmentInput, OwnEquipment } from './schemas.js';
 
 type EquipmentColumns = Omit<EquipmentInput, 'capacity'> & { tonnage: number; region: string };
 
-function convertToColumns({ capacity, ...input }: EquipmentInput): EquipmentColumns {
+function getEquipmentColumns({ capacity, ...input }: EquipmentInput): EquipmentColumns {
   return { ...input, tonnage: capacity, region: getProvinceCode(input.district) };
 }
 
-function translateDuplicatePlate(error: unknown): never {
+function throwPlateConflict(error: unknown): never {
   if (!isConstraintViolation(error, 'equipment_plate_no_per_company')) throw error;
   throw createFieldError('plateNo', 'plateNoTaken', 'Another unit of the company has this plateNo.');
 }
@@ -29,10 +29,10 @@ export async function createEquipment(
   const ownership = { ownerUserId: user.id, companyId: user.companyId };
   const { id } = await context.db
     .insertInto('equipment')
-    .values({ ...convertToColumns(input), ...ownership, createdAt: context.clock.getNow() })
+    .values({ ...getEquipmentColumns(input), ...ownership, createdAt: context.clock.getNow() })
     .returning('id')
     .executeTakeFirstOrThrow()
-    .catch(translateDuplicatePlate);
+    .catch(throwPlateConflict);
   return getOwnEquipment(context, user, id);
 }
 
@@ -53,10 +53,10 @@ export async function updateEquipment(
       .executeTakeFirstOrThrow();
     await transaction
       .updateTable('equipment')
-      .set(convertToColumns(input))
+      .set(getEquipmentColumns(input))
       .where('id', '=', id)
       .execute()
-      .catch(translateDuplicatePlate);
+      .catch(throwPlateConflict);
     const isSameMachine = previous.plateNo === input.plateNo && previous.kind === input.kind;
     if (!isSameMachine || previous.tonnage !== input.capacity) {
       await withdrawOpenOffers(context, transaction, { equipmentId: id });

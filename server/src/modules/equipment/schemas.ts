@@ -4,7 +4,7 @@ import {
   capacitySchema,
   compactText,
   createLineSchema,
-  createWonSchema,
+  dailyRateSchema,
   districtCodeSchema,
   latitudeSchema,
   longitudeSchema,
@@ -25,7 +25,7 @@ export const equipmentInputSchema = z.object({
   district: districtCodeSchema,
   baseLat: latitudeSchema,
   baseLng: longitudeSchema,
-  dailyRate: createWonSchema(10_000),
+  dailyRate: dailyRateSchema,
 });
 export type EquipmentInput = z.infer<typeof equipmentInputSchema>;
 

@@ -27,11 +27,11 @@ export async function getOwnUpload({ db }: AppContext, user: CurrentUser, key: s
     .where('ownerUserId', '=', user.id)
     .executeTakeFirst();
   if (!file) throw createNotFoundError('File', key);
-  assertContentExists(file);
+  requireContentExists(file);
   return file;
 }
 
-export function assertContentExists({ key, contentDeletedAt }: Pick<FileRow, 'key' | 'contentDeletedAt'>): void {
+export function requireContentExists({ key, contentDeletedAt }: Pick<FileRow, 'key' | 'contentDeletedAt'>): void {
   if (contentDeletedAt) throw new ApiError('fileContentDeleted', `File ${key} was deleted at its review deadline.`);
 }
 

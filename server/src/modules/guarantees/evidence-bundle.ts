@@ -1,14 +1,13 @@
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { getMonth, listDates } from '../../domain/calendar.js';
-import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import type { RawResponse } from '../../http/raw-response.js';
 import type { MergePart } from '../../pdf/inputs.js';
-import { getDispatchForUser, type DispatchRow } from '../dispatches/access.js';
+import { getDispatchForUser, requireActor, requireNotCancelled, type DispatchRow } from '../dispatches/access.js';
 import { renderPendingDocuments } from '../documents/render-documents.js';
 import { createBundle } from '../sharing/create-bundle.js';
-import { getDispatchFiles } from '../sharing/select-documents.js';
+import { getDispatchFiles } from '../sharing/get-dispatch-files.js';
 import { renderStatementPdf } from '../statements/export-statement.js';
 import { loadStatements } from '../statements/load-statements.js';
 
@@ -53,8 +52,8 @@ export async function createEvidenceBundle(
   dispatchId: string,
 ): Promise<RawResponse> {
   const dispatch = await getDispatchForUser(context.db, user, dispatchId);
-  if (!dispatch.actors.includes('supplier')) throw new ApiError('forbidden', 'Only the supplier exports the evidence.');
-  if (dispatch.status === 'cancelled') throw new ApiError('invalidTransition', 'The dispatch is cancelled.');
+  requireActor(dispatch, 'supplier');
+  requireNotCancelled(dispatch);
 
   const contracts = await listContracts(context.db, dispatchId);
   const reportDocuments = await listReportDocuments(context.db, dispatchId);

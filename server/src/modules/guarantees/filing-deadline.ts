@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.js';
-import { addCalendarDays, countDaysBetween, getSeoulDate } from '../../domain/calendar.js';
+import { addCalendarDays, countDaysBetween, getSeoulDate, getSeoulInstant } from '../../domain/calendar.js';
 import type { EquipmentKind } from '../../domain/equipment.js';
 import type { GuaranteeType } from '../../domain/terms.js';
 
@@ -29,7 +29,7 @@ export function getFilingDeadline(contractedAt: Date, today: string): FilingDead
 
 /** Lists the supplier's contracts that are not filed and can still be filed in time, most urgent first. */
 export async function listOpenFilingDeadlines(db: Database, supplierId: string, today: string): Promise<OpenFiling[]> {
-  const earliestContractTime = new Date(`${addCalendarDays(today, -FILING_PERIOD_DAYS)}T00:00:00+09:00`);
+  const earliestContractTime = getSeoulInstant(addCalendarDays(today, -FILING_PERIOD_DAYS), '00:00');
   const rows = await db
     .selectFrom('dispatches')
     .innerJoin('sites', 'sites.id', 'dispatches.siteId')

@@ -2,8 +2,10 @@ import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
 import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { lockUnitAndOperator } from '../availability/bookings.js';
 import { createDispatch } from '../dispatches/create-dispatch.js';
 import { renderPendingDocuments } from '../documents/render-documents.js';
+import { listEligibleOperators } from '../operators/eligible-operators.js';
 import { selectRequests } from '../requests/access.js';
 import { requireCandidateUnit } from '../requests/candidate.js';
 import {
@@ -14,7 +16,6 @@ import {
   withdrawOpenOffer,
 } from '../requests/transitions.js';
 import { requireOpenOffer } from './close-offer.js';
-import { listEligibleOperators } from './eligible-operators.js';
 import { getIncomingOfferRow, type IncomingOfferRow } from './incoming-offers.js';
 import { enqueueOfferMail } from './mail.js';
 import type { Acceptance, AcceptanceInput } from './schemas.js';
@@ -32,13 +33,7 @@ async function lockContractRows(transaction: Database, offer: IncomingOfferRow, 
     .forNoKeyUpdate()
     .execute();
   await transaction.selectFrom('sites').select('id').where('id', '=', offer.siteId).forShare().execute();
-  await transaction.selectFrom('equipment').select('id').where('id', '=', offer.equipmentId).forNoKeyUpdate().execute();
-  await transaction
-    .selectFrom('operators')
-    .select('id')
-    .where((builder) => builder.and({ id: operatorId, ownerUserId: offer.supplierId }))
-    .forNoKeyUpdate()
-    .execute();
+  await lockUnitAndOperator(transaction, { ...offer, operatorId });
 }
 
 /** Lists the requests, the offer's own included, that have an open offer to the same supplier on overlapping dates. */

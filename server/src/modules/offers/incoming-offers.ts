@@ -9,8 +9,8 @@ import type { GuaranteeType } from '../../domain/terms.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { mapPage, readPage, type Page } from '../../http/pagination.js';
+import { listEligibleOperators } from '../operators/eligible-operators.js';
 import { roundDistance } from '../requests/candidate.js';
-import { listEligibleOperators } from './eligible-operators.js';
 import { buildHireTerms, type RequestTerms } from './hire-terms.js';
 import { supplierActionSchema, type OfferDetail, type OfferQuery, type OfferSummary } from './schemas.js';
 import { getCurrentOfferStatus, isOfferOpen, OFFER_MACHINE, type OfferRow } from './status.js';
@@ -93,7 +93,7 @@ export async function listIncomingOffers(
   return mapPage(page, (row) => buildOfferSummary(row, now));
 }
 
-function getRequesterRecord(db: Database, companyId: string): Promise<OfferDetail['requester']> {
+function getRequesterSummary(db: Database, companyId: string): Promise<OfferDetail['requester']> {
   const completedDispatchCount = sql<number>`(
     select count(*) from dispatches where requester_company_id = companies.id and status = 'completed'
   )`;
@@ -112,7 +112,7 @@ export async function getIncomingOffer(context: AppContext, user: CurrentUser, o
     siteAddress: row.siteAddress,
     guaranteeType: row.guaranteeType,
     requestedTonnage: row.requestedTonnage,
-    requester: await getRequesterRecord(context.db, row.requesterCompanyId),
+    requester: await getRequesterSummary(context.db, row.requesterCompanyId),
     eligibleOperators: summary.status === 'sent' ? await listEligibleOperators(context, context.db, row) : [],
   };
 }

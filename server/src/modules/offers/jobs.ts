@@ -1,6 +1,6 @@
 import type { AppContext } from '../../context.js';
 import type { ModuleJobs } from '../../jobs/job.js';
-import { storeDueTransitions } from '../requests/jobs.js';
+import { storeDueTransitions } from '../requests/transitions.js';
 
 async function lapseOffers(context: AppContext): Promise<void> {
   const rows = await context.db

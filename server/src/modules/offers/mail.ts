@@ -7,7 +7,7 @@ import type { MailContent } from '../../mail/layout.js';
 import { notifyUsers } from '../accounts/notify-users.js';
 import { getCompanyContactId } from '../companies/read-members.js';
 
-interface OfferFacts {
+interface OfferMailValues {
   siteName: string;
   model: string;
   requesterName: string;
@@ -20,15 +20,15 @@ interface OfferFacts {
 
 type OfferTemplate = 'offerSent' | 'offerAccepted' | 'offerDeclined';
 
-function describeJobInKorean(offer: OfferFacts): string {
+function describeJobInKorean(offer: OfferMailValues): string {
   return `${offer.siteName} · ${offer.model} · ${formatDateRange(offer)} · 일대 ${formatWon(offer.dailyRate)}`;
 }
 
-function describeJobInEnglish({ siteName, model, startDate, endDate, dailyRate }: OfferFacts): string {
+function describeJobInEnglish({ siteName, model, startDate, endDate, dailyRate }: OfferMailValues): string {
   return `${siteName} · ${model} · ${startDate} to ${endDate} · ₩${dailyRate.toLocaleString('en')} a day`;
 }
 
-const TEMPLATES: Record<OfferTemplate, Record<Language, (offer: OfferFacts) => MailContent>> = {
+const TEMPLATES: Record<OfferTemplate, Record<Language, (offer: OfferMailValues) => MailContent>> = {
   offerSent: {
     ko: (offer) => ({
       subject: `${offer.requesterName}에서 배차 제안이 왔어요`,
@@ -95,7 +95,7 @@ export async function enqueueOfferMail(
   const screenPath = isForSupplier ? `offers/${offerId}` : `requests/${offer.requestId}`;
   await notifyUsers(context, transaction, [userId], {
     template,
-    writeContent: (language) => ({
+    createContent: (language) => ({
       ...TEMPLATES[template][language](offer),
       link: createAppLink(language, screenPath),
     }),

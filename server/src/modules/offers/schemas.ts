@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { guaranteeTypeSchema, hireTermsSchema } from '../../domain/terms.js';
-import { allowBlank } from '../../http/input-schemas.js';
+import { allowBlank, dailyRateSchema } from '../../http/input-schemas.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { candidateLabelSchema, capacityShape, dailyRateSchema, offerShape } from '../requests/schemas.js';
+import { candidateLabelSchema, capacityShape, offerShape } from '../requests/schemas.js';
 
 export const offerInputSchema = z.object({
   equipmentId: z.uuid(),
@@ -39,6 +39,12 @@ const offerSummarySchema = z
 export type OfferSummary = z.infer<typeof offerSummarySchema>;
 export const offerPageSchema = createPageSchema(offerSummarySchema);
 
+export const eligibleOperatorSchema = z.object({
+  id: z.uuid(),
+  name: z.string(),
+  documentsValidUntil: z.iso.date().nullable(),
+});
+
 export const offerSchema = z
   .object({
     ...offerSummarySchema.shape,
@@ -46,9 +52,7 @@ export const offerSchema = z
     guaranteeType: guaranteeTypeSchema,
     requestedTonnage: z.number(),
     requester: z.object({ companyName: z.string(), bizRegNo: z.string(), completedDispatchCount: z.int() }),
-    eligibleOperators: z
-      .array(z.object({ id: z.uuid(), name: z.string(), documentsValidUntil: z.iso.date().nullable() }))
-      .meta({ description: 'Empty once the offer is closed.' }),
+    eligibleOperators: z.array(eligibleOperatorSchema).meta({ description: 'Empty once the offer is closed.' }),
   })
   .meta({ id: 'Offer' });
 export type OfferDetail = z.infer<typeof offerSchema>;

@@ -38,8 +38,9 @@ export function sendOffer(
 
     const criteria = { ...request, lat, lng };
     const unit = await requireCandidateUnit(transactionContext, criteria, equipmentId);
-    if (!unit.operatorId)
+    if (!unit.operatorId) {
       throw new ApiError('noEligibleOperator', `Equipment ${equipmentId} has no eligible operator.`);
+    }
     const unconfirmedLabels = listLabels(unit, criteria).filter((label) => !confirmedLabels.includes(label));
     if (unconfirmedLabels.length > 0) {
       throw new ApiError('labelsNotConfirmed', `confirmedLabels lacks ${unconfirmedLabels.join(', ')}.`);

@@ -5,7 +5,7 @@ import { lockRequest, lockRequestRows, withdrawOpenOffer } from '../requests/tra
 
 type OfferFilter = { equipmentId: string } | { operatorId: string } | { supplierId: string } | { senderId: string };
 
-/** For a unit, operator or party that can no longer honour its offers. The offers' requests become open again. */
+/** For a unit, operator or party whose offers can no longer be fulfilled. The offers' requests become open again. */
 export async function withdrawOpenOffers(
   context: AppContext,
   transaction: Database,

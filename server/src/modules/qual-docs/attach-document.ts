@@ -4,7 +4,7 @@ import { runInTransaction, type Database } from '../../db/database.js';
 import { createFieldError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { pinRenewedQualDoc } from '../dispatches/pinned-qual-docs.js';
-import { assertContentExists } from '../files/read-file.js';
+import { requireContentExists } from '../files/read-file.js';
 import { listCurrentDocuments } from './current-documents.js';
 import { refreshVerification } from './refresh-verification.js';
 import { retireDocuments } from './remove-documents.js';
@@ -23,12 +23,12 @@ async function lockOwnUpload(transaction: Database, user: CurrentUser, fileKey: 
     .where('purpose', '=', 'qualDoc')
     .forShare()
     .executeTakeFirst();
-  if (file) return assertContentExists(file);
+  if (file) return requireContentExists(file);
   throw createFieldError('fileKey', 'uploadUnavailable', `fileKey ${fileKey} is not a qualification upload of yours.`);
 }
 
-/** A current file can be attached again, to correct its date. One that was replaced cannot stand in for a new one. */
-async function refuseRetiredUpload(transaction: Database, { subjectId, fileKey }: QualDocInput): Promise<void> {
+/** A current file can be attached again, to correct its date. A retired one cannot. */
+async function requireUnretiredUpload(transaction: Database, { subjectId, fileKey }: QualDocInput): Promise<void> {
   const uses = await transaction
     .selectFrom('qualDocs')
     .select('retiredAt')
@@ -73,7 +73,7 @@ export function attachDocument(context: AppContext, user: CurrentUser, input: Qu
   return runInTransaction(context.db, async (transaction) => {
     await lockOwnUpload(transaction, user, fileKey);
     await requireOwnSubject(transaction, user.id, input);
-    await refuseRetiredUpload(transaction, input);
+    await requireUnretiredUpload(transaction, input);
 
     for (const document of listNewDocuments(input)) {
       await saveDocument(context, transaction, { subjectType, subjectId, fileKey, ...document });

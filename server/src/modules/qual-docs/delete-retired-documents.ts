@@ -8,7 +8,7 @@ import { getEarliestAccessibleEndDate } from '../sharing/access.js';
 
 const BATCH_SIZE = 500;
 
-async function listUnneededDocumentIds({ db, clock }: AppContext): Promise<string[]> {
+async function listInaccessibleDocumentIds({ db, clock }: AppContext): Promise<string[]> {
   const accessiblePins = db
     .selectFrom('pinnedQualDocs')
     .innerJoin('dispatches', 'dispatches.id', 'pinnedQualDocs.dispatchId')
@@ -33,12 +33,12 @@ async function listUnneededDocumentIds({ db, clock }: AppContext): Promise<strin
  * then deletes their files.
  */
 export async function deleteRetiredDocuments(context: AppContext): Promise<void> {
-  let documentIds = await listUnneededDocumentIds(context);
+  let documentIds = await listInaccessibleDocumentIds(context);
   while (documentIds.length > 0) {
     await runInTransaction(context.db, async (transaction) => {
       await transaction.deleteFrom('pinnedQualDocs').where('qualDocId', 'in', documentIds).execute();
       await transaction.deleteFrom('qualDocs').where('id', 'in', documentIds).execute();
     });
-    documentIds = await listUnneededDocumentIds(context);
+    documentIds = await listInaccessibleDocumentIds(context);
   }
 }

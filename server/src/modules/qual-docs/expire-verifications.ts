@@ -8,7 +8,7 @@ import { SUBJECT_TABLES } from './subjects.js';
 
 const BATCH_SIZE = 500;
 
-function listLapsedSubjects(context: AppContext, subjectType: SubjectType): Promise<{ id: string }[]> {
+function listExpiredSubjects(context: AppContext, subjectType: SubjectType): Promise<{ id: string }[]> {
   return context.db
     .selectFrom(SUBJECT_TABLES[subjectType])
     .select('id')
@@ -24,7 +24,7 @@ function listLapsedSubjects(context: AppContext, subjectType: SubjectType): Prom
 async function expireSubjects(context: AppContext, subjectType: SubjectType): Promise<void> {
   let batch: { id: string }[];
   do {
-    batch = await listLapsedSubjects(context, subjectType);
+    batch = await listExpiredSubjects(context, subjectType);
     for (const { id: subjectId } of batch) {
       await runInTransaction(context.db, (transaction) =>
         refreshVerification(context, transaction, { subjectType, subjectId }),

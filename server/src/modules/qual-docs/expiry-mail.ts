@@ -2,6 +2,7 @@ import type { Language } from '../../db/generated/schema.js';
 import type { QualDocType } from '../../domain/equipment.js';
 import { formatDate } from '../../domain/korean-format.js';
 import type { MailContent } from '../../mail/layout.js';
+import { QUAL_DOC_TITLES } from './titles.js';
 
 export interface ExpiryNotice {
   docType: QualDocType;
@@ -12,18 +13,9 @@ export interface ExpiryNotice {
   siteName: string;
 }
 
-export const QUAL_DOC_NAMES: Record<QualDocType, Record<Language, string>> = {
-  registration: { ko: '등록증', en: 'Registration' },
-  inspection: { ko: '검사증', en: 'Inspection' },
-  insurance: { ko: '보험증권', en: 'Insurance' },
-  license: { ko: '면허증', en: 'License' },
-  safetyTraining: { ko: '안전교육 이수증', en: 'Safety training' },
-  idCard: { ko: '신분증', en: 'ID card' },
-};
-
-export function writeExpiryMail(notice: ExpiryNotice, language: Language): MailContent {
+export function createExpiryMail(notice: ExpiryNotice, language: Language): MailContent {
   const { expiresOn, hasExpired, subjectName, siteName } = notice;
-  const documentName = QUAL_DOC_NAMES[notice.docType][language];
+  const documentName = QUAL_DOC_TITLES[notice.docType][language];
   if (language === 'en') {
     return {
       subject: `${documentName} for ${subjectName} ${hasExpired ? 'has expired' : 'expires during the job'}`,

@@ -12,7 +12,7 @@ interface DocumentFilter {
   docType?: QualDocType;
 }
 
-/** Ends the documents' time as current ones. Their rows and files remain. */
+/** Sets `retiredAt` on the current documents. Their rows and files remain. */
 export async function retireDocuments(
   context: AppContext,
   transaction: Database,

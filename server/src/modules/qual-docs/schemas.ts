@@ -57,7 +57,7 @@ const requiredDocumentSchema = z
 export const qualificationSchema = z.object({
   verification: verificationSchema,
   rejectReason: z.string().nullable(),
-  reasons: z.array(verificationReasonSchema).meta({ description: 'Every open point, the most urgent first.' }),
+  reasons: z.array(verificationReasonSchema).meta({ description: 'Most urgent first.' }),
   documentsValidUntil: z.iso.date().nullable(),
   requiredDocuments: z.array(requiredDocumentSchema),
   allowedActions: z.array(z.enum(['delete', 'deleteDocuments', 'changePlateOrKind'])),

@@ -6,7 +6,8 @@ import { addCalendarDays } from '../../domain/calendar.js';
 import { createAppLink } from '../../mail/app-link.js';
 import { notifyUsers } from '../accounts/notify-users.js';
 import { getCompanyContactId } from '../companies/read-members.js';
-import { writeExpiryMail, type ExpiryNotice } from './expiry-mail.js';
+import { hasActiveStatus } from '../dispatches/status.js';
+import { createExpiryMail, type ExpiryNotice } from './expiry-mail.js';
 import { EXPIRY_WARNING_DAYS } from './verification.js';
 
 const BATCH_SIZE = 500;
@@ -41,7 +42,7 @@ function listDueNotices(db: Database, today: string): Promise<DueNotice[]> {
       sql<string>`coalesce(equipment.plate_no, operators.name)`.as('subjectName'),
       hasExpired.as('hasExpired'),
     ])
-    .where(sql<boolean>`dispatches.status in ('scheduled', 'inProgress')`)
+    .where(hasActiveStatus)
     .where('qualDocs.retiredAt', 'is', null)
     .where('qualDocs.expiresOn', '<=', addCalendarDays(today, EXPIRY_WARNING_DAYS))
     .whereRef('qualDocs.expiresOn', '<', 'dispatches.endDate')
@@ -75,8 +76,8 @@ async function sendNotice(context: AppContext, transaction: Database, notice: Du
   const contactId = await getCompanyContactId(transaction, notice.requesterCompanyId, notice.requesterId);
   await notifyUsers(context, transaction, [notice.supplierId, contactId], {
     template: 'documentExpiry',
-    writeContent: (language) => ({
-      ...writeExpiryMail(notice, language),
+    createContent: (language) => ({
+      ...createExpiryMail(notice, language),
       link: createAppLink(language, `dispatches/${dispatchId}`),
     }),
   });

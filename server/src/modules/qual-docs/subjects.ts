@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import { ApiError, createNotFoundError } from '../../http/api-error.js';
+import { hasActiveStatus } from '../dispatches/status.js';
 
 // A subject is the unit or the operator that qualification documents and bookings belong to.
 
@@ -37,7 +38,7 @@ export function hasActiveDispatch(subjectType: Subject['subjectType']): RawBuild
   return sql`exists (
     select from bookings join dispatches on dispatches.id = bookings.dispatch_id
     where ${sql.ref(`bookings.${BOOKING_COLUMNS[subjectType]}`)} = ${sql.ref(`${SUBJECT_TABLES[subjectType]}.id`)}
-      and dispatches.status in ('scheduled', 'inProgress')
+      and ${hasActiveStatus}
   )`;
 }
 

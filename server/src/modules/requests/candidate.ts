@@ -8,7 +8,11 @@ import { getSurname } from '../../domain/names.js';
 import { ApiError, createNotFoundError } from '../../http/api-error.js';
 import { isEquipmentFree } from '../availability/bookings.js';
 import { isListed } from '../catalog/filters.js';
-import { hasDocumentsValidOn, selectEligibleOperators, type EligibleOperator } from '../offers/eligible-operators.js';
+import {
+  hasDocumentsValidOn,
+  selectEligibleOperators,
+  type EligibleOperator,
+} from '../operators/eligible-operators.js';
 import type { Candidate, CandidateLabel, UnavailableReason } from './schemas.js';
 
 export interface Coordinates {

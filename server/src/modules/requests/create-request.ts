@@ -5,11 +5,11 @@ import { createFieldError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { selectCompanySites } from './access.js';
 import { assessUnit, type MatchCriteria } from './candidate.js';
-import { isSignalmanDefault } from './draft.js';
+import { DEFAULT_TERMS, isSignalmanDefault } from './default-terms.js';
 import { getRequest } from './get-request.js';
 import { findCandidates } from './matching.js';
 import { widenRadiusToReach } from './radius.js';
-import { candidateQuerySchema, DEFAULT_TERMS, type CreatedRequest, type RequestInput } from './schemas.js';
+import { candidateQuerySchema, type CreatedRequest, type RequestInput } from './schemas.js';
 
 /** An unlisted unit leaves the radius alone, so that its distance is not revealed. */
 async function chooseRadius(context: AppContext, criteria: MatchCriteria, equipmentId?: string): Promise<number> {

@@ -1,30 +1,14 @@
-import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
-import type { EquipmentKind } from '../../domain/equipment.js';
-import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { getRequestForUser, selectCompanyRequests, selectCompanySites } from './access.js';
-import { assessUnit, getUnavailableReason, isUnitListed } from './candidate.js';
-import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM, widenRadiusToReach } from './radius.js';
-import { DEFAULT_TERMS, type DraftQuery, type RequestDraft, type UnitMatch, type UnitMatchQuery } from './schemas.js';
+import { DEFAULT_TERMS, isSignalmanDefault } from './default-terms.js';
+import { findListedUnit } from './preferred-unit.js';
+import type { DraftQuery, RequestDraft } from './schemas.js';
 import type { RequestRow } from './status.js';
 
 const DEFAULT_KIND = 'excavator';
 const DEFAULT_HOURS = '08:00-17:00';
-
-interface ListedUnit {
-  id: string;
-  kind: EquipmentKind;
-  model: string;
-  tonnage: number;
-  dailyRate: number;
-  supplierName: string;
-}
-
-export function isSignalmanDefault(kind: EquipmentKind): boolean {
-  return kind === 'crane';
-}
 
 function findLastRequest(db: Database, user: CurrentUser, siteId?: string): Promise<RequestRow | undefined> {
   const query = selectCompanyRequests(db, user).orderBy('dispatchRequests.createdAt', 'desc').limit(1);
@@ -47,16 +31,6 @@ function findAcceptedOffer(
     .select(['equipmentId', 'dailyRate'])
     .where((builder) => builder.and({ requestId, status: 'accepted' }))
     .orderBy('sentAt', 'desc')
-    .executeTakeFirst();
-}
-
-function findListedUnit(context: AppContext, equipmentId: string): Promise<ListedUnit | undefined> {
-  return context.db
-    .selectFrom('equipment')
-    .innerJoin('companies', 'companies.id', 'equipment.companyId')
-    .select(['equipment.id', 'kind', 'model', 'tonnage', 'dailyRate', 'companies.name as supplierName'])
-    .where('equipment.id', '=', equipmentId)
-    .where(isUnitListed(getToday(context.clock)))
     .executeTakeFirst();
 }
 
@@ -99,34 +73,5 @@ export async function getRequestDraft(
     fuelPayer,
     preferredUnit: unit ?? null,
     isPreferredUnitUnlisted: equipmentId !== undefined && !unit,
-  };
-}
-
-/** Says, before a request is saved, whether the unit could be sent an offer and which radius reaches it. */
-export async function getUnitMatch(
-  context: AppContext,
-  user: CurrentUser,
-  equipmentId: string,
-  { siteId, ...dates }: UnitMatchQuery,
-): Promise<UnitMatch> {
-  const site = await selectCompanySites(context.db, user).where('id', '=', siteId).executeTakeFirst();
-  if (!site) throw createNotFoundError('Site', siteId);
-  const unit = await findListedUnit(context, equipmentId);
-  if (!unit) return { radiusKm: DEFAULT_RADIUS_KM, unavailableReason: 'unitNotListed' };
-
-  const criteria = {
-    ...dates,
-    lat: site.lat,
-    lng: site.lng,
-    companyId: user.companyId,
-    kind: unit.kind,
-    tonnage: unit.tonnage,
-    offeredRate: unit.dailyRate,
-    radiusKm: MAX_RADIUS_KM,
-  };
-  const assessment = await assessUnit(context, criteria, equipmentId);
-  return {
-    radiusKm: widenRadiusToReach(DEFAULT_RADIUS_KM, assessment.unit.distanceKm),
-    unavailableReason: getUnavailableReason(assessment),
   };
 }

@@ -1,16 +1,8 @@
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
-import { runInTransaction } from '../../db/database.js';
 import type { ModuleJobs } from '../../jobs/job.js';
 import { UNMATCHED_STATUSES } from './status.js';
-import { lockRequest } from './transitions.js';
-
-/** Locking a request stores what is due. One transaction per request keeps each lock short. */
-export async function storeDueTransitions(context: AppContext, rows: { requestId: string }[]): Promise<void> {
-  for (const { requestId } of rows) {
-    await runInTransaction(context.db, (transaction) => lockRequest(context, transaction, requestId));
-  }
-}
+import { storeDueTransitions } from './transitions.js';
 
 async function expireRequests(context: AppContext): Promise<void> {
   const rows = await context.db

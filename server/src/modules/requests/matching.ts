@@ -5,7 +5,7 @@ import type { AppContext } from '../../context.js';
 import type { DB } from '../../db/generated/schema.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
 import { isEquipmentFree } from '../availability/bookings.js';
-import { hasDocumentsValidOn } from '../offers/eligible-operators.js';
+import { hasDocumentsValidOn } from '../operators/eligible-operators.js';
 import {
   buildCandidate,
   getChordDistance,

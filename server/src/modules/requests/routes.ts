@@ -3,10 +3,11 @@ import { defineRoute, idParamsSchema, type Route } from '../../http/route.js';
 import { getRequestForUser } from './access.js';
 import { cancelRequest, widenRadius } from './change-request.js';
 import { createRequest } from './create-request.js';
-import { getRequestDraft, getUnitMatch } from './draft.js';
+import { getRequestDraft } from './draft.js';
 import { getRequest } from './get-request.js';
 import { listRequests } from './list-requests.js';
 import { findCandidates } from './matching.js';
+import { getUnitMatch } from './preferred-unit.js';
 import {
   candidatePageSchema,
   candidateQuerySchema,

@@ -7,24 +7,20 @@ import {
   capacitySchema,
   createParagraphSchema,
   createWonSchema,
+  dailyRateSchema,
   dateOrderCheck,
   dateSchema,
   workHoursSchema,
 } from '../../http/input-schemas.js';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { DEFAULT_TERMS } from './default-terms.js';
 import { DEFAULT_RADIUS_KM, MAX_RADIUS_KM } from './radius.js';
 
 export const MAX_HIRE_DAYS = 731;
-export const MAX_PAYMENT_DAYS = 60;
+const MAX_PAYMENT_DAYS = 60;
 
-export const DEFAULT_TERMS = {
-  paymentDays: 30,
-  transportFee: 0,
-  transportPayer: 'lessee',
-  fuelPayer: 'lessee',
-} as const;
-
-export const dailyRateSchema = createWonSchema(10_000);
+export const paymentDaysSchema = z.int().min(0).max(MAX_PAYMENT_DAYS);
+export const notesSchema = createParagraphSchema(2000);
 const radiusKmSchema = z.int().min(1).max(MAX_RADIUS_KM);
 
 export const requestInputSchema = z
@@ -37,10 +33,10 @@ export const requestInputSchema = z
     hours: workHoursSchema,
     offeredRate: dailyRateSchema,
     signalman: z.boolean().optional().meta({ description: 'Defaults to true for a crane.' }),
-    notes: createParagraphSchema(2000).default(''),
+    notes: notesSchema.default(''),
     radiusKm: radiusKmSchema.default(DEFAULT_RADIUS_KM),
     overtimeRate: allowBlank(createWonSchema(0)).meta({ description: 'Won per hour. Blank is the daily rate ÷ 8.' }),
-    paymentDays: z.int().min(0).max(MAX_PAYMENT_DAYS).default(DEFAULT_TERMS.paymentDays),
+    paymentDays: paymentDaysSchema.default(DEFAULT_TERMS.paymentDays),
     transportFee: allowBlank(createWonSchema(0)),
     transportPayer: payerSchema.default(DEFAULT_TERMS.transportPayer),
     fuelPayer: payerSchema.default(DEFAULT_TERMS.fuelPayer),

@@ -1,6 +1,6 @@
-import { addHours } from 'date-fns';
 import type { Selectable } from 'kysely';
 import type { DispatchRequests, RequestStatus } from '../../db/generated/schema.js';
+import { addCalendarDays, getSeoulInstant } from '../../domain/calendar.js';
 import type { StatusMachine } from '../../domain/status-machine.js';
 
 export type RequestRow = Selectable<DispatchRequests>;
@@ -33,7 +33,7 @@ export const REQUEST_MACHINE: StatusMachine<RequestAction, RequestStatus, Reques
 
 /** The end of the start date in Seoul. */
 export function getExpiryTime({ startDate }: { startDate: string }): Date {
-  return addHours(new Date(`${startDate}T00:00:00+09:00`), 24);
+  return getSeoulInstant(addCalendarDays(startDate, 1), '00:00');
 }
 
 /** The status at `now`, whether or not the job that stores a lapse or an expiry has run. */

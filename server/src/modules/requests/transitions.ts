@@ -1,6 +1,6 @@
 import type { Updateable } from 'kysely';
 import type { AppContext } from '../../context.js';
-import type { Database } from '../../db/database.js';
+import { runInTransaction, type Database } from '../../db/database.js';
 import type { DispatchRequests, Offers, WithdrawalReason } from '../../db/generated/schema.js';
 import { applyTransition } from '../../domain/status-machine.js';
 import { ApiError } from '../../http/api-error.js';
@@ -99,4 +99,11 @@ export async function withdrawOpenOffer(
   const respondedAt = context.clock.getNow();
   await transitionOffer(transaction, request.openOffer, 'withdraw', { withdrawalReason, respondedAt });
   return transitionRequest(transaction, request, 'releaseOffer');
+}
+
+/** Locking a request stores what is due. One transaction per request keeps each lock short. */
+export async function storeDueTransitions(context: AppContext, rows: { requestId: string }[]): Promise<void> {
+  for (const { requestId } of rows) {
+    await runInTransaction(context.db, (transaction) => lockRequest(context, transaction, requestId));
+  }
 }

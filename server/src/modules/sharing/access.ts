@@ -12,7 +12,7 @@ import type { DispatchFiles } from './schemas.js';
 
 const QUAL_DOC_ACCESS_YEARS = 3;
 
-/** The signed-in user, or the sender of a link, whose current rights the link's visitor borrows. */
+/** The signed-in user, or the sender of a link, whose current rights apply to the link's visitor. */
 export type Viewer = Pick<CurrentUser, 'id' | 'companyId'>;
 
 export interface SharedDispatch {

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../context.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { RawResponse } from '../../http/raw-response.js';
-import { assertContentExists } from '../files/read-file.js';
+import { requireContentExists } from '../files/read-file.js';
 import { getQualDocAccess, requireMaskingComplete, selectViewerDispatches, type Viewer } from './access.js';
 import { createBundle } from './create-bundle.js';
 
@@ -43,7 +43,7 @@ export async function downloadFile(context: AppContext, viewer: Viewer, fileKey:
     if (file.purpose === 'qualDoc') return downloadPinnedQualDoc(context, viewer, fileKey);
     if (!(await isDispatchFileOfViewer(context, viewer, fileKey))) throw createNotFoundError('File', fileKey);
   }
-  assertContentExists(file);
+  requireContentExists(file);
   return {
     content: await context.fileStore.readBlob(file.blobId),
     contentType: file.contentType,

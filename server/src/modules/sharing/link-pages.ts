@@ -2,10 +2,10 @@ import { formatDate, formatSeoulDateTime } from '../../domain/korean-format.js';
 import { renderPublicPage, type PublicPage } from '../../http/public-page.js';
 import type { RawResponse } from '../../http/raw-response.js';
 import { DOCUMENT_TITLES } from '../documents/titles.js';
-import { QUAL_DOC_NAMES } from '../qual-docs/expiry-mail.js';
+import { QUAL_DOC_TITLES } from '../qual-docs/titles.js';
 import { isQualDoc, type SelectedDocument, type Selection } from './select-documents.js';
 
-const DOC_TYPE_NAMES = { ...QUAL_DOC_NAMES, ...DOCUMENT_TITLES };
+const DOC_TYPE_NAMES = { ...QUAL_DOC_TITLES, ...DOCUMENT_TITLES };
 
 const RESEND_ADVICE = '서류가 필요하면 보낸 사람에게 다시 요청해 주세요.';
 

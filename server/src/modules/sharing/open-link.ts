@@ -21,7 +21,7 @@ interface ActiveLink {
   expiresAt: Date;
 }
 
-/** Turns every refusal into a page, because the visitor is a browser. Opening a link never uses it up. */
+/** Turns every refusal into a page, because the visitor is a browser. Opening a link never consumes it. */
 async function serveActiveLink(
   context: AppContext,
   token: string,

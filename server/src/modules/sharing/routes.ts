@@ -5,6 +5,7 @@ import { definePublicRoute, defineRoute, idParamsSchema, type Route } from '../.
 import { createBundle } from './create-bundle.js';
 import { downloadFile } from './download-file.js';
 import { listDownloads } from './downloads.js';
+import { getDispatchFiles } from './get-dispatch-files.js';
 import { downloadLinkBundle, openLink } from './open-link.js';
 import { revokeLink } from './revoke-links.js';
 import {
@@ -14,7 +15,6 @@ import {
   shareInputSchema,
   shareLogSchema,
 } from './schemas.js';
-import { getDispatchFiles } from './select-documents.js';
 import { shareDocuments } from './share-documents.js';
 import { listShareLogs } from './share-logs.js';
 

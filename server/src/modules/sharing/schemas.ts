@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { qualDocTypeSchema } from '../../domain/equipment.js';
 import { emailSchema } from '../../http/input-schemas.js';
+import { subjectSchema } from '../qual-docs/subjects.js';
 
 const MAX_SELECTED_DOC_COUNT = 50;
 
@@ -24,7 +25,7 @@ export const dispatchFilesSchema = z
     qualDocs: z.array(
       z.object({
         id: z.uuid(),
-        subjectType: z.enum(['equipment', 'operator']),
+        subjectType: subjectSchema.shape.subjectType,
         docType: qualDocTypeSchema,
         fileKey: z.uuid(),
         expiresOn: z.iso.date().nullable(),

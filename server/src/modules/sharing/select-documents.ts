@@ -1,16 +1,14 @@
 import type { AppContext } from '../../context.js';
-import type { GeneratedDocType, MaskStatus, QualDocType, SubjectType } from '../../db/generated/schema.js';
-import { qualDocTypeSchema } from '../../domain/equipment.js';
+import type { GeneratedDocType, MaskStatus, SubjectType } from '../../db/generated/schema.js';
+import { qualDocTypeSchema, type QualDocType } from '../../domain/equipment.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import {
-  getQualDocAccess,
   getSharedDispatch,
   requireMaskingComplete,
   requireQualDocAccess,
   type SharedDispatch,
   type Viewer,
 } from './access.js';
-import type { DispatchFiles } from './schemas.js';
 
 interface PinnedQualDoc {
   id: string;
@@ -41,7 +39,7 @@ export function isQualDoc(document: SelectedDocument): document is PinnedQualDoc
 }
 
 /** Leaves out a document that was retired before its review, because its owner can no longer release it. */
-function listPinnedQualDocs({ db }: AppContext, dispatchId: string): Promise<PinnedQualDoc[]> {
+export function listPinnedQualDocs({ db }: AppContext, dispatchId: string): Promise<PinnedQualDoc[]> {
   return db
     .selectFrom('pinnedQualDocs')
     .innerJoin('qualDocs', 'qualDocs.id', 'pinnedQualDocs.qualDocId')
@@ -52,30 +50,6 @@ function listPinnedQualDocs({ db }: AppContext, dispatchId: string): Promise<Pin
     .orderBy('docType')
     .orderBy('uploadedAt', 'desc')
     .execute();
-}
-
-export async function getDispatchFiles(
-  context: AppContext,
-  viewer: Viewer,
-  dispatchId: string,
-): Promise<DispatchFiles> {
-  const dispatch = await getSharedDispatch(context, viewer, dispatchId);
-  const qualDocAccess = getQualDocAccess(context, dispatch);
-  const qualDocs = qualDocAccess === 'open' ? await listPinnedQualDocs(context, dispatchId) : [];
-  const jobDocs = await context.db
-    .selectFrom('generatedDocs')
-    .select('id')
-    .where('dispatchId', '=', dispatchId)
-    .where('docType', '!=', 'workReport')
-    .where('standing', '=', 'current')
-    .orderBy('docType')
-    .execute();
-  return {
-    qualDocAccess,
-    qualDocs: qualDocs.map((qualDoc) => ({ ...qualDoc, needsReview: qualDoc.maskStatus === 'needsReview' })),
-    jobDocIds: jobDocs.map(({ id }) => id),
-    allowedActions: dispatch.supplierId === viewer.id ? ['listDownloads'] : [],
-  };
 }
 
 /** Returns the documents in the order of `docIds`, or throws if `viewer` may not share one of them now. */

@@ -35,7 +35,7 @@ export function buildStatement({ reports, ...source }: StatementSource, today: s
   const unconfirmedReports = reports.filter((report) => report.status !== 'confirmed');
   const rows = confirmedReports.flatMap((report) => priceReport(report, report.terms));
   const totals = sumRows(rows);
-  const countDays = (dayType: DayType): number => rows.filter((row) => row.item === dayType).length;
+  const countRowsOfType = (dayType: DayType): number => rows.filter((row) => row.item === dayType).length;
 
   // A statement that covers several dispatches is due on the earliest of their dates.
   const dueDates = confirmedReports.map(({ hireEndDate, terms }) =>
@@ -53,7 +53,11 @@ export function buildStatement({ reports, ...source }: StatementSource, today: s
     customerName: lessee.companyName,
     rows,
     totals,
-    dayCounts: { full: countDays('full'), half: countDays('half'), notWorked: countDays('notWorked') },
+    dayCounts: {
+      full: countRowsOfType('full'),
+      half: countRowsOfType('half'),
+      notWorked: countRowsOfType('notWorked'),
+    },
     overtimeHours: confirmedReports.reduce((sum, report) => sum + report.overtime, 0),
     unconfirmedCount: unconfirmedReports.length,
     unconfirmedReports: unconfirmedReports.map(({ terms, ...report }) => ({

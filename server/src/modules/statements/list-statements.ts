@@ -1,23 +1,16 @@
 import { z } from 'zod';
 import type { AppContext } from '../../context.js';
+import type { DispatchSide } from '../../db/generated/schema.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { monthSchema } from '../../http/input-schemas.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
-import { loadStatement, loadStatements } from './load-statements.js';
+import { loadStatements } from './load-statements.js';
 import { sumRows } from './pricing.js';
-import type {
-  MonthlyStatements,
-  MonthQuery,
-  Statement,
-  StatementKey,
-  StatementSide,
-  StatementSummary,
-  UnpaidQuery,
-} from './schemas.js';
+import type { MonthlyStatements, MonthQuery, StatementSummary, UnpaidQuery } from './schemas.js';
 
 const unpaidCursorSchema = z.tuple([monthSchema, z.uuid(), z.uuid()]);
 
-function getSideFilter(user: CurrentUser, side: StatementSide): { supplierId?: string; requesterCompanyId?: string } {
+function getSideFilter(user: CurrentUser, side: DispatchSide): { supplierId?: string; requesterCompanyId?: string } {
   return side === 'supplier' ? { supplierId: user.id } : { requesterCompanyId: user.companyId };
 }
 
@@ -57,12 +50,4 @@ export async function listUnpaidStatements(
   }
   const keyPage = createPage(await query.execute(), limit, (key) => [key.month, key.siteId, key.supplierId]);
   return { items: await loadStatements(context, user, keyPage.items), nextCursor: keyPage.nextCursor };
-}
-
-export async function getStatement(context: AppContext, user: CurrentUser, key: StatementKey): Promise<Statement> {
-  const statement = await loadStatement(context, user, key);
-  const allowedActions: Statement['allowedActions'] = [];
-  if (user.id === key.supplierId && statement.outstandingAmount > 0) allowedActions.push('markPaid');
-  if (user.id === key.supplierId && statement.paidAmount > 0) allowedActions.push('markUnpaid');
-  return { ...statement, allowedActions };
 }

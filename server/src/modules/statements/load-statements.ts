@@ -1,4 +1,4 @@
-import { sql, type ExpressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { DB } from '../../db/generated/schema.js';
@@ -6,7 +6,7 @@ import { getMonthRange } from '../../domain/calendar.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { isDispatchParty } from '../dispatches/access.js';
-import { getTermsOnDate, listAgreedTerms } from '../dispatches/agreed-terms.js';
+import { getTermsOfReport, listAgreedTerms } from '../dispatches/agreed-terms.js';
 import { buildStatement, type StatementContent, type StatementSource } from './build-statement.js';
 import type { StatementKey } from './schemas.js';
 
@@ -55,17 +55,19 @@ export async function loadStatements(
     .orderBy('date')
     .orderBy('dispatchId')
     .execute();
-  const termsByDispatch = await listAgreedTerms(db, [...new Set(rows.map((row) => row.dispatchId))]);
+  const termsByDispatchId = await listAgreedTerms(db, [...new Set(rows.map((row) => row.dispatchId))]);
 
   const sources = new Map<string, StatementSource>();
   for (const { siteId, supplierId, month, siteName, paidAmount, ...columns } of rows) {
-    const terms = getTermsOnDate(termsByDispatch.get(columns.dispatchId) ?? [], columns.date).snapshot;
+    const terms = getTermsOfReport(termsByDispatchId, columns).snapshot;
     const report = { ...columns, terms };
     const sourceKey = `${siteId}/${supplierId}/${month}`;
     const source = sources.get(sourceKey);
-    if (source) source.reports.push(report);
-    else
+    if (source) {
+      source.reports.push(report);
+    } else {
       sources.set(sourceKey, { siteId, supplierId, month, siteName, paidAmount: paidAmount ?? 0, reports: [report] });
+    }
   }
   return [...sources.values()].map((source) => buildStatement(source, getToday(clock)));
 }

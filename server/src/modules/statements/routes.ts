@@ -1,9 +1,10 @@
 import { createPageSchema } from '../../http/pagination.js';
 import { rawResponseSchema } from '../../http/raw-response.js';
 import { defineRoute, type Route } from '../../http/route.js';
-import { markStatementPaid, markStatementUnpaid } from './balances.js';
 import { exportStatementPdf, exportStatementSpreadsheet } from './export-statement.js';
-import { getStatement, listMonthlyStatements, listUnpaidStatements } from './list-statements.js';
+import { getStatement } from './get-statement.js';
+import { listMonthlyStatements, listUnpaidStatements } from './list-statements.js';
+import { markStatementPaid, markStatementUnpaid } from './record-payment.js';
 import {
   monthlyStatementsSchema,
   monthQuerySchema,

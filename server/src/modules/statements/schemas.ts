@@ -1,19 +1,17 @@
 import { z } from 'zod';
 import { equipmentKindSchema } from '../../domain/equipment.js';
+import { dispatchSideSchema } from '../../domain/roles.js';
 import { monthSchema } from '../../http/input-schemas.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { dayTypeSchema } from '../work-reports/schemas.js';
 
-const sideSchema = z.enum(['supplier', 'requester']);
-export type StatementSide = z.infer<typeof sideSchema>;
-
 export const statementKeySchema = z.object({ siteId: z.uuid(), supplierId: z.uuid(), month: monthSchema });
 export type StatementKey = z.infer<typeof statementKeySchema>;
 
-export const monthQuerySchema = z.object({ side: sideSchema, month: monthSchema });
+export const monthQuerySchema = z.object({ side: dispatchSideSchema, month: monthSchema });
 export type MonthQuery = z.infer<typeof monthQuerySchema>;
 
-export const unpaidQuerySchema = pageQuerySchema.extend({ side: sideSchema });
+export const unpaidQuerySchema = pageQuerySchema.extend({ side: dispatchSideSchema });
 export type UnpaidQuery = z.infer<typeof unpaidQuerySchema>;
 
 export const paymentInputSchema = z.object({

@@ -1,7 +1,7 @@
 import writeExcelFile, { type Cell, type Row } from 'write-excel-file/node';
 import { KOREAN_KIND_NAMES } from '../../domain/equipment.js';
 import { formatBizRegNo } from '../../domain/korean-format.js';
-import { STATEMENT_ITEM_NAMES } from '../../pdf/forms/statement.js';
+import { STATEMENT_COLUMN_TITLES, STATEMENT_ITEM_NAMES, UNCONFIRMED_COLUMN_TITLES } from '../../pdf/forms/statement.js';
 import type { StatementContent } from './build-statement.js';
 
 const COLUMN_WIDTHS = [13, 14, 16, 9, 7, 13, 14, 13];
@@ -48,7 +48,7 @@ function createHeaderRows({ month, supplier, customer, siteName, dueDate }: Stat
 function createAmountRows({ rows, totals }: StatementContent): Row[] {
   const createTotalLabel = (label: string): Row => [createLabelCell(label, 6), null, null, null, null, null];
   return [
-    ['작업일', '기종', '등록번호', '구분', '시간', '단가', '공급가액', '세액'].map((title) => createLabelCell(title)),
+    STATEMENT_COLUMN_TITLES.map((title) => createLabelCell(title)),
     ...rows.map((row) => [
       ...createWorkCells(row),
       createTextCell(STATEMENT_ITEM_NAMES[row.item]),
@@ -65,7 +65,7 @@ function createUnconfirmedRows({ unconfirmedReports }: StatementContent): Row[] 
   return [
     [],
     [{ type: String, value: '미확인 작업일보 (합계에서 제외)', fontWeight: 'bold' }],
-    ['작업일', '기종', '등록번호', '구분', '시간', '연장시간'].map((title) => createLabelCell(title)),
+    UNCONFIRMED_COLUMN_TITLES.map((title) => createLabelCell(title)),
     ...unconfirmedReports.map((report) => [
       ...createWorkCells(report),
       createTextCell(STATEMENT_ITEM_NAMES[report.dayType]),

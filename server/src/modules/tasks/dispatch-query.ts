@@ -4,14 +4,14 @@ import type { DB } from '../../db/generated/schema.js';
 import type { EquipmentKind } from '../../domain/equipment.js';
 import { MAX_TASKS_PER_SOURCE } from './task-source.js';
 
-interface DispatchSummary {
+interface TaskDispatch {
   dispatchId: string;
   siteName: string;
   kind: EquipmentKind;
   tonnage: number;
 }
 
-type DispatchQuery = SelectQueryBuilder<DB, 'dispatches' | 'sites' | 'equipment', DispatchSummary>;
+type DispatchQuery = SelectQueryBuilder<DB, 'dispatches' | 'sites' | 'equipment', TaskDispatch>;
 
 /** Dispatches that are not cancelled, with the columns that describe a job in a task. */
 export function selectDispatches(db: Database): DispatchQuery {

@@ -3,7 +3,7 @@ import { getSeoulDate } from '../../domain/calendar.js';
 import type { Role } from '../../domain/roles.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { listApprovalTasks, listGuaranteeTasks, listRejectionTasks, listRevisionTasks } from './dispatch-tasks.js';
-import { listOfferTasks, listUnansweredRequestTasks } from './offer-tasks.js';
+import { listOfferTasks, listPickAnotherUnitTasks } from './offer-tasks.js';
 import { listExpiryReminders, listQualDocTasks } from './qual-doc-tasks.js';
 import {
   listConfirmationTasks,
@@ -17,7 +17,7 @@ import type { TaskSource } from './task-source.js';
 /** In order of urgency: first what lapses within hours or keeps another person waiting. */
 const TASK_SOURCES: { roles: Role[]; listTasks: TaskSource }[] = [
   { roles: ['supplier'], listTasks: listOfferTasks },
-  { roles: ['requester'], listTasks: listUnansweredRequestTasks },
+  { roles: ['requester'], listTasks: listPickAnotherUnitTasks },
   { roles: ['requester', 'supplier'], listTasks: listRevisionTasks },
   { roles: ['approver'], listTasks: listApprovalTasks },
   { roles: ['requester'], listTasks: listRejectionTasks },

@@ -1,4 +1,6 @@
 import type { OfferStatus } from '../../db/generated/schema.js';
+import { isOfferOpen } from '../offers/status.js';
+import { UNMATCHED_STATUSES } from '../requests/status.js';
 import type { Task } from './schemas.js';
 import { MAX_TASKS_PER_SOURCE, type TaskQuery } from './task-source.js';
 
@@ -19,16 +21,15 @@ export async function listOfferTasks({ db, user, now }: TaskQuery): Promise<Task
     .innerJoin('equipment', 'equipment.id', 'offers.equipmentId')
     .select(['offers.id as offerId', 'lapsesAt', 'sites.name as siteName', 'equipment.kind', 'equipment.tonnage'])
     .where('supplierId', '=', user.id)
-    .where('offers.status', '=', 'sent')
-    .where('lapsesAt', '>', now)
+    .where(isOfferOpen(now))
     .orderBy('lapsesAt')
     .limit(MAX_TASKS_PER_SOURCE)
     .execute();
   return rows.map((row) => ({ ...row, type: 'answerOffer', id: `answerOffer:${row.offerId}` }));
 }
 
-/** The company's requests whose latest offer came to nothing, other than by the requester's own withdrawal. */
-export async function listUnansweredRequestTasks({ db, user, now, today }: TaskQuery): Promise<Task[]> {
+/** The company's requests whose latest offer ended without a dispatch, other than by the requester's own withdrawal. */
+export async function listPickAnotherUnitTasks({ db, user, now, today }: TaskQuery): Promise<Task[]> {
   const rows = await db
     .selectFrom('dispatchRequests')
     .innerJoin('sites', 'sites.id', 'dispatchRequests.siteId')
@@ -46,7 +47,7 @@ export async function listUnansweredRequestTasks({ db, user, now, today }: TaskQ
     .select(['dispatchRequests.id as requestId', 'sites.name as siteName', 'kind', 'tonnage'])
     .select(['offer.id as offerId', 'offer.status'])
     .where('dispatchRequests.companyId', '=', user.companyId)
-    .where('dispatchRequests.status', 'in', ['open', 'offered'])
+    .where('dispatchRequests.status', 'in', UNMATCHED_STATUSES)
     .where('startDate', '>=', today)
     .where((builder) => builder('offer.status', '<>', 'sent').or('lapsesAt', '<=', now))
     .where('withdrawalReason', 'is distinct from', 'byRequester')

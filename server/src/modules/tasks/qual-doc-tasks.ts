@@ -1,6 +1,6 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { DB, SubjectType } from '../../db/generated/schema.js';
-import { addCalendarDays, countDaysBetween } from '../../domain/calendar.js';
+import { addCalendarDays, countDaysBetween, getSeoulInstant } from '../../domain/calendar.js';
 import type { QualDocType } from '../../domain/equipment.js';
 import { EXPIRY_WARNING_DAYS } from '../qual-docs/verification.js';
 import type { ExpiryReminder, Task } from './schemas.js';
@@ -8,7 +8,7 @@ import { MAX_TASKS_PER_SOURCE, type TaskQuery } from './task-source.js';
 
 /** Days left at each reminder. -1 is the first day on which the document is expired. */
 const REMINDER_DAYS = [EXPIRY_WARNING_DAYS, 7, 1, -1];
-const REMINDER_TIME = '09:00:00+09:00';
+const REMINDER_TIME = '09:00';
 /** iOS keeps at most 64 scheduled notifications. */
 const MAX_REMINDER_COUNT = 60;
 
@@ -81,7 +81,7 @@ export async function listExpiryReminders(query: TaskQuery): Promise<ExpiryRemin
         ...row,
         id: `expiry:${id}:${expiresOn}:${daysLeft}`,
         daysLeft,
-        remindAt: new Date(`${addCalendarDays(expiresOn, -daysLeft)}T${REMINDER_TIME}`),
+        remindAt: getSeoulInstant(addCalendarDays(expiresOn, -daysLeft), REMINDER_TIME),
       })),
     )
     .filter(({ remindAt }) => remindAt > query.now)

@@ -1,17 +1,20 @@
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
-import { ApiError, createFieldError } from '../../http/api-error.js';
+import { createFieldError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import { lockDispatchForUser, type AccessibleDispatch } from '../dispatches/access.js';
+import {
+  lockDispatchForUser,
+  requireActor,
+  requireNotCancelled,
+  type AccessibleDispatch,
+} from '../dispatches/access.js';
 import { startDispatch } from '../dispatches/status.js';
 import { getWorkReport } from './list-reports.js';
 import type { WorkReport, WorkReportInput } from './schemas.js';
 import { applyReportTransition } from './status.js';
 
 function requireReportableDate(dispatch: AccessibleDispatch, date: string, today: string): void {
-  if (!dispatch.actors.includes('supplier')) throw new ApiError('forbidden', 'Only the supplier submits work reports.');
-  if (dispatch.status === 'cancelled') throw new ApiError('invalidTransition', 'The dispatch is cancelled.');
   if (date < dispatch.startDate || date > dispatch.endDate) {
     const detail = `date ${date} is outside the hire period ${dispatch.startDate} to ${dispatch.endDate}.`;
     throw createFieldError('date', 'dateOutsideHire', detail);
@@ -63,6 +66,8 @@ export function submitWorkReport(
 
   return runInTransaction(context.db, async (transaction) => {
     const dispatch = await lockDispatchForUser(transaction, user, dispatchId);
+    requireActor(dispatch, 'supplier');
+    requireNotCancelled(dispatch);
     requireReportableDate(dispatch, date, getToday(context.clock));
     if (photoKey) await lockOwnPhoto(transaction, user, photoKey);
 

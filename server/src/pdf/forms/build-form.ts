@@ -3,7 +3,7 @@ import type { Form } from '../layout/form.js';
 import { buildRealNameCard } from './real-name-card.js';
 import { buildRentalContract } from './rental-contract.js';
 import { buildSignalmanForm } from './signalman-form.js';
-import { buildStatement } from './statement.js';
+import { buildStatementForm } from './statement.js';
 import { buildWorkPlan } from './work-plan.js';
 import { buildWorkReport } from './work-report.js';
 
@@ -20,6 +20,6 @@ export function buildForm(input: DocumentInput): Form {
     case 'workReport':
       return buildWorkReport(input);
     case 'statement':
-      return buildStatement(input);
+      return buildStatementForm(input);
   }
 }

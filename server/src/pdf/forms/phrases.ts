@@ -1,4 +1,5 @@
 import { numberToHangul } from 'es-hangul';
+import type { DayType } from '../../db/generated/schema.js';
 import { countDays, type DateRange } from '../../domain/calendar.js';
 import type { EquipmentKind } from '../../domain/equipment.js';
 import {
@@ -9,7 +10,7 @@ import {
   formatSeoulDateTime,
 } from '../../domain/korean-format.js';
 import type { WorkDetails } from '../../domain/terms.js';
-import type { DayType, Signature } from '../inputs.js';
+import type { Signature } from '../inputs.js';
 import type { Cell } from '../layout/form.js';
 import { createPlaceholder, createValue } from './cells.js';
 

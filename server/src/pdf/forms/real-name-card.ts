@@ -1,5 +1,5 @@
 import { KOREAN_KIND_NAMES } from '../../domain/equipment.js';
-import { formatCapacity, formatDateRange, formatPhone } from '../../domain/korean-format.js';
+import { formatDateRange, formatKoreanCapacity, formatPhone } from '../../domain/korean-format.js';
 import type { RealNameCardInput } from '../inputs.js';
 import type { Form } from '../layout/form.js';
 import { createLabel, createStrongValue, createValue } from './cells.js';
@@ -15,7 +15,7 @@ export function buildRealNameCard(input: RealNameCardInput): Form {
     ['현장명', createValue(site.name)],
     ['업체명', createValue(lessor.companyName)],
     ['장비명', createStrongValue(KOREAN_KIND_NAMES[equipment.kind])],
-    ['규격', createValue(`${formatCapacity(equipment)} · ${equipment.model}`)],
+    ['규격', createValue(`${formatKoreanCapacity(equipment)} · ${equipment.model}`)],
     ['등록번호', createStrongValue(equipment.plateNo)],
     ['운전원', createStrongValue(operator.name)],
     ['운전원 연락처', createValue(operator.phone && formatPhone(operator.phone))],

@@ -1,6 +1,6 @@
 import { countDays } from '../../domain/calendar.js';
 import { KOREAN_KIND_NAMES } from '../../domain/equipment.js';
-import { formatCapacity, formatDate, formatWon } from '../../domain/korean-format.js';
+import { formatDate, formatKoreanCapacity, formatWon } from '../../domain/korean-format.js';
 import type { GuaranteeType, TermsSnapshot } from '../../domain/terms.js';
 import type { RentalContractInput } from '../inputs.js';
 import type { Block, Form, Table } from '../layout/form.js';
@@ -57,16 +57,16 @@ function describeGuarantee({ guaranteeType, guarantor, guaranteeNo }: TermsSnaps
   return name && [name, guarantor, guaranteeNo && `보증번호 ${guaranteeNo}`].filter(Boolean).join(' · ');
 }
 
-function createEquipmentTable({ equipment, operator }: TermsSnapshot, noun: string): Table {
+function createEquipmentTable({ equipment, operator }: TermsSnapshot, equipmentTerm: string): Table {
   const insuranceExpiry = describeExpiry(equipment.insuranceExpiresOn);
   return createFieldTable([
     [
-      [`${noun}명`, KOREAN_KIND_NAMES[equipment.kind]],
+      [`${equipmentTerm}명`, KOREAN_KIND_NAMES[equipment.kind]],
       ['등록번호', equipment.plateNo],
     ],
     [
       ['형식', equipment.model],
-      ['규격', formatCapacity(equipment)],
+      ['규격', formatKoreanCapacity(equipment)],
     ],
     [
       ['보험 가입 현황', insuranceExpiry && `가입 (${insuranceExpiry})`],
@@ -123,12 +123,12 @@ export function buildRentalContract(input: RentalContractInput): Form {
   const { terms, signatures } = input;
   // An aerial lift truck is a motor vehicle, so the construction machinery statutes and their guarantee do not apply.
   const isConstructionMachine = terms.equipment.kind !== 'aerial';
-  const noun = isConstructionMachine ? '건설기계' : '장비';
+  const equipmentTerm = isConstructionMachine ? '건설기계' : '장비';
   return buildDispatchForm(input, {
-    title: `${noun} 임대차계약서`,
+    title: `${equipmentTerm} 임대차계약서`,
     blocks: [
-      createHeading(`1. ${noun}`),
-      createEquipmentTable(terms, noun),
+      createHeading(`1. ${equipmentTerm}`),
+      createEquipmentTable(terms, equipmentTerm),
       createHeading('2. 현장'),
       createSiteTable(terms, isConstructionMachine),
       createHeading('3. 사용기간 및 사용금액'),

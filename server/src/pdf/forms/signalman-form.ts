@@ -1,5 +1,5 @@
 import { KOREAN_KIND_NAMES } from '../../domain/equipment.js';
-import { formatCapacity, formatPhone, formatSeoulDate } from '../../domain/korean-format.js';
+import { formatKoreanCapacity, formatPhone, formatSeoulDate } from '../../domain/korean-format.js';
 import type { SignalmanFormInput } from '../inputs.js';
 import type { Form } from '../layout/form.js';
 import { createFieldTable, createHeading, createLabel, createNote, createPlaceholder, createValue } from './cells.js';
@@ -32,7 +32,12 @@ export function buildSignalmanForm(input: SignalmanFormInput): Form {
             ['성명', signalmanName],
             ['연락처', signalmanPhone && formatPhone(signalmanPhone)],
           ],
-          [['담당 장비', `${KOREAN_KIND_NAMES[equipment.kind]} ${formatCapacity(equipment)} · ${equipment.plateNo}`]],
+          [
+            [
+              '담당 장비',
+              `${KOREAN_KIND_NAMES[equipment.kind]} ${formatKoreanCapacity(equipment)} · ${equipment.plateNo}`,
+            ],
+          ],
           [['작업 장소', site.address]],
           [['지정 기간', describePeriod(hire)]],
           [['신호 방법', describeSignalMethods(input.workDetails)]],

@@ -21,6 +21,9 @@ export const STATEMENT_ITEM_NAMES: Record<StatementRow['item'], string> = {
   overtime: '연장',
   transport: '운반비',
 };
+export const STATEMENT_COLUMN_TITLES = ['작업일', '기종', '등록번호', '구분', '시간', '단가', '공급가액', '세액'];
+export const UNCONFIRMED_COLUMN_TITLES = ['작업일', '기종', '등록번호', '구분', '작업시간', '연장시간'];
+
 const ROW_STYLE = { fontSize: 8.5, minRowHeight: 19 };
 
 function createWorkCells({ date, kind, plateNo }: StatementRow | UnconfirmedReport, ...details: string[]): Cell[] {
@@ -28,17 +31,18 @@ function createWorkCells({ date, kind, plateNo }: StatementRow | UnconfirmedRepo
 }
 
 function createAmountTable({ rows, totals }: StatementInput): Table {
-  const columnTitles = ['작업일', '기종', '등록번호', '구분', '시간', '단가', '공급가액', '세액'];
   const itemRows = rows.map((row) => [
     ...createWorkCells(row, STATEMENT_ITEM_NAMES[row.item], row.hours === null ? '' : formatNumber(row.hours)),
     ...[row.unitPrice, row.amount, row.vat].map((amount) => createValue(formatNumber(amount), 'right')),
   ]);
-  const emptyRow = [{ ...createPlaceholder('확인된 작업일보가 없습니다.', 'center'), columnSpan: columnTitles.length }];
+  const emptyRow = [
+    { ...createPlaceholder('확인된 작업일보가 없습니다.', 'center'), columnSpan: STATEMENT_COLUMN_TITLES.length },
+  ];
   const sums = [totals.amount, totals.vat].map((amount) => createStrongValue(formatNumber(amount), 'right'));
   return {
     type: 'table',
     columnWeights: [13, 13, 16, 8, 7, 13, 16, 14],
-    headerRow: createLabels(...columnTitles),
+    headerRow: createLabels(...STATEMENT_COLUMN_TITLES),
     rows: [
       ...(itemRows.length > 0 ? itemRows : [emptyRow]),
       [createLabel('소계', 6), ...sums],
@@ -58,7 +62,7 @@ function buildUnconfirmedBlocks(reports: UnconfirmedReport[]): Block[] {
     {
       type: 'table',
       columnWeights: [1, 1, 1, 1, 1, 1],
-      headerRow: createLabels('작업일', '기종', '등록번호', '구분', '작업시간', '연장시간'),
+      headerRow: createLabels(...UNCONFIRMED_COLUMN_TITLES),
       rows: reports.map((report) =>
         createWorkCells(report, DAY_TYPE_NAMES[report.dayType], `${report.hours}`, `${report.overtime}`),
       ),
@@ -67,7 +71,7 @@ function buildUnconfirmedBlocks(reports: UnconfirmedReport[]): Block[] {
   ];
 }
 
-export function buildStatement(input: StatementInput): Form {
+export function buildStatementForm(input: StatementInput): Form {
   return {
     title: '거래명세서',
     subtitle: null,

@@ -1,5 +1,5 @@
 import { KOREAN_KIND_NAMES } from '../../domain/equipment.js';
-import { formatCapacity } from '../../domain/korean-format.js';
+import { formatKoreanCapacity } from '../../domain/korean-format.js';
 import type { WorkPlanInput } from '../inputs.js';
 import type { Cell, Form, Table } from '../layout/form.js';
 import {
@@ -17,8 +17,8 @@ import {
   describeContact,
   describeExpiry,
   describePeriod,
-  describeSignalMethods,
   describeSignalman,
+  describeSignalMethods,
   describeWorkHours,
   LICENSE_NAMES,
 } from './phrases.js';
@@ -92,7 +92,7 @@ export function buildWorkPlan(input: WorkPlanInput): Form {
           ['등록번호', equipment.plateNo],
         ],
         [
-          ['형식·규격', `${equipment.model} · ${formatCapacity(equipment)}`],
+          ['형식·규격', `${equipment.model} · ${formatKoreanCapacity(equipment)}`],
           ['임대 업체', lessor.companyName],
         ],
         [

@@ -1,5 +1,5 @@
 import { KOREAN_KIND_NAMES } from '../../domain/equipment.js';
-import { formatCapacity, formatDate, formatWeekday } from '../../domain/korean-format.js';
+import { formatDate, formatKoreanCapacity, formatWeekday } from '../../domain/korean-format.js';
 import type { WorkReportInput } from '../inputs.js';
 import type { Block, Form } from '../layout/form.js';
 import { createFieldTable, createHeading, createStrongValue } from './cells.js';
@@ -22,7 +22,7 @@ export function buildWorkReport(input: WorkReportInput): Form {
           ['현장명', site.name],
         ],
         [
-          ['건설기계명', `${KOREAN_KIND_NAMES[equipment.kind]} ${formatCapacity(equipment)}`],
+          ['건설기계명', `${KOREAN_KIND_NAMES[equipment.kind]} ${formatKoreanCapacity(equipment)}`],
           ['등록번호', equipment.plateNo],
         ],
         [

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
@@ -20,6 +20,12 @@ export interface EligibleOperator {
   documentsValidUntil: string | null;
 }
 
+/** True for a row of `operators` that is verified and licensed for `kind`. */
+export function isOperatorQualifiedFor(kind: EquipmentKind | Expression<EquipmentKind>): RawBuilder<boolean> {
+  return sql`(operators.verification = 'verified' and operators.deleted_at is null
+    and ${kind}::text = any(operators.license_kinds))`;
+}
+
 /** True when no document of the row in `table` expires before `date`. */
 export function hasDocumentsValidOn(table: 'equipment' | 'operators', date: string): RawBuilder<boolean> {
   const validUntil = sql.ref(`${table}.documentsValidUntil`);
@@ -38,10 +44,9 @@ export function selectEligibleOperators(
   return db
     .selectFrom('operators')
     .select(['operators.id', 'operators.name', 'operators.phone', 'operators.documentsValidUntil'])
-    .where('operators.verification', '=', 'verified')
-    .where('operators.deletedAt', 'is', null)
+    .where(isOperatorQualifiedFor(criteria.kind))
     .where(hasDocumentsValidOn('operators', today))
-    .where(sql<boolean>`${criteria.kind} = any(operators.license_kinds)`)
+
     .where(isOperatorFree(criteria))
     .orderBy('operators.documentsValidUntil', 'desc')
     .orderBy('operators.id');

@@ -1,0 +1,28 @@
+import type { AppContext } from '../../context.js';
+import { getQualDocAccess, getSharedDispatch, type Viewer } from './access.js';
+import type { DispatchFiles } from './schemas.js';
+import { listPinnedQualDocs } from './select-documents.js';
+
+export async function getDispatchFiles(
+  context: AppContext,
+  viewer: Viewer,
+  dispatchId: string,
+): Promise<DispatchFiles> {
+  const dispatch = await getSharedDispatch(context, viewer, dispatchId);
+  const qualDocAccess = getQualDocAccess(context, dispatch);
+  const qualDocs = qualDocAccess === 'open' ? await listPinnedQualDocs(context, dispatchId) : [];
+  const jobDocs = await context.db
+    .selectFrom('generatedDocs')
+    .select('id')
+    .where('dispatchId', '=', dispatchId)
+    .where('docType', '!=', 'workReport')
+    .where('standing', '=', 'current')
+    .orderBy('docType')
+    .execute();
+  return {
+    qualDocAccess,
+    qualDocs: qualDocs.map((qualDoc) => ({ ...qualDoc, needsReview: qualDoc.maskStatus === 'needsReview' })),
+    jobDocIds: jobDocs.map(({ id }) => id),
+    allowedActions: dispatch.supplierId === viewer.id ? ['listDownloads'] : [],
+  };
+}
