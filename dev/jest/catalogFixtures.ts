@@ -12,7 +12,7 @@ export const EXCAVATOR: ListedEquipment = {
   verification: 'verified',
 };
 
-export const EQUIPMENT_COUNTS: EquipmentCounts = {
+const EQUIPMENT_COUNTS: EquipmentCounts = {
   total: 1284,
   byKind: { excavator: 1136, crane: 148 },
   byRegion: { 11: 972, 41: 312 },

@@ -95,7 +95,6 @@ export const shadows = {
 
 /** In milliseconds. */
 export const durations = {
-  press: 150,
   transition: 250,
   sheet: 400,
   skeleton: 1200,

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { RequestBody } from '@/services/apiTypes';
 import { requestResetCode, resetPassword, signIn, signOut, signUp } from '@/services/authService';
-import { useAction, type Action } from './useAction';
+import { useAction, type Action, type ActionOptions } from './useAction';
 
 // The query cache is empty before a session starts and after it ends.
 const meta = { invalidates: false };
@@ -22,8 +22,8 @@ export function useResetPassword(): UseMutationResult<void, Error, RequestBody<'
   return useMutation({ mutationFn: resetPassword, meta });
 }
 
-export function useSignOut(): Action {
-  return useAction(signOut, meta);
+export function useSignOut(options: ActionOptions<void, void>): Action {
+  return useAction(signOut, { ...meta, ...options });
 }
 
 export function useResendResetCode(successMessage: string): Action<string> {

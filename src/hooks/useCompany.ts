@@ -31,8 +31,8 @@ export function useUpdateCompany(): UseMutationResult<Account, Error, RequestBod
   return useMutation({ mutationFn: updateCompany });
 }
 
-export function useRemoveMember(successMessage: string): Action<string> {
-  return useAction(removeMember, { successMessage });
+export function useRemoveMember(options: ActionOptions<void, string>): Action<string> {
+  return useAction(removeMember, options);
 }
 
 export function useLeaveCompany(options: ActionOptions<Account, void>): Action {

@@ -3,11 +3,6 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { ApiError, hasErrorCode } from '@/services/apiError';
 import { useErrorMessage } from './useErrorMessage';
 
-interface FormSubmissionOptions<Values extends FieldValues> {
-  /** The form field for each server field whose name differs, such as `{ 'company.name': 'companyName' }`. */
-  fieldNames?: Record<string, Path<Values>>;
-}
-
 export interface FormSubmission {
   submit: () => void;
   isSubmitting: boolean;
@@ -22,7 +17,6 @@ export interface FormSubmission {
 export function useFormSubmission<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   onSubmit: (values: Values) => Promise<unknown>,
-  { fieldNames = {} }: FormSubmissionOptions<Values> = {},
 ): FormSubmission {
   const getErrorMessage = useErrorMessage();
   // A ref, because a second press can arrive before the next render.
@@ -36,7 +30,7 @@ export function useFormSubmission<Values extends FieldValues>(
     let message = getErrorMessage(fieldErrors.length > 0 ? 'validationFailed' : error);
     let shouldFocus = true;
     for (const { field, code, limit } of fieldErrors) {
-      const name = fieldNames[field] ?? (field as Path<Values>);
+      const name = field as Path<Values>;
       if (form.getValues(name) === undefined) {
         message = getErrorMessage(code, limit);
       } else {

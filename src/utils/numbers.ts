@@ -33,10 +33,6 @@ export function formatTonnage(tonnage: number, language: Language): string {
   return language === 'ko' ? `${tonnage}톤` : `${tonnage} t`;
 }
 
-export function formatDistance(kilometres: number): string {
-  return `${kilometres.toFixed(1)} km`;
-}
-
 /** Returns `phoneNumber` unchanged when it is not a Korean number. */
 export function formatPhoneNumber(phoneNumber: string): string {
   const digits = extractDigits(phoneNumber.replace(/^\+82[\s-]*0?/, '0'));

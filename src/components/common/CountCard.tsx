@@ -11,12 +11,11 @@ interface CountCardProps {
   value: string;
   unit?: string;
   image?: ImageSourcePropType;
-  selected?: boolean;
   onPress?: () => void;
 }
 
 /** A tinted figure that shares a row's width equally with its siblings. */
-export function CountCard({ tone, label, value, unit, image, selected, onPress }: CountCardProps): ReactElement {
+export function CountCard({ tone, label, value, unit, image, onPress }: CountCardProps): ReactElement {
   const content = (
     <>
       <Gradient stops={[colors.surface, tones[tone].background]} />
@@ -38,7 +37,7 @@ export function CountCard({ tone, label, value, unit, image, selected, onPress }
   );
   if (!onPress) return <View style={styles.card}>{content}</View>;
   return (
-    <AppPressable aria-selected={selected} onPress={onPress} style={[styles.card, selected && styles.selected]}>
+    <AppPressable onPress={onPress} style={styles.card}>
       {content}
     </AppPressable>
   );
@@ -54,7 +53,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     ...shadows.card,
   },
-  selected: { borderColor: colors.text },
   texts: { paddingHorizontal: 10, paddingVertical: spacing.sm },
   label: { fontFamily: fonts.bold },
   value: { fontFamily: fonts.extraBold, fontSize: 20 },

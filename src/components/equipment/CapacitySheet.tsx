@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +20,6 @@ interface CapacitySheetProps {
   kind: EquipmentKind;
   tonnage: number | undefined;
   onSelect: (tonnage: number) => void;
-  footer?: ReactNode;
 }
 
 /** The kind's usual classes, and a field for any other tonnage. */

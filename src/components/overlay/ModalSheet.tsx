@@ -1,4 +1,5 @@
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,17 +35,19 @@ export function ModalSheet({
   footer,
 }: ModalSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const [isMounted, setIsMounted] = useState(visible);
+  // A pressed alert can open another screen at any time, and the portal would stay above it.
+  const isShown = useIsFocused() && visible;
+  const [isMounted, setIsMounted] = useState(isShown);
   const unmountSheet = useCallback(() => setIsMounted(false), []);
   const swipeProps = useVerticalSwipe((direction) => {
     if (direction === 'down') onClose();
   });
 
-  if (visible && !isMounted) setIsMounted(true);
+  if (isShown && !isMounted) setIsMounted(true);
   if (!isMounted) return null;
   return (
     <Portal>
-      <SheetFrame visible={visible} label={title} onClose={onClose} onHidden={unmountSheet}>
+      <SheetFrame visible={isShown} label={title} onClose={onClose} onHidden={unmountSheet}>
         <View {...swipeProps}>
           <SheetHandle />
           <View style={styles.header}>

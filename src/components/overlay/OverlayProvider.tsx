@@ -1,6 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAuthStore } from '@/stores/useAuthStore';
 import { ConfirmSheet } from './ConfirmSheet';
 import {
   OverlayContext,
@@ -38,6 +39,17 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   }, []);
   const topSheetId = sheetIds.at(-1);
   const sheetStack = useMemo(() => ({ topSheetId, pushSheet }), [topSheetId, pushSheet]);
+
+  // A question belongs to the account that was asked, whose session can expire while it is open.
+  useEffect(
+    () =>
+      useAuthStore.subscribe((state, previousState) => {
+        if (state.account?.id === previousState.account?.id) return;
+        confirmation?.resolve(false);
+        setConfirmation(null);
+      }),
+    [confirmation],
+  );
 
   return (
     <OverlayContext value={overlay}>

@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform, Text } from 'react-native';
+import { navigationRef } from '@/navigation/navigationRef';
+import { endSession } from '@/services/session';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { ApiError } from '@/services/apiError';
 import { ModalSheet } from './ModalSheet';
 import { ReasonSheet } from './ReasonSheet';
+import { useOverlay } from './overlayContext';
 
 function StackedSheets() {
   const [isInnerOpen, setIsInnerOpen] = useState(false);
@@ -42,6 +45,28 @@ it("closes only the top sheet on Android's back button", async () => {
 
   expect(screen.queryByText('Inner')).toBeNull();
   expect(screen.getByText('Outer')).toBeOnTheScreen();
+});
+
+it('hides a sheet while another screen is above its own', async () => {
+  await renderScreen(StackedSheets, { destinations: ['Sites'] });
+
+  act(() => navigationRef.navigate('Sites'));
+
+  expect(screen.queryByText('Outer')).not.toBeOnTheScreen();
+});
+
+it('declines an open confirmation when the session ends', async () => {
+  const onAnswer = jest.fn();
+  function Question() {
+    const { confirm } = useOverlay();
+    return <Text onPress={() => confirm({ title: 'Delete?', confirmLabel: 'Delete' }).then(onAnswer)}>Ask</Text>;
+  }
+  await renderScreen(Question);
+  fireEvent.press(screen.getByText('Ask'));
+
+  await act(() => endSession('expired'));
+
+  expect(onAnswer).toHaveBeenCalledWith(false);
 });
 
 describe('ReasonSheet', () => {

@@ -13,6 +13,7 @@ import { NoticeRow } from '@/components/common/NoticeRow';
 import { QueryView } from '@/components/common/QueryView';
 import { RowGroup } from '@/components/common/RowGroup';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { spacing } from '@/constants/theme';
 import { useInvitationPreview } from '@/hooks/useCompany';
 import { hasErrorCode } from '@/services/apiError';
@@ -42,7 +43,7 @@ export function InvitationView({ code, onChangeCode }: InvitationViewProps): Rea
     );
   }
   return (
-    <QueryView query={query}>
+    <QueryView query={query} skeleton={<SkeletonPage blockHeights={[320]} />}>
       {({ companyName, inviterName, email, role }) => (
         <>
           <ScrollContent>

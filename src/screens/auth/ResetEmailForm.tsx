@@ -10,9 +10,14 @@ import { TextField } from '@/components/form/TextField';
 import { useRequestResetCode } from '@/hooks/useAuth';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 
-export function ResetEmailForm({ onSent }: { onSent: (email: string) => void }): ReactElement {
+interface ResetEmailFormProps {
+  initialEmail: string;
+  onSent: (email: string) => void;
+}
+
+export function ResetEmailForm({ initialEmail, onSent }: ResetEmailFormProps): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: { email: '' } });
+  const form = useForm({ defaultValues: { email: initialEmail } });
   const { mutateAsync: requestResetCode } = useRequestResetCode();
   const submission = useFormSubmission(form, async ({ email }) => {
     await requestResetCode(email);

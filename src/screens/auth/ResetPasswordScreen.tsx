@@ -7,14 +7,20 @@ import { ResetEmailForm } from './ResetEmailForm';
 
 export function ResetPasswordScreen(): ReactElement {
   const { t } = useTranslation();
-  const [email, setEmail] = useState<string>();
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function showCodeForm(recipient: string): void {
+    setEmail(recipient);
+    setIsCodeSent(true);
+  }
   return (
     <Screen background="surface">
       <NavigationHeader title={t('account.reset.title')} />
-      {email ? (
-        <NewPasswordForm email={email} onChangeEmail={() => setEmail(undefined)} />
+      {isCodeSent ? (
+        <NewPasswordForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
       ) : (
-        <ResetEmailForm onSent={setEmail} />
+        <ResetEmailForm initialEmail={email} onSent={showCodeForm} />
       )}
     </Screen>
   );

@@ -10,7 +10,6 @@ import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { useDeleteSubject } from '@/hooks/useFleet';
 import type { Subject } from '@/services/fleetService';
 import { getSubjectKey } from '@/utils/fleet';
@@ -32,20 +31,19 @@ interface SubjectDetailProps {
 function DeleteSubjectRow({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useOverlay();
-  const deleteSubject = useDeleteSubject({ successMessage: t('fleet.deleted'), onSuccess: () => navigation.goBack() });
   const subjectKey = getSubjectKey(subject);
   const title = t(`fleet.${subjectKey.subjectType}.delete`);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  const deleteSubject = useDeleteSubject({
+    successMessage: t('fleet.deleted'),
+    onSuccess: () => navigation.goBack(),
+    confirmation: {
       title: t(`fleet.${subjectKey.subjectType}.deleteTitle`),
       message: t('fleet.deleteMessage'),
       confirmLabel: t('common.delete'),
       destructive: true,
-    });
-    if (isConfirmed) deleteSubject.run(subjectKey);
-  }
+    },
+  });
 
   if (!subject.allowedActions.includes('delete')) {
     return <ListRow leading={<IconTile icon={Trash} />} title={title} subtitle={t('fleet.deleteBlocked')} />;
@@ -56,7 +54,7 @@ function DeleteSubjectRow({ subject }: { subject: Subject }): ReactElement {
       leading={<IconTile icon={Trash} tone="error" />}
       title={title}
       showChevron={false}
-      onPress={() => void confirmDeletion()}
+      onPress={() => deleteSubject.run(subjectKey)}
     />
   );
 }
@@ -72,7 +70,7 @@ export function SubjectDetail({ subject, onRefresh, children, setting }: Subject
       <ScrollContent onRefresh={onRefresh}>
         <Card padded={false}>
           <SubjectSummary subject={subject} />
-          <SubjectNotice subject={subject} flush />
+          <SubjectNotice subject={subject} />
         </Card>
         <DocumentsSection subject={subject} onOpen={(docType) => openDocument(subject, docType)} />
         <SectionHeader title={t('fleet.details')} />

@@ -71,7 +71,7 @@ export function SubjectList({ subjectType, query, onAdd, onOpen }: SubjectListPr
             <AppPressable onPress={() => onOpen(subject.id)}>
               <SubjectSummary subject={subject} showChevron />
             </AppPressable>
-            <SubjectNotice subject={subject} flush />
+            <SubjectNotice subject={subject} />
             <ReasonStrips subject={subject} onResolve={resolveReason} />
           </Card>
         )}

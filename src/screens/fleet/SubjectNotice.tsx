@@ -9,13 +9,13 @@ import { useFleetSummary } from '@/hooks/useFleet';
 import type { Subject } from '@/services/fleetService';
 
 /** What stops offers and no upload can resolve: a rejection, or the lack of an operator for a verified unit. */
-export function SubjectNotice({ subject, flush }: { subject: Subject; flush?: boolean }): ReactElement | null {
+export function SubjectNotice({ subject }: { subject: Subject }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasAnyOperator = Boolean(useFleetSummary().data?.operatorCount);
 
   if (subject.rejectReason) {
-    return <NoticeRow flush={flush} tone="error" icon={Ban} text={t('fleet.rejected')} detail={subject.rejectReason} />;
+    return <NoticeRow flush tone="error" icon={Ban} text={t('fleet.rejected')} detail={subject.rejectReason} />;
   }
   if (!('hasOperator' in subject) || subject.hasOperator || subject.verification !== 'verified') return null;
 
@@ -27,7 +27,7 @@ export function SubjectNotice({ subject, flush }: { subject: Subject; flush?: bo
   const addOperator = { label: t('common.add'), icon: Plus, onPress: () => navigation.navigate('OperatorForm') };
   return (
     <NoticeRow
-      flush={flush}
+      flush
       tone="info"
       icon={UserRoundX}
       text={t('fleet.reasons.noOperator')}

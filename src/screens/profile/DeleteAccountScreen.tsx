@@ -16,6 +16,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
+import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { FormIntroduction } from '@/components/form/FormIntroduction';
 import { spacing } from '@/constants/theme';
 import { useDeletionPreview } from '@/hooks/useAccount';
@@ -49,7 +50,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   return (
     <Screen>
       <NavigationHeader title={t('account.deletion.title')} />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[36, 240]} />}>
         {({ activeDispatchCount, unpaidStatements }) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { colors } from '@/constants/theme';
 import { useSignOut } from '@/hooks/useAuth';
 import { useLeaveCompany } from '@/hooks/useCompany';
@@ -17,33 +16,29 @@ import { useQueuedReportSummary } from './useQueuedReportSummary';
 export function ExitCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useOverlay();
   const { id, company, allowedActions } = useCurrentUser();
   const queuedReports = useQueuedReportSummary();
-  const signOutAction = useSignOut();
-  const leaveAction = useLeaveCompany({ successMessage: t('account.company.left') });
   const spinner = <ActivityIndicator color={colors.textSecondary} />;
 
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await confirm({
+  const signOutAction = useSignOut({
+    confirmation: {
       icon: LogOut,
       title: t('account.profile.signOutTitle'),
       message: queuedReports ? t('account.profile.signOutQueued', queuedReports) : t('account.profile.signOutMessage'),
       confirmLabel: t('account.profile.signOut'),
-    });
-    if (isConfirmed) signOutAction.run();
-  }
+    },
+  });
 
-  async function confirmLeaving(): Promise<void> {
-    const ownerNote = company.ownerUserId === id ? ` ${t('account.company.leaveOwnerMessage')}` : '';
-    const isConfirmed = await confirm({
+  const ownerNote = company.ownerUserId === id ? ` ${t('account.company.leaveOwnerMessage')}` : '';
+  const leaveAction = useLeaveCompany({
+    successMessage: t('account.company.left'),
+    confirmation: {
       title: t('account.company.leaveTitle', { company: company.name }),
       message: t('account.company.leaveMessage') + ownerNote,
       confirmLabel: t('account.company.leaveConfirm'),
       destructive: true,
-    });
-    if (isConfirmed) leaveAction.run();
-  }
+    },
+  });
 
   return (
     <RowGroup>
@@ -51,14 +46,14 @@ export function ExitCard(): ReactElement {
         icon={LogOut}
         title={t('account.profile.signOut')}
         trailing={signOutAction.isPending && spinner}
-        onPress={() => void confirmSignOut()}
+        onPress={() => signOutAction.run()}
       />
       {allowedActions.includes('leaveCompany') && (
         <ListRow
           icon={DoorOpen}
           title={t('account.company.leave')}
           trailing={leaveAction.isPending && spinner}
-          onPress={() => void confirmLeaving()}
+          onPress={() => leaveAction.run()}
         />
       )}
       <ListRow

@@ -4,16 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/common/Avatar';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { useRemoveMember, type Member } from '@/hooks/useCompany';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { formatPhoneNumber } from '@/utils/numbers';
 
 export function MemberRow({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
-  const { confirm } = useOverlay();
   const isCurrentUser = useCurrentUser().id === member.id;
-  const removal = useRemoveMember(t('account.members.removed'));
   const name = member.displayName;
 
   const roleNames = member.roles.map((role) =>
@@ -22,15 +19,15 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
   const roleLine = (member.isOwner ? [t('account.members.owner'), ...roleNames] : roleNames).join(' · ');
   const contact = member.email ?? formatPhoneNumber(member.phone ?? '');
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
+  const removal = useRemoveMember({
+    successMessage: t('account.members.removed'),
+    confirmation: {
       title: t('account.members.removeTitle', { name }),
       message: t('account.members.removeMessage'),
       confirmLabel: t('account.members.remove'),
       destructive: true,
-    });
-    if (isConfirmed) removal.run(member.id);
-  }
+    },
+  });
 
   return (
     <ListRow
@@ -44,7 +41,7 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
             color="textSecondary"
             label={t('account.members.removeLabel', { name })}
             loading={removal.isPending}
-            onPress={() => void confirmRemoval()}
+            onPress={() => removal.run(member.id)}
           />
         )
       }

@@ -2,7 +2,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { useDeleteQualDoc } from '@/hooks/useQualDocs';
 
 interface DeleteDocumentButtonProps {
@@ -12,25 +11,24 @@ interface DeleteDocumentButtonProps {
 
 export function DeleteDocumentButton({ qualDocId, onDeleted }: DeleteDocumentButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { confirm } = useOverlay();
-  const deleteQualDoc = useDeleteQualDoc({ successMessage: t('fleet.deleted'), onSuccess: onDeleted });
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  const deleteQualDoc = useDeleteQualDoc({
+    successMessage: t('fleet.deleted'),
+    onSuccess: onDeleted,
+    confirmation: {
       title: t('fleet.document.deleteTitle'),
       message: t('fleet.document.deleteMessage'),
       confirmLabel: t('common.delete'),
       destructive: true,
-    });
-    if (isConfirmed) deleteQualDoc.run(qualDocId);
-  }
+    },
+  });
 
   return (
     <IconButton
       icon={Trash}
       label={t('fleet.document.delete')}
       loading={deleteQualDoc.isPending}
-      onPress={() => void confirmDeletion()}
+      onPress={() => deleteQualDoc.run(qualDocId)}
     />
   );
 }

@@ -4,17 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
 import { NoticeRow } from '@/components/common/NoticeRow';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { useDeleteSite } from '@/hooks/useSites';
 import type { Site } from '@/services/siteService';
 
 export function DeleteSiteButton({ site, onDeleted }: { site: Site; onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { confirm } = useOverlay();
-  const deletion = useDeleteSite({ successMessage: t('sites.deleted'), onSuccess: onDeleted });
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  const deletion = useDeleteSite({
+    successMessage: t('sites.deleted'),
+    onSuccess: onDeleted,
+    confirmation: {
       title: t('sites.deleteTitle', { name: site.name }),
       message:
         site.openRequestCount > 0
@@ -23,9 +22,8 @@ export function DeleteSiteButton({ site, onDeleted }: { site: Site; onDeleted: (
       confirmLabel: t('common.delete'),
       icon: Trash,
       destructive: true,
-    });
-    if (isConfirmed) deletion.run(site.id);
-  }
+    },
+  });
 
   if (!site.allowedActions.includes('delete')) {
     return <NoticeRow tone="neutral" icon={Lock} text={t('sites.errors.siteHasActiveDispatches')} />;
@@ -37,7 +35,7 @@ export function DeleteSiteButton({ site, onDeleted }: { site: Site; onDeleted: (
       icon={Trash}
       label={t('sites.deleteSite')}
       loading={deletion.isPending}
-      onPress={() => void confirmDeletion()}
+      onPress={() => deletion.run(site.id)}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { Site } from '@/services/siteService';
 import type { Account } from '@/stores/useAuthStore';
 import { formatPhoneNumber } from '@/utils/numbers';
 
-export interface SiteFormValues {
+interface SiteFormValues {
   name: string;
   address: string;
   region: string;

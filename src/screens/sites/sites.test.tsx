@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import type { Site } from '@/services/siteService';
@@ -28,7 +28,7 @@ const SITE: Site = {
 };
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renderSavedSite(changes: Partial<Site> = {}) {
