@@ -38,9 +38,9 @@ export interface MaskingPool {
 
 const DEFAULT_SCAN_TIMEOUT_MS = 12_000;
 
-/** Waits for every task even when one fails, so that a refused upload keeps its queue slot while it uses threads. */
+/** Waits for every task even when one refuses, so that a refused upload keeps its queue slot while it uses threads. */
 async function runTasks<Value>(threads: Piscina, name: string, inputs: unknown[]): Promise<Value[]> {
-  const tasks: Promise<TaskResult<Value>>[] = inputs.map((input) => threads.run(input, { name }));
+  const tasks = inputs.map((input): Promise<TaskResult<Value>> => threads.run(input, { name }));
   return (await Promise.all(tasks)).map((result) => {
     if ('refusalCode' in result) throw new UploadRefusal(result.refusalCode);
     return result.value;

@@ -53,5 +53,8 @@ export function findFragments(reading: LineReading): Fragment[] {
   // Only Tesseract saw these digits. It also reads Latin letters as digits, and drops dashes.
   const digitCount = countUnknownDigits(korean.text);
   const isExplained = isFullyRead(line) || /[A-Za-z]{4}/.test(line.text) || explainsDigits(line.text, digitCount);
-  return digitCount > MIN_SUSPECT_DIGIT_COUNT && !isExplained ? [{ box: line.box, digitCount }] : [];
+  // Alone, Tesseract also finds digits in noise, so it needs one more unless something else is amiss.
+  const isCorroborated = !isRead(reading) || countUnknownDigits(line.text) >= 2;
+  const minDigitCount = MIN_SUSPECT_DIGIT_COUNT + (isCorroborated ? 0 : 1);
+  return digitCount >= minDigitCount && !isExplained ? [{ box: line.box, digitCount }] : [];
 }

@@ -37,9 +37,11 @@ export async function deleteUnattachedUploads(context: AppContext): Promise<void
       .deleteFrom('files')
       .where('purpose', '<>', 'generatedDoc')
       .where('createdAt', '<=', getRetentionCutoff(context))
-      .where(({ not, exists, selectFrom }) => not(exists(selectFrom('qualDocs').whereRef('fileKey', '=', 'files.key'))))
-      .where(({ not, exists, selectFrom }) =>
-        not(exists(selectFrom('workReports').whereRef('photoKey', '=', 'files.key'))),
+      .where((builder) =>
+        builder.not(builder.exists(builder.selectFrom('qualDocs').whereRef('fileKey', '=', 'files.key'))),
+      )
+      .where((builder) =>
+        builder.not(builder.exists(builder.selectFrom('workReports').whereRef('photoKey', '=', 'files.key'))),
       )
       .returning('blobId')
       .execute();
