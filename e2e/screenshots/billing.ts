@@ -147,8 +147,10 @@ captureScene('statement-payment-sheet', {
 
 captureScene('guarantee', {
   login: 'supplier',
-  async open({ page, t, account }) {
-    await openScreen(page, 'DispatchDetail', { dispatchId: await getDispatchId(account, 'inProgress') });
-    await page.getByRole('button', { name: t('billing.guarantee.evidence') }).scrollIntoViewIfNeeded();
+  async open({ page, account }) {
+    await openScreen(page, 'DispatchDetail', {
+      dispatchId: await getDispatchId(account, 'inProgress'),
+      isGuaranteeFirst: true,
+    });
   },
 });

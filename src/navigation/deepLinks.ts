@@ -15,6 +15,10 @@ const ROUTE_BUILDERS: Record<string, (id: string, date?: string) => DeepLinkRout
   [`requests/${ID}`]: (requestId) => ({ name: 'RequestDetail', params: { requestId } }),
   [`documents/${ID}`]: (documentId) => ({ name: 'DocumentViewer', params: { documentId } }),
   [`dispatches/${ID}`]: (dispatchId) => ({ name: 'DispatchDetail', params: { dispatchId, tab: 'overview' } }),
+  [`dispatches/${ID}/guarantee`]: (dispatchId) => ({
+    name: 'DispatchDetail',
+    params: { dispatchId, tab: 'overview', isGuaranteeFirst: true },
+  }),
   [`dispatches/${ID}/reports`]: (dispatchId) => ({ name: 'DispatchDetail', params: { dispatchId, tab: 'reports' } }),
   [`dispatches/${ID}/reports/(\\d{4}-\\d{2}-\\d{2})`]: (dispatchId, date) => ({
     name: 'WorkReportForm',

@@ -43,8 +43,9 @@ function getJobPath(task: JobTask): string {
     case 'reviseDocument':
       return `documents/${task.documentId}`;
     case 'answerRevision':
-    case 'fileGuarantee':
       return `dispatches/${task.dispatchId}`;
+    case 'fileGuarantee':
+      return `dispatches/${task.dispatchId}/guarantee`;
     case 'reviewWorkPhoto':
       return `work-photos/${task.fileKey}`;
     case 'confirmReports':

@@ -29,6 +29,7 @@ export function CountdownBar({ sentAt, lapsesAt }: CountdownBarProps): ReactElem
 
   function getText(): string {
     if (minutesLeft <= 0) return t('requests.offers.status.lapsed');
+    if (minutes === 0) return t('requests.offers.wholeHoursLeft', { hours });
     return hours > 0
       ? t('requests.offers.hoursLeft', { hours, minutes })
       : t('requests.offers.minutesLeft', { minutes });

@@ -25,7 +25,7 @@ export const home: Translation<typeof english> = {
     offers: '받은 제안',
     dispatches: '배차 내역',
     operators: '조종사',
-    statements: '정산',
+    statements: '거래명세서',
     approvals: '결재함',
   },
   setup: {

@@ -2,7 +2,7 @@ import type { requests as english } from '../en/requests';
 import type { Translation } from '../translation';
 
 export const requests: Translation<typeof english> = {
-  segments: { requests: '내 요청', offers: '받은 제안', dispatches: '배차 내역' },
+  segments: { requests: '요청 내역', offers: '받은 제안', dispatches: '배차 내역' },
   statements: '거래명세서',
   newRequest: '배차 요청',
   requestAgain: '다시 요청',
@@ -18,7 +18,7 @@ export const requests: Translation<typeof english> = {
   status: { open: '장비 선택', offered: '제안 중', matched: '배차 확정', cancelled: '취소됨', expired: '기간 만료' },
 
   form: {
-    noSitesTitle: '장비를 요청하려면 첫 현장을 등록해 주세요.',
+    noSitesTitle: '장비를 요청하려면\n첫 현장을 등록해 주세요.',
     addSite: '현장 추가',
     site: '현장',
     startDate: '시작일',
@@ -33,7 +33,7 @@ export const requests: Translation<typeof english> = {
     fuelSummary: { lessee: '유류비 현장 부담', lessor: '유류비 포함' },
     overtimeRate: '시간당 연장 단가',
     overtimeHint: '비워 두면 일대 ÷ 8로 계산해요',
-    paymentHint: '임대 종료일과 월말 중 빠른 날부터 계산해요',
+    paymentHint: '작업 종료일과 월말 중 빠른 날부터 계산해요',
     transportPayer: '운반비 부담',
     fuelPayer: '유류비 부담',
     total_other: '총 {{count}}일',
@@ -103,7 +103,7 @@ export const requests: Translation<typeof english> = {
     showAll: '모든 장비 보기',
     widen: '반경 넓히기',
     searchWithin: '{{radius}}km 안에서 찾기',
-    noMatchesTitle: '이 지역에 검증된 장비가 없어요. 반경을 넓힐까요?',
+    noMatchesTitle: '이 지역에 검증된 장비가 없어요.\n반경을 넓힐까요?',
     noMatchesAtWidestTitle: '이 날짜에 가능한 검증 장비가 없어요.',
     noMatchesMessage: '현장 반경 {{radius}}km 안에서 찾았어요.',
     allHiddenTitle: '주의 사항이 없는 장비가 없어요',
@@ -142,6 +142,7 @@ export const requests: Translation<typeof english> = {
     emptyClosedTitle: '지난 제안이 없어요',
     emptyClosedMessage: '답변했거나 만료된 제안이 여기에 표시돼요.',
     hoursLeft: '답변 마감까지 {{hours}}시간 {{minutes}}분',
+    wholeHoursLeft: '답변 마감까지 {{hours}}시간',
     minutesLeft: '답변 마감까지 {{minutes}}분',
     withSignalman: '신호수 배치',
     total: '합계',
@@ -170,6 +171,7 @@ export const requests: Translation<typeof english> = {
     company: '상호',
     bizRegNo: '사업자등록번호',
     completedDispatches: '완료한 배차',
+    dispatchCount: '{{dispatchCount}}건',
     guarantee: '대여대금 지급보증',
     signature: '수락하면 계약서에 서명한 것으로 보고, 장비와 조종사의 자격 서류가 요청 업체에 공개돼요.',
     acceptAndSign: '서명하고 수락',

@@ -13,12 +13,14 @@ import { useDocumentLabels } from '@/components/dispatch/useDocumentLabels';
 import { DocumentRow } from '@/components/equipment/DocumentRow';
 import { EquipmentThumbnail } from '@/components/equipment/EquipmentThumbnail';
 import { colors, iconSizes, spacing } from '@/constants/theme';
+import { useEventTimeFormatter } from '@/hooks/useEventTimeFormatter';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ApprovalRequest } from '@/services/documentService';
 
 export function ApprovalCard({ request, onPress }: { request: ApprovalRequest; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { formatEquipment, formatDateRange, formatDateTime } = useFormatters();
+  const { formatEquipment, formatDateRange } = useFormatters();
+  const formatEventTime = useEventTimeFormatter();
   const { title, versionLabel } = useDocumentLabels()(request);
   const hire = `${formatEquipment(request.kind, request.tonnage)} · ${formatDateRange(request.startDate, request.endDate)}`;
 
@@ -35,7 +37,7 @@ export function ApprovalCard({ request, onPress }: { request: ApprovalRequest; o
       <Divider />
       <View style={[styles.row, styles.footer]}>
         <AppText variant="note" color="textSecondary" style={styles.facts}>
-          {`${request.requestedByName} · ${formatDateTime(request.requestedAt)}`}
+          {`${request.requestedByName} · ${formatEventTime(request.requestedAt)}`}
         </AppText>
         <AppText variant="chip">
           {t(request.approval === 'pending' ? 'dispatches.approvals.review' : 'dispatches.approvals.open')}

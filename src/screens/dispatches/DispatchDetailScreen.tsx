@@ -17,7 +17,7 @@ const TAB_COMPONENTS = { overview: OverviewTab, documents: DocumentsTab, reports
 
 export function DispatchDetailScreen({ route, navigation }: ScreenProps<'DispatchDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { dispatchId, tab = 'overview' } = route.params;
+  const { dispatchId, tab = 'overview', isGuaranteeFirst } = route.params;
   const query = useDispatch(dispatchId);
   const TabContent = TAB_COMPONENTS[tab];
 
@@ -30,7 +30,7 @@ export function DispatchDetailScreen({ route, navigation }: ScreenProps<'Dispatc
         onChange={(value) => navigation.setParams({ tab: value })}
       />
       <QueryView query={query} skeleton={<SkeletonPage blockHeights={[200, 150, 220]} />}>
-        {(dispatch) => <TabContent key={dispatch.id} dispatch={dispatch} />}
+        {(dispatch) => <TabContent key={dispatch.id} dispatch={dispatch} isGuaranteeFirst={isGuaranteeFirst} />}
       </QueryView>
     </Screen>
   );

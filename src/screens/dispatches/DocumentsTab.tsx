@@ -4,18 +4,17 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeRow } from '@/components/common/NoticeRow';
-import { RowGroup } from '@/components/common/RowGroup';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { DocumentBadge } from '@/components/dispatch/DocumentBadge';
-import { useDocumentLabels } from '@/components/dispatch/useDocumentLabels';
-import { DocumentRow } from '@/components/equipment/DocumentRow';
 import { useDispatchRefresh, useDocumentRetry } from '@/hooks/useDispatches';
 import { QualDocsSection } from '@/screens/sharing/QualDocsSection';
 import { SharingFooter } from '@/screens/sharing/SharingFooter';
 import { SharingHistory } from '@/screens/sharing/SharingHistory';
 import type { Dispatch } from '@/services/dispatchService';
-import type { GeneratedDocSummary } from '@/services/documentService';
+import { DocumentGroup } from './DocumentGroup';
+
+/** A long hire has a report for every day, which would push the share log out of reach. */
+const COLLAPSED_REPORT_COUNT = 3;
 
 function PendingNotice({ dispatchId }: { dispatchId: string }): ReactElement {
   const { t } = useTranslation();
@@ -31,30 +30,12 @@ function PendingNotice({ dispatchId }: { dispatchId: string }): ReactElement {
   );
 }
 
-function DocumentGroup({ documents }: { documents: GeneratedDocSummary[] }): ReactElement {
-  const navigation = useNavigation();
-  const getLabels = useDocumentLabels();
-  return (
-    <RowGroup>
-      {documents.map((document) => (
-        <DocumentRow
-          key={document.id}
-          title={getLabels(document).title}
-          subtitle={getLabels(document).versionLabel}
-          trailing={<DocumentBadge document={document} />}
-          onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
-        />
-      ))}
-    </RowGroup>
-  );
-}
-
 export function DocumentsTab({ dispatch }: { dispatch: Dispatch }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const refreshDispatch = useDispatchRefresh(dispatch.id);
   const jobDocuments = dispatch.documents.filter(({ docType }) => docType !== 'workReport');
-  const reportDocuments = dispatch.documents.filter(({ docType }) => docType === 'workReport');
+  const reportDocuments = dispatch.documents.filter(({ docType }) => docType === 'workReport').reverse();
   const needsDetails =
     dispatch.allowedActions.includes('editWorkDetails') &&
     dispatch.requiredDetails.some((field) => !dispatch.workDetails[field]?.length);
@@ -83,7 +64,7 @@ export function DocumentsTab({ dispatch }: { dispatch: Dispatch }): ReactElement
         {reportDocuments.length > 0 && (
           <>
             <SectionHeader title={t('dispatches.documents.reportDocuments')} />
-            <DocumentGroup documents={reportDocuments} />
+            <DocumentGroup documents={reportDocuments} collapsedCount={COLLAPSED_REPORT_COUNT} />
           </>
         )}
         <SharingHistory dispatchId={dispatch.id} />

@@ -17,17 +17,24 @@ import { DispatchActions } from './DispatchActions';
 import { DispatchNotices } from './DispatchNotices';
 import { RevisionCard } from './RevisionCard';
 
-export function OverviewTab({ dispatch }: { dispatch: Dispatch }): ReactElement {
+interface OverviewTabProps {
+  dispatch: Dispatch;
+  isGuaranteeFirst?: boolean;
+}
+
+export function OverviewTab({ dispatch, isGuaranteeFirst }: OverviewTabProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const refreshDispatch = useDispatchRefresh(dispatch.id);
   const openNewRequest = useNewRequest();
   const { terms, latestProposal } = dispatch;
+  const guaranteeCard = dispatch.status !== 'cancelled' && <GuaranteeCard dispatchId={dispatch.id} />;
   const revisionNote = t('dispatches.overview.revisedFrom', { date: formatDate(dispatch.effectiveFrom) });
 
   return (
     <>
       <ScrollContent onRefresh={refreshDispatch}>
+        {isGuaranteeFirst && guaranteeCard}
         <DispatchNotices dispatch={dispatch} />
         {latestProposal?.status === 'proposed' && <RevisionCard dispatch={dispatch} revision={latestProposal} />}
         <SectionHeader title={t('dispatches.overview.contacts')} />
@@ -46,7 +53,7 @@ export function OverviewTab({ dispatch }: { dispatch: Dispatch }): ReactElement 
         <Card>
           <OfferTerms terms={{ ...terms.hire, endDate: dispatch.endDate }} />
         </Card>
-        {dispatch.status !== 'cancelled' && <GuaranteeCard dispatchId={dispatch.id} />}
+        {!isGuaranteeFirst && guaranteeCard}
         <DispatchActions dispatch={dispatch} />
       </ScrollContent>
       {dispatch.allowedActions.includes('requestAgain') && (

@@ -12,7 +12,10 @@ export function RequesterCard({ offer }: { offer: Offer }): ReactElement {
     <Card>
       <LabelValueRow label={t('requests.offer.company')} value={companyName} />
       <LabelValueRow label={t('requests.offer.bizRegNo')} value={formatBizRegNo(bizRegNo)} />
-      <LabelValueRow label={t('requests.offer.completedDispatches')} value={formatNumber(completedDispatchCount)} />
+      <LabelValueRow
+        label={t('requests.offer.completedDispatches')}
+        value={t('requests.offer.dispatchCount', { dispatchCount: formatNumber(completedDispatchCount) })}
+      />
       <LabelValueRow label={t('requests.offer.guarantee')} value={t(`common.guaranteeTypes.${offer.guaranteeType}`)} />
     </Card>
   );

@@ -32,6 +32,7 @@ export function WorkReportFormScreen({ route }: ScreenProps<'WorkReportForm'>): 
     );
     return (
       <WorkReportForm
+        key={`${dispatchId}/${date}`}
         dispatch={dispatch}
         initialDate={date ?? missingDay?.date ?? maximumDate}
         maximumDate={maximumDate}

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { colors, iconSizes, radii, spacing, tones } from '@/constants/theme';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useEventTimeFormatter } from '@/hooks/useEventTimeFormatter';
 import type { StepName, TimelineStep } from './timelineSteps';
 
 const MARKER_SIZE = 26;
@@ -56,7 +56,7 @@ function Connector({ target }: { target: TimelineStep | undefined }): ReactEleme
 
 export function StatusTimeline({ steps }: { steps: TimelineStep[] }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const formatEventTime = useEventTimeFormatter();
   return (
     <View role="list" aria-label={t('requests.timeline.label')} style={styles.row}>
       {steps.map((step, index) => (
@@ -71,7 +71,7 @@ export function StatusTimeline({ steps }: { steps: TimelineStep[] }): ReactEleme
           </AppText>
           {step.state !== 'future' && (
             <AppText variant="caption" color="textSecondary" align="center" style={styles.time}>
-              {step.occurredAt ? formatDateTime(step.occurredAt) : t('requests.timeline.now')}
+              {step.occurredAt ? formatEventTime(step.occurredAt) : t('requests.timeline.now')}
             </AppText>
           )}
         </View>

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/registry';
 import { AppText } from '@/components/common/AppText';
 import { FailureView } from '@/components/common/FailureView';
+import { ScrollContent } from '@/components/common/ScrollContent';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useFile, type RemoteFile } from '@/hooks/useFiles';
 
@@ -26,7 +27,13 @@ function PdfPages({ uri, title, onRetry }: { uri: string; title: string; onRetry
   const [pageCount, setPageCount] = useState<number>();
   const [error, setError] = useState<Error>();
 
-  if (error) return <FailureView error={error} onRetry={onRetry} />;
+  if (error) {
+    return (
+      <ScrollContent>
+        <FailureView error={error} onRetry={onRetry} />
+      </ScrollContent>
+    );
+  }
   return (
     <View style={styles.pane}>
       <PdfView
@@ -55,7 +62,13 @@ export function PdfPane({ path, title }: Pick<RemoteFile, 'path' | 'title'>): Re
   const { data: file, error, isFetching, refetch } = useFile({ path, title });
   const retryDownload = (): void => void refetch();
 
-  if (error && !isFetching) return <FailureView error={error} onRetry={retryDownload} />;
+  if (error && !isFetching) {
+    return (
+      <ScrollContent>
+        <FailureView error={error} onRetry={retryDownload} />
+      </ScrollContent>
+    );
+  }
   if (file && !isFetching) return <PdfPages key={file.uri} uri={file.uri} title={title} onRetry={retryDownload} />;
   return (
     <View style={styles.pane}>

@@ -70,7 +70,7 @@ export function ShareSheet({
           required
         />
       )}
-      {errorMessage ? (
+      {errorMessage && !form.formState.errors.recipient ? (
         <InlineError message={errorMessage} />
       ) : (
         <IconText icon={Lock} text={t(`sharing.sheet.hints.${channel}`)} color="textSecondary" style={styles.hint} />
