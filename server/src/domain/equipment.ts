@@ -13,7 +13,7 @@ export const qualDocTypeSchema = z
   .meta({ id: 'QualDocType' });
 export type QualDocType = z.infer<typeof qualDocTypeSchema>;
 
-export interface CapacityClass {
+interface CapacityClass {
   tonnage: number;
   /** The name that the trade uses for the class, such as the bucket size "06" of a 14 t excavator. */
   tradeName?: string;

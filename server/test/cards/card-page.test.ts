@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createScheduledDispatch, type DispatchFixture } from '../../dev/factories/dispatches.js';
 import { getCardUrl } from '../../src/modules/cards/card-url.js';
 import { setUpTestServer } from '../support/test-server.js';
@@ -16,7 +16,7 @@ async function openCardOn(date: string, { dispatch }: DispatchFixture) {
 }
 
 describe('the card page of a dispatch from 2027-05-21 to 2027-05-25', () => {
-  it.each([
+  test.each([
     ['2027-05-20', ABSENT_TITLE],
     ['2027-05-21', VALID_TITLE],
     ['2027-05-25', VALID_TITLE],
@@ -25,7 +25,7 @@ describe('the card page of a dispatch from 2027-05-21 to 2027-05-25', () => {
     expect(await openCardOn(date, await createScheduledDispatch(server.context))).toContain(expectedTitle);
   });
 
-  it('is not valid after cancellation', async () => {
+  test('is not valid after cancellation', async () => {
     const fixture = await createScheduledDispatch(server.context);
     await server.context.db
       .updateTable('dispatches')
@@ -35,7 +35,7 @@ describe('the card page of a dispatch from 2027-05-21 to 2027-05-25', () => {
     expect(await openCardOn('2027-05-22', fixture)).toContain(ABSENT_TITLE);
   });
 
-  it('warns from the day after a document expires, before the daily job has run', async () => {
+  test('warns from the day after a document expires, before the daily job has run', async () => {
     const fixture = await createScheduledDispatch(server.context);
     await server.context.db
       .updateTable('equipment')
@@ -46,7 +46,7 @@ describe('the card page of a dispatch from 2027-05-21 to 2027-05-25', () => {
     expect(await openCardOn('2027-05-23', fixture)).toContain(INVALID_TITLE);
   });
 
-  it('warns when the operator is no longer verified', async () => {
+  test('warns when the operator is no longer verified', async () => {
     const fixture = await createScheduledDispatch(server.context);
     await server.context.db
       .updateTable('operators')
@@ -56,7 +56,7 @@ describe('the card page of a dispatch from 2027-05-21 to 2027-05-25', () => {
     expect(await openCardOn('2027-05-22', fixture)).toContain(INVALID_TITLE);
   });
 
-  it('shows no full name, plate, phone number, company or site', async () => {
+  test('shows no full name, plate, phone number, company or site', async () => {
     const fixture = await createScheduledDispatch(server.context);
     const page = await openCardOn('2027-05-22', fixture);
     const privateValues = [
@@ -72,7 +72,7 @@ describe('the card page of a dispatch from 2027-05-21 to 2027-05-25', () => {
   });
 });
 
-it.each(['unknown', '%00'])('answers the card token %s with a page that says it is unknown', async (token) => {
+test.each(['unknown', '%00'])('answers the card token %s with a page that says it is unknown', async (token) => {
   const response = await server.requestAnonymously().get(`/cards/${token}`).expect(404);
   expect(response.text).toContain('등록되지 않은 카드입니다');
 });

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createAccount, type Account } from '../../dev/factories/accounts.js';
 import { createEquipment } from '../../dev/factories/fleet.js';
 import { mergeEquipmentCounts } from '../../src/modules/catalog/count-equipment.js';
@@ -35,7 +35,7 @@ async function expectOnlyUnit(filter: object, unit: { id: string }) {
 }
 
 describe('the list and the counts', () => {
-  it('leave out units that are unverified or paused', async () => {
+  test('leave out units that are unverified or paused', async () => {
     const unit = await addUnit();
     await addUnit({ verification: 'pending' });
     await addUnit({ verification: 'expired' });
@@ -44,20 +44,20 @@ describe('the list and the counts', () => {
     await expectOnlyUnit({}, unit);
   });
 
-  it('filter by kind', async () => {
+  test('filter by kind', async () => {
     await addUnit();
 
     await expectOnlyUnit({ kind: 'crane' }, await addUnit({ kind: 'crane' }));
   });
 
-  it('filter by tonnage, including both bounds', async () => {
+  test('filter by tonnage, including both bounds', async () => {
     await addUnit({ tonnage: 1.7 });
     await addUnit({ tonnage: 5 });
 
     await expectOnlyUnit({ minTonnage: 3.5, maxTonnage: 3.5 }, await addUnit({ tonnage: 3.5 }));
   });
 
-  it('leave out a unit whose booking touches either end of the dates', async () => {
+  test('leave out a unit whose booking touches either end of the dates', async () => {
     await bookUnit(await addUnit(), '2027-06-01', '2027-06-04');
     await bookUnit(await addUnit(), '2027-06-06', '2027-06-09');
     const freeUnit = await addUnit();
@@ -67,7 +67,7 @@ describe('the list and the counts', () => {
     await expectOnlyUnit({ startDate: '2027-06-04', endDate: '2027-06-06' }, freeUnit);
   });
 
-  it('subtract a unit with two bookings in the dates once, and an unlisted unit never', async () => {
+  test('subtract a unit with two bookings in the dates once, and an unlisted unit never', async () => {
     const bookedUnit = await addUnit();
     await bookUnit(bookedUnit, '2027-06-01', '2027-06-01');
     await bookUnit(bookedUnit, '2027-06-03', '2027-06-03');
@@ -76,13 +76,13 @@ describe('the list and the counts', () => {
     await expectOnlyUnit({ startDate: '2027-06-01', endDate: '2027-06-05' }, await addUnit());
   });
 
-  it('take a single date as one day', async () => {
+  test('take a single date as one day', async () => {
     await bookUnit(await addUnit(), '2027-06-01', '2027-06-05');
 
     await expectOnlyUnit({ startDate: '2027-06-03' }, await addUnit());
   });
 
-  it.each(['/equipment', '/equipment/counts'])('refuse reversed dates at %s', async (path) => {
+  test.each(['/equipment', '/equipment/counts'])('refuse reversed dates at %s', async (path) => {
     const response = await server
       .requestAs(supplier)
       .get(`${path}?startDate=2027-06-05&endDate=2027-06-01`)
@@ -93,14 +93,14 @@ describe('the list and the counts', () => {
 });
 
 describe('GET /equipment', () => {
-  it.each([{ region: '11' }, { district: '11110' }])('filters by %o', async (filter) => {
+  test.each([{ region: '11' }, { district: '11110' }])('filters by %o', async (filter) => {
     await addUnit();
     const unit = await addUnit(JONGNO);
 
     expect(await listIds(filter)).toEqual([unit.id]);
   });
 
-  it('pages without repeating or skipping units created at the same instant', async () => {
+  test('pages without repeating or skipping units created at the same instant', async () => {
     const createdAt = new Date('2027-01-01');
     const units = [await addUnit({ createdAt }), await addUnit({ createdAt }), await addUnit({ createdAt })];
 
@@ -113,7 +113,7 @@ describe('GET /equipment', () => {
 });
 
 describe('GET /equipment/counts', () => {
-  it('counts by kind, province and district', async () => {
+  test('counts by kind, province and district', async () => {
     await addUnit();
     await addUnit({ district: '41110' });
     await addUnit({ ...JONGNO, kind: 'crane' });
@@ -126,7 +126,7 @@ describe('GET /equipment/counts', () => {
     });
   });
 
-  it('follows a unit that moves', async () => {
+  test('follows a unit that moves', async () => {
     await addUnit();
 
     await server.context.db.updateTable('equipment').set(JONGNO).execute();
@@ -134,7 +134,7 @@ describe('GET /equipment/counts', () => {
     expect((await getCounts()).byDistrict).toEqual({ 11110: 1 });
   });
 
-  it('drops a unit whose documents expire', async () => {
+  test('drops a unit whose documents expire', async () => {
     await addUnit();
 
     await server.context.db.updateTable('equipment').set({ verification: 'expired' }).execute();
@@ -142,7 +142,7 @@ describe('GET /equipment/counts', () => {
     expect(await getCounts()).toEqual({ total: 0, byKind: {}, byRegion: {}, byDistrict: {} });
   });
 
-  it('is unchanged when the stored rows are merged into one per group', async () => {
+  test('is unchanged when the stored rows are merged into one per group', async () => {
     await Promise.all([addUnit(), addUnit(), addUnit(JONGNO)]);
     await server.context.db.deleteFrom('equipment').where('region', '=', JONGNO.region).execute();
 

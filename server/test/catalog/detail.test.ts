@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createAccount, type Account } from '../../dev/factories/accounts.js';
 import { createEquipment, createOperator } from '../../dev/factories/fleet.js';
 import { setUpTestServer } from '../support/test-server.js';
@@ -17,7 +17,7 @@ async function getDetail(unit: { id: string }, account = requester) {
 }
 
 describe('GET /equipment/{id}', () => {
-  it('lists the checked documents with their expiry dates', async () => {
+  test('lists the checked documents with their expiry dates', async () => {
     const unit = await createEquipment(server.context, supplier, { documentsValidUntil: '2028-03-21' });
 
     expect((await getDetail(unit)).documents).toEqual([
@@ -27,7 +27,7 @@ describe('GET /equipment/{id}', () => {
     ]);
   });
 
-  it("hides the base, the plate, phone numbers and the operator's given name", async () => {
+  test("hides the base, the plate, phone numbers and the operator's given name", async () => {
     const unit = await createEquipment(server.context, supplier, { baseLat: 37.21234, baseLng: 127.11234 });
     await createOperator(server.context, supplier, { name: '박상철', phone: '01055500217' });
 
@@ -38,7 +38,7 @@ describe('GET /equipment/{id}', () => {
     }
   });
 
-  it('shows only verified operators who are licensed for the kind', async () => {
+  test('shows only verified operators who are licensed for the kind', async () => {
     const unit = await createEquipment(server.context, supplier);
     await createOperator(server.context, supplier, { name: '남궁민수', licenseKinds: ['excavator'] });
     await createOperator(server.context, supplier, { licenseKinds: ['crane'] });
@@ -47,7 +47,7 @@ describe('GET /equipment/{id}', () => {
     expect((await getDetail(unit)).operators).toEqual([{ surname: '남궁', licenseKinds: ['excavator'] }]);
   });
 
-  it('lists the booked dates that have not passed', async () => {
+  test('lists the booked dates that have not passed', async () => {
     const unit = await createEquipment(server.context, supplier);
     const upcomingRange = { startDate: '2027-06-01', endDate: '2027-06-05' };
     await server.context.db
@@ -61,14 +61,14 @@ describe('GET /equipment/{id}', () => {
     expect((await getDetail(unit)).bookedRanges).toEqual([upcomingRange]);
   });
 
-  it('lets only a requester request the unit', async () => {
+  test('lets only a requester request the unit', async () => {
     const unit = await createEquipment(server.context, supplier);
 
     expect((await getDetail(unit, requester)).allowedActions).toEqual(['request']);
     expect((await getDetail(unit, supplier)).allowedActions).toEqual([]);
   });
 
-  it('does not find an unverified unit', async () => {
+  test('does not find an unverified unit', async () => {
     const unit = await createEquipment(server.context, supplier, { verification: 'pending' });
 
     await server.requestAs(requester).get(`/equipment/${unit.id}`).expect(404);

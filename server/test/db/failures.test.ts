@@ -6,7 +6,7 @@ import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
 
-function takeLock(transaction: Database, lockId: number) {
+function acquireLock(transaction: Database, lockId: number) {
   return sql`select pg_advisory_xact_lock(${lockId})`.execute(transaction);
 }
 
@@ -14,10 +14,10 @@ test('both transactions of a deadlock commit, because the aborted one is repeate
   let attemptCount = 0;
   const lockInOrder = (firstId: number, secondId: number) =>
     runInTransaction(server.context.db, async (transaction) => {
-      await takeLock(transaction, firstId);
+      await acquireLock(transaction, firstId);
       attemptCount++;
       await vi.waitUntil(() => attemptCount >= 2, { timeout: 10_000 });
-      await takeLock(transaction, secondId);
+      await acquireLock(transaction, secondId);
     });
 
   await Promise.all([lockInOrder(1, 2), lockInOrder(2, 1)]);

@@ -34,11 +34,11 @@ test("an approver of the requester's company sees the dispatch but cannot act on
 
 test('an unrelated account finds neither the dispatch nor its documents', async () => {
   const fixture = await createScheduledDispatch(server.context);
-  const outsider = server.requestAs(await createAccount(server.context, { roles: ['requester', 'supplier'] }));
+  const unrelatedClient = server.requestAs(await createAccount(server.context, { roles: ['requester', 'supplier'] }));
 
-  await outsider.get(`/dispatches/${fixture.dispatch.id}`).expect(404);
-  await outsider.get(`/documents/${(await getDispatch(fixture)).contractDocId}`).expect(404);
-  expect((await outsider.get('/dispatches')).body.items).toEqual([]);
+  await unrelatedClient.get(`/dispatches/${fixture.dispatch.id}`).expect(404);
+  await unrelatedClient.get(`/documents/${(await getDispatch(fixture)).contractDocId}`).expect(404);
+  expect((await unrelatedClient.get('/dispatches')).body.items).toEqual([]);
 });
 
 test('an account that hires its own unit has both sides', async () => {

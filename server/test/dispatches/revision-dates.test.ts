@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { createScheduledDispatch, type DispatchFixture } from '../../dev/factories/dispatches.js';
 import { createOperator } from '../../dev/factories/fleet.js';
-import { getTermsOnDate, listAgreedTerms } from '../../src/modules/dispatches/agreed-terms.js';
+import { getTermsOfReport, listAgreedTerms } from '../../src/modules/dispatches/agreed-terms.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createDispatchHelpers, stubPdfRendering } from './dispatch-helpers.js';
 
@@ -15,7 +15,7 @@ const LATER_DATES = { startDate: '2027-05-27', endDate: '2027-05-29' };
 
 async function getRateOnDate({ dispatch }: DispatchFixture, date: string) {
   const termsByDispatchId = await listAgreedTerms(server.context.db, [dispatch.id]);
-  return getTermsOnDate(termsByDispatchId.get(dispatch.id) ?? [], date).snapshot.hire.dailyRate;
+  return getTermsOfReport(termsByDispatchId, { dispatchId: dispatch.id, date }).snapshot.hire.dailyRate;
 }
 
 async function getFieldErrors(fixture: DispatchFixture, changes: object) {

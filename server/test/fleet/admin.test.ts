@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createFile } from '../../dev/factories/files.js';
 import { createEquipment } from '../../dev/factories/fleet.js';
 import { runAdminCommand } from '../../src/admin/commands.js';
@@ -19,35 +19,35 @@ async function createRejectedUnit() {
 }
 
 describe('reject', () => {
-  it('shows the owner the reason', async () => {
+  test('shows the owner the reason', async () => {
     const { client, id } = await createRejectedUnit();
     expect(await client.getEquipment(id)).toMatchObject({ verification: 'rejected', rejectReason: '위조된 보험증권' });
   });
 
-  it('outlasts a new upload', async () => {
+  test('is not cleared by a new upload', async () => {
     const { client, id } = await createRejectedUnit();
     await client.attachDocument(id, 'insurance', { expiresOn: '2028-05-20' });
     expect(await readStoredVerification(server, 'equipment', id)).toBe('rejected');
   });
 
-  it('is undone by --clear', async () => {
+  test('is undone by --clear', async () => {
     const { id } = await createRejectedUnit();
     await runAdminCommand(server.context, ['reject', 'equipment', id, '--clear']);
     expect(await readStoredVerification(server, 'equipment', id)).toBe('verified');
   });
 
-  it('needs a reason or --clear', async () => {
+  test('needs a reason or --clear', async () => {
     const { id } = await createRejectedUnit();
     await expect(runAdminCommand(server.context, ['reject', 'equipment', id])).rejects.toThrow('exactly one of');
   });
 });
 
-it('finds a unit by its plate', async () => {
+test('finds a unit by its plate', async () => {
   const { id } = await (await createSupplierClient(server)).addEquipment({ plateNo: '002가6817' });
   expect(await runAdminCommand(server.context, ['find', '002가', '6817'])).toContain(`equipment ${id} pending`);
 });
 
-it('rewraps files and queued mail so that the old master key can be dropped', async () => {
+test('rewraps files and queued mail so that the old master key can be dropped', async () => {
   const { db, config } = server.context;
   const { account } = await createSupplierClient(server);
   const fileKey = await createFile(server.context, account, { content: Buffer.from('policy') });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createEquipment, createOperator } from '../../dev/factories/fleet.js';
 import { rebookDispatch } from '../../src/modules/availability/bookings.js';
@@ -23,7 +23,7 @@ async function createUnitCalendar() {
 }
 
 describe('unavailable dates', () => {
-  it('appear in each month that they touch', async () => {
+  test('appear in each month that they touch', async () => {
     const { markUnavailable, getMonth } = await createUnitCalendar();
     const entry = (await markUnavailable({ startDate: '2027-05-30', endDate: '2027-06-01' })).body;
     expect((await getMonth('2027-05')).body.items).toEqual([entry]);
@@ -31,13 +31,13 @@ describe('unavailable dates', () => {
     expect((await getMonth('2027-07')).body.items).toEqual([]);
   });
 
-  it('cannot start in the past', async () => {
+  test('cannot start in the past', async () => {
     const { markUnavailable } = await createUnitCalendar();
     const response = await markUnavailable({ startDate: '2027-05-19', endDate: '2027-05-21' });
     expect(response.body.errors).toEqual([{ field: 'startDate', code: 'dateInPast' }]);
   });
 
-  it("cannot overlap the last day of the operator's dispatch", async () => {
+  test("cannot overlap the last day of the operator's dispatch", async () => {
     const { supplier, operator } = await createScheduledDispatch(server.context, { request: JUNE_1_TO_5 });
     const { markUnavailable } = createCalendar(supplier, 'operator', operator.id);
     expect((await markUnavailable({ startDate: '2027-06-05', endDate: '2027-06-06' })).body.code).toBe(
@@ -46,7 +46,7 @@ describe('unavailable dates', () => {
     await markUnavailable({ startDate: '2027-06-06', endDate: '2027-06-06' }).expect(201);
   });
 
-  it('block a dispatch until they are removed', async () => {
+  test('block a dispatch until they are removed', async () => {
     const { account, http, equipment, markUnavailable } = await createUnitCalendar();
     const { id } = (await markUnavailable({ startDate: '2027-06-03', endDate: '2027-06-03' })).body;
     const options = { supplier: account, equipment, request: JUNE_1_TO_5 };
@@ -56,7 +56,7 @@ describe('unavailable dates', () => {
     await expect(createScheduledDispatch(server.context, options)).resolves.toBeDefined();
   });
 
-  it('are hidden from another supplier', async () => {
+  test('are hidden from another supplier', async () => {
     const { equipment, markUnavailable } = await createUnitCalendar();
     const { id } = (await markUnavailable(JUNE_1_TO_5)).body;
     const { account, http } = await createSupplierClient(server);
@@ -68,14 +68,14 @@ describe('unavailable dates', () => {
 });
 
 describe('a dispatch on the calendar', () => {
-  it('shows its site and cannot be removed', async () => {
+  test('shows its site and cannot be removed', async () => {
     const { supplier, equipment, dispatch, site } = await createScheduledDispatch(server.context);
     const { items } = (await createCalendar(supplier, 'equipment', equipment.id).getMonth('2027-05')).body;
     expect(items).toMatchObject([{ dispatchId: dispatch.id, siteName: site.name }]);
     await server.requestAs(supplier).delete(`/unavailable-dates/${items[0].id}`).expect(404);
   });
 
-  it('is one entry for the unit and is split between the operators after an operator change', async () => {
+  test('is one entry for the unit and is split between the operators after an operator change', async () => {
     const fixture = await createScheduledDispatch(server.context, { request: JUNE_1_TO_5 });
     const { supplier, equipment, operator, dispatch } = fixture;
     const newOperator = await createOperator(server.context, supplier);

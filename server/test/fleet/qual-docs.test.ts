@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createFile } from '../../dev/factories/files.js';
 import { createEquipment } from '../../dev/factories/fleet.js';
@@ -19,13 +19,13 @@ async function createUnitWithoutDocuments() {
 }
 
 describe('attaching an upload', () => {
-  it.each(['inspection', 'insurance'] as const)('needs an expiry date for %s', async (docType) => {
+  test.each(['inspection', 'insurance'] as const)('needs an expiry date for %s', async (docType) => {
     const { client, id } = await createUnitWithoutDocuments();
     const response = await client.attachDocument(id, docType);
     expect(response.body.errors).toEqual([{ field: 'expiresOn', code: 'required' }]);
   });
 
-  it('saves one upload as both registration and inspection', async () => {
+  test('saves one upload as both registration and inspection', async () => {
     const { client, id } = await createUnitWithoutDocuments();
     const options = { expiresOn: NEXT_YEAR, isRegistrationAndInspection: true };
     expect((await client.attachDocument(id, 'registration', options)).body.items).toMatchObject([
@@ -34,24 +34,24 @@ describe('attaching an upload', () => {
     ]);
   });
 
-  it("refuses another user's file", async () => {
+  test("refuses another user's file", async () => {
     const { client, id } = await createUnitWithoutDocuments();
     const fileKey = await createFile(server.context, (await createSupplierClient(server)).account);
     expect((await client.attachDocument(id, 'registration', { fileKey })).body.code).toBe('uploadUnavailable');
   });
 
-  it('refuses a work photo', async () => {
+  test('refuses a work photo', async () => {
     const { client, id } = await createUnitWithoutDocuments();
     const fileKey = await createFile(server.context, client.account, { purpose: 'workPhoto' });
     expect((await client.attachDocument(id, 'registration', { fileKey })).body.code).toBe('uploadUnavailable');
   });
 
-  it("refuses another supplier's unit", async () => {
+  test("refuses another supplier's unit", async () => {
     const { id } = await createUnitWithoutDocuments();
     expect((await (await createSupplierClient(server)).attachDocument(id, 'registration')).status).toBe(404);
   });
 
-  it("refuses an operator's document type for a unit", async () => {
+  test("refuses an operator's document type for a unit", async () => {
     const { client, id } = await createUnitWithoutDocuments();
     const fileKey = await createFile(server.context, client.account);
     const input = { subjectType: 'equipment', subjectId: id, docType: 'idCard', fileKey };
@@ -59,14 +59,14 @@ describe('attaching an upload', () => {
     expect(response.body.errors).toEqual([{ field: 'docType', code: 'invalid' }]);
   });
 
-  it('corrects the date when the current file is attached again', async () => {
+  test('corrects the date when the current file is attached again', async () => {
     const { client, id } = await createUnitWithoutDocuments();
     const [document] = (await client.attachDocument(id, 'insurance', { expiresOn: '2026-05-20' })).body.items;
     await client.attachDocument(id, 'insurance', { fileKey: document.fileKey, expiresOn: NEXT_YEAR });
     expect(await listDocumentRows(id)).toMatchObject([{ id: document.id, expiresOn: NEXT_YEAR }]);
   });
 
-  it('refuses a file that was already replaced', async () => {
+  test('refuses a file that was already replaced', async () => {
     const { client, id } = await createUnitWithoutDocuments();
     const [{ fileKey }] = (await client.attachDocument(id, 'registration')).body.items;
     await client.attachDocument(id, 'registration');
@@ -75,7 +75,7 @@ describe('attaching an upload', () => {
 });
 
 describe('renewal', () => {
-  it('keeps the replaced document', async () => {
+  test('keeps the replaced document', async () => {
     const { client, id } = await createUnitWithoutDocuments();
     await client.attachDocument(id, 'insurance', { expiresOn: '2027-06-01' });
     await client.attachDocument(id, 'insurance', { expiresOn: NEXT_YEAR });
@@ -85,14 +85,14 @@ describe('renewal', () => {
     ]);
   });
 
-  it('leaves one current document after concurrent uploads', async () => {
+  test('leaves one current document after concurrent uploads', async () => {
     const { client, id } = await createUnitWithoutDocuments();
     const uploads = Array.from({ length: 4 }, () => client.attachDocument(id, 'insurance', { expiresOn: NEXT_YEAR }));
     expect((await Promise.all(uploads)).map((response) => response.status)).toEqual([201, 201, 201, 201]);
     expect((await listDocumentRows(id)).filter((row) => row.retiredAt === null)).toHaveLength(1);
   });
 
-  it('is pinned to a dispatch that is under way', async () => {
+  test('is pinned to an active dispatch', async () => {
     const { supplier, equipment, dispatch } = await createScheduledDispatch(server.context);
     const client = createFleetClient(server, supplier);
     const [renewal] = (await client.attachDocument(equipment.id, 'insurance', { expiresOn: NEXT_YEAR })).body.items;
@@ -107,7 +107,7 @@ describe('deleting a document', () => {
     return server.requestAs(account).delete(`/qual-docs/${document?.id}`);
   }
 
-  it('makes it missing and removes its row', async () => {
+  test('makes it missing and removes its row', async () => {
     const client = await createSupplierClient(server);
     const { id } = await createEquipment(server.context, client.account);
     await deleteInsurance(client.account, id);
@@ -115,17 +115,17 @@ describe('deleting a document', () => {
     expect(await listDocumentRows(id)).toEqual([]);
   });
 
-  it('is refused during a dispatch', async () => {
+  test('is refused during a dispatch', async () => {
     const { supplier, equipment } = await createScheduledDispatch(server.context);
     expect((await deleteInsurance(supplier, equipment.id)).body.code).toBe('usedByActiveDispatch');
   });
 
-  it('is refused to another supplier', async () => {
+  test('is refused to another supplier', async () => {
     const { id } = await createEquipment(server.context, (await createSupplierClient(server)).account);
     expect((await deleteInsurance((await createSupplierClient(server)).account, id)).status).toBe(404);
   });
 
-  it('leaves it downloadable for the requester of a completed dispatch', async () => {
+  test('leaves it downloadable for the requester of a completed dispatch', async () => {
     const { supplier, requester, equipment, dispatch } = await createScheduledDispatch(server.context);
     await markDispatchCompleted(server, dispatch.id);
     expect((await deleteInsurance(supplier, equipment.id)).status).toBe(204);

@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createEquipment, createOperator } from '../../dev/factories/fleet.js';
@@ -16,7 +16,7 @@ async function createVerifiedUnit(documentsValidUntil = NEXT_YEAR) {
 }
 
 describe('a unit', () => {
-  it('is pending with the missing document named', async () => {
+  test('is pending with the missing document named', async () => {
     const client = await createSupplierClient(server);
     const { id } = await client.addEquipment();
     await client.attachDocument(id, 'registration');
@@ -28,7 +28,7 @@ describe('a unit', () => {
     });
   });
 
-  it('is verified until the earliest expiry date once all three documents are present', async () => {
+  test('is verified until the earliest expiry date once all three documents are present', async () => {
     const client = await createSupplierClient(server);
     const { id } = await client.addEquipment();
     await client.attachDocument(id, 'inspection', { expiresOn: NEXT_YEAR, isRegistrationAndInspection: true });
@@ -37,7 +37,7 @@ describe('a unit', () => {
     expect(await readStoredVerification(server, 'equipment', id)).toBe('verified');
   });
 
-  it('is expired rather than pending, with every reason listed', async () => {
+  test('is expired rather than pending, with every reason listed', async () => {
     const client = await createSupplierClient(server);
     const { id } = await client.addEquipment();
     await client.attachDocument(id, 'insurance', { expiresOn: YESTERDAY });
@@ -51,7 +51,7 @@ describe('a unit', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['2027-06-19', [{ code: 'expiringSoon', docType: 'insurance' }]],
     ['2027-06-20', []],
   ])('stays verified with insurance until %s, and has the reasons %j', async (expiresOn, reasons) => {
@@ -60,7 +60,7 @@ describe('a unit', () => {
     expect(await client.getEquipment(id)).toMatchObject({ verification: 'verified', reasons });
   });
 
-  it('is verified again as soon as the expired document is renewed', async () => {
+  test('is verified again as soon as the expired document is renewed', async () => {
     const { client, id } = await createVerifiedUnit();
     await client.attachDocument(id, 'insurance', { expiresOn: YESTERDAY });
     expect(await readStoredVerification(server, 'equipment', id)).toBe('expired');
@@ -68,7 +68,7 @@ describe('a unit', () => {
     expect(await readStoredVerification(server, 'equipment', id)).toBe('verified');
   });
 
-  it('stays verified while a document needs review', async () => {
+  test('stays verified while a document needs review', async () => {
     const { client, id } = await createVerifiedUnit();
     await client.attachDocument(id, 'registration', { maskStatus: 'needsReview' });
     expect(await client.getEquipment(id)).toMatchObject({
@@ -77,7 +77,7 @@ describe('a unit', () => {
     });
   });
 
-  it('becomes pending when an unreviewed file is deleted at its deadline', async () => {
+  test('becomes pending when an unreviewed file is deleted at its deadline', async () => {
     const { client, id } = await createVerifiedUnit();
     await client.attachDocument(id, 'registration', { maskStatus: 'needsReview' });
     await server.advanceClock(8 * 24);
@@ -93,7 +93,7 @@ describe('an operator', () => {
     return { client, id, fileKey };
   }
 
-  it.each(['needsReview', 'notApplicable'] as const)('is pending with an ID card that is %s', async (maskStatus) => {
+  test.each(['needsReview', 'notApplicable'] as const)('is pending with an ID card that is %s', async (maskStatus) => {
     const { client, id } = await replaceIdCard(maskStatus);
     expect(await client.getOperator(id)).toMatchObject({
       verification: 'pending',
@@ -101,7 +101,7 @@ describe('an operator', () => {
     });
   });
 
-  it('is verified once a box is burned into the ID card', async () => {
+  test('is verified once a box is burned into the ID card', async () => {
     const { client, id, fileKey } = await replaceIdCard('needsReview');
     const boxes = [{ pageIndex: 0, x: 0.2, y: 0.2, width: 0.3, height: 0.1 }];
     await client.http.post(`/files/${fileKey}/masks`).send({ boxes }).expect(200);
@@ -114,7 +114,7 @@ describe('the daily job', () => {
     vi.unstubAllEnvs();
   });
 
-  it.each(['UTC', 'Asia/Seoul'])('expires a unit the day after its last valid day, in TZ=%s', async (timeZone) => {
+  test.each(['UTC', 'Asia/Seoul'])('expires a unit the day after its last valid day, in TZ=%s', async (timeZone) => {
     vi.stubEnv('TZ', timeZone);
     expect(Intl.DateTimeFormat().resolvedOptions().timeZone).toBe(timeZone);
     server.setSeoulTime('2027-01-09', '23:30');
@@ -131,7 +131,7 @@ describe('the daily job', () => {
     expect(await readStoredVerification(server, 'equipment', id)).toBe('expired');
   });
 
-  it('expires an operator', async () => {
+  test('expires an operator', async () => {
     const { account } = await createSupplierClient(server);
     const { id } = await createOperator(server.context, account, { documentsValidUntil: '2027-05-20' });
     await server.advanceClock(24);
@@ -153,7 +153,7 @@ describe('a document that expires during a job', () => {
       .map((message) => message.subject);
   }
 
-  it('is e-mailed to both sides once ahead and once after', async () => {
+  test('is e-mailed to both sides once ahead and once after', async () => {
     const { supplier, requester } = await createDispatchWithLicenseUntil('2027-05-22');
     for (let dayCount = 0; dayCount < 4; dayCount++) await server.advanceClock(24);
     expect(listExpirySubjects(supplier)).toEqual([
@@ -163,13 +163,23 @@ describe('a document that expires during a job', () => {
     expect(listExpirySubjects(requester)).toHaveLength(2);
   });
 
-  it('is not e-mailed when it is valid through the last day', async () => {
+  test('is not e-mailed when it is valid through the last day', async () => {
     const { supplier } = await createDispatchWithLicenseUntil('2027-05-25');
     await server.advanceClock(24);
     expect(listExpirySubjects(supplier)).toEqual([]);
   });
 
-  it('is not e-mailed after its renewal', async () => {
+  test('is e-mailed again when its date is corrected', async () => {
+    const { supplier, operator } = await createDispatchWithLicenseUntil('2027-05-22');
+    const client = createFleetClient(server, supplier);
+    const [{ document }] = (await client.getOperator(operator.id)).requiredDocuments;
+    await server.advanceClock(24);
+    await client.attachDocument(operator.id, 'license', { fileKey: document.fileKey, expiresOn: '2027-05-24' });
+    await server.advanceClock(24);
+    expect(listExpirySubjects(supplier)).toHaveLength(2);
+  });
+
+  test('is not e-mailed after its renewal', async () => {
     const { supplier, operator } = await createDispatchWithLicenseUntil('2027-05-22');
     await createFleetClient(server, supplier).attachDocument(operator.id, 'license', { expiresOn: NEXT_YEAR });
     await server.advanceClock(24);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { DocumentInput } from '../../src/pdf/inputs.js';
 import { renderDocument } from '../../src/pdf/pdf-worker.js';
 import { readPdfPages, readPdfText } from './read-pdf.js';
@@ -25,7 +25,7 @@ async function listMissingTexts(input: DocumentInput, expectedTexts: string[]) {
 }
 
 describe('rental contract', () => {
-  it('states the eight statutory items', async () => {
+  test('states the eight statutory items', async () => {
     const items = [
       '일금 칠십오만원정 (₩750,000)',
       '2027. 6. 14. ~ 2027. 6. 18. (5일)',
@@ -40,27 +40,27 @@ describe('rental contract', () => {
     expect(await listMissingTexts(CONTRACT, items)).toEqual([]);
   });
 
-  it('estimates the total as calendar days times the rate', async () => {
+  test('estimates the total as calendar days times the rate', async () => {
     expect(await renderText(CONTRACT)).toContain('총 금액 (예상) 일금 삼백칠십오만원정 (₩3,750,000)');
   });
 
-  it('prints each signature with its Seoul time', async () => {
+  test('prints each signature with its Seoul time', async () => {
     const signatures = ['박성호 (전자서명) 2027. 6. 8. 09:38', '김민준 (전자서명) 2027. 6. 8. 08:10'];
     expect(await listMissingTexts(CONTRACT, signatures)).toEqual([]);
   });
 
-  it('prints a missing signature as outstanding', async () => {
+  test('prints a missing signature as outstanding', async () => {
     const text = await renderText({ ...CONTRACT, signatures: { ...CONTRACT.signatures, lessor: null } });
     expect(text).toContain('서명 대기');
     expect(text).not.toContain('박성호 (전자서명)');
   });
 
-  it('names the date from which a revision applies', async () => {
+  test('names the date from which a revision applies', async () => {
     const text = await renderText({ ...CONTRACT, version: 2, effectiveFrom: '2027-06-16' });
     expect(text).toContain('제2판 (2027. 6. 16.부터 적용)');
   });
 
-  it('treats an aerial lift as a vehicle, without the payment guarantee', async () => {
+  test('treats an aerial lift as a vehicle, without the payment guarantee', async () => {
     const text = await renderText(overrideTerms(CONTRACT, { equipment: { kind: 'aerial', tonnage: 3.5 } }));
     expect(text).toContain('장비 임대차계약서');
     expect(text).not.toMatch(/건설기계|지급보증/);
@@ -68,28 +68,28 @@ describe('rental contract', () => {
 });
 
 describe('approval', () => {
-  it('is absent from a draft', async () => {
+  test('is absent from a draft', async () => {
     expect(await renderText(CONTRACT)).not.toContain('승인 기록');
   });
 
-  it('names the approver in the approval box', async () => {
+  test('names the approver in the approval box', async () => {
     const pages = await readPdfPages(await renderDocument({ ...CONTRACT, approval: APPROVAL }));
     expect(pages[0]?.text).toContain('정서연 2027. 6. 9.');
   });
 
-  it('adds a last page with the approver, the time and the reviewed hash', async () => {
+  test('adds a last page with the approver, the time and the reviewed hash', async () => {
     const pages = await readPdfPages(await renderDocument({ ...CONTRACT, approval: APPROVAL }));
     expect(pages.at(-1)?.text).toContain('정서연 2027. 6. 9. 10:12');
     expect(pages.at(-1)?.text).toContain(APPROVAL.reviewedSha256);
   });
 
-  it('notes a self-approval', async () => {
+  test('notes a self-approval', async () => {
     expect(await renderText({ ...CONTRACT, approval: { ...APPROVAL, isSelfApproval: true } })).toContain('본인 승인');
   });
 });
 
 describe('work plan', () => {
-  it.each([
+  test.each([
     ['excavator', '차량계 건설기계', '버킷 낙하'],
     ['dump', '차량계 건설기계', '적재함 불시 하강'],
     ['forklift', '차량계 하역운반기계등', '헤드가드'],
@@ -100,11 +100,11 @@ describe('work plan', () => {
     expect(await listMissingTexts(overrideTerms(WORK_PLAN, { equipment: { kind } }), [formName, hazard])).toEqual([]);
   });
 
-  it('asks the site for an answer that it has not supplied', async () => {
+  test('asks the site for an answer that it has not supplied', async () => {
     expect(await renderText(WORK_PLAN)).toContain('작업방법 현장 확인 필요');
   });
 
-  it('asks for a supervisor only where the machine needs one', async () => {
+  test('asks for a supervisor only where the machine needs one', async () => {
     const crane = overrideTerms(WORK_PLAN, { equipment: { kind: 'crane' } });
     expect(await renderText(crane)).toContain('작업지휘자 현장 확인 필요');
     expect(await renderText(WORK_PLAN)).not.toContain('작업지휘자 현장 확인 필요');
@@ -112,7 +112,7 @@ describe('work plan', () => {
 });
 
 describe('real-name card', () => {
-  it('names the operator, the licence and the validity dates', async () => {
+  test('names the operator, the licence and the validity dates', async () => {
     const fields = [
       '운전원 이정훈',
       '010-3456-7890',
@@ -123,7 +123,7 @@ describe('real-name card', () => {
     expect(await listMissingTexts(REAL_NAME_CARD, fields)).toEqual([]);
   });
 
-  it('stays on one page with long names', async () => {
+  test('stays on one page with long names', async () => {
     const name = '대한민국 종합건설 '.repeat(10);
     const input = overrideTerms(REAL_NAME_CARD, {
       site: { name, managerName: name },
@@ -135,18 +135,18 @@ describe('real-name card', () => {
 });
 
 describe('signalman form', () => {
-  it('marks the chosen signal methods', async () => {
+  test('marks the chosen signal methods', async () => {
     expect(await renderText(SIGNALMAN_FORM)).toContain('■ 수신호 ■ 무전 □ 호각');
   });
 
-  it('leaves the person blank until the site names one', async () => {
+  test('leaves the person blank until the site names one', async () => {
     const workDetails = { ...WORK_DETAILS, signalmanName: null, signalmanCompany: null, signalmanPhone: null };
     expect(await renderText({ ...SIGNALMAN_FORM, workDetails })).toContain('소속 성명 연락처 담당 장비');
   });
 });
 
 describe('work report', () => {
-  it('prints the day, the hours and who confirmed them', async () => {
+  test('prints the day, the hours and who confirmed them', async () => {
     const fields = [
       '2027. 6. 15. (화)',
       '작업 구분 반일',
@@ -156,19 +156,19 @@ describe('work report', () => {
     expect(await listMissingTexts(WORK_REPORT, fields)).toEqual([]);
   });
 
-  it('includes the photo', async () => {
+  test('includes the photo', async () => {
     const report = { ...WORK_REPORT.report, photoJpeg: await createJpeg() };
     expect(await readPdfPages(await renderDocument({ ...WORK_REPORT, report }))).toMatchObject([{ imageCount: 1 }]);
   });
 });
 
 describe('statement', () => {
-  it('prints the rows, totals and due date that it is given', async () => {
+  test('prints the rows, totals and due date that it is given', async () => {
     const fields = ['연장 1.5 93,750 140,625 14,062', '소계 1,090,625 109,062', '₩1,199,687', '지급 기한 2027. 7. 18.'];
     expect(await listMissingTexts(STATEMENT, fields)).toEqual([]);
   });
 
-  it('lists unconfirmed reports after the total', async () => {
+  test('lists unconfirmed reports after the total', async () => {
     expect(await renderText(STATEMENT)).toMatch(/합계 \(부가세 10% 포함\).*미확인 작업일보.*2027\. 6\. 16\./);
   });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { A4, CONTENT } from '../../src/pdf/layout/page.js';
 import { mergeDocuments, renderDocument } from '../../src/pdf/pdf-worker.js';
 import { readPdfPages, readPdfText } from './read-pdf.js';
@@ -18,37 +18,37 @@ function renderContractWithNotes(notes: string) {
 }
 
 describe('layout', () => {
-  it('continues a note over several pages without losing a line', async () => {
+  test('continues a note over several pages without losing a line', async () => {
     const lines = Array.from({ length: 150 }, (_, lineIndex) => `특약${lineIndex}호`);
     const text = await readPdfText(await renderContractWithNotes(lines.join('\n')));
     expect(text.match(/특약\d+호/g)).toEqual(lines);
   });
 
-  it('keeps a word wider than its cell inside the margins', async () => {
+  test('keeps a word wider than its cell inside the margins', async () => {
     const pages = await readPdfPages(await renderContractWithNotes('가나다W'.repeat(1500)));
     const boxes = pages.flatMap((page) => page.textBoxes);
     expect(Math.max(...boxes.map((box) => box.right))).toBeLessThanOrEqual(A4.width - CONTENT.left + 0.1);
     expect(Math.min(...boxes.map((box) => box.baseline))).toBeGreaterThan(20);
   });
 
-  it('repeats the column titles on each page of a long table', async () => {
+  test('repeats the column titles on each page of a long table', async () => {
     const rows = Array.from({ length: 20 }, () => STATEMENT.rows).flat();
     const pages = await readPdfPages(await renderDocument({ ...STATEMENT, rows }));
     expect(pages[1]?.text).toMatch(/^작업일 기종 등록번호/);
   });
 
-  it('numbers every page', async () => {
+  test('numbers every page', async () => {
     const pages = await readPdfPages(await renderDocument(CONTRACT));
     expect(pages.map((page) => page.text.slice(-5))).toEqual(['1 / 2', '2 / 2']);
   });
 
-  it('gives the same bytes for the same input', async () => {
+  test('gives the same bytes for the same input', async () => {
     expect(await renderDocument(CONTRACT)).toEqual(await renderDocument(CONTRACT));
   });
 });
 
 describe('characters', () => {
-  it.each([CONTRACT, WORK_PLAN, REAL_NAME_CARD, WORK_REPORT, SIGNALMAN_FORM])(
+  test.each([CONTRACT, WORK_PLAN, REAL_NAME_CARD, WORK_REPORT, SIGNALMAN_FORM])(
     'prints Hanja and rare syllables in $docType',
     async (input) => {
       const name = '南宮똠쀍 Nguyễn';
@@ -56,11 +56,11 @@ describe('characters', () => {
     },
   );
 
-  it('composes decomposed Hangul', async () => {
+  test('composes decomposed Hangul', async () => {
     expect(await readPdfText(await renderContractWithNotes('살수차 대기'.normalize('NFD')))).toContain('살수차 대기');
   });
 
-  it('drops emoji and marks other characters that the font lacks', async () => {
+  test('drops emoji and marks other characters that the font lacks', async () => {
     expect(await readPdfText(await renderContractWithNotes('안전👍🏻제일 ก'))).toContain('안전제일 □');
   });
 });
@@ -74,14 +74,14 @@ describe('merging', () => {
     return readPdfPages(await mergeDocuments({ title: '서류', parts: [...parts], watermark }));
   }
 
-  it('keeps the parts in order, with a page for each image', async () => {
+  test('keeps the parts in order, with a page for each image', async () => {
     expect(await mergeCardAndJpeg(null)).toMatchObject([
       { text: expect.stringContaining('장비 실명제 카드') },
       { text: '', imageCount: 1 },
     ]);
   });
 
-  it('prints the Hangul watermark on every page', async () => {
+  test('prints the Hangul watermark on every page', async () => {
     const pages = await mergeCardAndJpeg({ companyName: '똠방건설', siteName: '판교 현장', date: '2027-06-10' });
     const expectedPage = { text: expect.stringContaining('똠방건설 제출용 판교 현장 · 2027. 6. 10.') };
     expect(pages).toMatchObject([expectedPage, expectedPage]);

@@ -4,14 +4,14 @@ import type {
   Approval,
   GeneratedDocumentInput,
   RealNameCardInput,
-  SignalmanFormInput,
-  WorkPlanInput,
   RentalContractInput,
+  SignalmanFormInput,
   StatementInput,
+  WorkPlanInput,
   WorkReportInput,
 } from '../../src/pdf/inputs.js';
 
-export const TERMS: TermsSnapshot = {
+const TERMS: TermsSnapshot = {
   lessor: {
     companyName: '한울중기',
     bizRegNo: '1248100998',

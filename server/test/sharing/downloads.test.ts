@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { createFile } from '../../dev/factories/files.js';
 import { renderPendingDocuments } from '../../src/modules/documents/render-documents.js';
@@ -17,19 +17,19 @@ function createStranger() {
 }
 
 describe('a qualification document', () => {
-  it('reaches its owner as stored, with no download record', async () => {
+  test('reaches its owner as stored, with no download record', async () => {
     const { supplier, idCard, listDownloads } = await createSharedDispatch(server);
     await getFile(supplier, idCard.fileKey).expect(200).expect('Content-Type', 'image/jpeg');
     expect(await listDownloads()).toEqual([]);
   });
 
-  it('reaches the counterparty with company, site and date as a watermark', async () => {
+  test('reaches the counterparty with company, site and date as a watermark', async () => {
     const { requester, idCard } = await createSharedDispatch(server);
     const response = await getFile(requester, idCard.fileKey).expect(200);
     expect(await readPdfText(response.body)).toContain('세진건설(주) 제출용 동탄 물류센터 · 2027. 5. 20.');
   });
 
-  it("shows the supplier which member of the requester's company downloaded it", async () => {
+  test("shows the supplier which member of the requester's company downloaded it", async () => {
     const { requester, idCard, listDownloads } = await createSharedDispatch(server);
     const approver = await createAccount(server.context, {
       roles: ['approver'],
@@ -40,17 +40,17 @@ describe('a qualification document', () => {
     expect(await listDownloads()).toMatchObject([{ userName: '정서연', docCount: 1, linkRecipient: null }]);
   });
 
-  it('is hidden from an unrelated company', async () => {
+  test('is hidden from an unrelated company', async () => {
     const { idCard } = await createSharedDispatch(server);
     await getFile(await createStranger(), idCard.fileKey).expect(404);
   });
 
-  it('is hidden from the counterparty unless the dispatch pinned it', async () => {
+  test('is hidden from the counterparty unless the dispatch pinned it', async () => {
     const { requester, supplier } = await createSharedDispatch(server);
     await getFile(requester, await createFile(server.context, supplier)).expect(404);
   });
 
-  it('stays available after its owner retires it', async () => {
+  test('stays available after its owner retires it', async () => {
     const { requester, idCard } = await createSharedDispatch(server);
     await server.context.db
       .updateTable('qualDocs')
@@ -60,7 +60,7 @@ describe('a qualification document', () => {
     await getFile(requester, idCard.fileKey).expect(200);
   });
 
-  it.each([
+  test.each([
     ['2030-05-25', 200],
     ['2030-05-26', 403],
   ])('of a job that ended on 2027-05-25 is answered on %s with %i', async (date, expectedStatus) => {
@@ -70,23 +70,23 @@ describe('a qualification document', () => {
     await getFile(requester, idCard.fileKey).expect(expectedStatus);
   });
 
-  it('is refused after cancellation', async () => {
+  test('is refused after cancellation', async () => {
     const { requester, idCard, updateDispatch } = await createSharedDispatch(server);
     await updateDispatch({ status: 'cancelled' });
     expect((await getFile(requester, idCard.fileKey).expect(403)).body.code).toBe('qualDocAccessEnded');
   });
 
-  it('stays available through another dispatch when the later one is cancelled', async () => {
+  test('stays available through another dispatch when the later one is cancelled', async () => {
     const { requester, supplier, operator, idCard } = await createSharedDispatch(server);
     const request = { startDate: '2027-07-01', endDate: '2027-07-02' };
-    const later = await createSharedDispatch(server, { requester, supplier, operator, request });
-    await later.updateDispatch({ status: 'cancelled' });
+    const laterDispatch = await createSharedDispatch(server, { requester, supplier, operator, request });
+    await laterDispatch.updateDispatch({ status: 'cancelled' });
     await getFile(requester, idCard.fileKey).expect(200);
   });
 });
 
 describe('a file that needs review', () => {
-  it('reaches its owner only', async () => {
+  test('reaches its owner only', async () => {
     const { requester, supplier, idCard, markForReview } = await createSharedDispatch(server);
     await markForReview(idCard.fileKey);
     await getFile(supplier, idCard.fileKey).expect(200);
@@ -94,7 +94,7 @@ describe('a file that needs review', () => {
     await getFile(await createStranger(), idCard.fileKey).expect(403);
   });
 
-  it('cannot be bundled or shared, even by its owner', async () => {
+  test('cannot be bundled or shared, even by its owner', async () => {
     const { supplier, idCard, markForReview, getBundle, shareByEmail } = await createSharedDispatch(server);
     await markForReview(idCard.fileKey);
     expect((await getBundle(supplier).expect(403)).body.code).toBe('fileNeedsReview');
@@ -103,7 +103,7 @@ describe('a file that needs review', () => {
 });
 
 describe('generated documents and report photos', () => {
-  it('gives a generated document to both parties only', async () => {
+  test('gives a generated document to both parties only', async () => {
     const { dispatch, requester, supplier, jobDocIds } = await createSharedDispatch(server);
     await renderPendingDocuments(server.context, dispatch.id);
     const { fileKey } = await server.context.db
@@ -116,7 +116,7 @@ describe('generated documents and report photos', () => {
     await getFile(await createStranger(), fileKey).expect(404);
   });
 
-  it('gives a photo to the requester once a report carries it', async () => {
+  test('gives a photo to the requester once a report carries it', async () => {
     const { dispatch, requester, supplier } = await createSharedDispatch(server);
     const photoKey = await createFile(server.context, supplier, { purpose: 'workPhoto' });
     await getFile(requester, photoKey).expect(404);
@@ -137,7 +137,7 @@ describe('generated documents and report photos', () => {
 });
 
 describe('a bundle', () => {
-  it('merges the chosen documents in the order given', async () => {
+  test('merges the chosen documents in the order given', async () => {
     const { dispatch, requester, idCard, jobDocIds, getBundle } = await createSharedDispatch(server);
     await renderPendingDocuments(server.context, dispatch.id);
     const response = await getBundle(requester, [idCard.id, jobDocIds[0]!]).expect(200);
@@ -148,7 +148,7 @@ describe('a bundle', () => {
     ]);
   });
 
-  it('includes an upload that serves as two documents once', async () => {
+  test('includes an upload that serves as two documents once', async () => {
     const { requester, qualDocs, getBundle } = await createSharedDispatch(server);
     const [registration, inspection] = [qualDocs[0]!, qualDocs[1]!];
     await server.context.db
@@ -159,27 +159,27 @@ describe('a bundle', () => {
     expect(await readPdfPages((await getBundle(requester, [registration.id, inspection.id])).body)).toHaveLength(1);
   });
 
-  it('refuses a document of another dispatch', async () => {
+  test('refuses a document of another dispatch', async () => {
     const { requester, getBundle } = await createSharedDispatch(server);
     const { qualDocIds } = await createSharedDispatch(server);
     await getBundle(requester, qualDocIds).expect(404);
   });
 
-  it('refuses a document whose PDF is pending', async () => {
+  test('refuses a document whose PDF is pending', async () => {
     const { requester, jobDocIds, getBundle } = await createSharedDispatch(server);
     expect((await getBundle(requester, jobDocIds).expect(409)).body.code).toBe('documentNotRendered');
   });
 });
 
 describe('the list of files', () => {
-  it('names the six pinned documents and the three job documents', async () => {
+  test('names the six pinned documents and the three job documents', async () => {
     const { qualDocs, jobDocIds } = await createSharedDispatch(server);
     const expectedTypes = ['registration', 'inspection', 'insurance', 'license', 'safetyTraining', 'idCard'];
     expect(qualDocs.map(({ docType }) => docType)).toEqual(expectedTypes);
     expect(jobDocIds).toHaveLength(3);
   });
 
-  it('has no qualification documents after cancellation', async () => {
+  test('has no qualification documents after cancellation', async () => {
     const { requester, path, updateDispatch } = await createSharedDispatch(server);
     await updateDispatch({ status: 'cancelled' });
     const response = await server.requestAs(requester).get(`${path}/files`);
@@ -188,13 +188,13 @@ describe('the list of files', () => {
 });
 
 describe('download records', () => {
-  it('are refused to the requester', async () => {
+  test('are refused to the requester', async () => {
     const requester = await createAccount(server.context, { roles: ['requester', 'supplier'] });
     const { path } = await createSharedDispatch(server, { requester });
     await server.requestAs(requester).get(`${path}/downloads`).expect(403);
   });
 
-  it('cannot be deleted', async () => {
+  test('cannot be deleted', async () => {
     const { requester, getBundle } = await createSharedDispatch(server);
     await getBundle(requester).expect(200);
     await expect(server.context.db.deleteFrom('qualDocDownloads').execute()).rejects.toThrow('append-only');

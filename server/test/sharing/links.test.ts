@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { revokeUserLinks } from '../../src/modules/sharing/revoke-links.js';
 import { readPdfPages } from '../pdf/read-pdf.js';
@@ -19,13 +19,13 @@ async function createLink() {
 }
 
 describe('an e-mailed link', () => {
-  it('opens a page that lists the documents, without an account', async () => {
+  test('opens a page that lists the documents, without an account', async () => {
     const { openPage } = await createLink();
     const response = await openPage().expect(200).expect('Content-Type', /html/);
     expect(response.text).toMatch(/장비 서류 6건.*보험증권/s);
   });
 
-  it("leads from the page's button to one watermarked PDF", async () => {
+  test("leads from the page's button to one watermarked PDF", async () => {
     const { linkPath, openPage } = await createLink();
     const href = (await openPage()).text.match(/<a href="(.+?)"/)![1]!;
     const response = await server
@@ -35,7 +35,7 @@ describe('an e-mailed link', () => {
     expect(await readPdfPages(response.body)).toMatchObject(Array(6).fill(expectedPage));
   });
 
-  it('survives a link scanner, which is not recorded as a download', async () => {
+  test('survives a link scanner, which is not recorded as a download', async () => {
     const { linkPath, openPage, downloadBundle, listDownloads } = await createLink();
     await openPage().expect(200);
     await server.requestAnonymously().head(`${linkPath}/bundle`).expect(200);
@@ -43,7 +43,7 @@ describe('an e-mailed link', () => {
     await downloadBundle().expect(200);
   });
 
-  it('shows the supplier each download with its recipient', async () => {
+  test('shows the supplier each download with its recipient', async () => {
     const { recipient, downloadBundle, listDownloads } = await createLink();
     await downloadBundle();
     await downloadBundle();
@@ -51,7 +51,7 @@ describe('an e-mailed link', () => {
     expect(await listDownloads()).toMatchObject([expectedDownload, expectedDownload]);
   });
 
-  it('lasts seven days', async () => {
+  test('lasts seven days', async () => {
     const { downloadBundle } = await createLink();
     server.setSeoulTime('2027-05-27', '08:59');
     await downloadBundle().expect(200);
@@ -59,14 +59,14 @@ describe('an e-mailed link', () => {
     await downloadBundle().expect(410);
   });
 
-  it('keeps its token out of the database and the logs', async () => {
+  test('keeps its token out of the database and the logs', async () => {
     const { linkPath, openPage } = await createLink();
     await openPage();
     const rows = await server.context.db.selectFrom('shareLogs').selectAll().execute();
     expect(JSON.stringify([rows, server.logLines])).not.toContain(linkPath.replace('/links/', ''));
   });
 
-  it('merges the current file at each download', async () => {
+  test('merges the current file at each download', async () => {
     const { idCard, jobDocIds, downloadBundle } = await createLink();
     const { db } = server.context;
     const contract = await db
@@ -79,24 +79,24 @@ describe('an e-mailed link', () => {
     expect(await readPdfPages((await downloadBundle()).body)).toHaveLength(7);
   });
 
-  it('is refused once the dispatch is cancelled', async () => {
+  test('is refused once the dispatch is cancelled', async () => {
     const { updateDispatch, openPage, downloadBundle } = await createLink();
     await updateDispatch({ status: 'cancelled' });
     await openPage().expect(403);
     await downloadBundle().expect(403).expect('Content-Type', /html/);
   });
 
-  it('is refused while one of its files needs review', async () => {
+  test('is refused while one of its files needs review', async () => {
     const { idCard, markForReview, downloadBundle } = await createLink();
     await markForReview(idCard.fileKey);
     await downloadBundle().expect(403);
   });
 
-  it('answers an unknown token with a page', async () => {
+  test('answers an unknown token with a page', async () => {
     await server.requestAnonymously().get('/links/unknown%00').expect(404).expect('Content-Type', /html/);
   });
 
-  it("shows users' text as text", async () => {
+  test("shows users' text as text", async () => {
     const requester = await createAccount(server.context, { roles: ['requester'], displayName: '<b>김</b>' });
     const { sendLink } = await createSharedDispatch(server, { requester });
     const response = await server.requestAnonymously().get((await sendLink()).linkPath);
@@ -105,7 +105,7 @@ describe('an e-mailed link', () => {
 });
 
 describe('revocation', () => {
-  it("is open to a member of the sender's company, and ends the link", async () => {
+  test("is open to a member of the sender's company, and ends the link", async () => {
     const { requester, shareLogId, downloadBundle } = await createLink();
     const colleague = await createAccount(server.context, { roles: ['requester'], companyId: requester.companyId });
     const response = await server.requestAs(colleague).post(`/share-logs/${shareLogId}/revoke`).expect(200);
@@ -113,12 +113,12 @@ describe('revocation', () => {
     await downloadBundle().expect(410);
   });
 
-  it('is refused to the other party', async () => {
+  test('is refused to the other party', async () => {
     const { supplier, shareLogId } = await createLink();
     await server.requestAs(supplier).post(`/share-logs/${shareLogId}/revoke`).expect(403);
   });
 
-  it("of a departing user's links leaves other links open", async () => {
+  test("of a departing user's links leaves other links open", async () => {
     const { requester, supplier, sendLink, openPage } = await createLink();
     const supplierLink = await sendLink(supplier);
     await revokeUserLinks(server.context, server.context.db, requester.id);

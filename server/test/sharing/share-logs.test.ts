@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { DAILY_LIMIT_PER_RECIPIENT } from '../../src/mail/outbox.js';
 import { setUpTestServer } from '../support/test-server.js';
@@ -8,7 +8,7 @@ import { createSharedDispatch } from './shared-dispatch.js';
 const server = setUpTestServer();
 
 describe('sharing by e-mail', () => {
-  it('writes a queued row at once', async () => {
+  test('writes a queued row at once', async () => {
     const { qualDocIds, recipient, shareByEmail, listShareLogs } = await createSharedDispatch(server);
     await shareByEmail().expect(201);
     expect(await listShareLogs()).toMatchObject([
@@ -16,7 +16,7 @@ describe('sharing by e-mail', () => {
     ]);
   });
 
-  it('stays queued while SMTP is down, and is sent once after recovery', async () => {
+  test('stays queued while SMTP is down, and is sent once after recovery', async () => {
     const { recipient, shareByEmail, listShareLogs } = await createSharedDispatch(server);
     server.inbox.failureCode = 451;
     await shareByEmail().expect(201);
@@ -29,7 +29,7 @@ describe('sharing by e-mail', () => {
     expect(server.inbox.messages.filter(({ to }) => to === recipient)).toHaveLength(1);
   });
 
-  it('shows a refused address as failed', async () => {
+  test('shows a refused address as failed', async () => {
     const { shareByEmail, listShareLogs } = await createSharedDispatch(server);
     server.inbox.failureCode = 550;
     await shareByEmail();
@@ -37,18 +37,18 @@ describe('sharing by e-mail', () => {
     expect(await listShareLogs()).toMatchObject([{ deliveryStatus: 'failed' }]);
   });
 
-  it('accepts documents whose PDFs are pending', async () => {
+  test('accepts documents whose PDFs are pending', async () => {
     const { requester, jobDocIds, shareByEmail } = await createSharedDispatch(server);
     await shareByEmail(requester, { docIds: jobDocIds }).expect(201);
   });
 
-  it('names the field of an invalid address', async () => {
+  test('names the field of an invalid address', async () => {
     const { requester, shareByEmail } = await createSharedDispatch(server);
     const response = await shareByEmail(requester, { recipient: 'safety@' }).expect(422);
     expect(response.body.errors).toEqual([{ field: 'recipient', code: 'invalidEmail' }]);
   });
 
-  it('writes one row for a repeated Idempotency-Key', async () => {
+  test('writes one row for a repeated Idempotency-Key', async () => {
     const { shareByEmail, listShareLogs } = await createSharedDispatch(server);
     const key = randomUUID();
     await shareByEmail().set('Idempotency-Key', key).expect(201);
@@ -56,20 +56,20 @@ describe('sharing by e-mail', () => {
     expect(await listShareLogs()).toHaveLength(1);
   });
 
-  it("is refused past the recipient's daily limit", async () => {
+  test("is refused past the recipient's daily limit", async () => {
     const { shareByEmail } = await createSharedDispatch(server);
     for (let shareCount = 0; shareCount < DAILY_LIMIT_PER_RECIPIENT; shareCount += 1) await shareByEmail().expect(201);
     expect((await shareByEmail().expect(429)).body.code).toBe('mailLimitReached');
   });
 
-  it('is refused to an unrelated company', async () => {
+  test('is refused to an unrelated company', async () => {
     const { shareByEmail } = await createSharedDispatch(server);
     await shareByEmail(await createAccount(server.context, { roles: ['requester'] })).expect(404);
   });
 });
 
 describe('the share log', () => {
-  it('shows the other party a KakaoTalk share, which has no link', async () => {
+  test('shows the other party a KakaoTalk share, which has no link', async () => {
     const { requester, supplier, path, qualDocIds, listShareLogs } = await createSharedDispatch(server);
     await server
       .requestAs(requester)
@@ -81,7 +81,7 @@ describe('the share log', () => {
     ]);
   });
 
-  it('pages from newest to oldest', async () => {
+  test('pages from newest to oldest', async () => {
     const { requester, path, shareByEmail } = await createSharedDispatch(server);
     const older = await shareByEmail();
     server.setSeoulTime('2027-05-21');

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createRequest } from '../../dev/factories/requests.js';
@@ -13,7 +13,7 @@ async function createRequesterWithSite() {
 }
 
 describe('DELETE /sites/{id}', () => {
-  it('removes the site from the list', async () => {
+  test('removes the site from the list', async () => {
     const { requester, site } = await createRequesterWithSite();
 
     await server.requestAs(requester).delete(`/sites/${site.id}`).expect(204);
@@ -21,7 +21,7 @@ describe('DELETE /sites/{id}', () => {
     expect((await server.requestAs(requester).get('/sites')).body.items).toEqual([]);
   });
 
-  it("cancels the site's open requests", async () => {
+  test("cancels the site's open requests", async () => {
     const { requester, site } = await createRequesterWithSite();
     const request = await createRequest(server.context, site);
 
@@ -30,7 +30,7 @@ describe('DELETE /sites/{id}', () => {
     expect((await server.requestAs(requester).get(`/requests/${request.id}`)).body.status).toBe('cancelled');
   });
 
-  it('refuses a site with a scheduled dispatch', async () => {
+  test('refuses a site with a scheduled dispatch', async () => {
     const { requester, site } = await createScheduledDispatch(server.context, {});
 
     const response = await server.requestAs(requester).delete(`/sites/${site.id}`).expect(409);
@@ -38,7 +38,7 @@ describe('DELETE /sites/{id}', () => {
     expect(response.body.code).toBe('siteHasActiveDispatches');
   });
 
-  it('is not among the allowed actions of a site with a scheduled dispatch', async () => {
+  test('is not among the allowed actions of a site with a scheduled dispatch', async () => {
     const { requester, site } = await createScheduledDispatch(server.context, {});
 
     const response = await server.requestAs(requester).get(`/sites/${site.id}`);
@@ -46,7 +46,7 @@ describe('DELETE /sites/{id}', () => {
     expect(response.body).toMatchObject({ activeDispatchCount: 1, allowedActions: ['edit'] });
   });
 
-  it('keeps a completed dispatch readable', async () => {
+  test('keeps a completed dispatch readable', async () => {
     const { requester, site, dispatch } = await createScheduledDispatch(server.context, {});
     await server.context.db
       .updateTable('dispatches')
@@ -59,7 +59,7 @@ describe('DELETE /sites/{id}', () => {
     await server.requestAs(requester).get(`/dispatches/${dispatch.id}`).expect(200);
   });
 
-  it("does not find another company's site", async () => {
+  test("does not find another company's site", async () => {
     const { site } = await createRequesterWithSite();
     const { requester: otherRequester } = await createRequesterWithSite();
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { createSite } from '../../dev/factories/sites.js';
 import { setUpTestServer } from '../support/test-server.js';
@@ -18,7 +18,7 @@ const SITE_INPUT = {
 const createRequester = (companyId?: string) => createAccount(server.context, { roles: ['requester'], companyId });
 
 describe('POST /sites', () => {
-  it('stores typed input in its normal form, with the province of the district', async () => {
+  test('stores typed input in its normal form, with the province of the district', async () => {
     const response = await server
       .requestAs(await createRequester())
       .post('/sites')
@@ -35,7 +35,7 @@ describe('POST /sites', () => {
     });
   });
 
-  it('names every invalid field', async () => {
+  test('names every invalid field', async () => {
     const response = await server
       .requestAs(await createRequester())
       .post('/sites')
@@ -50,7 +50,7 @@ describe('POST /sites', () => {
     ]);
   });
 
-  it('refuses a supplier', async () => {
+  test('refuses a supplier', async () => {
     const supplier = await createAccount(server.context, { roles: ['supplier'] });
 
     await server.requestAs(supplier).post('/sites').send(SITE_INPUT).expect(403);
@@ -58,7 +58,7 @@ describe('POST /sites', () => {
 });
 
 describe('GET /sites', () => {
-  it("lists a colleague's sites and no other company's", async () => {
+  test("lists a colleague's sites and no other company's", async () => {
     const requester = await createRequester();
     const site = await createSite(server.context, await createRequester(requester.companyId));
     await createSite(server.context, await createRequester());
@@ -68,7 +68,7 @@ describe('GET /sites', () => {
     expect(response.body.items).toMatchObject([{ id: site.id }]);
   });
 
-  it('pages from the newest site to the oldest', async () => {
+  test('pages from the newest site to the oldest', async () => {
     const requester = await createRequester();
     await createSite(server.context, requester, { name: 'Older', createdAt: new Date('2027-01-01') });
     await createSite(server.context, requester, { name: 'Newer', createdAt: new Date('2027-02-01') });
@@ -80,7 +80,7 @@ describe('GET /sites', () => {
     expect(secondPage.body).toMatchObject({ items: [{ name: 'Older' }], nextCursor: null });
   });
 
-  it('gives an approver no actions', async () => {
+  test('gives an approver no actions', async () => {
     const requester = await createRequester();
     const approver = await createAccount(server.context, { roles: ['approver'], companyId: requester.companyId });
     await createSite(server.context, requester);
@@ -94,7 +94,7 @@ describe('GET /sites', () => {
 describe('PUT /sites/{id}', () => {
   const guarantee = { guarantor: '건설공제조합', guaranteeNo: 'G-2027-001' };
 
-  it('saves the guarantee details', async () => {
+  test('saves the guarantee details', async () => {
     const requester = await createRequester();
     const site = await createSite(server.context, requester);
 
@@ -107,7 +107,7 @@ describe('PUT /sites/{id}', () => {
     expect(response.body).toMatchObject({ ...guarantee, guaranteeType: 'perSite' });
   });
 
-  it('drops the guarantor when the site has no guarantee', async () => {
+  test('drops the guarantor when the site has no guarantee', async () => {
     const requester = await createRequester();
     const site = await createSite(server.context, requester, { ...guarantee, guaranteeType: 'perSite' });
 
@@ -119,7 +119,7 @@ describe('PUT /sites/{id}', () => {
     expect(response.body).toMatchObject({ guarantor: null, guaranteeNo: null });
   });
 
-  it("leaves another company's site unchanged", async () => {
+  test("leaves another company's site unchanged", async () => {
     const owner = await createRequester();
     const site = await createSite(server.context, owner);
 

@@ -26,7 +26,7 @@ async function writeOrphanedBlob() {
   return getBlobPath(await server.context.fileStore.writeBlob(Buffer.from('content')));
 }
 
-async function survivesDailyJob(filePath: string, ageDays: number) {
+async function existsAfterDailyJob(filePath: string, ageDays: number) {
   const modifiedAt = subDays(new Date(), ageDays);
   await utimes(filePath, modifiedAt, modifiedAt);
   await server.advanceClock(24);
@@ -34,15 +34,15 @@ async function survivesDailyJob(filePath: string, ageDays: number) {
 }
 
 test('a blob without a row is deleted after a day', async () => {
-  expect(await survivesDailyJob(await writeOrphanedBlob(), 2)).toBe(false);
+  expect(await existsAfterDailyJob(await writeOrphanedBlob(), 2)).toBe(false);
 });
 
 test('a new blob, whose row may still commit, is kept', async () => {
-  expect(await survivesDailyJob(await writeOrphanedBlob(), 0)).toBe(true);
+  expect(await existsAfterDailyJob(await writeOrphanedBlob(), 0)).toBe(true);
 });
 
 test('a blob that is older than the database is kept', async () => {
-  expect(await survivesDailyJob(await writeOrphanedBlob(), DATABASE_AGE_DAYS + 1)).toBe(true);
+  expect(await existsAfterDailyJob(await writeOrphanedBlob(), DATABASE_AGE_DAYS + 1)).toBe(true);
 });
 
 test('a blob with a row is kept', async () => {
@@ -53,12 +53,12 @@ test('a blob with a row is kept', async () => {
     .where('key', '=', key)
     .executeTakeFirstOrThrow();
 
-  expect(await survivesDailyJob(getBlobPath(file.blobId), 2)).toBe(true);
+  expect(await existsAfterDailyJob(getBlobPath(file.blobId), 2)).toBe(true);
 });
 
 test('the temporary file of an interrupted write is deleted after a day', async () => {
   const temporaryPath = `${await writeOrphanedBlob()}.interrupted.tmp`;
   await writeFile(temporaryPath, 'partial');
 
-  expect(await survivesDailyJob(temporaryPath, 2)).toBe(false);
+  expect(await existsAfterDailyJob(temporaryPath, 2)).toBe(false);
 });

@@ -138,7 +138,7 @@ describe('dispatches', () => {
 
 describe('work reports', () => {
   /** A hire from 21 to 25 May, on 23 May, with a report in `status` for its first day. */
-  async function reportFirstDay(status) {
+  async function insertFirstDayReport(status) {
     const fixture = await createScheduledDispatch(server.context);
     server.setSeoulTime('2027-05-23');
     await server.context.db
@@ -166,19 +166,19 @@ describe('work reports', () => {
   });
 
   test('the unreported days up to today are one task', async () => {
-    const { supplier } = await reportFirstDay('confirmed');
+    const { supplier } = await insertFirstDayReport('confirmed');
 
     expect(await listTasks(supplier, 'writeReports')).toMatchObject([{ firstDate: '2027-05-22', dayCount: 2 }]);
   });
 
   test('a submitted report awaits the requester', async () => {
-    const { requester } = await reportFirstDay('submitted');
+    const { requester } = await insertFirstDayReport('submitted');
 
     expect(await listTasks(requester, 'confirmReports')).toMatchObject([{ firstDate: '2027-05-21', dayCount: 1 }]);
   });
 
   test('a returned report awaits the supplier', async () => {
-    const { requester, supplier } = await reportFirstDay('returned');
+    const { requester, supplier } = await insertFirstDayReport('returned');
 
     expect(await listTasks(supplier, 'correctReports')).toMatchObject([{ firstDate: '2027-05-21' }]);
     expect(await listTasks(requester, 'confirmReports')).toEqual([]);

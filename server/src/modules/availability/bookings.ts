@@ -4,7 +4,7 @@ import type { Bookings } from '../../db/generated/schema.js';
 import { addCalendarDays, getEarlierDate, getLaterDate, type DateRange } from '../../domain/calendar.js';
 import { ApiError } from '../../http/api-error.js';
 
-export interface DispatchBooking extends DateRange {
+interface DispatchBooking extends DateRange {
   dispatchId: string;
   equipmentId: string;
   operatorId: string;

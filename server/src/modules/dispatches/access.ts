@@ -6,7 +6,7 @@ import type { CurrentUser } from '../../http/authentication.js';
 
 export type DispatchRow = Selectable<Dispatches>;
 export type DispatchActor = DispatchSide | 'approver';
-export type DispatchUser = Pick<CurrentUser, 'id' | 'companyId' | 'roles'>;
+type DispatchUser = Pick<CurrentUser, 'id' | 'companyId' | 'roles'>;
 
 export interface DispatchAccess {
   /** Whose view the caller has. Every member of the requester's company has that side, and one account can have both. */

@@ -9,7 +9,7 @@ interface PartySource {
   phone: string | null;
 }
 
-export interface SnapshotSources {
+interface SnapshotSources {
   lessor: PartySource;
   lessee: PartySource;
   siteId: string;

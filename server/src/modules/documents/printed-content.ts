@@ -4,7 +4,7 @@ import { WORK_PLAN_VARIANTS } from '../../pdf/forms/hazards.js';
 
 /** The documents that a dispatch has one of. Work reports are issued per day instead. */
 export const JOB_DOC_TYPES = ['rentalContract', 'workPlan', 'realNameCard', 'signalmanForm'] as const;
-export type JobDocType = (typeof JOB_DOC_TYPES)[number];
+type JobDocType = (typeof JOB_DOC_TYPES)[number];
 
 const NO_SIGNALMAN = { signalmanName: null, signalmanCompany: null, signalmanPhone: null, signalMethods: [] };
 

@@ -10,12 +10,12 @@ const FILING_PERIOD_DAYS = 15;
 export const UNCOVERED_KIND: EquipmentKind = 'aerial';
 export const TYPES_WITH_GUARANTOR: GuaranteeType[] = ['perSite', 'perContract', 'unknown'];
 
-export interface FilingDeadline {
+interface FilingDeadline {
   deadline: string;
   daysLeft: number;
 }
 
-export interface OpenFiling extends FilingDeadline {
+interface OpenFiling extends FilingDeadline {
   dispatchId: string;
   siteName: string;
   kind: EquipmentKind;

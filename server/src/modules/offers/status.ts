@@ -6,7 +6,7 @@ import { getExpiryTime } from '../requests/status.js';
 
 export type OfferRow = Selectable<Offers>;
 export type OfferAction = 'accept' | 'decline' | 'withdraw' | 'lapse';
-export type OfferActor = 'supplier' | 'requester' | 'system';
+type OfferActor = 'supplier' | 'requester' | 'system';
 
 const REPLY_HOURS = 12;
 

@@ -7,7 +7,7 @@ import type { DateRange } from '../../domain/calendar.js';
 import type { EquipmentKind } from '../../domain/equipment.js';
 import { isOperatorFree } from '../availability/bookings.js';
 
-export interface OperatorCriteria extends DateRange {
+interface OperatorCriteria extends DateRange {
   kind: EquipmentKind;
   /** Disregards the bookings of this dispatch, to test a revision of it. */
   ignoredDispatchId?: string;

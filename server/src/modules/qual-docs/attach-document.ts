@@ -47,16 +47,24 @@ function listNewDocuments(input: QualDocInput): Pick<QualDoc, 'docType' | 'expir
   ];
 }
 
+/** Notices that were sent named the previous date, so the new one gets its own. */
+async function correctExpiryDate(transaction: Database, qualDocId: string, expiresOn: string | null): Promise<void> {
+  await transaction.updateTable('qualDocs').set({ expiresOn }).where('id', '=', qualDocId).execute();
+  await transaction.deleteFrom('expiryNotices').where('qualDocId', '=', qualDocId).execute();
+}
+
 /** The same file again is a corrected date, not a renewal. */
 async function saveDocument(context: AppContext, transaction: Database, document: NewDocument): Promise<void> {
   const { subjectId, docType, fileKey, expiresOn } = document;
-  const { numUpdatedRows } = await transaction
-    .updateTable('qualDocs')
-    .set({ expiresOn })
-    .where((builder) => builder.and({ subjectId, docType, fileKey }))
-    .where('retiredAt', 'is', null)
+  const current = await transaction
+    .selectFrom('qualDocs')
+    .select(['id', 'expiresOn'])
+    .where((builder) => builder.and({ subjectId, docType, fileKey, retiredAt: null }))
     .executeTakeFirst();
-  if (numUpdatedRows > 0n) return;
+  if (current) {
+    if (current.expiresOn !== expiresOn) await correctExpiryDate(transaction, current.id, expiresOn);
+    return;
+  }
 
   await retireDocuments(context, transaction, { subjectId, docType });
   const renewal = await transaction

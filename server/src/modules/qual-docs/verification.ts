@@ -11,7 +11,7 @@ export const REQUIRED_DOC_TYPES: Record<SubjectType, QualDocType[]> = {
 };
 
 export const checkStatusSchema = z.enum(['ok', 'missing', 'expired', 'expiringSoon']).meta({ id: 'CheckStatus' });
-export type CheckStatus = z.infer<typeof checkStatusSchema>;
+type CheckStatus = z.infer<typeof checkStatusSchema>;
 
 /** In order of urgency. */
 const REASON_CODES = ['expired', 'missing', 'needsReview', 'expiringSoon'] as const;
@@ -19,7 +19,7 @@ const REASON_CODES = ['expired', 'missing', 'needsReview', 'expiringSoon'] as co
 export const verificationReasonSchema = z
   .object({ code: z.enum(REASON_CODES), docType: qualDocTypeSchema })
   .meta({ id: 'VerificationReason' });
-export type VerificationReason = z.infer<typeof verificationReasonSchema>;
+type VerificationReason = z.infer<typeof verificationReasonSchema>;
 
 interface CheckedDocument {
   docType: QualDocType;
@@ -33,7 +33,7 @@ interface VerificationInput {
   documents: CheckedDocument[];
 }
 
-export interface VerificationResult {
+interface VerificationResult {
   verification: Verification;
   reasons: VerificationReason[];
   documentsValidUntil: string | null;

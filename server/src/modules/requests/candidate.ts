@@ -44,7 +44,7 @@ const UNIT_COLUMNS = [
 ] as const;
 
 /** A unit with the operator that an offer would name. */
-export interface UnitRow extends Pick<Selectable<Equipment>, (typeof UNIT_COLUMNS)[number]> {
+interface UnitRow extends Pick<Selectable<Equipment>, (typeof UNIT_COLUMNS)[number]> {
   supplierName: string;
   distanceKm: number;
   operatorId: string | null;
@@ -52,7 +52,7 @@ export interface UnitRow extends Pick<Selectable<Equipment>, (typeof UNIT_COLUMN
   operatorDocumentsValidUntil: string | null;
 }
 
-export interface UnitAssessment {
+interface UnitAssessment {
   unit: UnitRow;
   /** Why the unit is not a candidate, or `null` if it is one. */
   exclusionReason: UnavailableReason | null;

@@ -102,11 +102,9 @@ export const unitMatchSchema = z
   .meta({ id: 'UnitMatch' });
 export type UnitMatch = z.infer<typeof unitMatchSchema>;
 
-export const offerStatusSchema = z
-  .enum(['sent', 'accepted', 'declined', 'withdrawn', 'lapsed'])
-  .meta({ id: 'OfferStatus' });
+const offerStatusSchema = z.enum(['sent', 'accepted', 'declined', 'withdrawn', 'lapsed']).meta({ id: 'OfferStatus' });
 
-export const withdrawalReasonSchema = z
+const withdrawalReasonSchema = z
   .enum(['byRequester', 'requestCancelled', 'unitBooked', 'operatorBooked', 'supplyChanged'])
   .meta({ id: 'WithdrawalReason' });
 

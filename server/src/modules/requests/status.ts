@@ -15,7 +15,7 @@ export type RequestAction =
   | 'expire'
   | 'reopen'
   | 'cancelMatched';
-export type RequestActor = 'requester' | 'system';
+type RequestActor = 'requester' | 'system';
 
 export const UNMATCHED_STATUSES: RequestStatus[] = ['open', 'offered'];
 

@@ -7,7 +7,7 @@ import type { Viewer } from './access.js';
 import { recordDownload } from './downloads.js';
 import { isQualDoc, selectDocuments, type SelectedDocument } from './select-documents.js';
 
-export interface BundleRequest {
+interface BundleRequest {
   dispatchId: string;
   /** Ids of the dispatch's generated and pinned qualification documents, in page order. */
   docIds: string[];

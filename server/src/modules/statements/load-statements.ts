@@ -11,7 +11,7 @@ import { buildStatement, type StatementContent, type StatementSource } from './b
 import type { StatementKey } from './schemas.js';
 
 /** Selects the statements of one month that have the given values. */
-export type StatementFilter = Partial<StatementKey> & { month: string; requesterCompanyId?: string };
+type StatementFilter = Partial<StatementKey> & { month: string; requesterCompanyId?: string };
 
 function matchesFilter(
   builder: ExpressionBuilder<DB, 'dispatches' | 'workReports'>,

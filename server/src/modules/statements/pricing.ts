@@ -14,7 +14,7 @@ export interface BillableReport {
   billsTransport: boolean;
 }
 
-export interface Totals {
+interface Totals {
   amount: number;
   vat: number;
   total: number;

@@ -8,7 +8,7 @@ const DEFAULT_MIN_ROW_HEIGHT = 21;
 /** A row up to this height moves to the next page whole. A taller one is split between its lines. */
 const MAX_UNSPLIT_ROW_HEIGHT = 90;
 
-export interface TableLayout {
+interface TableLayout {
   grid: Grid;
   headerRow: WrappedRow | null;
   rows: WrappedRow[];

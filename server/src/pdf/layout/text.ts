@@ -8,7 +8,7 @@ export interface TextStyle {
   color: string;
 }
 
-export interface TextBox {
+interface TextBox {
   x: number;
   y: number;
   width: number;
