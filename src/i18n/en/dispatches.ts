@@ -15,6 +15,7 @@ export const dispatches = {
   overview: {
     contacts: 'Contacts',
     operator: 'Operator',
+    requester: 'Requester',
     siteManager: 'Site manager',
     call: 'Call {{name}}',
     job: 'Job',

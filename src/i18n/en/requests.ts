@@ -58,7 +58,7 @@ export const requests = {
     signalmanProvided: 'The site provides one',
     notes: 'Notes',
     estimatedTotal: 'Estimated total',
-    estimateHint: 'VAT is extra. Only confirmed work days are billed.',
+    estimateHint: 'VAT, transport and overtime are extra. Only confirmed work days are billed.',
   },
 
   detail: {

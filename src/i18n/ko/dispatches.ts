@@ -18,6 +18,7 @@ export const dispatches: Translation<typeof english> = {
   overview: {
     contacts: '연락처',
     operator: '조종사',
+    requester: '배차 요청자',
     siteManager: '현장 담당자',
     call: '{{name}}에게 전화',
     job: '현장과 장비',

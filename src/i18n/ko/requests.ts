@@ -59,7 +59,7 @@ export const requests: Translation<typeof english> = {
     signalmanProvided: '현장에서 배치',
     notes: '요청 사항',
     estimatedTotal: '예상 총액',
-    estimateHint: '부가세 별도예요. 확인된 작업일만 청구돼요.',
+    estimateHint: '부가세, 운반비, 연장 작업비는 별도예요. 확인된 작업일만 청구돼요.',
   },
 
   detail: {

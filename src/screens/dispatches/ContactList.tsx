@@ -56,7 +56,7 @@ export function ContactList({ terms, sides }: Pick<Dispatch, 'terms' | 'sides'>)
     {
       icon: Building,
       title: `${lessee.companyName} ${lessee.contactName}`,
-      role: t('common.roles.requester'),
+      role: t('dispatches.overview.requester'),
       phone: lessee.phone,
     },
   ];

@@ -1,3 +1,4 @@
+import { createAccount } from '@dev/jest/createAccount';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createOffer, SERVER_TIME } from '@dev/jest/requestFixtures';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
@@ -6,10 +7,11 @@ import { OfferDetailScreen } from './OfferDetailScreen';
 
 const ACCEPT_ROUTE = 'POST /offers/offer-1/accept';
 
-async function renderOffer(offer = createOffer()) {
+async function renderOffer(offer = createOffer(), account = createAccount()) {
   const api = stubApi({ 'GET /offers/offer-1': offer, [ACCEPT_ROUTE]: { dispatchId: 'dispatch-1' } });
   const view = await renderScreen(OfferDetailScreen, {
     params: { offerId: offer.id },
+    account,
     serverTime: SERVER_TIME,
     destinations: ['DispatchDetail'],
   });
@@ -48,4 +50,10 @@ test('shows why the offer was withdrawn when acceptance comes too late', async (
   fireEvent.press(screen.getByRole('button', { name: 'Accept and sign' }));
 
   expect(await screen.findByText('The unit took another job on these dates')).toBeOnTheScreen();
+});
+
+test('warns before signing when the contract would lack the company address', async () => {
+  await renderOffer(createOffer(), createAccount({ company: { ...createAccount().company, address: null } }));
+
+  expect(screen.getByText('Complete your company details')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IncompleteCompanyNotice } from '@/components/account/IncompleteCompanyNotice';
 import { ActionFooter } from '@/components/common/ActionFooter';
 import { Card } from '@/components/common/Card';
 import { IconText } from '@/components/common/IconText';
@@ -75,6 +76,7 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
               <OfferJobCard offer={offer} />
               {offer.allowedActions.includes('accept') && (
                 <>
+                  <IncompleteCompanyNotice onEdit={() => navigation.navigate('Company')} />
                   <SectionHeader title={t('requests.offer.operator')} />
                   <OperatorChoice
                     operators={offer.eligibleOperators}

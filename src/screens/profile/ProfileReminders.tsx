@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import FilePen from 'lucide-react-native/icons/file-pen';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IncompleteCompanyNotice } from '@/components/account/IncompleteCompanyNotice';
 import { NoticeRow } from '@/components/common/NoticeRow';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
 export function ProfileReminders(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { email, company, allowedActions } = useCurrentUser();
-  const isCompanyComplete = Boolean(company.bizRegNo && company.representativeName && company.address);
+  const { email } = useCurrentUser();
   return (
     <>
       {!email && (
@@ -22,15 +21,7 @@ export function ProfileReminders(): ReactElement {
           action={{ label: t('common.add'), onPress: () => navigation.navigate('EditContact') }}
         />
       )}
-      {!isCompanyComplete && allowedActions.includes('editCompany') && (
-        <NoticeRow
-          tone="info"
-          icon={FilePen}
-          text={t('account.profile.completeCompany')}
-          detail={t('account.profile.completeCompanyDetail')}
-          action={{ label: t('common.edit'), onPress: () => navigation.navigate('Company') }}
-        />
-      )}
+      <IncompleteCompanyNotice onEdit={() => navigation.navigate('Company')} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -5,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { IncompleteCompanyNotice } from '@/components/account/IncompleteCompanyNotice';
 import { ActionButton } from '@/components/common/ActionButton';
 import { IconText } from '@/components/common/IconText';
 import { InlineError } from '@/components/common/InlineError';
@@ -31,6 +33,7 @@ interface SendOfferSheetProps {
 export function SendOfferSheet({ visible, onClose, request, candidate }: SendOfferSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatWon, formatTonnage } = useFormatters();
+  const navigation = useNavigation();
   const { showSnackbar } = useOverlay();
   const form = useForm({
     defaultValues: { dailyRate: formatWonInput(String(request.offeredRate)), areLabelsConfirmed: false },
@@ -45,6 +48,11 @@ export function SendOfferSheet({ visible, onClose, request, candidate }: SendOff
     onClose();
     showSnackbar({ message: t('requests.send.sent'), variant: 'success' });
   });
+
+  function openCompanyForm(): void {
+    onClose();
+    navigation.navigate('Company');
+  }
 
   return (
     <ModalSheet
@@ -66,6 +74,7 @@ export function SendOfferSheet({ visible, onClose, request, candidate }: SendOff
         </View>
       }
     >
+      <IncompleteCompanyNotice onEdit={openCompanyForm} />
       {labels.length > 0 && (
         <View style={styles.group}>
           {labels.map((label) => (
