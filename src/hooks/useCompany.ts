@@ -17,7 +17,7 @@ export type CompanyOverview = Schema<'CompanyOverview'>;
 export type Member = Schema<'Member'>;
 export type Invitation = Schema<'Invitation'>;
 export type InvitationInput = RequestBody<'post', '/company/invitations'>;
-export type InvitationPreview = Schema<'InvitationPreview'>;
+type InvitationPreview = Schema<'InvitationPreview'>;
 
 export function useCompanyOverview(): UseQueryResult<CompanyOverview> {
   return useQuery({

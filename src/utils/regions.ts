@@ -1,8 +1,8 @@
 import { REGION_DATA } from '@/generated/regions';
 import type { Language } from '@/i18n/i18n';
 
-export type Province = (typeof REGION_DATA.provinces)[number];
-export type District = Province['districts'][number];
+type Province = (typeof REGION_DATA.provinces)[number];
+type District = Province['districts'][number];
 
 export const PROVINCES: Province[] = REGION_DATA.provinces;
 

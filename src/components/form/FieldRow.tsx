@@ -1,15 +1,19 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 
-/** Puts fields side by side at equal widths. */
+/** Above this, a date or a time range no longer fits half a row. */
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.15;
+
+/** Puts fields side by side at equal widths, or one below the other when the text is enlarged. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.column : styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((field) => (
-          <View key={field.key} style={styles.cell}>
+          <View key={field.key} style={!isStacked && styles.cell}>
             {field}
           </View>
         ))}
@@ -17,4 +21,8 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.sm }, cell: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { gap: spacing.md },
+  cell: { flex: 1 },
+});

@@ -118,7 +118,7 @@ export const fleet = {
     alsoInspection: 'It also shows the inspection',
     alsoRegistration: 'It is also the registration',
     bothHint: 'One upload is saved as both documents',
-    retake: 'Retake',
+    retake: 'Replace',
     delete: 'Delete document',
     deleteTitle: 'Delete this document?',
     deleteMessage: 'There are no offers until you upload it again. Sites of past dispatches keep their copy.',
@@ -144,7 +144,7 @@ export const fleet = {
   mask: {
     review: {
       title: 'Hide the ID number',
-      situation: 'We could not read this photo.',
+      situation: 'We could not read this file.',
       instruction: 'Drag a box over the last 6 digits.',
       submit: 'Hide number',
     },

@@ -1,6 +1,6 @@
 export type AccountParams = {
   SignIn: undefined;
-  SignUp: { invitationCode?: string } | undefined;
+  SignUp: { invitationCode?: string; identifier?: string } | undefined;
   ResetPassword: undefined;
   JoinCompany: { code?: string } | undefined;
   EditName: undefined;

@@ -74,7 +74,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             <ActionButton
               variant="secondary"
               label={t('account.signIn.createAccount')}
-              onPress={() => navigation.navigate('SignUp')}
+              onPress={() => navigation.navigate('SignUp', { identifier: form.getValues('identifier') })}
             />
             <ActionButton
               variant="text"

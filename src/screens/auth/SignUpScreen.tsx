@@ -35,7 +35,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
   const form = useForm<SignUpValues>({
     defaultValues: {
       displayName: '',
-      identifier: '',
+      identifier: route.params?.identifier ?? '',
       password: '',
       roles: [],
       company: { name: '', bizRegNo: '' },

@@ -83,6 +83,7 @@ export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactEle
             name="hasConsent"
             label={t(isSelf ? 'fleet.operator.ownConsent' : 'fleet.operator.consent')}
             description={t('fleet.operator.consentHint')}
+            required
           />
         </>
       )}
