@@ -113,6 +113,7 @@ captureScene('report-waiting-on-home', {
     const { page, t } = context;
     await queueReportOffline(context);
     await page.getByRole('button', { name: t('common.back') }).click();
+    await expect(page.getByText(t('reports.queuedOffline'))).toBeHidden();
     await page.getByText(t('reports.queueTitle')).scrollIntoViewIfNeeded();
   },
 });

@@ -5,7 +5,7 @@ import type { Task } from '@/services/taskService';
 import { formatDate, formatTime } from './dates';
 import { formatTonnage } from './numbers';
 
-export interface TaskDescription {
+interface TaskDescription {
   title: string;
   subtitle: string;
   /** The deep link to the screen that resolves the task. */

@@ -3,7 +3,7 @@ export const reports = {
   dayOfHire: 'Day {{dayNumber}} of {{dayCount}}',
   date: 'Date',
   dateHint: 'A night shift belongs to the day it starts.',
-  dayType: 'Day',
+  dayType: 'Day type',
   dayTypes: { full: 'Full day', half: 'Half day', notWorked: 'Not worked' },
   hours: 'Hours worked',
   overtime: 'Overtime',

@@ -10,17 +10,19 @@ import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { useSaveFile, useShareFile, type RemoteFile } from '@/hooks/useFiles';
+import { useFormatters } from '@/hooks/useFormatters';
 import type { Statement } from '@/services/statementService';
 
 export function StatementFiles({ statement }: { statement: Statement }): ReactElement {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const saveFile = useSaveFile();
   const shareFile = useShareFile();
   const { siteId, supplierId, month, siteName } = statement;
   const basePath = `/statements/${siteId}/${supplierId}/${month}`;
   const title = t('billing.documentTitle');
-  const subtitle = `${month} ${siteName}`;
+  const subtitle = `${formatDate(month, 'month')} ${siteName}`;
   const spreadsheet: RemoteFile = { path: `${basePath}/xlsx`, title: `${title} ${subtitle}`, format: 'xlsx' };
 
   return (

@@ -3,7 +3,7 @@ import type { Schema } from '@/services/apiTypes';
 type StatementSummary = Schema<'StatementSummary'>;
 
 /** The name by which statements are grouped. */
-export type GroupField = 'siteName' | 'supplierName' | 'customerName';
+type GroupField = 'siteName' | 'supplierName' | 'customerName';
 
 export interface StatementGroup {
   name: string;

@@ -83,3 +83,15 @@ test('a confirmed report cannot be submitted again', async () => {
 
   expect(screen.getByRole('button', { name: /^Submit report/ })).toBeDisabled();
 });
+
+test('leaving still asks about typed text after a refetch has changed the form', async () => {
+  const api = await renderForm([], '2027-06-14');
+  enterDescription('Trenching');
+  api.setStub(`GET ${REPORTS_PATH}`, { items: [createReport('2027-06-14', { hours: 6 })] });
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByRole('button', { name: 'Submit report · 6 h' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
