@@ -44,8 +44,8 @@ export async function listUnpaidStatements(
     .limit(limit + 1);
   if (cursor) {
     const sortKey = decodeCursor(unpaidCursorSchema, cursor);
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('month', 'siteId', 'supplierId'), '>', tuple(...sortKey)),
+    query = query.where((builder) =>
+      builder(builder.refTuple('month', 'siteId', 'supplierId'), '>', builder.tuple(...sortKey)),
     );
   }
   const keyPage = createPage(await query.execute(), limit, (key) => [key.month, key.siteId, key.supplierId]);

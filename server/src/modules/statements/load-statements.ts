@@ -40,8 +40,9 @@ export async function loadStatements(
     .innerJoin('sites', 'sites.id', 'dispatches.siteId')
     .select(['siteId', 'supplierId', reportMonth.as('month'), 'sites.name as siteName', 'endDate as hireEndDate'])
     .select(['dispatchId', 'date', 'dayType', 'hours', 'overtime', 'billsTransport', 'workReports.status'])
-    .select(({ selectFrom }) =>
-      selectFrom('statementBalances as balances')
+    .select((builder) =>
+      builder
+        .selectFrom('statementBalances as balances')
         .select('paidAmount')
         .whereRef('balances.siteId', '=', 'dispatches.siteId')
         .whereRef('balances.supplierId', '=', 'dispatches.supplierId')

@@ -17,8 +17,9 @@ async function selectReports(
     .leftJoin('files', 'files.key', 'workReports.photoKey')
     .selectAll('workReports')
     .select(['files.maskStatus', 'files.contentDeletedAt'])
-    .select(({ selectFrom }) =>
-      selectFrom('generatedDocs')
+    .select((builder) =>
+      builder
+        .selectFrom('generatedDocs')
         .select('id')
         .whereRef('workReportId', '=', 'workReports.id')
         .orderBy('version', 'desc')
