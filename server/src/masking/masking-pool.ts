@@ -15,6 +15,8 @@ export interface MaskingPoolOptions {
   maxQueueLength: number;
   /** Counted from the call, waiting included. Pages not scanned by then make the upload `needsReview`. */
   scanTimeoutMs?: number;
+  /** Lowers the threads' scheduling priority, so that requests are served first when the cores are busy. */
+  niceIncrement?: number;
 }
 
 export interface Upload {
@@ -82,6 +84,7 @@ export function createMaskingPool({
   threadCount,
   maxQueueLength,
   scanTimeoutMs = DEFAULT_SCAN_TIMEOUT_MS,
+  niceIncrement = 0,
 }: MaskingPoolOptions): MaskingPool {
   // ONNX Runtime reads this from the process's environment when a thread loads it.
   process.env.ORT_DISABLE_TELEMETRY = '1';
@@ -90,6 +93,7 @@ export function createMaskingPool({
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: Infinity,
+    niceIncrement,
   });
   let activeUploadCount = 0;
 
