@@ -7,6 +7,8 @@ export const DEVELOPMENT_ENVIRONMENT = {
   TOKEN_SECRET: 'development-only-token-secret-0123456789',
   MASTER_KEYS: `1:${Buffer.alloc(32, 'development-only').toString('base64')}`,
   MAIL_FROM: '장비로 <no-reply@jangbiro.example>',
+  // Beside bundlers and browsers, a thread with a lower priority would miss the scan's deadline.
+  THREAD_NICE_INCREMENT: '0',
 };
 
 type ServerEnvironment = Record<

@@ -27,6 +27,7 @@ export interface AppContext {
 export async function createContext(config: Config, clock: Clock, logger: Logger): Promise<AppContext> {
   await Promise.all([checkPdfFonts(), verifyOcrData(), mkdir(config.FILE_DIRECTORY, { recursive: true, mode: 0o700 })]);
   const connectionPool = createConnectionPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger);
+  const niceIncrement = config.THREAD_NICE_INCREMENT;
   return {
     config,
     clock,
@@ -35,8 +36,12 @@ export async function createContext(config: Config, clock: Clock, logger: Logger
     db: createDatabase(connectionPool),
     fileStore: createFileStore(config.FILE_DIRECTORY, config.MASTER_KEYS),
     mailer: createMailer(config),
-    maskingPool: createMaskingPool({ threadCount: config.OCR_THREAD_COUNT, maxQueueLength: config.OCR_QUEUE_LENGTH }),
-    pdfPool: createPdfPool({ threadCount: config.PDF_THREAD_COUNT }),
+    maskingPool: createMaskingPool({
+      threadCount: config.OCR_THREAD_COUNT,
+      maxQueueLength: config.OCR_QUEUE_LENGTH,
+      niceIncrement,
+    }),
+    pdfPool: createPdfPool({ threadCount: config.PDF_THREAD_COUNT, niceIncrement }),
   };
 }
 
