@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
 import { ApiError } from '../../http/api-error.js';
@@ -19,6 +20,10 @@ import { requireOpenOffer } from './close-offer.js';
 import { getIncomingOfferRow, type IncomingOfferRow } from './incoming-offers.js';
 import { enqueueOfferMail } from './mail.js';
 import type { Acceptance, AcceptanceInput } from './schemas.js';
+
+/** An acceptance holds a connection for dozens of statements, so an unlimited burst would take the whole pool. */
+const MAX_CONCURRENT_ACCEPTANCES = 2;
+const limitAcceptances = pLimit(MAX_CONCURRENT_ACCEPTANCES);
 
 /**
  * The users' lock makes a supplier's acceptances run one at a time, which covers every offer that can clash, and holds
@@ -113,8 +118,10 @@ export async function acceptOffer(
   offerId: string,
   input: AcceptanceInput,
 ): Promise<Acceptance> {
-  const dispatchId = await runInTransaction(context.db, (transaction) =>
-    recordAcceptance({ ...context, db: transaction }, user, offerId, input),
+  const dispatchId = await limitAcceptances(() =>
+    runInTransaction(context.db, (transaction) =>
+      recordAcceptance({ ...context, db: transaction }, user, offerId, input),
+    ),
   );
   await renderPendingDocuments(context, dispatchId);
   return { dispatchId };
