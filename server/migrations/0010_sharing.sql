@@ -27,6 +27,8 @@ create table qual_doc_downloads (
   dispatch_id uuid not null references dispatches,
   -- Who downloaded, or who sent the link when share_log_id is set.
   user_id uuid not null references users,
+  -- Copied from the account, whose name is erased when it is deleted.
+  user_name text not null default '',
   share_log_id uuid references share_logs,
   qual_doc_ids uuid[] not null,
   downloaded_at timestamptz(3) not null

@@ -3,6 +3,10 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
 
+interface RequestTiming {
+  responseTime: number;
+}
+
 function createRequestId(_request: Request, response: Response): string {
   const requestId = randomUUID();
   response.set('X-Request-Id', requestId);
@@ -10,8 +14,9 @@ function createRequestId(_request: Request, response: Response): string {
 }
 
 /** Logs the operation id instead of the URL and headers, which contain link tokens and access tokens. */
-function describeRequest(_request: Request, response: Response): object {
-  return { operationId: response.locals.operationId, status: response.statusCode };
+function describeRequest(response: Response, { responseTime }: RequestTiming): object {
+  const operationId: unknown = response.locals.operationId;
+  return { operationId, status: response.statusCode, responseTime };
 }
 
 export function createRequestLogger(logger: Logger): RequestHandler {
@@ -20,7 +25,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
     genReqId: createRequestId,
     quietReqLogger: true,
     quietResLogger: true,
-    customSuccessObject: describeRequest,
-    customErrorObject: describeRequest,
+    customSuccessObject: (_request, response, defaults: RequestTiming) => describeRequest(response, defaults),
+    customErrorObject: (_request, response, _error, defaults: RequestTiming) => describeRequest(response, defaults),
   });
 }

@@ -62,6 +62,6 @@ test("each log line of a request, its handler's included, has the id that the re
   const reqId = headers['x-request-id'];
   expect(server.logLines.map((line) => JSON.parse(line))).toMatchObject([
     { reqId, error: { cause: { message: 'Renderer is down' } } },
-    { reqId, operationId: 'acceptOffer', status: 200 },
+    { reqId, operationId: 'acceptOffer', status: 200, responseTime: expect.any(Number) },
   ]);
 });

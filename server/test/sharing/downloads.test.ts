@@ -194,6 +194,16 @@ describe('download records', () => {
     await server.requestAs(requester).get(`${path}/downloads`).expect(403);
   });
 
+  test("survive the deletion of the downloader's account", async () => {
+    const { requester, getBundle, updateDispatch, listDownloads } = await createSharedDispatch(server);
+    await getBundle(requester).expect(200);
+    await updateDispatch({ status: 'completed' });
+
+    await server.requestAs(requester).delete('/account').send({ password: requester.password }).expect(204);
+
+    expect(await listDownloads()).toMatchObject([{ userName: requester.displayName }]);
+  });
+
   test('cannot be deleted', async () => {
     const { requester, getBundle } = await createSharedDispatch(server);
     await getBundle(requester).expect(200);

@@ -8,9 +8,10 @@ export async function recordDownload(
   { db, clock }: AppContext,
   download: { dispatchId: string; userId: string; shareLogId: string | null; qualDocIds: string[] },
 ): Promise<void> {
+  const userName = db.selectFrom('users').select('displayName').where('id', '=', download.userId);
   await db
     .insertInto('qualDocDownloads')
-    .values({ ...download, downloadedAt: clock.getNow() })
+    .values({ ...download, userName, downloadedAt: clock.getNow() })
     .execute();
 }
 
@@ -25,9 +26,8 @@ export async function listDownloads(
 
   const query = context.db
     .selectFrom('qualDocDownloads as downloads')
-    .innerJoin('users', 'users.id', 'downloads.userId')
     .leftJoin('shareLogs', 'shareLogs.id', 'downloads.shareLogId')
-    .select(['downloads.id', 'users.displayName as userName', 'shareLogs.recipient as linkRecipient', 'downloadedAt'])
+    .select(['downloads.id', 'userName', 'shareLogs.recipient as linkRecipient', 'downloadedAt'])
     .select(({ fn }) => fn<number>('cardinality', ['qualDocIds']).as('docCount'))
     .where('downloads.dispatchId', '=', dispatchId);
   return readPage(query, pageQuery, { table: 'downloads', timestampColumn: 'downloadedAt', direction: 'desc' });
