@@ -107,7 +107,7 @@ test('acceptance check 3: insurance dated yesterday makes the unit expired and u
   await getButton(page, /^Insurance/).click();
   await getButton(page, 'Renew').click();
   await uploadFromCamera(page);
-  await expect(getButton(page, 'Retake')).toBeVisible(OCR_WAIT);
+  await expect(getButton(page, 'Replace')).toBeVisible(OCR_WAIT);
   await pickDateTime(getButton(page, 'Expiry date'), await getServerDate(-1));
   await getButton(page, 'Save').click();
 

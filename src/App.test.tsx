@@ -1,9 +1,10 @@
 import { createAccount } from '@dev/jest/createAccount';
+import { createOfferTask, createTaskList } from '@dev/jest/createTasks';
 import { createTestAdapters, type TestAdapters } from '@dev/jest/createTestAdapters';
 import '@dev/jest/setUpRendering';
 import { startTestServices } from '@dev/jest/startTestServices';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
-import { renderAsync, screen } from '@testing-library/react-native';
+import { renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { App } from './App';
 import type { Role } from './stores/useAuthStore';
 
@@ -43,4 +44,16 @@ test('returns to Sign in, with the reason, when the server has ended the session
   await renderApp(await startTestServices());
 
   expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
+});
+
+test('refetches stale data when the user returns to a tab', async () => {
+  const api = stubApi({ 'GET /account': createAccount(), 'GET /tasks': createTaskList() });
+  await renderApp(await startTestServices());
+  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  api.setStub('GET /tasks', createTaskList([createOfferTask()]));
+  jest.setSystemTime(Date.now() + 30_000);
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+
+  expect(await screen.findByText('Answer offer: Crane 50 t')).toBeOnTheScreen();
 });

@@ -37,11 +37,6 @@ export async function enableDeviceSetting(page: Page, setting: DeviceSetting): P
   await page.evaluate((key) => localStorage.setItem(key, 'true'), getDeviceSettingKey(setting));
 }
 
-/** Refetches what is on screen, for example after the test has changed data through the API. */
-export async function refreshData(page: Page): Promise<void> {
-  await page.evaluate(() => window.previewControls.refreshData());
-}
-
 /** Presses `field` and confirms `value` (YYYY-MM-DD or HH:mm) in the system picker. */
 export async function pickDateTime(field: Locator, value: string): Promise<void> {
   await field.click();

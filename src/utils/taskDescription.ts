@@ -3,6 +3,7 @@ import { getLanguage } from '@/i18n/i18n';
 import { DEEP_LINK_PREFIX } from '@/navigation/deepLinks';
 import type { Task } from '@/services/taskService';
 import { formatDate, formatTime } from './dates';
+import { formatPlateNo } from './fleet';
 import { formatTonnage } from './numbers';
 
 interface TaskDescription {
@@ -70,7 +71,10 @@ function describeQualDocTask(task: QualDocTask, t: TFunction): TaskDescription {
   const collection = task.subjectType === 'equipment' ? 'equipment' : 'operators';
   return {
     title: t(`tasks.titles.${task.type}`, { document: t(`common.qualDocTypes.${task.docType}`) }),
-    subtitle: 'daysLeft' in task ? `${formatDaysLeft(task.daysLeft, t)} · ${task.subjectName}` : task.subjectName,
+    subtitle:
+      'daysLeft' in task
+        ? `${formatDaysLeft(task.daysLeft, t)} · ${formatPlateNo(task.subjectName)}`
+        : formatPlateNo(task.subjectName),
     url: `${DEEP_LINK_PREFIX}my/${collection}/${task.subjectId}`,
   };
 }

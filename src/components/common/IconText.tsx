@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, iconSizes, spacing, typography, type ColorName, type TextVariant } from '@/constants/theme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 
 interface IconTextProps {
   icon: LucideIcon;
@@ -23,9 +23,10 @@ export function IconText({
   numberOfLines,
   style,
 }: IconTextProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
     <View style={[styles.row, style]}>
-      <View style={[styles.icon, { height: typography[variant].lineHeight }]}>
+      <View style={[styles.icon, { height: typography[variant].lineHeight * fontScale }]}>
         <Icon size={iconSizes.small} color={colors[iconColor]} />
       </View>
       <AppText variant={variant} color={color} numberOfLines={numberOfLines} style={styles.text}>

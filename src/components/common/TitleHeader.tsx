@@ -16,7 +16,7 @@ export function TitleHeader({ title, subtitle, trailing }: TitleHeaderProps): Re
   return (
     <View style={[styles.header, { paddingTop: top + spacing.sm }]}>
       <View style={styles.row}>
-        <AppText role="heading" variant="display" style={styles.title}>
+        <AppText role="heading" variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
           {title}
         </AppText>
         {trailing}

@@ -7,11 +7,17 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayProvider } from '@/components/overlay/OverlayProvider';
 import { colors } from '@/constants/theme';
 import { navigationRef } from '@/navigation/navigationRef';
+import { queryClient } from '@/services/queryClient';
 
 const NAVIGATION_THEME: Theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.background, text: colors.text },
 };
+
+/** Tabs and covered screens stay mounted, so returning to one would otherwise show its old data. */
+function refetchStaleQueries(): void {
+  void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+}
 
 interface InterfaceProvidersProps {
   children: ReactNode;
@@ -23,7 +29,12 @@ export function InterfaceProviders({ children, initialState }: InterfaceProvider
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME} initialState={initialState}>
+          <NavigationContainer
+            ref={navigationRef}
+            theme={NAVIGATION_THEME}
+            initialState={initialState}
+            onStateChange={refetchStaleQueries}
+          >
             <OverlayProvider>{children}</OverlayProvider>
           </NavigationContainer>
         </KeyboardProvider>

@@ -118,7 +118,7 @@ export const fleet = {
     alsoInspection: 'It also shows the inspection',
     alsoRegistration: 'It is also the registration',
     bothHint: 'One upload is saved as both documents',
-    retake: 'Replace',
+    replace: 'Replace',
     delete: 'Delete document',
     deleteTitle: 'Delete this document?',
     deleteMessage: 'There are no offers until you upload it again. Sites of past dispatches keep their copy.',

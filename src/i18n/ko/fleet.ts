@@ -113,7 +113,7 @@ export const fleet: Translation<typeof english> = {
     alsoInspection: '검사 유효기간도 적혀 있어요',
     alsoRegistration: '등록증을 겸하는 서류예요',
     bothHint: '등록증과 검사증으로 함께 저장해요',
-    retake: '다시 올리기',
+    replace: '다시 올리기',
     delete: '서류 삭제',
     deleteTitle: '이 서류를 삭제할까요?',
     deleteMessage: '다시 올릴 때까지 제안을 받을 수 없어요. 지난 배차 현장에 전달된 서류는 남아요.',

@@ -28,8 +28,8 @@ export function EquipmentFacts({ unit, showRate }: EquipmentFactsProps): ReactEl
   return (
     <View style={styles.sheet}>
       <View style={styles.identity}>
-        <View style={styles.row}>
-          <AppText role="heading" variant="display" style={styles.grow}>
+        <View style={[styles.row, styles.titleRow]}>
+          <AppText role="heading" variant="display">
             {formatEquipment(unit.kind, unit.tonnage)}
           </AppText>
           <VerificationBadge verification={unit.verification} />
@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
   },
   identity: { gap: spacing.xs, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
   grow: { flex: 1 },
 });

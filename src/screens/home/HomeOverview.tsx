@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { kindImages } from '@/assets/images';
+import { IncompleteCompanyNotice } from '@/components/account/IncompleteCompanyNotice';
 import { CountCard } from '@/components/common/CountCard';
 import { KIND_ROWS, type EquipmentKind } from '@/constants/equipment';
 import { spacing } from '@/constants/theme';
@@ -17,6 +19,7 @@ import { TaskSection } from './TaskSection';
 /** Everything above the list. Its counts are nationwide and ignore the list's filters. */
 export function HomeOverview({ onSelectKind }: { onSelectKind: (kind: EquipmentKind) => void }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const counts = useEquipmentCounts({}).data;
   const isSupplier = useCurrentUser().roles.includes('supplier');
   return (
@@ -25,6 +28,7 @@ export function HomeOverview({ onSelectKind }: { onSelectKind: (kind: EquipmentK
       <View style={styles.sections}>
         {isSupplier && <SetupCard />}
         <TaskSection />
+        <IncompleteCompanyNotice onEdit={() => navigation.navigate('Company')} />
         <QueuedReportsSection />
         <ShortcutGrid />
         <View style={styles.kindGrid}>

@@ -63,7 +63,7 @@ export function QualDocReview(props: QualDocReviewProps): ReactElement {
         file={file}
         subtitle={`${documentName} · ${getSubjectName(subject)}`}
         initialPageIndex={editedPageIndex}
-        onRetake={onReplace}
+        onReplace={onReplace}
         onClose={() => setEditedPageIndex(null)}
       />
     );
@@ -95,7 +95,7 @@ export function QualDocReview(props: QualDocReviewProps): ReactElement {
       <MaskedPreview
         file={file}
         documentName={documentName}
-        replaceLabel={t(savedDocument ? 'fleet.remedies.expired' : 'fleet.document.retake')}
+        replaceLabel={t(savedDocument ? 'fleet.remedies.expired' : 'fleet.document.replace')}
         onEdit={setEditedPageIndex}
         onReplace={onReplace}
       />

@@ -1,6 +1,6 @@
-import Camera from 'lucide-react-native/icons/camera';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ScanText from 'lucide-react-native/icons/scan-text';
+import Upload from 'lucide-react-native/icons/upload';
 import { useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +23,7 @@ interface MaskEditorProps {
   file: UploadedFile;
   subtitle: string;
   initialPageIndex: number;
-  onRetake?: () => void;
+  onReplace?: () => void;
   /** Called on leaving, whether or not the file was changed. */
   onClose: () => void;
 }
@@ -34,7 +34,7 @@ function getPage({ pages, fileKey }: UploadedFile, pageIndex: number): FilePage 
   return page;
 }
 
-export function MaskEditor({ file, subtitle, initialPageIndex, onRetake, onClose }: MaskEditorProps): ReactElement {
+export function MaskEditor({ file, subtitle, initialPageIndex, onReplace, onClose }: MaskEditorProps): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useOverlay();
   const [state, dispatch] = useReducer(
@@ -96,8 +96,8 @@ export function MaskEditor({ file, subtitle, initialPageIndex, onRetake, onClose
         onBack={() => void closeEditor()}
         trailing={
           task === 'review' &&
-          onRetake && (
-            <IconButton icon={Camera} color="onInverse" label={t('fleet.document.retake')} onPress={onRetake} />
+          onReplace && (
+            <IconButton icon={Upload} color="onInverse" label={t('fleet.document.replace')} onPress={onReplace} />
           )
         }
       />
