@@ -1,4 +1,4 @@
-import type { Adapters } from '@/adapters/types';
+import type { Adapters } from '@/adapters/registry';
 import { FakeBackgroundFetch } from '../standIns/FakeBackgroundFetch';
 import { FakeConnectivity } from '../standIns/FakeConnectivity';
 import { FakeKeychain } from '../standIns/FakeKeychain';

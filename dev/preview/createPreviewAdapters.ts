@@ -1,5 +1,5 @@
+import type { Adapters } from '@/adapters/registry';
 import type { StorageAdapter } from '@/adapters/storage/types';
-import type { Adapters } from '@/adapters/types';
 import { FakeBackgroundFetch } from '../standIns/FakeBackgroundFetch';
 import { FakeCamera } from '../standIns/FakeCamera';
 import { FakeConnectivity } from '../standIns/FakeConnectivity';

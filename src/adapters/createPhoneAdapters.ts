@@ -11,9 +11,9 @@ import { createPhoneNotifications } from './notifications/phoneNotifications';
 import { PhonePdfView } from './pdf/PhonePdfView';
 import { phoneDocumentPicker } from './pickers/phoneDocumentPicker';
 import { phoneImagePicker } from './pickers/phoneImagePicker';
+import type { Adapters } from './registry';
 import { phoneShare } from './share/phoneShare';
 import { phoneStorage } from './storage/phoneStorage';
-import type { Adapters } from './types';
 import { phoneUpload } from './upload/phoneUpload';
 
 interface BuildSettings {

@@ -83,7 +83,7 @@ test('an expiry reminder is scheduled for its time', async () => {
   await updateAlerts(USER_ID, createTaskList([], [REMINDER]));
 
   expect(notifications.scheduled).toMatchObject([
-    { title: 'Renew: Insurance', body: '7 days left · 경기02가6817', triggerAt: new Date(REMINDER.remindAt) },
+    { title: 'Renew: Insurance', body: '7 days left · 경기02가 6817', triggerAt: new Date(REMINDER.remindAt) },
   ]);
 });
 

@@ -1,7 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { registerAdapters } from '@/adapters/registry';
-import type { Adapters } from '@/adapters/types';
+import { registerAdapters, type Adapters } from '@/adapters/registry';
 import { restoreLanguage } from '@/stores/useLanguageStore';
 import { httpClient } from './httpClient';
 import { restoreSession } from './session';

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
-import type { CatalogFilter } from '@/services/catalogService';
+import type { RequestQuery } from '@/services/apiTypes';
+
+type CatalogFilter = RequestQuery<'/equipment/counts'>;
 
 /** The kind, tonnage and dates that Home and the region map share. */
 export const useFilterStore = create<{ filter: CatalogFilter }>(() => ({ filter: {} }));

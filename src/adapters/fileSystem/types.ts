@@ -1,6 +1,6 @@
 import type { LocalFile } from '../types';
 
-export interface FileContent {
+interface FileContent {
   name: string;
   mimeType: string;
   bytes: ArrayBuffer;
