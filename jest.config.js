@@ -30,7 +30,10 @@ const sharedConfig = {
       { jsc: { parser: { syntax: 'ecmascript', jsx: true }, transform: { react: { runtime: 'automatic' } } } },
     ],
   },
-  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`, 'node_modules/.*/lib/commonjs/'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+    'node_modules/.*/lib/commonjs/.*\\.js$',
+  ],
 };
 
 module.exports = {

@@ -16,7 +16,12 @@ test.each([
   ['writeReports', 'WorkReportForm', REPORTS, { dispatchId: ROW_ID, date: '2027-06-07' }],
   ['correctReports', 'WorkReportForm', REPORTS, { dispatchId: ROW_ID, date: '2027-06-07' }],
   ['confirmReports', 'DispatchDetail', REPORTS, { dispatchId: ROW_ID, tab: 'reports' }],
-  ['fileGuarantee', 'DispatchDetail', { ...DISPATCH, daysLeft: 3 }, { dispatchId: ROW_ID, tab: 'overview' }],
+  [
+    'fileGuarantee',
+    'DispatchDetail',
+    { ...DISPATCH, daysLeft: 3 },
+    { dispatchId: ROW_ID, tab: 'overview', isGuaranteeFirst: true },
+  ],
   ['renewQualDoc', 'OwnEquipment', { ...QUAL_DOC, daysLeft: 3 }, { equipmentId: ROW_ID }],
   ['reviewQualDoc', 'OwnOperator', { ...QUAL_DOC, subjectType: 'operator' }, { operatorId: ROW_ID }],
 ])('the link of a %s task opens %s', (type, name, task, params) => {
