@@ -26,6 +26,11 @@ function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+async function selectDayType(page: Page, name: string): Promise<void> {
+  await getButton(page, /^Day type/).click();
+  await page.getByRole('radio', { name }).click();
+}
+
 async function submitForm(page: Page, label: RegExp, text: string): Promise<void> {
   await page.getByLabel(label).fill(text);
   const submission = page.waitForResponse(
@@ -58,8 +63,7 @@ test('month end: a ten-day job gives two correct statements and an evidence bund
     await getButton(page, 'Increase Overtime').click({ clickCount: 2, delay: 50 });
     await submitForm(page, /^Work done/, 'Topsoil');
     await openScreen(page, 'WorkReportForm', { dispatchId, date: getDay(1) });
-    await page.getByRole('button', { name: /^Day/ }).click();
-    await page.getByRole('radio', { name: 'Not worked' }).click();
+    await selectDayType(page, 'Not worked');
     await submitForm(page, /^Reason/, 'Heavy rain');
     await postFullDay(hire, getDay(2));
   });
@@ -86,7 +90,7 @@ test('month end: a ten-day job gives two correct statements and an evidence bund
     await signIn(page, supplier);
     await openScreen(page, 'WorkReportForm', { dispatchId, date: getDay(2) });
     await expect(page.getByText('Morning only')).toBeVisible();
-    await getButton(page, 'Half day').click();
+    await selectDayType(page, 'Half day');
     await submitForm(page, /^Work done/, 'Morning backfill');
 
     await openScreen(page, 'DispatchDetail', { dispatchId });

@@ -31,8 +31,8 @@ export function useApprovals(approval: ApprovalFilter): PagedQuery<ApprovalReque
   });
 }
 
-export function useRequestApproval(options: ActionOptions<void, string>): Action<string> {
-  return useAction(requestApproval, options);
+export function useRequestApproval(): Action<string> {
+  return useAction(requestApproval);
 }
 
 export function useApproveDocument(): Action<ReviewedDocument> {

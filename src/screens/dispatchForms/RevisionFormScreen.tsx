@@ -61,7 +61,12 @@ function RevisionForm({
         </ActionFooter>
       }
     >
-      <NoticeRow tone="neutral" icon={Info} text={t('dispatches.revision.explanation')} />
+      <NoticeRow
+        tone="neutral"
+        icon={Info}
+        text={t('dispatches.revision.explanation')}
+        detail={kind === 'terms' ? t('dispatches.revision.includesDetails') : undefined}
+      />
       <FormProvider {...form}>{children}</FormProvider>
       <TextField control={form.control} name="reason" label={t('common.reason')} multiline optional />
     </FormBody>

@@ -66,7 +66,7 @@ describe('a pending revision', () => {
   test('shows only the part of the site that changed', async () => {
     const terms = { ...TERMS, site: { ...TERMS.site, address: '50 Dongtan Mullyu-ro' } };
     await renderDetail({ latestProposal: buildRevision({ terms, changedFields: ['site'] }) });
-    expect(screen.getByLabelText('Site: from 48 Dongtan Mullyu-ro to 50 Dongtan Mullyu-ro')).toBeVisible();
+    expect(screen.getByLabelText('Site details: from 48 Dongtan Mullyu-ro to 50 Dongtan Mullyu-ro')).toBeVisible();
   });
 
   test('is signed only after a confirmation', async () => {

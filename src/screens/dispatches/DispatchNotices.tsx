@@ -7,8 +7,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoticeRow } from '@/components/common/NoticeRow';
+import { OPERATOR_DOC_TYPES } from '@/constants/qualDocs';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Dispatch } from '@/services/dispatchService';
+import type { QualDocType } from '@/services/qualDocService';
 
 function EndingNotice({ dispatch }: { dispatch: Dispatch }): ReactElement | null {
   const { t } = useTranslation();
@@ -41,7 +43,15 @@ function EndingNotice({ dispatch }: { dispatch: Dispatch }): ReactElement | null
 export function DispatchNotices({ dispatch }: { dispatch: Dispatch }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { latestProposal, expiringQualDocs } = dispatch;
+  const navigation = useNavigation();
+  const { latestProposal, expiringQualDocs, equipmentId, operatorId } = dispatch;
+  const isSupplier = dispatch.sides.includes('supplier');
+  const expiryDetail = t(isSupplier ? 'dispatches.overview.ownQualDocDetail' : 'dispatches.overview.qualDocDetail');
+
+  function openSubject(docType: QualDocType): void {
+    if (OPERATOR_DOC_TYPES.some((type) => type === docType)) navigation.navigate('OwnOperator', { operatorId });
+    else navigation.navigate('OwnEquipment', { equipmentId });
+  }
   return (
     <>
       <EndingNotice dispatch={dispatch} />
@@ -54,7 +64,10 @@ export function DispatchNotices({ dispatch }: { dispatch: Dispatch }): ReactElem
             name: t(`common.qualDocTypes.${docType}`),
             date: formatDate(expiresOn),
           })}
-          detail={index === expiringQualDocs.length - 1 ? t('dispatches.overview.qualDocDetail') : undefined}
+          detail={index === expiringQualDocs.length - 1 ? expiryDetail : undefined}
+          action={
+            isSupplier ? { label: t('dispatches.overview.renew'), onPress: () => openSubject(docType) } : undefined
+          }
         />
       ))}
       {(latestProposal?.status === 'declined' || latestProposal?.status === 'lapsed') && (

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { NoticeRow } from '@/components/common/NoticeRow';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { describeMissingDetails } from '@/components/dispatch/describeMissingDetails';
 import { useDispatchRefresh, useDocumentRetry } from '@/hooks/useDispatches';
 import { QualDocsSection } from '@/screens/sharing/QualDocsSection';
 import { SharingFooter } from '@/screens/sharing/SharingFooter';
@@ -36,9 +37,8 @@ export function DocumentsTab({ dispatch }: { dispatch: Dispatch }): ReactElement
   const refreshDispatch = useDispatchRefresh(dispatch.id);
   const jobDocuments = dispatch.documents.filter(({ docType }) => docType !== 'workReport');
   const reportDocuments = dispatch.documents.filter(({ docType }) => docType === 'workReport').reverse();
-  const needsDetails =
-    dispatch.allowedActions.includes('editWorkDetails') &&
-    dispatch.requiredDetails.some((field) => !dispatch.workDetails[field]?.length);
+  const missingDetails = dispatch.requiredDetails.filter((field) => !dispatch.workDetails[field]?.length);
+  const needsDetails = dispatch.allowedActions.includes('editWorkDetails') && missingDetails.length > 0;
 
   return (
     <>
@@ -54,6 +54,7 @@ export function DocumentsTab({ dispatch }: { dispatch: Dispatch }): ReactElement
             tone="warning"
             icon={ClipboardList}
             text={t('dispatches.viewer.needsDetails')}
+            detail={describeMissingDetails(missingDetails, t)}
             action={{
               label: t('common.add'),
               onPress: () => navigation.navigate('WorkDetailsForm', { dispatchId: dispatch.id }),

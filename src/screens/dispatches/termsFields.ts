@@ -58,10 +58,10 @@ function describeFields(
       label: t('dispatches.overview.operator'),
       values: [operator.name, operator.phone && formatPhoneNumber(operator.phone)],
     },
-    lessor: { label: t('common.roles.supplier'), values: listPartyValues(lessor) },
-    lessee: { label: t('common.roles.requester'), values: listPartyValues(lessee) },
+    lessor: { label: t('dispatches.revision.lessorDetails'), values: listPartyValues(lessor) },
+    lessee: { label: t('dispatches.revision.lesseeDetails'), values: listPartyValues(lessee) },
     site: {
-      label: t('dispatches.overview.site'),
+      label: t('dispatches.revision.siteDetails'),
       values: [
         site.name,
         site.address,

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { colors, radii, shadows, spacing } from '@/constants/theme';
-import type { RemoteFile } from '@/hooks/useFiles';
 import type { GeneratedDoc } from '@/services/documentService';
 import { DocumentButtons } from './DocumentButtons';
 import { useApprovalSummary } from './useApprovalSummary';
@@ -15,11 +14,11 @@ const MAX_SUMMARY_HEIGHT = 132;
 
 interface ApprovalBarProps {
   document: GeneratedDoc;
-  file: RemoteFile;
+  isFileDisplayed: boolean;
   onOpenVersion: (documentId: string) => void;
 }
 
-export function ApprovalBar({ document, file, onOpenVersion }: ApprovalBarProps): ReactElement {
+export function ApprovalBar({ document, isFileDisplayed, onOpenVersion }: ApprovalBarProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { tone, icon, title, detail } = useApprovalSummary(document);
   return (
@@ -34,7 +33,7 @@ export function ApprovalBar({ document, file, onOpenVersion }: ApprovalBarProps)
         </ScrollView>
         {document.versions.length > 1 && <VersionHistory document={document} onOpenVersion={onOpenVersion} />}
       </View>
-      <DocumentButtons document={document} file={file} onOpenVersion={onOpenVersion} />
+      <DocumentButtons document={document} isFileDisplayed={isFileDisplayed} onOpenVersion={onOpenVersion} />
     </View>
   );
 }

@@ -4,22 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { ReasonSheet } from '@/components/overlay/ReasonSheet';
 import { useApproveDocument, useRejectDocument } from '@/hooks/useDocuments';
-import { useFile, type RemoteFile } from '@/hooks/useFiles';
 import type { GeneratedDoc } from '@/services/documentService';
 
 interface DecisionButtonsProps {
   document: GeneratedDoc;
-  file: RemoteFile;
+  /** An approval records `sha256` as the file that the approver saw, so it waits for the pages. */
+  isFileDisplayed: boolean;
   sha256: string;
 }
 
-export function DecisionButtons({ document, file, sha256 }: DecisionButtonsProps): ReactElement {
+export function DecisionButtons({ document, isFileDisplayed, sha256 }: DecisionButtonsProps): ReactElement {
   const { t } = useTranslation();
   const [isRejecting, setIsRejecting] = useState(false);
   const approveAction = useApproveDocument();
   const { mutateAsync: rejectDocument } = useRejectDocument(document);
-  // The approval records this file as the one that the approver saw.
-  const { isSuccess: isFileLoaded } = useFile(file);
 
   return (
     <>
@@ -32,7 +30,7 @@ export function DecisionButtons({ document, file, sha256 }: DecisionButtonsProps
         primary={{
           label: t('dispatches.viewer.approve'),
           icon: Stamp,
-          disabled: !isFileLoaded,
+          disabled: !isFileDisplayed,
           loading: approveAction.isPending,
           onPress: () => approveAction.run({ id: document.id, version: document.version, sha256 }),
         }}

@@ -12,7 +12,6 @@ import { ButtonRow } from '@/components/common/ButtonRow';
 import { NoticeRow } from '@/components/common/NoticeRow';
 import { useOverlay } from '@/components/overlay/overlayContext';
 import { useReissueDocument, useRequestApproval } from '@/hooks/useDocuments';
-import type { RemoteFile } from '@/hooks/useFiles';
 import type { RootStackParams } from '@/navigation/types';
 import type { GeneratedDoc } from '@/services/documentService';
 import { DecisionButtons } from './DecisionButtons';
@@ -44,7 +43,7 @@ function DraftButtons({ document }: { document: GeneratedDoc }): ReactElement {
   const navigation = useNavigation<Navigation>();
   const { confirm } = useOverlay();
   const editButton = useEditButton(document);
-  const requestAction = useRequestApproval({ successMessage: t('dispatches.viewer.approvalRequested') });
+  const requestAction = useRequestApproval();
 
   async function offerApproverSetup(): Promise<void> {
     const isConfirmed = await confirm({
@@ -113,11 +112,14 @@ function ReadOnlyButton({ document, onOpenVersion }: DocumentProps): ReactElemen
   return <NoticeRow tone="neutral" icon={Lock} text={t('dispatches.viewer.readOnly')} />;
 }
 
-export function DocumentButtons({ file, ...props }: DocumentProps & { file: RemoteFile }): ReactElement {
+export function DocumentButtons({
+  isFileDisplayed,
+  ...props
+}: DocumentProps & { isFileDisplayed: boolean }): ReactElement {
   const { document } = props;
   const { allowedActions, sha256 } = document;
   if (allowedActions.includes('approve') && sha256)
-    return <DecisionButtons document={document} file={file} sha256={sha256} />;
+    return <DecisionButtons document={document} isFileDisplayed={isFileDisplayed} sha256={sha256} />;
   if (allowedActions.includes('requestApproval')) return <DraftButtons document={document} />;
   if (allowedActions.includes('reissue')) return <RejectedButtons {...props} />;
   return <ReadOnlyButton {...props} />;

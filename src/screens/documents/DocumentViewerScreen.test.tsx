@@ -32,6 +32,7 @@ async function pressButton(name: string | RegExp) {
 test('approves the version and the hash that are on screen', async () => {
   const { api } = await renderViewer(PENDING);
   api.setStub('POST /documents/document-1/approve', undefined);
+  await fireEventAsync(await screen.findByTestId('pdf-view'), 'load', 2);
   await pressButton('Approve');
   await waitFor(() =>
     expect(api.getRequests('POST /documents/document-1/approve')[0]?.body).toEqual({
@@ -39,6 +40,12 @@ test('approves the version and the hash that are on screen', async () => {
       sha256: 'a'.repeat(64),
     }),
   );
+});
+
+test('does not allow approving until the pages are on screen', async () => {
+  await renderViewer(PENDING);
+  await screen.findByTestId('pdf-view');
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
 });
 
 test('does not allow approving a PDF that failed to load', async () => {

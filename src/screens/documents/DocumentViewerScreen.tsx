@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyView } from '@/components/common/EmptyView';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
@@ -39,11 +39,15 @@ export function DocumentViewerScreen({ route, navigation }: ScreenProps<'Documen
   const { t } = useTranslation();
   const getLabels = useDocumentLabels();
   const query = useDocument(route.params.documentId);
+  const [displayedPath, setDisplayedPath] = useState<string>();
   const loadedDocument = query.data;
   const labels = loadedDocument && getLabels(loadedDocument);
   const file: RemoteFile | undefined =
     labels && loadedDocument.fileKey
-      ? { path: `/files/${loadedDocument.fileKey}`, title: `${labels.title} ${labels.versionLabel}` }
+      ? {
+          path: `/files/${loadedDocument.fileKey}`,
+          title: `${labels.title} ${labels.versionLabel} ${loadedDocument.siteName}`,
+        }
       : undefined;
 
   return (
@@ -57,11 +61,11 @@ export function DocumentViewerScreen({ route, navigation }: ScreenProps<'Documen
         {(document) =>
           file ? (
             <>
-              <PdfPane {...file} />
+              <PdfPane {...file} onLoad={() => setDisplayedPath(file.path)} />
               <ApprovalBar
                 key={document.id}
                 document={document}
-                file={file}
+                isFileDisplayed={displayedPath === file.path}
                 onOpenVersion={(documentId) => navigation.setParams({ documentId })}
               />
             </>

@@ -3,12 +3,14 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
+import { useDocumentLabels } from '@/components/dispatch/useDocumentLabels';
 import { useSaveFile, type RemoteFile } from '@/hooks/useFiles';
 import { ShareSheet } from '@/screens/sharing/ShareSheet';
 import type { GeneratedDoc } from '@/services/documentService';
 
 export function FileButtons({ document, file }: { document: GeneratedDoc; file: RemoteFile }): ReactElement {
   const { t } = useTranslation();
+  const { title, versionLabel } = useDocumentLabels()(document);
   const saveAction = useSaveFile();
   const [isSharing, setIsSharing] = useState(false);
   return (
@@ -24,7 +26,7 @@ export function FileButtons({ document, file }: { document: GeneratedDoc; file: 
           <IconButton icon={Share2} label={t('common.share')} onPress={() => setIsSharing(true)} />
           <ShareSheet
             dispatchId={document.dispatchId}
-            document={{ id: document.id, title: file.title }}
+            document={{ id: document.id, title: `${title} ${versionLabel}` }}
             visible={isSharing}
             onClose={() => setIsSharing(false)}
           />

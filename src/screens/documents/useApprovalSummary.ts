@@ -1,6 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import type { StatusAppearance } from '@/components/common/StatusBadge';
+import { describeMissingDetails } from '@/components/dispatch/describeMissingDetails';
 import { DOCUMENT_APPEARANCES } from '@/components/dispatch/DocumentBadge';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { GeneratedDoc } from '@/services/documentService';
@@ -16,7 +17,7 @@ export function useApprovalSummary(document: GeneratedDoc): ApprovalSummary {
   const { formatDateTime } = useFormatters();
   const { approvedAt, approverName, rejectReason, requestedAt, awaitedSide, standing } = document;
   const describeState = (
-    state: 'draft' | 'needsDetails' | 'superseded' | 'void' | 'cancelled',
+    state: 'draft' | 'superseded' | 'void' | 'cancelled',
   ): Pick<ApprovalSummary, 'title' | 'detail'> => ({
     title: t(`dispatches.viewer.${state}`),
     detail: t(`dispatches.viewer.${state}Detail`),
@@ -56,7 +57,12 @@ export function useApprovalSummary(document: GeneratedDoc): ApprovalSummary {
     return { ...DOCUMENT_APPEARANCES[standing], ...describeState(standing) };
   if (document.isDispatchCancelled) return { ...DOCUMENT_APPEARANCES.void, ...describeState('cancelled') };
   if (document.missingDetails.length > 0 && document.allowedActions.includes('requestApproval')) {
-    return { tone: 'warning', icon: ClipboardList, ...describeState('needsDetails') };
+    return {
+      tone: 'warning',
+      icon: ClipboardList,
+      title: t('dispatches.viewer.needsDetails'),
+      detail: describeMissingDetails(document.missingDetails, t),
+    };
   }
   return { ...DOCUMENT_APPEARANCES.draft, ...describeState('draft') };
 }

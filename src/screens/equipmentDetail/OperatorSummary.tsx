@@ -9,10 +9,9 @@ import { ListRow } from '@/components/common/ListRow';
 import { NoticeRow } from '@/components/common/NoticeRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { VerificationBadge } from '@/components/equipment/VerificationBadge';
+import { OPERATOR_DOC_TYPES } from '@/constants/qualDocs';
 import { spacing } from '@/constants/theme';
 import type { ListedEquipmentDetail } from '@/services/catalogService';
-
-const OPERATOR_DOC_TYPES = ['license', 'safetyTraining', 'idCard'] as const;
 
 export function OperatorSummary({ kind, operators }: Pick<ListedEquipmentDetail, 'kind' | 'operators'>): ReactElement {
   const { t } = useTranslation();

@@ -9,6 +9,7 @@ import { EmptyView } from '@/components/common/EmptyView';
 import { IconTile } from '@/components/common/IconTile';
 import { PagedList } from '@/components/common/PagedList';
 import type { PagedQueryState } from '@/components/common/queryState';
+import { OPERATOR_DOC_TYPES } from '@/constants/qualDocs';
 import { spacing } from '@/constants/theme';
 import type { Subject, SubjectKey } from '@/services/fleetService';
 import { QUAL_DOC_ICONS } from './qualDocIcons';
@@ -19,7 +20,7 @@ import { useDocumentActions } from './useDocumentActions';
 
 const EMPTY_STATES = {
   equipment: { illustration: 'equipment', docTypes: ['registration', 'inspection', 'insurance'] },
-  operator: { illustration: 'documents', docTypes: ['license', 'safetyTraining', 'idCard'] },
+  operator: { illustration: 'documents', docTypes: OPERATOR_DOC_TYPES },
 } as const;
 
 interface SubjectListProps {

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { createOfferTask, createTaskList, ROW_ID } from '@dev/jest/createTasks';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { createOfferTask, createTaskList, JOB, ROW_ID } from '@dev/jest/createTasks';
 import { createTestAdapters } from '@dev/jest/createTestAdapters';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi, TIMEOUT } from '@dev/jest/stubApi';
+import { enqueueReport } from '@/services/reportQueue';
 import { TaskSection } from './TaskSection';
 
 const OFFER_ROW = { name: /Answer offer: Crane 50 t/ };
@@ -33,6 +34,26 @@ test('a long list shows three rows until it is expanded', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Show 2 more' }));
 
   expect(screen.getAllByRole('button', OFFER_ROW)).toHaveLength(5);
+});
+
+test('a report that waits in the queue resolves its task', async () => {
+  const date = '2027-06-14';
+  const task = {
+    ...JOB,
+    id: 'task-1',
+    type: 'writeReports',
+    dispatchId: ROW_ID,
+    firstDate: date,
+    dayCount: 1,
+  } as const;
+  stubApi({ 'GET /tasks': createTaskList([task]) });
+  await renderScreen(TaskSection);
+  await screen.findByText('Write work report');
+
+  const input = { date, dayType: 'full', hours: 8, overtime: 0, description: 'Digging' } as const;
+  await act(() => enqueueReport('user-1', { dispatchId: ROW_ID, siteName: JOB.siteName, input, photo: null }));
+
+  expect(await screen.findByText('Nothing is waiting for you')).toBeOnTheScreen();
 });
 
 test('a timeout offers a retry', async () => {

@@ -13,7 +13,7 @@ import { InlineQueryPlaceholder } from '@/components/common/InlineQueryPlacehold
 import { ListRow } from '@/components/common/ListRow';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useTasks } from '@/hooks/useTasks';
+import { useOpenTasks, useTasks } from '@/hooks/useTasks';
 import type { Task } from '@/services/taskService';
 import { AlertPrompt } from './AlertPrompt';
 import { TaskRow } from './TaskRow';
@@ -52,6 +52,7 @@ export function TaskSection(): ReactElement {
   const { formatDate } = useFormatters();
   const query = useTasks();
   const { data } = query;
+  const tasks = useOpenTasks();
 
   return (
     <Card padded={false} style={styles.card}>
@@ -59,15 +60,15 @@ export function TaskSection(): ReactElement {
         <AppText variant="strong" role="heading">
           {t('tasks.title')}
         </AppText>
-        {data && data.items.length > 0 && <CountBadge count={data.items.length} />}
+        {tasks && tasks.length > 0 && <CountBadge count={tasks.length} />}
         {data && (
           <AppText variant="caption" color="textSecondary" align="right" style={styles.date}>
             {formatDate(data.today, 'weekday')}
           </AppText>
         )}
       </View>
-      {data ? (
-        <TaskRows tasks={data.items} />
+      {tasks ? (
+        <TaskRows tasks={tasks} />
       ) : (
         <View style={styles.placeholder}>
           <InlineQueryPlaceholder query={query} height={44} />

@@ -20,7 +20,17 @@ function LoadingIndicator(): ReactElement {
   );
 }
 
-function PdfPages({ uri, title, onRetry }: { uri: string; title: string; onRetry: () => void }): ReactElement {
+interface PdfPaneProps extends Pick<RemoteFile, 'path' | 'title'> {
+  /** Called once the pages are on screen. */
+  onLoad?: () => void;
+}
+
+interface PdfPagesProps extends Omit<PdfPaneProps, 'path'> {
+  uri: string;
+  onRetry: () => void;
+}
+
+function PdfPages({ uri, title, onLoad, onRetry }: PdfPagesProps): ReactElement {
   const { t } = useTranslation();
   const { PdfView } = useAdapters().pdf;
   const [pageNumber, setPageNumber] = useState(1);
@@ -40,7 +50,10 @@ function PdfPages({ uri, title, onRetry }: { uri: string; title: string; onRetry
         uri={uri}
         accessibilityLabel={title}
         style={styles.pages}
-        onLoad={setPageCount}
+        onLoad={(loadedPageCount) => {
+          setPageCount(loadedPageCount);
+          onLoad?.();
+        }}
         onPageChange={setPageNumber}
         onError={setError}
       />
@@ -58,7 +71,7 @@ function PdfPages({ uri, title, onRetry }: { uri: string; title: string; onRetry
 }
 
 /** Downloads and shows the PDF at an API path. It fills its parent. */
-export function PdfPane({ path, title }: Pick<RemoteFile, 'path' | 'title'>): ReactElement {
+export function PdfPane({ path, title, onLoad }: PdfPaneProps): ReactElement {
   const { data: file, error, isFetching, refetch } = useFile({ path, title });
   const retryDownload = (): void => void refetch();
 
@@ -69,7 +82,9 @@ export function PdfPane({ path, title }: Pick<RemoteFile, 'path' | 'title'>): Re
       </ScrollContent>
     );
   }
-  if (file && !isFetching) return <PdfPages key={file.uri} uri={file.uri} title={title} onRetry={retryDownload} />;
+  if (file && !isFetching) {
+    return <PdfPages key={file.uri} uri={file.uri} title={title} onLoad={onLoad} onRetry={retryDownload} />;
+  }
   return (
     <View style={styles.pane}>
       <LoadingIndicator />

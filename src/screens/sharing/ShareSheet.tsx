@@ -47,6 +47,7 @@ export function ShareSheet({
     },
   });
   const { control } = form;
+  const hasRecipientError = form.formState.errors.recipient !== undefined;
   const { channel = 'kakao', ...checkedGroups } = useWatch({ control });
 
   const groups = GROUP_NAMES.map((name) => {
@@ -70,7 +71,7 @@ export function ShareSheet({
           required
         />
       )}
-      {errorMessage && !form.formState.errors.recipient ? (
+      {errorMessage && !hasRecipientError ? (
         <InlineError message={errorMessage} />
       ) : (
         <IconText icon={Lock} text={t(`sharing.sheet.hints.${channel}`)} color="textSecondary" style={styles.hint} />

@@ -7,10 +7,12 @@ import { getBundlePath, useSaveFile } from '@/hooks/useFiles';
 import { useDispatchFiles } from '@/hooks/useSharing';
 import { GROUP_NAMES, listGroupDocIds } from './documentGroups';
 import { ShareSheet } from './ShareSheet';
+import { useBundleTitle } from './useBundleTitle';
 
 export function SharingFooter({ dispatchId }: { dispatchId: string }): ReactElement {
   const { t } = useTranslation();
   const { data: files } = useDispatchFiles(dispatchId);
+  const bundleTitle = useBundleTitle(dispatchId);
   const saveAction = useSaveFile();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const docIds = files ? GROUP_NAMES.flatMap((groupName) => listGroupDocIds(files, groupName)) : [];
@@ -24,7 +26,7 @@ export function SharingFooter({ dispatchId }: { dispatchId: string }): ReactElem
           icon: Download,
           disabled,
           loading: saveAction.isPending,
-          onPress: () => saveAction.run({ path: getBundlePath(dispatchId, docIds), title: t('sharing.bundleTitle') }),
+          onPress: () => saveAction.run({ path: getBundlePath(dispatchId, docIds), title: bundleTitle }),
         }}
         primary={{ label: t('common.share'), icon: Share2, disabled, onPress: () => setIsSheetVisible(true) }}
       />

@@ -7,6 +7,7 @@ import { useFormSubmission, type FormSubmission } from '@/hooks/useFormSubmissio
 import { useRecordShare, useSendLink } from '@/hooks/useSharing';
 import type { SelectableChannel } from './ChannelSelector';
 import type { GroupName } from './documentGroups';
+import { useBundleTitle } from './useBundleTitle';
 
 export interface ShareFormValues extends Record<GroupName, boolean> {
   channel: SelectableChannel;
@@ -25,6 +26,7 @@ export function useShareSubmission(
 ): FormSubmission {
   const { t } = useTranslation();
   const { confirm, showSnackbar } = useOverlay();
+  const bundleTitle = useBundleTitle(dispatchId);
   const sendLink = useSendLink(dispatchId);
   const recordShare = useRecordShare(dispatchId);
 
@@ -42,7 +44,7 @@ export function useShareSubmission(
   }
 
   async function shareThroughSystemSheet(): Promise<void> {
-    const result = await shareFile({ path: getBundlePath(dispatchId, docIds), title: t('sharing.bundleTitle') });
+    const result = await shareFile({ path: getBundlePath(dispatchId, docIds), title: bundleTitle });
     const channel = await resolveChannel(result);
     if (!channel) return;
     recordShare.run({ channel, docIds });

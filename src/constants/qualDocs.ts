@@ -1,0 +1,1 @@
+export const OPERATOR_DOC_TYPES = ['license', 'safetyTraining', 'idCard'] as const;
