@@ -4,7 +4,7 @@ import { createTestAdapters, type TestAdapters } from '@dev/jest/createTestAdapt
 import '@dev/jest/setUpRendering';
 import { startTestServices } from '@dev/jest/startTestServices';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { App } from './App';
 import type { Role } from './stores/useAuthStore';
 
@@ -51,7 +51,7 @@ test('refetches stale data when the user returns to a tab', async () => {
   await renderApp(await startTestServices());
   await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
   api.setStub('GET /tasks', createTaskList([createOfferTask()]));
-  jest.setSystemTime(Date.now() + 30_000);
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
 
   await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
 
