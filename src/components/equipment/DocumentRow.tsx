@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
 import { DocumentIcon } from './DocumentIcon';
 
