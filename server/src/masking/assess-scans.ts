@@ -38,12 +38,14 @@ export function assessScans(pageScans: (PageScan | null)[], purpose: UploadPurpo
   const lacksExpectedText =
     purpose !== 'workPhoto' && scans.every((scan) => scan.confidentDigitCount < MIN_DOCUMENT_DIGIT_COUNT);
   const needsReview = reviewPageIndexes.length > 0 || lacksExpectedNumber || lacksExpectedText;
+  // A scan that did not finish found nothing because it did not look.
+  const mayShowNumber = hasNumber || hasUnresolved || (purpose !== 'workPhoto' && scans.length < pageScans.length);
   const releasedStatus = hasNumber ? 'masked' : 'notApplicable';
   const dates = PURPOSES_WITH_EXPIRY.includes(purpose) ? scans.flatMap((scan) => scan.dates) : [];
   return {
     maskStatus: needsReview ? 'needsReview' : releasedStatus,
     reviewPageIndexes,
-    canConfirmNoNumber: needsReview && purpose !== 'idCard' && !hasNumber && !hasUnresolved,
+    canConfirmNoNumber: needsReview && purpose !== 'idCard' && !mayShowNumber,
     suggestedExpiresOn: suggestExpiryDate(dates, today),
   };
 }

@@ -94,6 +94,10 @@ describe('the assessment', () => {
     expect(assessScans([cleanScan], 'license', TODAY).maskStatus).toBe('needsReview');
   });
 
+  it('allows no statement about a document whose scan did not finish', () => {
+    expect(assessScans([null], 'license', TODAY).canConfirmNoNumber).toBe(false);
+  });
+
   it('allows no statement about a page with a fragment or label', () => {
     expect(assessScans([{ ...cleanScan, unresolvedCount: 1 }], 'insurance', TODAY).canConfirmNoNumber).toBe(false);
   });
