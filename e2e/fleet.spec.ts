@@ -87,8 +87,9 @@ test('acceptance check 2: a unit without an inspection is pending with "inspecti
 test('acceptance check 3: insurance dated yesterday makes the unit expired and unmatched', async ({ page }) => {
   const supplier = await createAccount({ roles: ['supplier'] });
   const requester = await createAccount({ roles: ['requester'] });
-  const equipment = await createFixture(supplier, 'equipment', { baseLat: 37.48, baseLng: 130.9 });
-  const site = await createFixture(requester, 'sites', { lat: 37.49, lng: 130.9 });
+  // No other test has a unit within the radius of this site.
+  const equipment = await createFixture(supplier, 'equipment', { baseLat: 34.68, baseLng: 125.42 });
+  const site = await createFixture(requester, 'sites', { lat: 34.69, lng: 125.42 });
   const request = await callApi(requester, 'POST', '/requests', {
     siteId: site.id,
     kind: 'excavator',

@@ -51,13 +51,13 @@ describe.each(operations)('$operationId', (operation) => {
     expect(status === 403).toBe(otherRoles.length > 0);
   });
 
-  test("gives an unrelated company none of the scenario's rows, unless they are in the catalogue", async () => {
-    const { params, query, body, isCatalog } = api.getEntry(operation);
+  test("gives an unrelated company none of the scenario's rows, unless the table allows it", async () => {
+    const { params, query, body, isOpenToAnyCompany } = api.getEntry(operation);
     const namesRow = listIds([params, query, body]).length > 0;
 
     const response = await api.runAndRollBack(() => api.sendRequest(operation, stranger));
 
-    if (isCatalog) expect(response.status).toBe(200);
+    if (isOpenToAnyCompany) expect(response.status).toBe(200);
     else if (namesRow)
       expect(response.body.code).toBeOneOf(['notFound', 'siteNotFound', 'forbidden', 'uploadUnavailable']);
     else {

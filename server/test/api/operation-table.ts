@@ -13,8 +13,8 @@ export interface OperationEntry extends OperationInput {
   roles: Role[] | 'public';
   /** By default, the scenario's account that has the first of `roles`. */
   caller?: Account;
-  /** The operation shows listed units to every company. */
-  isCatalog?: true;
+  /** Any company may make this call: it reads listed units, or presents an invitation's code. */
+  isOpenToAnyCompany?: true;
 }
 
 export const ALL_ROLES: Role[] = ['requester', 'supplier', 'approver'];
@@ -65,7 +65,12 @@ function listAccountEntries(scenario: Scenario): Record<string, OperationEntry> 
     leaveCompany: { ...SIGNED_IN, caller: approver },
     createInvitation: { ...REQUESTER, body: { email: 'invited@sejin.example', role: 'approver' } },
     revokeInvitation: { ...SIGNED_IN, ...selectId(invitation) },
-    redeemInvitation: { ...SIGNED_IN, caller: emptyAccount, body: { invitationCode: invitation.code } },
+    redeemInvitation: {
+      ...SIGNED_IN,
+      isOpenToAnyCompany: true,
+      caller: emptyAccount,
+      body: { invitationCode: invitation.code },
+    },
     listTasks: SIGNED_IN,
   };
 }
@@ -79,9 +84,9 @@ function listFleetEntries(scenario: Scenario): Record<string, OperationEntry> {
   const box = { pageIndex: 0, x: 0.1, y: 0.1, width: 0.5, height: 0.1 };
   const qualDoc = { ...subject, docType: 'insurance', fileKey: key, expiresOn: '2028-01-01' };
   return {
-    listEquipment: { ...SIGNED_IN, isCatalog: true, query: DATES },
-    countEquipment: { ...SIGNED_IN, isCatalog: true, query: DATES },
-    getEquipment: { ...SIGNED_IN, isCatalog: true, ...selectId(equipment) },
+    listEquipment: { ...SIGNED_IN, isOpenToAnyCompany: true, query: DATES },
+    countEquipment: { ...SIGNED_IN, isOpenToAnyCompany: true, query: DATES },
+    getEquipment: { ...SIGNED_IN, isOpenToAnyCompany: true, ...selectId(equipment) },
     getFleetSummary: SUPPLIER,
     listOwnEquipment: SUPPLIER,
     createEquipment: { ...SUPPLIER, body: unit },
