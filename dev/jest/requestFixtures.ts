@@ -21,6 +21,7 @@ export function createDraft(overrides: Partial<RequestDraft> = {}): RequestDraft
   return {
     ...TERMS,
     siteId: 'site-1',
+    startDate: '2027-05-21',
     kind: 'excavator',
     tonnage: 14,
     offeredRate: 750_000,

@@ -14,6 +14,7 @@ export function createDispatchFiles(overrides: Partial<DispatchFiles> = {}): Dis
       fileKey: `file-${docType}`,
       expiresOn: null,
       needsReview: false,
+      isFormerOperator: false,
     })),
     jobDocIds: ['contract'],
     allowedActions: [],

@@ -5,6 +5,8 @@ export type DispatchFiles = Schema<'DispatchFiles'>;
 export type ShareInput = Schema<'ShareInput'>;
 export type ShareLog = Schema<'ShareLog'>;
 export type QualDocDownload = Schema<'QualDocDownload'>;
+/** A replaced operator's documents form their own group, so that they are not shared by default. */
+export type QualDocGroup = 'equipment' | 'operator' | 'formerOperator';
 
 /** Both histories are sections of a longer screen, so they start short. */
 const HISTORY_PAGE_SIZE = 5;

@@ -142,6 +142,20 @@ describe('an operator change', () => {
     expect(pinnedDocs).toHaveLength(3);
   });
 
+  test("marks the replaced operator's qualification documents", async () => {
+    const fixture = await createDispatchWithSpareOperator();
+    await insertReport(fixture, '2027-05-22');
+    await applyRevision(fixture, { operatorId: fixture.spareOperator.id });
+
+    const { body } = await server.requestAs(fixture.requester).get(`/dispatches/${fixture.dispatch.id}/files`);
+
+    const idCards = body.qualDocs.filter(({ docType }: { docType: string }) => docType === 'idCard');
+    expect(idCards.map(({ isFormerOperator }: { isFormerOperator: boolean }) => isFormerOperator).sort()).toEqual([
+      false,
+      true,
+    ]);
+  });
+
   test('offers only the other operators who are eligible', async () => {
     const { dispatch, supplier, spareOperator } = await createDispatchWithSpareOperator();
     await createOperator(server.context, supplier, { licenseKinds: ['forklift'] });

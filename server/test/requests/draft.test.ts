@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createSite } from '../../dev/factories/sites.js';
+import { addCalendarDays } from '../../src/domain/calendar.js';
 import { insertBooking } from '../../src/modules/availability/bookings.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createScenario, HIRE_DATES, type Scenario } from './scenario.js';
@@ -100,4 +101,15 @@ test('a request for a unit with no free operator says why it is unavailable', as
   const request = await scenario.createRequest({ preferredEquipmentId: unit.id });
 
   expect(request.preferredUnit).toEqual({ candidate: null, unavailableReason: 'noEligibleOperator' });
+});
+
+test('a repeated request starts on the day after its unfinished dispatch', async () => {
+  const { dispatch, requester } = await createScheduledDispatch(server.context);
+
+  const { body } = await server
+    .requestAs(requester)
+    .get('/request-draft')
+    .query({ sourceRequestId: dispatch.requestId });
+
+  expect(body.startDate).toBe(addCalendarDays(dispatch.endDate, 1));
 });

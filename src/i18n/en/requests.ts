@@ -70,6 +70,7 @@ export const requests = {
     cancelled: 'Request cancelled',
     expiredNotice: 'The start date passed without a match.',
     reopenedNotice: 'The supplier cancelled the dispatch. Pick another unit.',
+    terms: 'Requested terms',
     earlierOffers: 'Earlier offers',
     withdraw: 'Withdraw offer',
     withdrawTitle: 'Withdraw the offer?',
@@ -119,7 +120,7 @@ export const requests = {
   },
   labels: {
     smallerThanRequested: 'Smaller than requested',
-    documentExpires: 'A document expires during the job',
+    documentExpires: 'A document expires before the job ends',
     ownCompany: 'Your own company',
     noOperator: 'No operator is free',
   },

@@ -4,7 +4,12 @@ export const sharing = {
   downloadAll: 'Download all',
   showMore: 'Show more',
   bundleTitle: 'Dispatch documents',
-  groups: { equipment: 'Equipment documents', operator: 'Operator documents', job: 'Job documents' },
+  groups: {
+    equipment: 'Equipment documents',
+    operator: 'Operator documents',
+    formerOperator: 'Previous operator documents',
+    job: 'Job documents',
+  },
   channels: { kakao: 'KakaoTalk', email: 'E-mail', other: 'Another app' },
 
   viewer: { loading: 'Opening the document', page: 'Page {{pageNumber}} of {{pageCount}}' },
@@ -13,6 +18,7 @@ export const sharing = {
     title: 'Qualification documents',
     equipment: 'Equipment',
     operator: 'Operator',
+    formerOperator: 'Previous operator',
     download: 'Download {{title}}',
     cancelled: 'Access ended when the dispatch was cancelled.',
     expired: 'Access ended three years after the job.',

@@ -71,6 +71,7 @@ export const requests: Translation<typeof english> = {
     cancelled: '요청을 취소했어요',
     expiredNotice: '배차가 확정되지 않은 채 시작일이 지났어요.',
     reopenedNotice: '장비 업체가 배차를 취소했어요. 다른 장비를 선택해 주세요.',
+    terms: '요청한 조건',
     earlierOffers: '지난 제안',
     withdraw: '제안 철회',
     withdrawTitle: '제안을 철회할까요?',
@@ -119,7 +120,7 @@ export const requests: Translation<typeof english> = {
   },
   labels: {
     smallerThanRequested: '요청 규격보다 작음',
-    documentExpires: '작업 기간 중 서류 만료',
+    documentExpires: '작업 종료 전 서류 만료',
     ownCompany: '우리 회사 장비',
     noOperator: '가능한 조종사 없음',
   },

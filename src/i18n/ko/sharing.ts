@@ -6,7 +6,7 @@ export const sharing: Translation<typeof english> = {
   downloadAll: '모두 받기',
   showMore: '더 보기',
   bundleTitle: '배차 서류',
-  groups: { equipment: '장비 서류', operator: '조종사 서류', job: '현장 서류' },
+  groups: { equipment: '장비 서류', operator: '조종사 서류', formerOperator: '이전 조종사 서류', job: '현장 서류' },
   channels: { kakao: '카카오톡', email: '이메일', other: '다른 앱' },
 
   viewer: { loading: '서류를 여는 중', page: '{{pageCount}}쪽 중 {{pageNumber}}쪽' },
@@ -15,6 +15,7 @@ export const sharing: Translation<typeof english> = {
     title: '자격 서류',
     equipment: '장비',
     operator: '조종사',
+    formerOperator: '이전 조종사',
     download: '{{title}} 내려받기',
     cancelled: '배차가 취소되어 자격 서류를 볼 수 없어요.',
     expired: '작업이 끝난 지 3년이 지나 자격 서류를 볼 수 없어요.',

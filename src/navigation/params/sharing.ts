@@ -1,3 +1,5 @@
+import type { QualDocGroup } from '@/services/sharingService';
+
 export type SharingParams = {
   FileViewer: {
     path: string;
@@ -5,6 +7,6 @@ export type SharingParams = {
     /** Shown under the title, and appended to the file's name. */
     subtitle?: string;
     /** Set when the PDF holds a dispatch's qualification documents, whose sharing goes into the share log. */
-    qualDocs?: { dispatchId: string; subjectType: 'equipment' | 'operator' };
+    qualDocs?: { dispatchId: string; group: QualDocGroup };
   };
 };

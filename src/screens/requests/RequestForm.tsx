@@ -22,9 +22,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCreateRequest } from '@/hooks/useRequests';
-import { useServerToday } from '@/hooks/useServerTime';
 import type { DraftQuery, RequestDraft } from '@/services/requestService';
-import { addCalendarDays, countDays } from '@/utils/dates';
+import { countDays } from '@/utils/dates';
 import { parseWon } from '@/utils/numbers';
 import { PreferredUnitNotice } from './PreferredUnitNotice';
 import { buildFormValues, type RequestFormValues } from './requestFormValues';
@@ -41,8 +40,7 @@ export function RequestForm({ draft, draftParameters, onCreated }: RequestFormPr
   const { t } = useTranslation();
   const { formatWon } = useFormatters();
   const isOnline = useIsOnline();
-  const today = useServerToday();
-  const form = useForm<RequestFormValues>({ defaultValues: buildFormValues(draft, addCalendarDays(today, 1)) });
+  const form = useForm<RequestFormValues>({ defaultValues: buildFormValues(draft) });
   const { control } = form;
   const [siteId, kind, startDate, endDate, offeredRate] = useWatch({
     control,

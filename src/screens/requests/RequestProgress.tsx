@@ -77,7 +77,7 @@ export function RequestProgress({ request, onRefresh }: RequestProgressProps): R
           <NoticeRow tone="warning" icon={CalendarX} text={t('requests.detail.expiredNotice')} />
         )}
         {currentOffer && <SentOfferCard offer={currentOffer} />}
-        <SectionHeader title={t('requests.terms.title')} />
+        <SectionHeader title={t('requests.detail.terms')} />
         <Card>
           <OfferTerms terms={{ ...request, dailyRate: currentOffer?.dailyRate ?? request.offeredRate }} />
         </Card>

@@ -19,13 +19,13 @@ function formatOptionalAmount(amount: number | null): string {
   return amount ? formatWonInput(String(amount)) : '';
 }
 
-export function buildFormValues(draft: RequestDraft, startDate: string): RequestFormValues {
+export function buildFormValues(draft: RequestDraft): RequestFormValues {
   return {
     siteId: draft.siteId ?? '',
     kind: draft.kind,
     capacity: draft.tonnage,
-    startDate,
-    endDate: startDate,
+    startDate: draft.startDate,
+    endDate: draft.startDate,
     hours: draft.hours,
     offeredRate: formatOptionalAmount(draft.offeredRate),
     signalman: draft.signalman,

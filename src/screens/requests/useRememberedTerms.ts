@@ -11,7 +11,7 @@ export function useRememberedTerms(form: UseFormReturn<RequestFormValues>, query
   const { data: draft } = useRequestDraft(query);
   useEffect(() => {
     if (!draft) return;
-    const values = buildFormValues(draft, form.getValues('startDate'));
+    const values = buildFormValues(draft);
     for (const name of REMEMBERED_FIELDS) {
       if (!form.getFieldState(name).isDirty) form.setValue(name, values[name]);
     }

@@ -44,7 +44,7 @@ export function FileViewerScreen({ route }: ScreenProps<'FileViewer'>): ReactEle
       {qualDocs && (
         <ShareSheet
           dispatchId={qualDocs.dispatchId}
-          initialGroups={[qualDocs.subjectType]}
+          initialGroups={[qualDocs.group]}
           visible={isSheetVisible}
           onClose={() => setIsSheetVisible(false)}
         />

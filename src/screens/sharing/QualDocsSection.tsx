@@ -16,34 +16,34 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { spacing } from '@/constants/theme';
 import { getBundlePath, useSaveFile } from '@/hooks/useFiles';
 import { useDispatchFiles } from '@/hooks/useSharing';
-import type { DispatchFiles } from '@/services/sharingService';
-import { listGroupDocIds, listShareableQualDocs, SUBJECT_TYPES, type SubjectType } from './documentGroups';
+import type { DispatchFiles, QualDocGroup } from '@/services/sharingService';
+import { listGroupDocIds, listShareableQualDocs, QUAL_DOC_GROUPS } from './documentGroups';
 
-const SUBJECT_ICONS = { equipment: Truck, operator: HardHat };
+const GROUP_ICONS = { equipment: Truck, operator: HardHat, formerOperator: HardHat };
 
 interface QualDocsProps {
   dispatchId: string;
   files: DispatchFiles;
 }
 
-function SubjectRow({ dispatchId, files, subjectType }: QualDocsProps & { subjectType: SubjectType }): ReactElement {
+function GroupRow({ dispatchId, files, group }: QualDocsProps & { group: QualDocGroup }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saveAction = useSaveFile();
-  const docTypes = new Set(listShareableQualDocs(files, subjectType).map(({ docType }) => docType));
+  const docTypes = new Set(listShareableQualDocs(files, group).map(({ docType }) => docType));
   const file = {
-    path: getBundlePath(dispatchId, listGroupDocIds(files, subjectType)),
-    title: t(`sharing.groups.${subjectType}`),
+    path: getBundlePath(dispatchId, listGroupDocIds(files, group)),
+    title: t(`sharing.groups.${group}`),
   };
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
         <ListRow
-          leading={<IconTile icon={SUBJECT_ICONS[subjectType]} tone="success" />}
-          title={t(`sharing.qualDocs.${subjectType}`)}
+          leading={<IconTile icon={GROUP_ICONS[group]} tone="success" />}
+          title={t(`sharing.qualDocs.${group}`)}
           subtitle={[...docTypes].map((docType) => t(`common.qualDocTypes.${docType}`)).join(', ')}
           showChevron={false}
-          onPress={() => navigation.navigate('FileViewer', { ...file, qualDocs: { dispatchId, subjectType } })}
+          onPress={() => navigation.navigate('FileViewer', { ...file, qualDocs: { dispatchId, group } })}
         />
       </View>
       <IconButton
@@ -61,16 +61,16 @@ function QualDocs({ dispatchId, files }: QualDocsProps): ReactElement {
   if (files.qualDocAccess !== 'open') {
     return <NoticeRow tone="neutral" icon={Lock} text={t(`sharing.qualDocs.${files.qualDocAccess}`)} />;
   }
-  const subjectTypes = SUBJECT_TYPES.filter((subjectType) => listGroupDocIds(files, subjectType).length > 0);
+  const groups = QUAL_DOC_GROUPS.filter((group) => listGroupDocIds(files, group).length > 0);
   const withheldNames = files.qualDocs
     .filter(({ needsReview }) => needsReview)
     .map(({ docType }) => t(`common.qualDocTypes.${docType}`));
   return (
     <>
-      {subjectTypes.length > 0 && (
+      {groups.length > 0 && (
         <RowGroup>
-          {subjectTypes.map((subjectType) => (
-            <SubjectRow key={subjectType} dispatchId={dispatchId} files={files} subjectType={subjectType} />
+          {groups.map((group) => (
+            <GroupRow key={group} dispatchId={dispatchId} files={files} group={group} />
           ))}
         </RowGroup>
       )}

@@ -7,9 +7,9 @@ import { ShareSheet } from './ShareSheet';
 
 const SHARE_ROUTE = `POST ${DISPATCH_PATH}/share-logs`;
 
-async function renderSheet(props: { document?: { id: string; title: string } } = {}) {
+async function renderSheet(props: { document?: { id: string; title: string } } = {}, files = createDispatchFiles()) {
   const api = stubApi({
-    [`GET ${DISPATCH_PATH}/files`]: createDispatchFiles(),
+    [`GET ${DISPATCH_PATH}/files`]: files,
     [`GET ${DISPATCH_PATH}/bundle`]: 'pdf',
     [SHARE_ROUTE]: createShareLog(),
   });
@@ -46,6 +46,16 @@ test('e-mails a link to the checked groups', async () => {
     { channel: 'email', recipient: 'safety@sejin.example', docIds: ['idCard', 'contract'] },
   ]);
   expect(onClose).toHaveBeenCalled();
+});
+
+test("leaves out a replaced operator's documents by default", async () => {
+  const qualDocs = createDispatchFiles().qualDocs.map((qualDoc) => ({
+    ...qualDoc,
+    isFormerOperator: qualDoc.docType === 'idCard',
+  }));
+  const { listSharedBodies } = await renderSheet({}, createDispatchFiles({ qualDocs }));
+  sendLinkTo('safety@sejin.example');
+  await waitFor(() => expect(listSharedBodies()).toMatchObject([{ docIds: ['registration', 'insurance'] }]));
 });
 
 test('starts with only the open document when it comes from the viewer', async () => {

@@ -15,7 +15,7 @@ import { ModalSheet } from '@/components/overlay/ModalSheet';
 import { spacing } from '@/constants/theme';
 import { useDispatchFiles } from '@/hooks/useSharing';
 import { ChannelSelector } from './ChannelSelector';
-import { GROUP_NAMES, listGroupDocIds, SUBJECT_TYPES, type GroupName } from './documentGroups';
+import { GROUP_NAMES, listGroupDocIds, type GroupName } from './documentGroups';
 import { useShareSubmission, type ShareFormValues } from './useShareSubmission';
 
 interface ShareSheetProps {
@@ -33,7 +33,7 @@ export function ShareSheet({
   visible,
   onClose,
   document,
-  initialGroups = document ? ['job'] : SUBJECT_TYPES,
+  initialGroups = document ? ['job'] : ['equipment', 'operator'],
 }: ShareSheetProps): ReactElement {
   const { t } = useTranslation();
   const query = useDispatchFiles(dispatchId);
@@ -41,6 +41,7 @@ export function ShareSheet({
     defaultValues: {
       equipment: initialGroups.includes('equipment'),
       operator: initialGroups.includes('operator'),
+      formerOperator: initialGroups.includes('formerOperator'),
       job: initialGroups.includes('job'),
       channel: 'kakao',
       recipient: '',

@@ -1,14 +1,17 @@
-import type { DispatchFiles } from '@/services/sharingService';
+import type { DispatchFiles, QualDocGroup } from '@/services/sharingService';
 
-export type QualDoc = DispatchFiles['qualDocs'][number];
-export type SubjectType = QualDoc['subjectType'];
-export type GroupName = SubjectType | 'job';
+type QualDoc = DispatchFiles['qualDocs'][number];
+export type GroupName = QualDocGroup | 'job';
 
-export const SUBJECT_TYPES: SubjectType[] = ['equipment', 'operator'];
-export const GROUP_NAMES: GroupName[] = [...SUBJECT_TYPES, 'job'];
+export const QUAL_DOC_GROUPS: QualDocGroup[] = ['equipment', 'operator', 'formerOperator'];
+export const GROUP_NAMES: GroupName[] = [...QUAL_DOC_GROUPS, 'job'];
 
-export function listShareableQualDocs({ qualDocs }: DispatchFiles, subjectType: SubjectType): QualDoc[] {
-  return qualDocs.filter((qualDoc) => qualDoc.subjectType === subjectType && !qualDoc.needsReview);
+function getGroup({ subjectType, isFormerOperator }: QualDoc): QualDocGroup {
+  return isFormerOperator ? 'formerOperator' : subjectType;
+}
+
+export function listShareableQualDocs({ qualDocs }: DispatchFiles, group: QualDocGroup): QualDoc[] {
+  return qualDocs.filter((qualDoc) => getGroup(qualDoc) === group && !qualDoc.needsReview);
 }
 
 export function listGroupDocIds(files: DispatchFiles, groupName: GroupName): string[] {

@@ -1,5 +1,7 @@
+import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
+import { addCalendarDays } from '../../domain/calendar.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { getRequestForUser, selectCompanyRequests, selectCompanySites } from './access.js';
 import { DEFAULT_TERMS, isSignalmanDefault } from './default-terms.js';
@@ -34,6 +36,21 @@ function findAcceptedOffer(
     .executeTakeFirst();
 }
 
+/** Tomorrow, or the day after the source request's dispatch while that still holds its unit. */
+async function chooseStartDate({ db, clock }: AppContext, sourceRequestId?: string): Promise<string> {
+  const today = getToday(clock);
+  const dispatch = sourceRequestId
+    ? await db
+        .selectFrom('dispatches')
+        .select('endDate')
+        .where('requestId', '=', sourceRequestId)
+        .where('status', '<>', 'cancelled')
+        .where('endDate', '>', today)
+        .executeTakeFirst()
+    : undefined;
+  return addCalendarDays(dispatch?.endDate ?? today, 1);
+}
+
 /**
  * Returns the New request form's starting values. Hours and terms come from the source request, else from the site's
  * last request, else from the company's. The overtime rate depends on the machine, so only a source request gives it.
@@ -60,6 +77,7 @@ export async function getRequestDraft(
   const kind = unit?.kind ?? source?.kind ?? DEFAULT_KIND;
   return {
     siteId: siteId ?? null,
+    startDate: await chooseStartDate(context, source?.id),
     kind,
     tonnage: unit?.tonnage ?? source?.tonnage ?? null,
     offeredRate: acceptedOffer?.dailyRate ?? source?.offeredRate ?? unit?.dailyRate ?? null,

@@ -201,6 +201,7 @@ export type CreatedRequest = z.infer<typeof createdRequestSchema>;
 export const requestDraftSchema = z
   .object({
     siteId: z.uuid().nullable(),
+    startDate: z.iso.date(),
     kind: equipmentKindSchema,
     tonnage: z.number().nullable(),
     offeredRate: z.int().nullable(),

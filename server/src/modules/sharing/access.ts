@@ -20,6 +20,7 @@ export interface SharedDispatch {
   status: DispatchStatus;
   endDate: string;
   supplierId: string;
+  operatorId: string;
   requesterCompanyName: string;
   siteName: string;
 }
@@ -32,7 +33,13 @@ export function selectViewerDispatches(
     .selectFrom('dispatches')
     .innerJoin('companies', 'companies.id', 'dispatches.requesterCompanyId')
     .innerJoin('sites', 'sites.id', 'dispatches.siteId')
-    .select(['dispatches.id', 'dispatches.status', 'dispatches.endDate', 'dispatches.supplierId'])
+    .select([
+      'dispatches.id',
+      'dispatches.status',
+      'dispatches.endDate',
+      'dispatches.supplierId',
+      'dispatches.operatorId',
+    ])
     .select(['companies.name as requesterCompanyName', 'sites.name as siteName'])
     .where(isDispatchParty(viewer));
 }

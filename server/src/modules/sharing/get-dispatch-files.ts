@@ -21,7 +21,11 @@ export async function getDispatchFiles(
     .execute();
   return {
     qualDocAccess,
-    qualDocs: qualDocs.map((qualDoc) => ({ ...qualDoc, needsReview: qualDoc.maskStatus === 'needsReview' })),
+    qualDocs: qualDocs.map((qualDoc) => ({
+      ...qualDoc,
+      needsReview: qualDoc.maskStatus === 'needsReview',
+      isFormerOperator: qualDoc.subjectType === 'operator' && qualDoc.subjectId !== dispatch.operatorId,
+    })),
     jobDocIds: jobDocs.map(({ id }) => id),
     allowedActions: dispatch.supplierId === viewer.id ? ['listDownloads'] : [],
   };

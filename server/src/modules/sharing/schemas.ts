@@ -30,6 +30,7 @@ export const dispatchFilesSchema = z
         fileKey: z.uuid(),
         expiresOn: z.iso.date().nullable(),
         needsReview: z.boolean(),
+        isFormerOperator: z.boolean().meta({ description: 'It belongs to an operator whom a revision replaced.' }),
       }),
     ),
     jobDocIds: z.array(z.uuid()).meta({ description: 'The current version of each document but the work reports.' }),

@@ -13,6 +13,7 @@ import {
 interface PinnedQualDoc {
   id: string;
   subjectType: SubjectType;
+  subjectId: string;
   docType: QualDocType;
   expiresOn: string | null;
   fileKey: string;
@@ -44,7 +45,7 @@ export function listPinnedQualDocs({ db }: AppContext, dispatchId: string): Prom
     .selectFrom('pinnedQualDocs')
     .innerJoin('qualDocs', 'qualDocs.id', 'pinnedQualDocs.qualDocId')
     .innerJoin('files', 'files.key', 'qualDocs.fileKey')
-    .select(['qualDocs.id', 'subjectType', 'docType', 'expiresOn', 'fileKey', 'maskStatus'])
+    .select(['qualDocs.id', 'subjectType', 'subjectId', 'docType', 'expiresOn', 'fileKey', 'maskStatus'])
     .where('dispatchId', '=', dispatchId)
     .where((builder) => builder('retiredAt', 'is', null).or('maskStatus', '<>', 'needsReview'))
     .orderBy('docType')
