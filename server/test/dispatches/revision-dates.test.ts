@@ -144,7 +144,7 @@ describe('an operator change', () => {
 
   test("marks the replaced operator's qualification documents", async () => {
     const fixture = await createDispatchWithSpareOperator();
-    await insertReport(fixture, '2027-05-22');
+    server.setSeoulTime('2027-05-22');
     await applyRevision(fixture, { operatorId: fixture.spareOperator.id });
 
     const { body } = await server.requestAs(fixture.requester).get(`/dispatches/${fixture.dispatch.id}/files`);
