@@ -44,7 +44,7 @@ const clock = new AdjustableClock();
 await migrateDatabase(config.DATABASE_URL, logger);
 const context = await createContext(config, clock, logger);
 await restoreClock(context.db, clock);
-if (settings.DEV_DEMO_DATA) await loadDemoData(context);
+await Promise.all([context.maskingPool.preloadModels(), settings.DEV_DEMO_DATA && loadDemoData(context)]);
 
 const routes = [...apiRoutes, ...createControlRoutes(clock, inbox), ...fixtureRoutes];
 const server = await startHttpServer(createApp(context, routes), config.HOST, config.PORT);

@@ -35,6 +35,8 @@ export interface MaskedUpload extends Assessment {
 export interface MaskingPool {
   /** Rejects with an `UploadRefusal` for a file that cannot be accepted, or a full queue. */
   maskUpload(upload: Upload): Promise<MaskedUpload>;
+  /** Starts every thread now, so that the first uploads do not spend their scan timeout on loading the models. */
+  preloadModels(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -79,7 +81,7 @@ async function maskOnThreads(
   };
 }
 
-/** Threads start on the first upload and then stay, because each takes seconds to load the models. */
+/** Threads start on first use and then stay, because each takes seconds to load the models. */
 export function createMaskingPool({
   threadCount,
   maxQueueLength,
@@ -106,6 +108,9 @@ export function createMaskingPool({
       } finally {
         activeUploadCount--;
       }
+    },
+    async preloadModels() {
+      await Promise.all(Array.from({ length: threadCount }, () => threads.run(null, { name: 'preloadModels' })));
     },
     close: () => threads.close(),
   };

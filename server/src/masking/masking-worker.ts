@@ -29,6 +29,10 @@ export type TaskResult<Value> = { value: Value } | { refusalCode: RefusalCode };
 
 let modelsPromise: Promise<Omit<OcrModels, 'deadline'>> | undefined;
 
+function getModels(): Promise<Omit<OcrModels, 'deadline'>> {
+  return (modelsPromise ??= loadModels());
+}
+
 async function catchRefusal<Value>(task: Promise<Value>): Promise<TaskResult<Value>> {
   try {
     return { value: await task };
@@ -40,8 +44,7 @@ async function catchRefusal<Value>(task: Promise<Value>): Promise<TaskResult<Val
 
 async function scanBeforeDeadline(page: ColorImage, deadline: number): Promise<Omit<MaskedPage, 'image'>> {
   try {
-    modelsPromise ??= loadModels();
-    return { scan: await scanPage({ ...(await modelsPromise), deadline }, page) };
+    return { scan: await scanPage({ ...(await getModels()), deadline }, page) };
   } catch (scanError) {
     return { scan: null, scanError };
   }
@@ -52,6 +55,10 @@ async function decodeAndMask({ content, pageIndex, deadline }: PageTask): Promis
   const outcome = await scanBeforeDeadline(page, deadline);
   const masks = outcome.scan?.numbers.flatMap(({ mask }) => mask ?? []) ?? [];
   return { ...outcome, image: await paintMasks(openRawImage(page), page, masks) };
+}
+
+export async function preloadModels(): Promise<void> {
+  await getModels();
 }
 
 export function summarizeSource(content: Uint8Array): Promise<TaskResult<SourceSummary>> {
