@@ -45,7 +45,9 @@ export function PagedList<Item>({
         keyExtractor={getKey}
         renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
         ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
-        ListEmptyComponent={<View style={[styles.item, placeholderStyle]}>{query.data ? empty : <QueryPlaceholder query={query} />}</View>}
+        ListEmptyComponent={
+          <View style={[styles.item, placeholderStyle]}>{query.data ? empty : <QueryPlaceholder query={query} />}</View>
+        }
         ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.brand} /> : null}
         onEndReached={() => loadNextPage(query)}
         refreshControl={usePullToRefresh(query.refetch)}

@@ -43,4 +43,7 @@ export function RegionEquipmentList({ counts, selection, onSelect }: RegionEquip
   );
 }
 
-const styles = StyleSheet.create({ list: { flex: 1, backgroundColor: colors.background }, chips: { paddingBottom: spacing.sm, backgroundColor: colors.surface } });
+const styles = StyleSheet.create({
+  list: { flex: 1, backgroundColor: colors.background },
+  chips: { paddingBottom: spacing.sm, backgroundColor: colors.surface },
+});
