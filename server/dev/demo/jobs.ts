@@ -144,7 +144,7 @@ async function createCancelledJob({ steps, sites, supplier, units }: DemoScene):
 
 async function createOtherSupplierJob({ steps, sites, otherSupplier: { account, unit } }: DemoScene): Promise<void> {
   const dispatch = await steps.createDispatch(-5, account, { site: sites.dongtan, unit, days: [-3, -2] });
-  await steps.confirmReports(-3, dispatch, [{ description: 'A블록 부지 정리' }, { description: 'A블록 잔토 처리' }]);
+  await steps.confirmReports(-3, dispatch, [{ description: 'A블록 자재 하역' }, { description: 'A블록 자재 정리' }]);
 }
 
 async function createUnmatchedRequests({ steps, sites, supplier, units, otherSupplier }: DemoScene): Promise<void> {
