@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -8,6 +9,8 @@ export default defineConfig({
     isolate: false,
     // Worker threads load TypeScript source outside Vitest's transform pipeline.
     execArgv: ['--import', './register-tsx.js'],
+    // Each worker opens up to ten connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,

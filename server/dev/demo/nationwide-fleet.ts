@@ -13,8 +13,22 @@ import type { Timeline } from './timeline.js';
 const UNITS_PER_SUPPLIER = 4;
 const REGISTRATION_DAY = -90;
 const MAX_BASE_OFFSET_DEGREES = 0.015;
-const DEFAULT_SUPPLIER_COUNT = 6;
-const SUPPLIER_COUNT_BY_PROVINCE: Record<string, number> = { 경기: 24, 서울: 12, 세종: 2, 제주: 3 };
+const DEFAULT_SUPPLIER_COUNT = 5;
+const SUPPLIER_COUNT_BY_PROVINCE: Record<string, number> = {
+  경기: 24,
+  서울: 13,
+  경남: 10,
+  전남광주: 9,
+  경북: 9,
+  충남: 8,
+  부산: 7,
+  인천: 7,
+  강원: 6,
+  대전: 4,
+  울산: 3,
+  제주: 3,
+  세종: 2,
+};
 /** The districts around the test login's sites, which get one more supplier each. */
 const LOCAL_DISTRICT_NAMES = ['화성시', '오산시', '수원시', '용인시', '성남시'];
 
