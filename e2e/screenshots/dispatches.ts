@@ -1,7 +1,7 @@
 import type { DispatchTab, RevisionKind } from '@/navigation/params/dispatches';
 import type { Page, Schema } from '@/services/apiTypes';
 import { callApi, createFixture, getServerDate, type TestAccount } from '../support/api';
-import { openScreen } from '../support/app';
+import { openScreen, refreshData } from '../support/app';
 import {
   createApprover,
   createDispatch,
@@ -144,6 +144,8 @@ captureScene('documents-pending', {
     const documents = dispatch.documents.map((document) => ({ ...document, fileKey: null }));
     await stubResponse(page, '/dispatches/*', { ...dispatch, documents, documentsPending: true });
     await openScreen(page, 'DispatchDetail', { dispatchId: dispatch.id, tab: 'documents' });
+    // Home may have prefetched the dispatch before the stub was in place.
+    await refreshData(page);
   },
 });
 
