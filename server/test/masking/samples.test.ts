@@ -36,7 +36,9 @@ it.each([
   'glare-over-birth-date.webp',
   'grey-seal-beside-label.webp',
   'grey-seal-in-sentence.webp',
+  'grey-seal-in-column.webp',
   'faded.webp',
+  'two-cards-one-faded.webp',
   'blurred.webp',
   'tiny.webp',
 ])('%s is not released with a readable number', async (file) => {

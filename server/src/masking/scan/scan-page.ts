@@ -7,10 +7,12 @@ import { countConfidentDigits } from '../ocr/text-line.js';
 import { readLatestDates } from './read-dates.js';
 import { completeReadings } from './complete-readings.js';
 import { resolveFragment, type Page } from './resolve-fragment.js';
+import { countCardsWithoutNumber } from '../rules/card-titles.js';
 import type { DocumentDate } from '../rules/dates.js';
 import { findFragments, type Fragment } from '../rules/fragments.js';
 import { findLabelsWithoutNumber, isNumberLabel } from '../rules/labels.js';
 import { isLegible } from '../rules/legibility.js';
+import { findNumbersBesideUnreadCell } from '../rules/number-column.js';
 import type { ResidentNumber } from '../rules/numbers.js';
 import { findObscuredDigits } from '../rules/obscured-digits.js';
 import { snapMask } from './snap-mask.js';
@@ -18,7 +20,7 @@ import { computeSum } from '../statistics.js';
 
 export interface PageScan {
   numbers: ResidentNumber[];
-  /** Fragments and labels that no entry of `numbers` accounts for. */
+  /** Fragments, labels, table cells and cards that no entry of `numbers` accounts for. */
   unresolvedCount: number;
   lineCount: number;
   confidentDigitCount: number;
@@ -55,9 +57,11 @@ export async function scanPage(models: OcrModels, color: ColorImage): Promise<Pa
   const { numbers, openFragments } = await resolveFragments(models, { color, grey }, fragments);
   const labels = readings.flatMap(({ korean }) => (korean && isNumberLabel(korean.text) ? korean.box : []));
   const openLabels = findLabelsWithoutNumber(labels, numbers, lines);
+  const openCellCount = findNumbersBesideUnreadCell(numbers, labels, readings).length;
+  const openCardCount = countCardsWithoutNumber(readings, numbers.length);
   return {
     numbers: numbers.map(({ box, mask }) => ({ box, mask: mask && snapMask(grey, mask) })),
-    unresolvedCount: openFragments.length + openLabels.length,
+    unresolvedCount: openFragments.length + openLabels.length + openCellCount + openCardCount,
     lineCount: lines.length,
     confidentDigitCount: computeSum(lines.map(countConfidentDigits)),
     isLegible: isLegible(readings),
