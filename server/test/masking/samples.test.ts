@@ -37,6 +37,7 @@ it.each([
   'grey-seal-beside-label.webp',
   'grey-seal-in-sentence.webp',
   'grey-seal-in-column.webp',
+  'grey-seal-over-heading.webp',
   'faded.webp',
   'two-cards-one-faded.webp',
   'blurred.webp',

@@ -20,9 +20,21 @@ function isConfidentlyRead({ line, korean }: LineReading): boolean {
   return (korean?.confidence ?? 0) >= MIN_KOREAN_CONFIDENCE || countConfidentDigits(line) >= MIN_SUSPECT_DIGIT_COUNT;
 }
 
+/** A column heading shows that `number` is in a table. The seal can hide that too, so other digits in its row also do. */
+function isInTable(number: OrientedBox, labels: OrientedBox[], readings: LineReading[]): boolean {
+  const hasHeading = labels.some((box) => isInColumn(number, box) && getRowOffset(number, box) < -ROW_TOLERANCE);
+  const hasOtherDigitsInRow = readings.some(
+    ({ line }) =>
+      countConfidentDigits(line) >= MIN_SUSPECT_DIGIT_COUNT &&
+      !isInColumn(number, line.box) &&
+      Math.abs(getRowOffset(number, line.box)) < ROW_TOLERANCE,
+  );
+  return hasHeading || hasOtherDigitsInRow;
+}
+
 /**
- * A seal can hide a whole table cell from both models. Returns the numbers that have one of `labels` as their column
- * heading, and an adjacent row in which nothing was read in that column.
+ * A seal can hide a whole table cell from both models. Returns the numbers in a table that have an adjacent row
+ * in which nothing was read in their column.
  */
 export function findNumbersBesideUnreadCell(
   numbers: ResidentNumber[],
@@ -32,12 +44,11 @@ export function findNumbersBesideUnreadCell(
   const readLines = readings.filter(isConfidentlyRead).map(({ line }) => line.box);
   const readBoxes = [...numbers.map(({ box }) => box), ...labels, ...readLines];
   return numbers.filter(({ box: number }) => {
-    const hasHeading = labels.some((box) => isInColumn(number, box) && getRowOffset(number, box) < -ROW_TOLERANCE);
     const cellOffsets = readBoxes.filter((box) => isInColumn(number, box)).map((box) => getRowOffset(number, box));
     const hasUnreadCell = readings
       .map(({ line }) => getRowOffset(number, line.box))
       .filter((rowOffset) => Math.abs(rowOffset) < MAX_ROW_PITCH)
       .some((rowOffset) => cellOffsets.every((cellOffset) => Math.abs(cellOffset - rowOffset) > ROW_TOLERANCE));
-    return hasHeading && hasUnreadCell;
+    return hasUnreadCell && isInTable(number, labels, readings);
   });
 }
