@@ -5,7 +5,8 @@ import { captureScene, captureScreenStates, type SceneContext } from '../support
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const GYEONGGI = /^(Gyeonggi|경기)/;
-const HWASEONG = /^(Hwaseong|화성시)/;
+/** Gyeonggi's district with the most demo units. A crowded district is a dot until the map is zoomed. */
+const YANGPYEONG = /^(Yangpyeong|양평군)/;
 
 async function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name }).first().click();
@@ -87,7 +88,7 @@ captureScene('map-drawer', {
   login: 'requester',
   async open(context) {
     await openProvince(context);
-    await pressButton(context, HWASEONG);
+    await pressButton(context, YANGPYEONG);
   },
 });
 captureScene('map-unavailable', {
