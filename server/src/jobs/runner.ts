@@ -19,16 +19,21 @@ export function createRunnerOptions(context: AppContext): RunnerOptions {
   const taskList: TaskList = {};
   for (const job of queuedJobs) taskList[job.name] = (payload) => job.run(context, payloadSchema.parse(payload).rowId);
   for (const job of scheduledJobs) taskList[job.name] = () => job.run(context);
-  return { pgPool: context.connectionPool, taskList, logger: createJobLogger(context.logger), noHandleSignals: true };
+  return {
+    pgPool: context.connectionPool,
+    taskList,
+    logger: createJobLogger(context.logger),
+    noHandleSignals: true,
+    // Without batching nothing awaits the query that records a job's result: a shutdown can cut it off, and a lost
+    // connection becomes an unhandled rejection that interrupts the other jobs.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  };
 }
 
 export function startJobRunner(context: AppContext): Promise<Runner> {
   return run({
     ...createRunnerOptions(context),
     concurrency: JOB_CONCURRENCY,
-    // Without batching nothing awaits the query that records a job's result: a shutdown can cut it off, and a lost
-    // connection becomes an unhandled rejection that interrupts the other jobs.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(scheduledJobs.map((job) => ({ task: job.name, ...CRON_SETTINGS[job.schedule] }))),
   });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import {
   DAILY_LIMIT_PER_RECIPIENT,
@@ -38,6 +39,22 @@ test('a message stays queued during an SMTP outage, and is delivered after it', 
   server.inbox.failureCode = 451;
   const { recipient } = await sendMail();
   expect(await listRows(recipient)).toMatchObject([{ status: 'queued' }]);
+
+  server.inbox.failureCode = undefined;
+  await server.runQueuedJobs();
+
+  expect(server.inbox.messages).toMatchObject([{ to: recipient }]);
+});
+
+test('a failed delivery is recorded before the run of jobs resolves, even on a slow database', async () => {
+  await sql`
+    create function delay_update() returns trigger language plpgsql as 'begin perform pg_sleep(0.3); return new; end';
+    create trigger delay_update before update of last_error on graphile_worker._private_jobs
+      for each row execute function delay_update();
+  `.execute(server.context.db);
+  onTestFinished(async () => void (await sql`drop function delay_update cascade`.execute(server.context.db)));
+  server.inbox.failureCode = 451;
+  const { recipient } = await sendMail();
 
   server.inbox.failureCode = undefined;
   await server.runQueuedJobs();
