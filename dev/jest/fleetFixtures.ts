@@ -65,7 +65,7 @@ export function createOwnOperator(overrides: Partial<OwnOperator> = {}): OwnOper
     reasons: [],
     documentsValidUntil: null,
     requiredDocuments: (['license', 'safetyTraining', 'idCard'] as const).map((type) => createRequiredDocument(type)),
-    allowedActions: ['delete', 'deleteDocuments'],
+    allowedActions: ['delete', 'deleteDocuments', 'changeName'],
     ...overrides,
   };
 }

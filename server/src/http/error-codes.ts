@@ -37,6 +37,7 @@ export const ERROR_STATUSES = {
   alreadyMember: 409,
   companyNotEmpty: 409,
   accountHasActiveDispatch: 409,
+  accountHasReportsToConfirm: 409,
   invalidIdentifier: 422,
   contactRequired: 422,
   wrongPassword: 422,

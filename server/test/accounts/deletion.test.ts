@@ -1,9 +1,15 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createAccount, type Account } from '../../dev/factories/accounts.js';
 import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createOpenOffer } from '../../dev/factories/requests.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createConfirmedReport, createRunningHire } from '../work-reports/report-requests.js';
+import { markDispatchCompleted } from '../fleet/support.js';
+import {
+  confirmReports,
+  createConfirmedReport,
+  createRunningHire,
+  submitReport,
+} from '../work-reports/report-requests.js';
 import { getAccount, signIn, signUp } from './account-requests.js';
 
 const server = setUpTestServer();
@@ -77,6 +83,39 @@ test("a company's last member is blocked by a former colleague's dispatch", asyn
   await deleteAccount(owner).expect(409);
 });
 
+describe('with a report that awaits confirmation', () => {
+  async function createUnconfirmedReport() {
+    const hire = await createRunningHire(server);
+    const { body: report } = await submitReport(server, hire, {}).expect(201);
+    await markDispatchCompleted(server, hire.dispatch.id);
+    return { hire, report, requester: hire.requester };
+  }
+
+  test("the company's last member is blocked", async () => {
+    const { requester } = await createUnconfirmedReport();
+
+    const { body } = await deleteAccount(requester).expect(409);
+
+    expect(body.code).toBe('accountHasReportsToConfirm');
+    expect(await previewDeletion(requester)).toMatchObject({ unconfirmedReportCount: 1 });
+  });
+
+  test('confirming it allows the deletion', async () => {
+    const { hire, report, requester } = await createUnconfirmedReport();
+
+    await confirmReports(server, hire, [report]).expect(204);
+
+    await deleteAccount(requester).expect(204);
+  });
+
+  test('a member with a colleague is not blocked', async () => {
+    const { requester } = await createUnconfirmedReport();
+    await createAccount(server.context, { roles: ['requester'], companyId: requester.companyId });
+
+    await deleteAccount(requester).expect(204);
+  });
+});
+
 test("a requester's open request is cancelled and its offer withdrawn", async () => {
   const { requester, request, offer } = await createOpenOffer(server.context);
 
@@ -106,11 +145,7 @@ test("a supplier's units are no longer listed", async () => {
 test('the other party keeps the signed contract', async () => {
   const { requester, supplier, dispatch } = await createScheduledDispatch(server.context);
   await server.runQueuedJobs();
-  await server.context.db
-    .updateTable('dispatches')
-    .set({ status: 'completed' })
-    .where('id', '=', dispatch.id)
-    .execute();
+  await markDispatchCompleted(server, dispatch.id);
 
   await deleteAccount(supplier).expect(204);
 

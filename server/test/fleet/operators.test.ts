@@ -1,4 +1,6 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
+import { createOpenOffer } from '../../dev/factories/requests.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createSupplierClient } from './support.js';
 
@@ -29,4 +31,45 @@ test("another supplier's operator is not found", async () => {
   await http.get(`/my/operators/${id}`).expect(404);
   await http.put(`/my/operators/${id}`).send({ name, licenseKinds }).expect(404);
   await http.delete(`/my/operators/${id}`).expect(404);
+});
+
+describe("changing an operator's name", () => {
+  const OTHER_PERSON = { name: '이도현', licenseKinds: ['excavator'], hasConsent: true };
+
+  async function createOfferedOperator() {
+    const { supplier, offer } = await createOpenOffer(server.context);
+    const http = server.requestAs(supplier);
+    return { http, offer, putOperator: (input: object) => http.put(`/my/operators/${offer.operatorId}`).send(input) };
+  }
+
+  test('makes every document missing', async () => {
+    const { putOperator } = await createOfferedOperator();
+    const { body } = await putOperator(OTHER_PERSON).expect(200);
+    expect(body).toMatchObject({ verification: 'pending', reasons: Array(3).fill({ code: 'missing' }) });
+  });
+
+  test('needs the consent again', async () => {
+    const { putOperator } = await createOfferedOperator();
+    const { body } = await putOperator({ ...OTHER_PERSON, hasConsent: false });
+    expect(body.errors).toEqual([{ field: 'hasConsent', code: 'consentRequired' }]);
+  });
+
+  test('withdraws the open offers', async () => {
+    const { http, offer, putOperator } = await createOfferedOperator();
+    await putOperator(OTHER_PERSON).expect(200);
+    expect((await http.get(`/offers/${offer.id}`)).body.status).toBe('withdrawn');
+  });
+
+  test('is refused during a dispatch', async () => {
+    const { supplier, operator } = await createScheduledDispatch(server.context);
+    const response = await server.requestAs(supplier).put(`/my/operators/${operator.id}`).send(OTHER_PERSON);
+    expect(response.body.code).toBe('usedByActiveDispatch');
+  });
+});
+
+test('an edit that keeps the name keeps the verification', async () => {
+  const { supplier, operator } = await createScheduledDispatch(server.context);
+  const input = { name: operator.name, phone: '010-5550-0999', licenseKinds: ['excavator'] };
+  const response = await server.requestAs(supplier).put(`/my/operators/${operator.id}`).send(input);
+  expect(response.body.verification).toBe('verified');
 });

@@ -172,6 +172,9 @@ export const account = {
     blocked_one: '{{count}} dispatch is scheduled or in progress',
     blocked_other: '{{count}} dispatches are scheduled or in progress',
     blockedDetail: 'You can delete your account once they are completed or cancelled.',
+    unconfirmed_one: '{{count}} work report is waiting for you',
+    unconfirmed_other: '{{count}} work reports are waiting for you',
+    unconfirmedDetail: 'Nobody else in your company can confirm work. Confirm or return each report first.',
     viewDispatches: 'View dispatches',
     unpaid: 'Unpaid statements',
     unpaidDetail: 'Deleting your account does not settle them. Save a copy first.',
@@ -207,6 +210,7 @@ export const account = {
     companyNotEmpty:
       'Your own company has members, sites, equipment or dispatches, so you cannot move. Sign up with another phone number or e-mail to use this code.',
     accountHasActiveDispatch: 'You have a dispatch that is scheduled or in progress.',
+    accountHasReportsToConfirm: 'Confirm or return the waiting work reports first.',
     invalidIdentifier: 'Enter a phone number such as 010-1234-5678, or an e-mail address.',
     contactRequired: 'Keep a phone number or an e-mail address to sign in with.',
     wrongPassword: 'The password is wrong.',

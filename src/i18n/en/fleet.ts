@@ -77,6 +77,10 @@ export const fleet = {
     ownConsent: 'I agree to share my documents',
     consentHint: 'The documents go only to a dispatch’s site, with the ID number hidden.',
     consentConfirmed: 'Consent confirmed',
+    nameLocked: 'The name cannot change while a dispatch is scheduled or in progress.',
+    newDocumentsTitle: 'Change the name?',
+    newDocumentsMessage:
+      'Open offers are withdrawn, and the license, safety training and ID card must be uploaded again.',
   },
 
   document: {

@@ -163,8 +163,8 @@ export const requests = {
     withdrawalReasons: {
       byRequester: 'The requester withdrew it',
       requestCancelled: 'The request was cancelled',
-      unitBooked: 'The unit took another job on these dates',
-      operatorBooked: 'The operator took another job on these dates',
+      unitBooked: 'The unit is no longer free on these dates',
+      operatorBooked: 'No operator is free on these dates any more',
       supplyChanged: 'The unit or its operator was changed or removed',
     },
   },

@@ -170,6 +170,8 @@ export const account: Translation<typeof english> = {
     heading: '탈퇴하기 전에 확인해 주세요',
     blocked_other: '예정되었거나 진행 중인 배차가 {{count}}건 있어요',
     blockedDetail: '배차가 끝나거나 취소된 뒤에 탈퇴할 수 있어요.',
+    unconfirmed_other: '확인을 기다리는 작업일보가 {{count}}건 있어요',
+    unconfirmedDetail: '회사에 대신 확인할 사람이 없어요. 먼저 확인하거나 반려해 주세요.',
     viewDispatches: '배차 보기',
     unpaid: '미정산 거래명세서',
     unpaidDetail: '탈퇴해도 대금은 정산되지 않아요. 거래명세서를 먼저 저장해 두세요.',
@@ -204,6 +206,7 @@ export const account: Translation<typeof english> = {
     companyNotEmpty:
       '지금 회사에 구성원, 현장, 장비 또는 배차가 있어 옮길 수 없어요. 다른 번호나 이메일로 가입해 이 코드를 써 주세요.',
     accountHasActiveDispatch: '예정되었거나 진행 중인 배차가 있어요.',
+    accountHasReportsToConfirm: '기다리는 작업일보를 먼저 확인하거나 반려해 주세요.',
     invalidIdentifier: '010-1234-5678 같은 휴대폰 번호나 이메일을 입력해 주세요.',
     contactRequired: '로그인에 쓸 휴대폰 번호나 이메일 중 하나는 있어야 해요.',
     wrongPassword: '비밀번호가 맞지 않아요.',

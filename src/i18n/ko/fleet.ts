@@ -80,6 +80,9 @@ export const fleet: Translation<typeof english> = {
     ownConsent: '내 서류를 현장에 제공하는 데 동의해요',
     consentHint: '서류는 배차된 현장에만, 주민번호 뒷자리를 가려서 전달돼요.',
     consentConfirmed: '동의 확인일',
+    nameLocked: '예정되었거나 진행 중인 배차가 있어 이름은 바꿀 수 없어요.',
+    newDocumentsTitle: '이름을 바꿀까요?',
+    newDocumentsMessage: '받은 제안은 철회되고, 면허증, 안전교육 이수증, 신분증을 새로 올려야 해요.',
   },
 
   document: {

@@ -157,8 +157,8 @@ export const requests: Translation<typeof english> = {
     withdrawalReasons: {
       byRequester: '현장에서 철회했어요',
       requestCancelled: '요청이 취소됐어요',
-      unitBooked: '같은 날짜에 장비가 다른 현장에 배차됐어요',
-      operatorBooked: '같은 날짜에 조종사가 다른 현장에 배차됐어요',
+      unitBooked: '같은 날짜에 장비의 다른 일정이 생겼어요',
+      operatorBooked: '같은 날짜에 조종사의 다른 일정이 생겼어요',
       supplyChanged: '장비나 조종사가 변경 또는 삭제됐어요',
     },
   },

@@ -36,7 +36,7 @@ export const sharing: Translation<typeof english> = {
     queued: '이메일을 곧 보내요',
     shared: '공유 기록에 남겼어요',
     confirmTitle: '카카오톡으로 보내셨나요?',
-    confirmMessage: '휴대폰가 전송 결과를 알려 주지 않아요. 보내셨다면 공유 기록에 남길게요.',
+    confirmMessage: '휴대폰이 전송 결과를 알려 주지 않아요. 보내셨다면 공유 기록에 남길게요.',
     confirmSent: '네, 보냈어요',
     confirmNotSent: '아니요',
   },

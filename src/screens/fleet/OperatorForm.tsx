@@ -1,10 +1,12 @@
 import Award from 'lucide-react-native/icons/award';
+import Lock from 'lucide-react-native/icons/lock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Divider } from '@/components/common/Divider';
 import { IconText } from '@/components/common/IconText';
+import { NoticeRow } from '@/components/common/NoticeRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { CheckboxRow } from '@/components/form/CheckboxRow';
 import { FormBody } from '@/components/form/FormScreen';
@@ -29,21 +31,35 @@ interface OperatorFormProps {
 export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { showSnackbar } = useOverlay();
+  const { confirm, showSnackbar } = useOverlay();
   const [isSelf, setIsSelf] = useState(false);
   const form = useForm<OperatorInput>({
     defaultValues: {
       name: operator?.name ?? '',
       phone: formatPhoneNumber(operator?.phone ?? ''),
       licenseKinds: operator?.licenseKinds ?? [],
-      hasConsent: operator !== undefined,
+      hasConsent: false,
     },
   });
   const { control } = form;
-  const licenseKinds = useWatch({ control, name: 'licenseKinds' });
+  const [name, licenseKinds] = useWatch({ control, name: ['name', 'licenseKinds'] });
+  const isNameLocked = operator !== undefined && !operator.allowedActions.includes('changeName');
+  const isNewPerson = name.trim() !== operator?.name;
   const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: saveOperator } = useSaveOperator(operator?.id);
+
+  function confirmNewDocuments(): Promise<boolean> {
+    return confirm({
+      title: t('fleet.operator.newDocumentsTitle'),
+      message: t('fleet.operator.newDocumentsMessage'),
+      confirmLabel: t('fleet.equipment.change'),
+      destructive: true,
+    });
+  }
+
   const submission = useFormSubmission(form, async (values) => {
+    const willLoseDocuments = isNewPerson && operator?.requiredDocuments.some(({ document }) => document);
+    if (willLoseDocuments && !(await confirmNewDocuments())) return;
     const { id } = await saveOperator(values);
     if (operator) showSnackbar({ message: t('common.saved'), variant: 'success' });
     leaveScreen(() => onSaved(id));
@@ -61,7 +77,15 @@ export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactEle
       {!operator && (
         <SwitchRow icon={UserRound} label={t('fleet.operator.isSelf')} checked={isSelf} onChange={toggleSelf} />
       )}
-      <TextField control={control} name="name" label={t('fleet.operator.name')} autoCorrect={false} required />
+      {isNameLocked && <NoticeRow tone="neutral" icon={Lock} text={t('fleet.operator.nameLocked')} />}
+      <TextField
+        control={control}
+        name="name"
+        label={t('fleet.operator.name')}
+        autoCorrect={false}
+        readOnly={isNameLocked}
+        required
+      />
       <TextField
         control={control}
         name="phone"
@@ -75,7 +99,7 @@ export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactEle
       {licenseKinds.map((kind) => (
         <IconText key={kind} icon={Award} variant="note" text={t(`common.licenses.${kind}`)} />
       ))}
-      {!operator && (
+      {isNewPerson && (
         <>
           <Divider />
           <CheckboxRow

@@ -29,3 +29,14 @@ it('names the licence of a chosen kind', async () => {
   fireEvent.press(screen.getByRole('checkbox', { name: 'Dump truck' }));
   expect(await screen.findByText('Class 1 large vehicle license')).toBeOnTheScreen();
 });
+
+it('warns that another name needs new documents', async () => {
+  const api = stubApi({ 'GET /my/operators/operator-1': createOwnOperator() });
+  await renderScreen(OperatorFormScreen, { params: { operatorId: 'operator-1' } });
+  fireEvent.changeText(await screen.findByLabelText('Name'), '이도현');
+  fireEvent.press(screen.getByRole('checkbox', { name: /The operator agreed/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('Change the name?')).toBeOnTheScreen();
+  expect(api.getRequests('PUT /my/operators/operator-1')).toEqual([]);
+});

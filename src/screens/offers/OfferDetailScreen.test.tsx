@@ -49,7 +49,7 @@ test('shows why the offer was withdrawn when acceptance comes too late', async (
 
   fireEvent.press(screen.getByRole('button', { name: 'Accept and sign' }));
 
-  expect(await screen.findByText('The unit took another job on these dates')).toBeOnTheScreen();
+  expect(await screen.findByText('The unit is no longer free on these dates')).toBeOnTheScreen();
 });
 
 test('warns before signing when the contract would lack the company address', async () => {

@@ -51,7 +51,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     <Screen>
       <NavigationHeader title={t('account.deletion.title')} />
       <QueryView query={query} skeleton={<SkeletonPage blockHeights={[36, 240]} />}>
-        {({ activeDispatchCount, unpaidStatements }) => (
+        {({ activeDispatchCount, unconfirmedReportCount, unpaidStatements }) => (
           <>
             <ScrollContent onRefresh={query.refetch}>
               <FormIntroduction heading={t('account.deletion.heading')} />
@@ -61,6 +61,14 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
                   icon={OctagonX}
                   text={t('account.deletion.blocked', { count: activeDispatchCount })}
                   detail={t('account.deletion.blockedDetail')}
+                />
+              )}
+              {unconfirmedReportCount > 0 && (
+                <NoticeRow
+                  tone="error"
+                  icon={OctagonX}
+                  text={t('account.deletion.unconfirmed', { count: unconfirmedReportCount })}
+                  detail={t('account.deletion.unconfirmedDetail')}
                 />
               )}
               {queuedReports && (
@@ -84,7 +92,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
                 ))}
               </RowGroup>
             </ScrollContent>
-            <ActionFooter primary={activeDispatchCount > 0 ? dispatchesButton : deleteButton} />
+            <ActionFooter
+              primary={activeDispatchCount + unconfirmedReportCount > 0 ? dispatchesButton : deleteButton}
+            />
           </>
         )}
       </QueryView>

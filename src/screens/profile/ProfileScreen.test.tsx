@@ -104,7 +104,7 @@ describe('Profile', () => {
 });
 
 describe('Delete account', () => {
-  const EMPTY_PREVIEW = { activeDispatchCount: 0, unpaidStatements: [] };
+  const EMPTY_PREVIEW = { activeDispatchCount: 0, unconfirmedReportCount: 0, unpaidStatements: [] };
 
   async function submitPassword() {
     await pressButton('Delete account');
@@ -117,6 +117,14 @@ describe('Delete account', () => {
     await renderScreen(DeleteAccountScreen);
 
     expect(await screen.findByText('2 dispatches are scheduled or in progress')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete account' })).toBeNull();
+  });
+
+  test('offers no deletion while a report awaits confirmation', async () => {
+    stubApi({ 'GET /account/deletion': { ...EMPTY_PREVIEW, unconfirmedReportCount: 1 } });
+    await renderScreen(DeleteAccountScreen);
+
+    expect(await screen.findByText('1 work report is waiting for you')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Delete account' })).toBeNull();
   });
 

@@ -30,22 +30,39 @@ async function countActiveDispatches(db: Database, user: CurrentUser): Promise<n
   return dispatchCount;
 }
 
-async function requireNoActiveDispatch(transaction: Database, user: CurrentUser): Promise<void> {
+/** Nobody could confirm these reports after the company's last member is deleted, so they would never be billed. */
+async function countReportsToConfirm(db: Database, user: CurrentUser): Promise<number> {
+  if (await hasColleagues(db, user)) return 0;
+  const { reportCount } = await db
+    .selectFrom('workReports')
+    .select(({ fn }) => fn.countAll<number>().as('reportCount'))
+    .where((builder) => builder.and({ requesterCompanyId: user.companyId, status: 'submitted' }))
+    .where('submittedBy', '<>', user.id)
+    .executeTakeFirstOrThrow();
+  return reportCount;
+}
+
+async function requireNoUnfinishedWork(transaction: Database, user: CurrentUser): Promise<void> {
   const dispatchCount = await countActiveDispatches(transaction, user);
   if (dispatchCount > 0) {
     throw new ApiError('accountHasActiveDispatch', `${dispatchCount} dispatches are scheduled or in progress.`);
   }
+  const reportCount = await countReportsToConfirm(transaction, user);
+  if (reportCount > 0) {
+    throw new ApiError('accountHasReportsToConfirm', `${reportCount} work reports await the company's confirmation.`);
+  }
 }
 
 export async function previewDeletion(context: AppContext, user: CurrentUser): Promise<DeletionPreview> {
-  const [activeDispatchCount, receivables, payables] = await Promise.all([
+  const [activeDispatchCount, unconfirmedReportCount, receivables, payables] = await Promise.all([
     countActiveDispatches(context.db, user),
+    countReportsToConfirm(context.db, user),
     listUnpaidStatements(context, user, { side: 'supplier', limit: PREVIEWED_STATEMENT_LIMIT }),
     listUnpaidStatements(context, user, { side: 'requester', limit: PREVIEWED_STATEMENT_LIMIT }),
   ]);
   // A dispatch of the user's own unit to their own site is on both sides.
   const payablesToOthers = payables.items.filter((statement) => statement.supplierId !== user.id);
-  return { activeDispatchCount, unpaidStatements: [...receivables.items, ...payablesToOthers] };
+  return { activeDispatchCount, unconfirmedReportCount, unpaidStatements: [...receivables.items, ...payablesToOthers] };
 }
 
 /** The name and business number remain for the other parties' records. */
@@ -88,7 +105,7 @@ export async function deleteAccount(context: AppContext, user: CurrentUser, pass
   await requirePassword(context, user.id, password);
   await runInTransaction(context.db, async (transaction) => {
     await lockCompany(transaction, user);
-    await requireNoActiveDispatch(transaction, user);
+    await requireNoUnfinishedWork(transaction, user);
     await anonymizeUser(context, transaction, user.id);
     await revokeUserAccess(transaction, user.id);
     await deleteFleetOfUser(context, transaction, user.id);
@@ -96,6 +113,6 @@ export async function deleteAccount(context: AppContext, user: CurrentUser, pass
     await releaseMembership(context, transaction, user.id);
     if (!(await hasColleagues(transaction, user))) await closeCompany(context, transaction, user.companyId);
     // An offer may have been accepted before its request was locked above.
-    await requireNoActiveDispatch(transaction, user);
+    await requireNoUnfinishedWork(transaction, user);
   });
 }

@@ -112,6 +112,9 @@ export const deleteAccountSchema = z.object({ password: passwordSchema });
 export const deletionPreviewSchema = z
   .object({
     activeDispatchCount: z.int().meta({ description: 'Deletion is refused unless this is 0.' }),
+    unconfirmedReportCount: z
+      .int()
+      .meta({ description: "Reports that await a company's last member. Also must be 0." }),
     unpaidStatements: z.array(statementSummarySchema).meta({ description: 'The oldest 20 on each side.' }),
   })
   .meta({ id: 'DeletionPreview' });

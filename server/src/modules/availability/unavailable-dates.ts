@@ -3,7 +3,8 @@ import type { AppContext } from '../../context.js';
 import { runInTransaction } from '../../db/database.js';
 import { createFieldError, createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
-import { BOOKING_COLUMNS, requireOwnSubject } from '../qual-docs/subjects.js';
+import { lockOverlappingRequests, withdrawClashingOffers } from '../offers/clashing-offers.js';
+import { getSubjectFilter, requireOwnSubject } from '../qual-docs/subjects.js';
 import { insertBooking } from './bookings.js';
 import type { CalendarEntry, UnavailableDatesInput } from './schemas.js';
 
@@ -12,13 +13,20 @@ export async function addUnavailableDates(
   user: CurrentUser,
   input: UnavailableDatesInput,
 ): Promise<CalendarEntry> {
-  const { subjectType, subjectId, startDate, endDate } = input;
+  const { startDate, endDate } = input;
   if (startDate < getToday(context.clock)) {
     throw createFieldError('startDate', 'dateInPast', `startDate ${startDate} is before today.`);
   }
   const id = await runInTransaction(context.db, async (transaction) => {
     await requireOwnSubject(transaction, user.id, input);
-    return insertBooking(transaction, { [BOOKING_COLUMNS[subjectType]]: subjectId, startDate, endDate });
+    const overlappingRequestIds = await lockOverlappingRequests(transaction, {
+      supplierId: user.id,
+      startDate,
+      endDate,
+    });
+    const bookingId = await insertBooking(transaction, { ...getSubjectFilter(input), startDate, endDate });
+    await withdrawClashingOffers(context, transaction, overlappingRequestIds);
+    return bookingId;
   });
   return { id, startDate, endDate, dispatchId: null, siteName: null };
 }

@@ -5,6 +5,7 @@ import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { lockUnitAndOperator, rebookDispatch } from '../availability/bookings.js';
 import { adoptProposedContract, issueChangedDocuments } from '../documents/issue-documents.js';
+import { lockOverlappingRequests, withdrawClashingOffers } from '../offers/clashing-offers.js';
 import { getOppositeSide } from './access.js';
 import { notifySide } from './mail.js';
 import { REVISION_AGREED_NOTICE } from './notices.js';
@@ -16,9 +17,13 @@ import { signTerms } from './signatures.js';
 /** Adds the second signature and applies the revision. Reports and bookings may have changed since it was proposed. */
 export function agreeToRevision(context: AppContext, user: CurrentUser, revisionId: string): Promise<void> {
   return runInTransaction(context.db, async (transaction) => {
-    // The unit and the operator are locked before the dispatch, as in an offer's acceptance.
+    // The unit, the operator and the requests are locked before the dispatch, as in an offer's acceptance.
     const proposal = await getRevisionForUser(transaction, user, revisionId);
     await lockUnitAndOperator(transaction, { ...proposal, operatorId: proposal.snapshot.operator.id });
+    const overlappingRequestIds = await lockOverlappingRequests(transaction, {
+      ...proposal.snapshot.hire,
+      supplierId: proposal.supplierId,
+    });
     const { dispatch, revision } = await beginRevisionAction(transaction, user, revisionId, 'agree');
     const { id: dispatchId, equipmentId, workDetails } = dispatch;
     const { id: termsId, snapshot, proposedBy } = revision;
@@ -42,6 +47,7 @@ export function agreeToRevision(context: AppContext, user: CurrentUser, revision
     await signTerms(context, transaction, user, { termsId, side: getOppositeSide(proposedBy) });
     await transaction.updateTable('dispatches').set(changes).where('id', '=', dispatchId).execute();
     await rebookDispatch(transaction, { ...changes, dispatchId, equipmentId }, effectiveFrom);
+    await withdrawClashingOffers(context, transaction, overlappingRequestIds);
     if (changes.operatorId !== dispatch.operatorId && today < dispatch.startDate) {
       await unpinQualDocs(transaction, dispatchId, dispatch.operatorId);
     }

@@ -86,7 +86,8 @@ export async function requireAvailability(
 
   const criteria = { ...range, kind: equipment.kind, supplierId: dispatch.supplierId };
   const eligibleOperators = await listEligibleOperators(context, transaction, criteria);
-  if (!eligibleOperators.some(({ id }) => id === operator.id)) {
+  // An operator who was renamed after the proposal is not the person that its contract names.
+  if (!eligibleOperators.some(({ id, name }) => id === operator.id && name === operator.name)) {
     const detail = `Operator ${operator.id} is not the supplier's, or not verified, licensed and free ${dates}.`;
     throw createFieldError('operatorId', 'replacementNotEligible', detail);
   }

@@ -4,9 +4,8 @@ import { getProvinceCode } from '../../domain/regions.js';
 import { createFieldError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { withdrawOpenOffers } from '../offers/withdraw-offers.js';
-import { refreshVerification } from '../qual-docs/refresh-verification.js';
-import { retireDocuments } from '../qual-docs/remove-documents.js';
-import { requireNoActiveDispatch, requireOwnSubject, type Subject } from '../qual-docs/subjects.js';
+import { resetVerification } from '../qual-docs/remove-documents.js';
+import { requireOwnSubject, type Subject } from '../qual-docs/subjects.js';
 import { getOwnEquipment } from './read-equipment.js';
 import type { EquipmentInput, OwnEquipment } from './schemas.js';
 
@@ -61,11 +60,7 @@ export async function updateEquipment(
     if (!isSameMachine || previous.tonnage !== input.capacity) {
       await withdrawOpenOffers(context, transaction, { equipmentId: id });
     }
-    if (isSameMachine) return;
-
-    await requireNoActiveDispatch(transaction, subject);
-    await retireDocuments(context, transaction, { subjectId: id });
-    await refreshVerification(context, transaction, subject);
+    if (!isSameMachine) await resetVerification(context, transaction, subject);
   });
   return getOwnEquipment(context, user, id);
 }

@@ -9,13 +9,8 @@ import { renderPendingDocuments } from '../documents/render-documents.js';
 import { listEligibleOperators } from '../operators/eligible-operators.js';
 import { selectRequests } from '../requests/access.js';
 import { requireCandidateUnit } from '../requests/candidate.js';
-import {
-  lockRequest,
-  lockRequestRows,
-  transitionOffer,
-  transitionRequest,
-  withdrawOpenOffer,
-} from '../requests/transitions.js';
+import { lockRequest, transitionOffer, transitionRequest } from '../requests/transitions.js';
+import { lockOverlappingRequests, withdrawClashingOffers } from './clashing-offers.js';
 import { requireOpenOffer } from './close-offer.js';
 import { getIncomingOfferRow, type IncomingOfferRow } from './incoming-offers.js';
 import { enqueueOfferMail } from './mail.js';
@@ -41,20 +36,6 @@ async function lockContractRows(transaction: Database, offer: IncomingOfferRow, 
   await lockUnitAndOperator(transaction, { ...offer, operatorId });
 }
 
-/** Lists the requests, the offer's own included, that have an open offer to the same supplier on overlapping dates. */
-async function listOverlappingRequestIds(transaction: Database, offer: IncomingOfferRow): Promise<string[]> {
-  const rows = await transaction
-    .selectFrom('offers')
-    .innerJoin('dispatchRequests as request', 'request.id', 'offers.requestId')
-    .select('request.id')
-    .where('offers.supplierId', '=', offer.supplierId)
-    .where('offers.status', '=', 'sent')
-    .where('request.startDate', '<=', offer.endDate)
-    .where('request.endDate', '>=', offer.startDate)
-    .execute();
-  return rows.map((row) => row.id);
-}
-
 async function recheckSupply(context: AppContext, offer: IncomingOfferRow, operatorId: string): Promise<void> {
   const request = await selectRequests(context.db)
     .where('dispatchRequests.id', '=', offer.requestId)
@@ -65,20 +46,6 @@ async function recheckSupply(context: AppContext, offer: IncomingOfferRow, opera
   if (!operators.some((operator) => operator.id === operatorId)) {
     throw new ApiError('operatorNotEligible', `Operator ${operatorId} is not verified, licensed and free.`);
   }
-}
-
-/** An offer whose operator is now booked stays open if the supplier can still choose another. */
-async function withdrawIfClashing(context: AppContext, requestId: string, bookedEquipmentId: string): Promise<void> {
-  const request = await lockRequest(context, context.db, requestId);
-  if (!request.openOffer) return;
-
-  const { equipmentId, supplierId } = request.openOffer;
-  if (equipmentId === bookedEquipmentId) {
-    await withdrawOpenOffer(context, context.db, request, 'unitBooked');
-    return;
-  }
-  const operators = await listEligibleOperators(context, context.db, { ...request, supplierId });
-  if (operators.length === 0) await withdrawOpenOffer(context, context.db, request, 'operatorBooked');
 }
 
 /** `context.db` is the transaction. Returns the dispatch's id. */
@@ -97,8 +64,7 @@ async function recordAcceptance(
   // A repetition, after a lost response, gets the first result.
   if (offer.dispatchId && offer.operatorId === operatorId) return offer.dispatchId;
 
-  const overlappingRequestIds = await listOverlappingRequestIds(transaction, offer);
-  await lockRequestRows(transaction, overlappingRequestIds);
+  const overlappingRequestIds = await lockOverlappingRequests(transaction, offer);
   const request = await lockRequest(context, transaction, offer.requestId);
   const openOffer = await requireOpenOffer(transaction, offerId);
   await recheckSupply(context, offer, operatorId);
@@ -106,7 +72,7 @@ async function recordAcceptance(
   await transitionOffer(transaction, openOffer, 'accept', { operatorId, respondedAt: context.clock.getNow() });
   await transitionRequest(transaction, request, 'match');
   const dispatchId = await createDispatch(context, transaction, { offerId, operatorId });
-  for (const requestId of overlappingRequestIds) await withdrawIfClashing(context, requestId, offer.equipmentId);
+  await withdrawClashingOffers(context, transaction, overlappingRequestIds);
   await enqueueOfferMail(context, transaction, 'offerAccepted', offerId);
   return dispatchId;
 }

@@ -40,7 +40,7 @@ export const operatorRoutes: Route[] = [
   }),
   defineRoute({
     operationId: 'updateOperator',
-    summary: 'Edit an operator',
+    summary: 'Edit an operator. Another name needs new documents',
     method: 'put',
     path: '/my/operators/{id}',
     access: ['supplier'],

@@ -10,6 +10,7 @@ export const operatorInputSchema = z.object({
     .array(equipmentKindSchema)
     .min(1)
     .overwrite((kinds) => equipmentKindSchema.options.filter((kind) => kinds.includes(kind))),
+  hasConsent: z.boolean().default(false).meta({ description: 'Must be true when `name` changes.' }),
 });
 export type OperatorInput = z.infer<typeof operatorInputSchema>;
 

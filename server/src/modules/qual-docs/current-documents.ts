@@ -12,7 +12,7 @@ interface SubjectRow {
 
 const ACTIONS_WITHOUT_ACTIVE_DISPATCH: Record<SubjectType, Qualification['allowedActions']> = {
   equipment: ['delete', 'deleteDocuments', 'changePlateOrKind'],
-  operator: ['delete', 'deleteDocuments'],
+  operator: ['delete', 'deleteDocuments', 'changeName'],
 };
 
 export async function listCurrentDocuments(db: Database, subjectIds: string[], today: string): Promise<QualDoc[]> {

@@ -4,7 +4,7 @@ import type { QualDocType } from '../../domain/equipment.js';
 import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { refreshVerification } from './refresh-verification.js';
-import { requireNoActiveDispatch, requireOwnSubject } from './subjects.js';
+import { requireNoActiveDispatch, requireOwnSubject, type Subject } from './subjects.js';
 
 /** The documents of one subject: all of them, or those of one type. */
 interface DocumentFilter {
@@ -24,6 +24,13 @@ export async function retireDocuments(
     .where((builder) => builder.and(filter))
     .where('retiredAt', 'is', null)
     .execute();
+}
+
+/** For a subject that became another machine or person, which its documents do not describe. The caller has locked it. */
+export async function resetVerification(context: AppContext, transaction: Database, subject: Subject): Promise<void> {
+  await requireNoActiveDispatch(transaction, subject);
+  await retireDocuments(context, transaction, { subjectId: subject.subjectId });
+  await refreshVerification(context, transaction, subject);
 }
 
 /** Deletes every version that no dispatch pinned, which leaves its file to the clean-up of unattached uploads. */

@@ -60,6 +60,6 @@ export const qualificationSchema = z.object({
   reasons: z.array(verificationReasonSchema).meta({ description: 'Most urgent first.' }),
   documentsValidUntil: z.iso.date().nullable(),
   requiredDocuments: z.array(requiredDocumentSchema),
-  allowedActions: z.array(z.enum(['delete', 'deleteDocuments', 'changePlateOrKind'])),
+  allowedActions: z.array(z.enum(['delete', 'deleteDocuments', 'changePlateOrKind', 'changeName'])),
 });
 export type Qualification = z.infer<typeof qualificationSchema>;
