@@ -18,7 +18,13 @@ interface PagedQueryOptions<Item> extends Omit<
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
-function flattenPages<Item>(data: InfiniteData<Page<Item>, Cursor>): Item[] {
+/** The options of an infinite query that follow `nextCursor`. */
+export const CURSOR_PAGING = {
+  initialPageParam: undefined as Cursor,
+  getNextPageParam: (lastPage: Page<unknown>): string | null => lastPage.nextCursor,
+};
+
+export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap((page) => page.items);
 }
 
@@ -26,9 +32,8 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>, Cursor>): Item[] {
 export function usePagedQuery<Item>({ fetchPage, ...options }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, Cursor>({
     ...options,
+    ...CURSOR_PAGING,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
-    initialPageParam: undefined,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: flattenPages,
   });
 }

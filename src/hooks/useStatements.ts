@@ -1,4 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  partialMatchKey,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Schema } from '@/services/apiTypes';
 import {
   fetchMonthlyStatements,
@@ -7,17 +14,27 @@ import {
   markStatementPaid,
   markStatementUnpaid,
   type Statement,
+  type StatementGrouping,
   type StatementKey,
   type StatementSide,
   type StatementSummary,
 } from '@/services/statementService';
 import { useAction, type Action, type ActionOptions } from './useAction';
-import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { CURSOR_PAGING, usePagedQuery, type PagedQuery } from './usePagedQuery';
 
-export function useMonthlyStatements(side: StatementSide, month: string): UseQueryResult<Schema<'MonthlyStatements'>> {
-  return useQuery({
-    queryKey: ['statements', 'month', side, month],
-    queryFn: ({ signal }) => fetchMonthlyStatements({ side, month }, signal),
+export function useMonthlyStatements(
+  side: StatementSide,
+  month: string,
+  groupBy: StatementGrouping,
+): UseInfiniteQueryResult<InfiniteData<Schema<'MonthlyStatements'>>> {
+  const monthKey = ['statements', 'month', side, month];
+  return useInfiniteQuery({
+    ...CURSOR_PAGING,
+    queryKey: [...monthKey, groupBy],
+    queryFn: ({ pageParam, signal }) => fetchMonthlyStatements({ side, month, groupBy, cursor: pageParam }, signal),
+    // The month stays on screen while its other grouping loads.
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery && partialMatchKey(previousQuery.queryKey, monthKey) ? previousData : undefined,
   });
 }
 

@@ -4,6 +4,7 @@ import type { Page, RequestQuery, Schema } from './apiTypes';
 export type Statement = Schema<'Statement'>;
 export type StatementSummary = Schema<'StatementSummary'>;
 export type StatementKey = Pick<Statement, 'siteId' | 'supplierId' | 'month'>;
+export type StatementGrouping = Schema<'MonthlyStatements'>['groupBy'];
 export type StatementSide = RequestQuery<'/statements'>['side'];
 
 export function fetchMonthlyStatements(

@@ -9,7 +9,7 @@ import { declineOffer } from '../../src/modules/offers/close-offer.js';
 import { createBundle } from '../../src/modules/sharing/create-bundle.js';
 import { getDispatchFiles } from '../../src/modules/sharing/get-dispatch-files.js';
 import { shareDocuments } from '../../src/modules/sharing/share-documents.js';
-import { listUnpaidStatements } from '../../src/modules/statements/list-statements.js';
+import { listUnpaidStatements } from '../../src/modules/statements/list-unpaid-statements.js';
 import { markStatementPaid } from '../../src/modules/statements/record-payment.js';
 import { returnWorkReport } from '../../src/modules/work-reports/review-reports.js';
 import type { Account } from '../factories/accounts.js';

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import type { DispatchFixture } from '../../dev/factories/dispatches.js';
 import { createDispatchHelpers } from '../dispatches/dispatch-helpers.js';
 import { setUpTestServer } from '../support/test-server.js';
@@ -132,6 +132,58 @@ test('a month has one statement per supplier and site, and their sum', async () 
 
   expect(body.items.map((item) => item.totals.total).sort()).toEqual([1_650_000, 825_000]);
   expect(body.totals).toEqual({ amount: 2_250_000, vat: 225_000, total: 2_475_000 });
+});
+
+describe("a month's list", () => {
+  async function listMonth({ requester }: DispatchFixture, query = {}) {
+    const request = server.requestAs(requester).get('/statements');
+    return (await request.query({ side: 'requester', month: '2027-05', ...query }).expect(200)).body;
+  }
+
+  /** Bills one day for each of two suppliers at the first site, and a day and overtime for one of them at another. */
+  async function createThreeStatements() {
+    const hire = await createRunningHire(server);
+    const { requester, supplier, site } = hire;
+    await createConfirmedReport(server, hire, {});
+    await createConfirmedReport(server, await createRunningHire(server, { requester, site }), {});
+    await createConfirmedReport(server, await createRunningHire(server, { requester, supplier }), { overtime: 1.5 });
+    return hire;
+  }
+
+  test('has a statement whose reports are all unconfirmed', async () => {
+    const hire = await createRunningHire(server);
+    await submitReport(server, hire, {});
+
+    expect((await listMonth(hire)).items).toMatchObject([{ status: 'nothingBilled', unconfirmedCount: 1 }]);
+  });
+
+  test.each([
+    ['site', [1_650_000, 1_650_000, 979_687]],
+    ['counterparty', [1_804_687, 1_804_687, 825_000]],
+  ])('grouped by %s starts with the largest group', async (groupBy, expectedTotals) => {
+    const { items } = await listMonth(await createThreeStatements(), { groupBy });
+
+    expect(items.map((item) => item.groupTotal)).toEqual(expectedTotals);
+  });
+
+  test('continues a group on the next page', async () => {
+    const hire = await createThreeStatements();
+
+    const firstPage = await listMonth(hire, { limit: 1 });
+    const secondPage = await listMonth(hire, { cursor: firstPage.nextCursor });
+
+    expect([...firstPage.items, ...secondPage.items]).toEqual((await listMonth(hire)).items);
+  });
+
+  test("gives the whole month's totals with a page", async () => {
+    const hire = await createThreeStatements();
+    await markPaid(hire, 825_000).expect(204);
+
+    expect(await listMonth(hire, { limit: 1 })).toMatchObject({
+      totals: { amount: 2_390_625, vat: 239_062, total: 2_629_687 },
+      outstandingAmount: 1_804_687,
+    });
+  });
 });
 
 test('the unpaid list pages through months, oldest first', async () => {

@@ -9,21 +9,25 @@ import { PagedList } from '@/components/common/PagedList';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { flattenPages } from '@/hooks/usePagedQuery';
 import { useMonthlyStatements } from '@/hooks/useStatements';
 import { DAY_TYPES } from '@/constants/workReports';
-import type { StatementSide, StatementSummary } from '@/services/statementService';
+import type { Schema } from '@/services/apiTypes';
+import type { StatementGrouping, StatementSide, StatementSummary } from '@/services/statementService';
 import { StatementCard } from './StatementCard';
-import { COUNTERPARTY_FIELDS, groupStatements, type StatementGroup } from './statementGroups';
+import { COUNTERPARTY_FIELDS } from './counterpartyFields';
 import { TotalsCard } from './TotalsCard';
 
 export function MonthlyStatementList({ side, month }: { side: StatementSide; month: string }): ReactElement {
   const { t } = useTranslation();
   const { formatWon, formatDate } = useFormatters();
-  const query = useMonthlyStatements(side, month);
-  const [isGroupedBySite, setIsGroupedBySite] = useState(true);
+  const [groupBy, setGroupBy] = useState<StatementGrouping>('site');
+  const query = useMonthlyStatements(side, month, groupBy);
+  const firstPage = query.data?.pages[0];
+  const statements = query.data && flattenPages(query.data);
+  const isGroupedBySite = firstPage?.groupBy === 'site';
   const groupField = isGroupedBySite ? 'siteName' : COUNTERPARTY_FIELDS[side];
   const titleField = isGroupedBySite ? COUNTERPARTY_FIELDS[side] : 'siteName';
-  const { data } = query;
 
   function describeWork({ dayCounts, overtimeHours }: StatementSummary): string {
     const parts = DAY_TYPES.filter((dayType) => dayCounts[dayType] > 0).map(
@@ -33,40 +37,38 @@ export function MonthlyStatementList({ side, month }: { side: StatementSide; mon
     return parts.join(' · ');
   }
 
-  function renderGroup({ name, total, statements }: StatementGroup): ReactElement {
+  function renderStatement(statement: Schema<'GroupedStatement'>, index: number): ReactElement {
+    const isFirstOfGroup = statement.groupId !== statements?.[index - 1]?.groupId;
     return (
       <View style={styles.stack}>
-        <SectionHeader title={name} detail={formatWon(total)} />
-        {statements.map((statement) => (
-          <StatementCard
-            key={`${statement.siteId}/${statement.supplierId}`}
-            statement={statement}
-            title={statement[titleField]}
-            subtitle={describeWork(statement)}
-            amount={statement.totals.total}
-          />
-        ))}
+        {isFirstOfGroup && <SectionHeader title={statement[groupField]} detail={formatWon(statement.groupTotal)} />}
+        <StatementCard
+          statement={statement}
+          title={statement[titleField]}
+          subtitle={describeWork(statement)}
+          amount={statement.totals.total}
+        />
       </View>
     );
   }
 
-  const header = data?.items.length ? (
+  const header = firstPage?.items.length ? (
     <View style={styles.stack}>
-      <TotalsCard totals={data.totals}>
-        <LabelValueRow label={t('billing.outstanding')} value={formatWon(data.outstandingAmount)} />
+      <TotalsCard totals={firstPage.totals}>
+        <LabelValueRow label={t('billing.outstanding')} value={formatWon(firstPage.outstandingAmount)} />
       </TotalsCard>
       <ChipRow wrap>
         <Chip
           variant="outline"
           label={t('billing.groupBySite')}
-          selected={isGroupedBySite}
-          onPress={() => setIsGroupedBySite(true)}
+          selected={groupBy === 'site'}
+          onPress={() => setGroupBy('site')}
         />
         <Chip
           variant="outline"
           label={t(`billing.groupByCompany.${side}`)}
-          selected={!isGroupedBySite}
-          onPress={() => setIsGroupedBySite(false)}
+          selected={groupBy === 'counterparty'}
+          onPress={() => setGroupBy('counterparty')}
         />
       </ChipRow>
     </View>
@@ -74,9 +76,9 @@ export function MonthlyStatementList({ side, month }: { side: StatementSide; mon
 
   return (
     <PagedList
-      query={{ ...query, data: data && groupStatements(data.items, groupField) }}
-      getKey={(group) => group.name}
-      renderItem={renderGroup}
+      query={{ ...query, data: statements }}
+      getKey={(statement) => `${statement.siteId}/${statement.supplierId}`}
+      renderItem={renderStatement}
       header={header}
       empty={
         <EmptyView

@@ -6,7 +6,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useUnpaidStatements } from '@/hooks/useStatements';
 import type { StatementSide } from '@/services/statementService';
 import { StatementCard } from './StatementCard';
-import { COUNTERPARTY_FIELDS } from './statementGroups';
+import { COUNTERPARTY_FIELDS } from './counterpartyFields';
 
 export function UnpaidStatementList({ side }: { side: StatementSide }): ReactElement {
   const { t } = useTranslation();

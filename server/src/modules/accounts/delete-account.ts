@@ -8,7 +8,7 @@ import { hasColleagues } from '../companies/read-members.js';
 import { ACTIVE_STATUSES } from '../dispatches/status.js';
 import { deleteFleetOfUser } from '../equipment/delete-fleet.js';
 import { cancelRequestsOfSite, closeOpenWorkOfUser } from '../requests/cancel-requests.js';
-import { listUnpaidStatements } from '../statements/list-statements.js';
+import { listUnpaidStatements } from '../statements/list-unpaid-statements.js';
 import { requirePassword } from './credentials.js';
 import type { DeletionPreview } from './schemas.js';
 import { revokeUserAccess } from './sessions.js';

@@ -10,16 +10,18 @@ import { getTermsOfReport, listAgreedTerms } from '../dispatches/agreed-terms.js
 import { buildStatement, type StatementContent, type StatementSource } from './build-statement.js';
 import type { StatementKey } from './schemas.js';
 
-/** Selects the statements of one month that have the given values. */
-type StatementFilter = Partial<StatementKey> & { month: string; requesterCompanyId?: string };
+/** A path can give an id in upper case. */
+function formatKey({ siteId, supplierId, month }: StatementKey): string {
+  return `${siteId}/${supplierId}/${month}`.toLowerCase();
+}
 
-function matchesFilter(
+function matchesKey(
   builder: ExpressionBuilder<DB, 'dispatches' | 'workReports'>,
-  { month, siteId, supplierId, requesterCompanyId }: StatementFilter,
+  { month, siteId, supplierId }: StatementKey,
 ): Expression<SqlBool> {
   const { startDate, endDate } = getMonthRange(month);
   return builder.and([
-    builder.and({ siteId, supplierId, 'dispatches.requesterCompanyId': requesterCompanyId }),
+    builder.and({ siteId, supplierId }),
     builder.between('workReports.date', startDate, endDate),
     // Implied by the report's date, but lets the planner skip the dispatches of other months.
     builder('dispatches.endDate', '>=', startDate),
@@ -27,12 +29,12 @@ function matchesFilter(
   ]);
 }
 
-/** Returns the caller's statements that match any of `filters`, by month and then by site name. */
-export async function loadStatements(
+/** Returns, in the order of `keys`, each statement that exists and is the caller's, with its key's other properties. */
+export async function loadStatements<Key extends StatementKey>(
   { db, clock }: AppContext,
   user: CurrentUser,
-  filters: StatementFilter[],
-): Promise<StatementContent[]> {
+  keys: Key[],
+): Promise<(Key & StatementContent)[]> {
   const reportMonth = sql<string>`to_char(work_reports.date, 'YYYY-MM')`;
   const rows = await db
     .selectFrom('dispatches')
@@ -50,9 +52,7 @@ export async function loadStatements(
         .as('paidAmount'),
     )
     .where(isDispatchParty(user))
-    .where((builder) => builder.or(filters.map((filter) => matchesFilter(builder, filter))))
-    .orderBy(reportMonth)
-    .orderBy('sites.name')
+    .where((builder) => builder.or(keys.map((key) => matchesKey(builder, key))))
     .orderBy('date')
     .orderBy('dispatchId')
     .execute();
@@ -62,7 +62,7 @@ export async function loadStatements(
   for (const { siteId, supplierId, month, siteName, paidAmount, ...columns } of rows) {
     const terms = getTermsOfReport(termsByDispatchId, columns).snapshot;
     const report = { ...columns, terms };
-    const sourceKey = `${siteId}/${supplierId}/${month}`;
+    const sourceKey = formatKey({ siteId, supplierId, month });
     const source = sources.get(sourceKey);
     if (source) {
       source.reports.push(report);
@@ -70,7 +70,11 @@ export async function loadStatements(
       sources.set(sourceKey, { siteId, supplierId, month, siteName, paidAmount: paidAmount ?? 0, reports: [report] });
     }
   }
-  return [...sources.values()].map((source) => buildStatement(source, getToday(clock)));
+  const today = getToday(clock);
+  return keys.flatMap((key) => {
+    const source = sources.get(formatKey(key));
+    return source ? [{ ...key, ...buildStatement(source, today) }] : [];
+  });
 }
 
 export async function loadStatement(
@@ -79,6 +83,6 @@ export async function loadStatement(
   key: StatementKey,
 ): Promise<StatementContent> {
   const [statement] = await loadStatements(context, user, [key]);
-  if (!statement) throw createNotFoundError('Statement', `${key.siteId}/${key.supplierId}/${key.month}`);
+  if (!statement) throw createNotFoundError('Statement', formatKey(key));
   return statement;
 }

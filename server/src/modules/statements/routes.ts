@@ -3,7 +3,8 @@ import { rawResponseSchema } from '../../http/raw-response.js';
 import { defineRoute, type Route } from '../../http/route.js';
 import { exportStatementPdf, exportStatementSpreadsheet } from './export-statement.js';
 import { getStatement } from './get-statement.js';
-import { listMonthlyStatements, listUnpaidStatements } from './list-statements.js';
+import { listMonthlyStatements } from './list-monthly-statements.js';
+import { listUnpaidStatements } from './list-unpaid-statements.js';
 import { markStatementPaid, markStatementUnpaid } from './record-payment.js';
 import {
   monthlyStatementsSchema,
@@ -20,7 +21,7 @@ const STATEMENT_PATH = '/statements/{siteId}/{supplierId}/{month}';
 export const statementRoutes: Route[] = [
   defineRoute({
     operationId: 'listMonthlyStatements',
-    summary: "List one month's statements with their totals",
+    summary: "List one month's statements by group, largest group first, with the month's totals",
     method: 'get',
     path: '/statements',
     access: 'signedIn',

@@ -2,13 +2,19 @@ import { z } from 'zod';
 import { equipmentKindSchema } from '../../domain/equipment.js';
 import { dispatchSideSchema } from '../../domain/roles.js';
 import { monthSchema } from '../../http/input-schemas.js';
-import { pageQuerySchema } from '../../http/pagination.js';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
 import { dayTypeSchema } from '../work-reports/schemas.js';
 
 export const statementKeySchema = z.object({ siteId: z.uuid(), supplierId: z.uuid(), month: monthSchema });
 export type StatementKey = z.infer<typeof statementKeySchema>;
 
-export const monthQuerySchema = z.object({ side: dispatchSideSchema, month: monthSchema });
+const groupingSchema = z.enum(['site', 'counterparty']);
+
+export const monthQuerySchema = pageQuerySchema.extend({
+  side: dispatchSideSchema,
+  month: monthSchema,
+  groupBy: groupingSchema.default('site'),
+});
 export type MonthQuery = z.infer<typeof monthQuerySchema>;
 
 export const unpaidQuerySchema = pageQuerySchema.extend({ side: dispatchSideSchema });
@@ -40,9 +46,13 @@ export const statementSummarySchema = z
   .meta({ id: 'StatementSummary' });
 export type StatementSummary = z.infer<typeof statementSummarySchema>;
 
-export const monthlyStatementsSchema = z
-  .object({ items: z.array(statementSummarySchema), totals: totalsSchema, outstandingAmount: z.int() })
-  .meta({ id: 'MonthlyStatements' });
+const groupedStatementSchema = z
+  .object({ ...statementSummarySchema.shape, groupId: z.uuid(), groupTotal: z.int() })
+  .meta({ id: 'GroupedStatement' });
+
+export const monthlyStatementsSchema = createPageSchema(groupedStatementSchema)
+  .extend({ groupBy: groupingSchema, totals: totalsSchema, outstandingAmount: z.int() })
+  .meta({ id: 'MonthlyStatements', description: 'Each total covers the whole month, not only the page.' });
 export type MonthlyStatements = z.infer<typeof monthlyStatementsSchema>;
 
 const workShape = { date: z.iso.date(), kind: equipmentKindSchema, plateNo: z.string() };

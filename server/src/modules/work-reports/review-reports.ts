@@ -4,7 +4,7 @@ import { createNotFoundError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { lockDispatchForUser } from '../dispatches/access.js';
 import { createWorkReportDocument } from '../documents/issue-documents.js';
-import { billReport } from '../statements/bill-report.js';
+import { billReport } from '../statements/balances.js';
 import { getWorkReport } from './list-reports.js';
 import type { ConfirmationInput, ReturnInput, WorkReport } from './schemas.js';
 import { applyReportTransition } from './status.js';

@@ -10,6 +10,7 @@ import {
   type AccessibleDispatch,
 } from '../dispatches/access.js';
 import { startDispatch } from '../dispatches/status.js';
+import { openStatement } from '../statements/balances.js';
 import { getWorkReport } from './list-reports.js';
 import type { WorkReport, WorkReportInput } from './schemas.js';
 import { applyReportTransition } from './status.js';
@@ -85,6 +86,7 @@ export function submitWorkReport(
       .onConflict((conflict) => conflict.columns(['dispatchId', 'date']).doUpdateSet({ ...content, ...submission }))
       .returning('id')
       .executeTakeFirstOrThrow();
+    await openStatement(transaction, dispatch, date);
     await startDispatch(transaction, dispatch);
     return getWorkReport(transaction, id, dispatch.actors);
   });
