@@ -45,7 +45,7 @@ async function eraseRecipients({ db, clock }: AppContext): Promise<void> {
   await db
     .updateTable('mailMessages')
     .set({ recipient: '' })
-    .where('recipient', '>', '')
+    .where('recipient', '<>', '')
     .where('status', '<>', 'queued')
     .where('createdAt', '<', subDays(clock.getNow(), 1))
     .execute();

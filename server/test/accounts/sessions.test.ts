@@ -5,6 +5,7 @@ import { createAccount } from '../../dev/factories/accounts.js';
 import { createApp } from '../../src/app.js';
 import { MAX_FAILURES_PER_SUBJECT } from '../../src/modules/accounts/attempt-limit.js';
 import { accountRoutes } from '../../src/modules/accounts/routes.js';
+import { computeSha256 } from '../../src/domain/hash.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createEmail, PASSWORD, refreshSession, signIn, signUp } from './account-requests.js';
 
@@ -97,6 +98,14 @@ describe('an access token', () => {
 });
 
 describe('a refresh token', () => {
+  function expireTokens(filter = {}) {
+    return server.context.db
+      .updateTable('refreshTokens')
+      .set({ expiresAt: new Date(0) })
+      .where((builder) => builder.and(filter))
+      .execute();
+  }
+
   test('rotates', async () => {
     const session = await createSession();
 
@@ -137,12 +146,28 @@ describe('a refresh token', () => {
 
   test('expires', async () => {
     const session = await createSession();
-    await server.context.db
-      .updateTable('refreshTokens')
-      .set({ expiresAt: new Date(0) })
-      .execute();
+    await expireTokens();
 
     await refreshSession(server, session).expect(401);
+  });
+
+  test("ends its session at the daily clean-up when it was the session's last", async () => {
+    const session = await createSession();
+    await expireTokens();
+
+    await server.advanceClock(24);
+
+    await server.requestAs(session).get('/account').expect(401);
+  });
+
+  test('keeps its session when the daily clean-up deletes its expired predecessor', async () => {
+    const session = await createSession();
+    const { body: tokens } = await refreshSession(server, session).expect(200);
+    await expireTokens({ tokenHash: computeSha256(session.refreshToken) });
+
+    await server.advanceClock(24);
+
+    await refreshSession(server, tokens).expect(200);
   });
 
   test('survives the daily clean-up', async () => {

@@ -186,6 +186,15 @@ describe('clean-up', () => {
     await expect(server.context.fileStore.readBlob(blobId)).rejects.toThrow('ENOENT');
   });
 
+  it('deletes a file that is detached after its first check', async () => {
+    const { http, key } = await createAttachedFile('masked');
+    await server.advanceClock(8 * 24);
+    const documents = server.context.db.selectFrom('qualDocs').select('id').where('fileKey', '=', key);
+    for (const { id } of await documents.execute()) await http.delete(`/qual-docs/${id}`).expect(204);
+    await server.advanceClock(24);
+    await http.get(`/files/${key}/metadata`).expect(404);
+  });
+
   it('keeps an attached, masked file', async () => {
     const { http, key } = await createAttachedFile('masked');
     await server.advanceClock(8 * 24);

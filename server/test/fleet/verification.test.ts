@@ -2,6 +2,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createEquipment, createOperator } from '../../dev/factories/fleet.js';
+import { createDispatchHelpers } from '../dispatches/dispatch-helpers.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createFleetClient, createSupplierClient, readStoredVerification } from './support.js';
 
@@ -140,11 +141,11 @@ describe('the daily job', () => {
 });
 
 describe('a document that expires during a job', () => {
-  async function createDispatchWithLicenseUntil(documentsValidUntil: string) {
+  async function createDispatchWithLicenseUntil(documentsValidUntil: string, request = {}) {
     const supplier = await createAccount(server.context, { roles: ['supplier'], language: 'en' });
     const requester = await createAccount(server.context, { roles: ['requester'], language: 'ko' });
     const operator = await createOperator(server.context, supplier, { documentsValidUntil });
-    return createScheduledDispatch(server.context, { supplier, requester, operator });
+    return createScheduledDispatch(server.context, { supplier, requester, operator, request });
   }
 
   function listExpirySubjects(account: { email: string }) {
@@ -161,6 +162,23 @@ describe('a document that expires during a job', () => {
       'License for 박상철 has expired',
     ]);
     expect(listExpirySubjects(requester)).toHaveLength(2);
+  });
+
+  test('is first e-mailed 30 days ahead', async () => {
+    const { supplier } = await createDispatchWithLicenseUntil('2027-06-21', { endDate: '2027-06-30' });
+    await server.advanceClock(24);
+    expect(listExpirySubjects(supplier)).toEqual([]);
+
+    await server.advanceClock(24);
+    expect(listExpirySubjects(supplier)).toHaveLength(1);
+  });
+
+  test('is e-mailed once an extension passes its date', async () => {
+    const hire = await createDispatchWithLicenseUntil('2027-05-25');
+    await server.advanceClock(24);
+    await createDispatchHelpers(server).applyRevision(hire, { endDate: '2027-05-28' });
+    await server.advanceClock(24);
+    expect(listExpirySubjects(hire.supplier)).toHaveLength(1);
   });
 
   test('is not e-mailed when it is valid through the last day', async () => {

@@ -122,3 +122,15 @@ test("a supplier in the requester's company cannot report on the dispatch", asyn
 
   expect(response.status).toBe(403);
 });
+
+test('the clean-up deletes a photo that a correction removed, however long it was attached', async () => {
+  const hire = await createRunningHire(server);
+  const photoKey = await createFile(server.context, hire.supplier, { purpose: 'workPhoto' });
+  await submitReport(server, hire, { photoKey });
+  await server.advanceClock(8 * 24);
+
+  await submitReport(server, hire, { replacesVersion: 1 });
+  await server.advanceClock(24);
+
+  await server.requestAs(hire.supplier).get(`/files/${photoKey}/metadata`).expect(404);
+});

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns';
+import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
 import { computeSha256 } from '../../domain/hash.js';
@@ -76,17 +77,15 @@ export async function refreshSession(context: AppContext, refreshToken: string):
   return tokens;
 }
 
+/** Deletes the expired refresh tokens, and each session that they leave without a token. */
 export async function deleteExpiredSessions({ db }: AppContext): Promise<void> {
-  await db.deleteFrom('refreshTokens').where('expiresAt', '<', new Date()).execute();
+  const now = new Date();
+  // As an array, the ids are looked up one by one. For `in`, the planner would hash the whole of `sessions`.
+  const expiredTokens = db.selectFrom('refreshTokens').select('sessionId').where('expiresAt', '<', now);
   await db
     .deleteFrom('sessions')
-    .where('createdAt', '<', subDays(new Date(), REFRESH_TOKEN_LIFETIME_DAYS))
-    .where((builder) =>
-      builder.not(
-        builder.exists(
-          builder.selectFrom('refreshTokens').select('tokenHash').whereRef('sessionId', '=', 'sessions.id'),
-        ),
-      ),
-    )
+    .where('id', '=', (builder) => builder.fn.any(sql<string[]>`array${expiredTokens}`))
+    .where(sql`(select max(expires_at) from refresh_tokens where session_id = sessions.id)`, '<', now)
     .execute();
+  await db.deleteFrom('refreshTokens').where('expiresAt', '<', now).execute();
 }

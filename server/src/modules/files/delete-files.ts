@@ -1,9 +1,12 @@
 import { subDays } from 'date-fns';
 import type { AppContext } from '../../context.js';
-import { runInTransaction } from '../../db/database.js';
+import { runInTransaction, type Database } from '../../db/database.js';
+import { drainQueue } from '../../jobs/drain-queue.js';
 import { enqueueJob, type QueuedJob } from '../../jobs/job.js';
 import { detachFile } from '../qual-docs/refresh-verification.js';
 import { UPLOAD_RETENTION_DAYS } from './read-file.js';
+
+const BATCH_SIZE = 500;
 
 /** Enqueued with the change that frees a blob, so that neither a crash nor a rollback can separate the two. */
 export const deleteBlobJob: QueuedJob = {
@@ -31,20 +34,39 @@ export async function deleteUnreviewedContent(context: AppContext): Promise<void
   });
 }
 
-export async function deleteUnattachedUploads(context: AppContext): Promise<void> {
-  await runInTransaction(context.db, async (transaction) => {
-    const files = await transaction
-      .deleteFrom('files')
-      .where('purpose', '<>', 'generatedDoc')
-      .where('createdAt', '<=', getRetentionCutoff(context))
-      .where((builder) =>
-        builder.not(builder.exists(builder.selectFrom('qualDocs').whereRef('fileKey', '=', 'files.key'))),
-      )
-      .where((builder) =>
-        builder.not(builder.exists(builder.selectFrom('workReports').whereRef('photoKey', '=', 'files.key'))),
-      )
-      .returning('blobId')
-      .execute();
-    for (const { blobId } of files) await enqueueJob(transaction, deleteBlobJob, blobId);
-  });
+/** Removes one batch from the queue that the triggers of `upload_checks` fill. */
+async function takeDueFileKeys(context: AppContext, transaction: Database): Promise<string[]> {
+  const dueChecks = transaction
+    .selectFrom('uploadChecks')
+    .select('id')
+    .where('uploadedAt', '<=', getRetentionCutoff(context))
+    .orderBy('uploadedAt')
+    .limit(BATCH_SIZE);
+  const checks = await transaction
+    .deleteFrom('uploadChecks')
+    .where('id', 'in', dueChecks)
+    .returning('fileKey')
+    .execute();
+  return checks.map(({ fileKey }) => fileKey);
+}
+
+async function deleteIfUnattached(transaction: Database, fileKeys: string[]): Promise<void> {
+  // Waits for an attachment in progress, which the next statement then sees.
+  await transaction.selectFrom('files').select('key').where('key', 'in', fileKeys).forUpdate().execute();
+  const files = await transaction
+    .deleteFrom('files')
+    .where('key', 'in', fileKeys)
+    .where((builder) =>
+      builder.not(builder.exists(builder.selectFrom('qualDocs').whereRef('fileKey', '=', 'files.key'))),
+    )
+    .where((builder) =>
+      builder.not(builder.exists(builder.selectFrom('workReports').whereRef('photoKey', '=', 'files.key'))),
+    )
+    .returning('blobId')
+    .execute();
+  for (const { blobId } of files) await enqueueJob(transaction, deleteBlobJob, blobId);
+}
+
+export function deleteUnattachedUploads(context: AppContext): Promise<void> {
+  return drainQueue(context.db, (transaction) => takeDueFileKeys(context, transaction), deleteIfUnattached);
 }

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
-import { runInTransaction, type Database } from '../../db/database.js';
+import type { Database } from '../../db/database.js';
 import { addCalendarDays } from '../../domain/calendar.js';
+import { drainQueue } from '../../jobs/drain-queue.js';
 import { createAppLink } from '../../mail/app-link.js';
 import { notifyUsers } from '../accounts/notify-users.js';
 import { getCompanyContactId } from '../companies/read-members.js';
@@ -10,9 +11,10 @@ import { hasActiveStatus } from '../dispatches/status.js';
 import { createExpiryMail, type ExpiryNotice } from './expiry-mail.js';
 import { EXPIRY_WARNING_DAYS } from './verification.js';
 
-const BATCH_SIZE = 500;
+/** In dispatches, each of which has at most six documents. */
+const BATCH_SIZE = 100;
 
-interface DueNotice extends ExpiryNotice {
+interface ExpiringDocument extends ExpiryNotice {
   dispatchId: string;
   qualDocId: string;
   supplierId: string;
@@ -20,8 +22,23 @@ interface DueNotice extends ExpiryNotice {
   requesterCompanyId: string;
 }
 
-function listDueNotices(db: Database, today: string): Promise<DueNotice[]> {
-  const hasExpired = sql<boolean>`(qual_docs.expires_on < ${today})`;
+/** Removes one batch from `expiry_checks`, to which triggers add each changed dispatch. */
+async function takeDueDispatchIds(transaction: Database, today: string): Promise<string[]> {
+  const dueChecks = transaction
+    .selectFrom('expiryChecks')
+    .select('id')
+    .where('dueOn', '<=', today)
+    .orderBy('dueOn')
+    .limit(BATCH_SIZE);
+  const checks = await transaction
+    .deleteFrom('expiryChecks')
+    .where('id', 'in', dueChecks)
+    .returning('dispatchId')
+    .execute();
+  return checks.map(({ dispatchId }) => dispatchId);
+}
+
+function listExpiringDocuments(db: Database, dispatchIds: string[], today: string): Promise<ExpiringDocument[]> {
   return db
     .selectFrom('dispatches')
     .innerJoin('qualDocs', (join) =>
@@ -40,30 +57,18 @@ function listDueNotices(db: Database, today: string): Promise<DueNotice[]> {
       'qualDocs.expiresOn',
       'sites.name as siteName',
       sql<string>`coalesce(equipment.plate_no, operators.name)`.as('subjectName'),
-      hasExpired.as('hasExpired'),
+      sql<boolean>`qual_docs.expires_on < ${today}`.as('hasExpired'),
     ])
+    .where('dispatches.id', 'in', dispatchIds)
     .where(hasActiveStatus)
     .where('qualDocs.retiredAt', 'is', null)
-    .where('qualDocs.expiresOn', '<=', addCalendarDays(today, EXPIRY_WARNING_DAYS))
     .whereRef('qualDocs.expiresOn', '<', 'dispatches.endDate')
-    .where((builder) =>
-      builder.not(
-        builder.exists(
-          builder
-            .selectFrom('expiryNotices')
-            .select('expiryNotices.qualDocId')
-            .whereRef('expiryNotices.qualDocId', '=', 'qualDocs.id')
-            .whereRef('expiryNotices.dispatchId', '=', 'dispatches.id')
-            .where('expiryNotices.hasExpired', '=', hasExpired),
-        ),
-      ),
-    )
-    .limit(BATCH_SIZE)
     .$narrowType<{ expiresOn: string }>()
     .execute();
 }
 
-async function sendNotice(context: AppContext, transaction: Database, notice: DueNotice): Promise<void> {
+/** Does nothing when this notice was sent before. */
+async function sendNotice(context: AppContext, transaction: Database, notice: ExpiringDocument): Promise<void> {
   const { dispatchId, qualDocId, hasExpired } = notice;
   const insertedRow = await transaction
     .insertInto('expiryNotices')
@@ -83,13 +88,27 @@ async function sendNotice(context: AppContext, transaction: Database, notice: Du
   });
 }
 
+/** Sends the notice that is due, if any, and queues a check for the date of the next one. */
+async function checkDocument(context: AppContext, transaction: Database, document: ExpiringDocument): Promise<void> {
+  const { dispatchId, expiresOn, hasExpired } = document;
+  const warningDate = addCalendarDays(expiresOn, -EXPIRY_WARNING_DAYS);
+  const isNoticeDue = warningDate <= getToday(context.clock);
+  if (isNoticeDue) await sendNotice(context, transaction, document);
+  if (hasExpired) return;
+  const dueOn = isNoticeDue ? addCalendarDays(expiresOn, 1) : warningDate;
+  await transaction.insertInto('expiryChecks').values({ dispatchId, dueOn }).execute();
+}
+
 /** E-mails both sides of a dispatch about a document that expires before its last day: once ahead, and once after. */
-export async function sendExpiryNotices(context: AppContext): Promise<void> {
-  let batch: DueNotice[];
-  do {
-    batch = await listDueNotices(context.db, getToday(context.clock));
-    for (const notice of batch) {
-      await runInTransaction(context.db, (transaction) => sendNotice(context, transaction, notice));
-    }
-  } while (batch.length === BATCH_SIZE);
+export function sendExpiryNotices(context: AppContext): Promise<void> {
+  const today = getToday(context.clock);
+  return drainQueue(
+    context.db,
+    (transaction) => takeDueDispatchIds(transaction, today),
+    async (transaction, dispatchIds) => {
+      for (const document of await listExpiringDocuments(transaction, dispatchIds, today)) {
+        await checkDocument(context, transaction, document);
+      }
+    },
+  );
 }
