@@ -1,6 +1,7 @@
 import { getAdapters } from '@/adapters/registry';
 import type { LocalFile } from '@/adapters/types';
 import type { ApiPath, ResponseBody } from './apiTypes';
+import { submitWithIdempotencyKey } from './idempotency';
 import { sendTransfer, type TransferOptions } from './transfer';
 
 interface UploadOptions extends TransferOptions {
@@ -8,27 +9,28 @@ interface UploadOptions extends TransferOptions {
   file: LocalFile | LocalFile[];
   /** Text parts, sent before the part named `file`. */
   fields?: Record<string, string>;
-  idempotencyKey?: string;
 }
 
 export async function uploadFile<Path extends ApiPath<'post'>>(
   path: Path,
-  { file, fields = {}, idempotencyKey, ...transferOptions }: UploadOptions,
+  { file, fields = {}, ...transferOptions }: UploadOptions,
 ): Promise<ResponseBody<'post', Path>> {
   const formData = new FormData();
   for (const [name, value] of Object.entries(fields)) formData.append(name, value);
   for (const part of [file].flat()) await getAdapters().upload.appendFile(formData, 'file', part);
 
-  const response = await sendTransfer<ResponseBody<'post', Path>>(
-    {
-      method: 'post',
-      url: path,
-      data: formData,
-      // Without it axios labels React Native's FormData as URL-encoded, which Android refuses to send.
-      headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': idempotencyKey },
-    },
-    'onUploadProgress',
-    transferOptions,
+  const response = await submitWithIdempotencyKey(JSON.stringify([path, file, fields]), (idempotencyKey) =>
+    sendTransfer<ResponseBody<'post', Path>>(
+      {
+        method: 'post',
+        url: path,
+        data: formData,
+        // Without it axios labels React Native's FormData as URL-encoded, which Android refuses to send.
+        headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': idempotencyKey },
+      },
+      'onUploadProgress',
+      transferOptions,
+    ),
   );
   return response.data;
 }

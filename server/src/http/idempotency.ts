@@ -14,6 +14,19 @@ export type KeyRetention = 'expiring' | 'permanent';
 
 export const idempotencyHeadersSchema = z.object({ 'idempotency-key': z.string().min(8).max(128).optional() });
 
+export function getIdempotencyKey(request: Request): string | undefined {
+  return parseInput(idempotencyHeadersSchema, request.headers)['idempotency-key'];
+}
+
+export function getKeyExpiry({ clock }: AppContext): Date {
+  return addDays(clock.getNow(), KEY_LIFETIME_DAYS);
+}
+
+function hashRequest({ method, path, body, files }: Request): string {
+  const fileHashes = Array.isArray(files) ? files.map(({ buffer }) => computeSha256(buffer)) : [];
+  return computeSha256(JSON.stringify([method, path, body, ...fileHashes]));
+}
+
 /**
  * Runs `operation` once per `Idempotency-Key` and returns its first result to every repetition. The key commits in the
  * same transaction as the operation's writes, so a concurrent repetition waits on the primary key, and a failed
@@ -24,11 +37,11 @@ export async function runIdempotently(
   { request, userId, retention }: { request: Request; userId: string; retention: KeyRetention },
   operation: (context: AppContext) => Promise<unknown>,
 ): Promise<unknown> {
-  const key = parseInput(idempotencyHeadersSchema, request.headers)['idempotency-key'];
+  const key = getIdempotencyKey(request);
   if (key === undefined) return operation(context);
 
-  const requestHash = computeSha256(JSON.stringify([request.method, request.path, request.body]));
-  const expiresAt = retention === 'permanent' ? null : addDays(context.clock.getNow(), KEY_LIFETIME_DAYS);
+  const requestHash = hashRequest(request);
+  const expiresAt = retention === 'permanent' ? null : getKeyExpiry(context);
 
   return runInTransaction(context.db, async (transaction) => {
     // The no-op update makes the statement return the existing row on a conflict.

@@ -36,17 +36,23 @@ interface HandlerInput<Params, Query, Body> {
 }
 
 interface PublicRouteDefinition<Params, Query, Body, Result> extends RouteDeclaration<Params, Query, Body, Result> {
+  /** Declares the `Idempotency-Key` header. Keys belong to a user, so a public handler has to honour it itself. */
+  idempotency?: KeyRetention;
   handler(input: HandlerInput<Params, Query, Body>): Promise<NoInfer<Result>>;
 }
 
-interface RouteDefinition<Params, Query, Body, Result> extends RouteDeclaration<Params, Query, Body, Result> {
+interface RouteDefinition<Params, Query, Body, Result, Prepared> extends RouteDeclaration<Params, Query, Body, Result> {
   /** The caller needs one of these roles. Operations check access to the row itself. */
   access: 'signedIn' | Role[];
   /** The calls that one user may make in 15 minutes. It is checked before a multipart body is read. */
   rateLimit?: number;
   /** Honours `Idempotency-Key`. With that header, the handler's `context.db` is a transaction. */
   idempotency?: KeyRetention;
-  handler(input: HandlerInput<Params, Query, Body> & { user: CurrentUser }): Promise<NoInfer<Result>>;
+  /** Slow work that writes nothing. It runs before that transaction begins, and for a repetition too. */
+  prepare?(input: HandlerInput<Params, Query, Body>): Promise<Prepared>;
+  handler(
+    input: HandlerInput<Params, Query, Body> & { user: CurrentUser; prepared: Prepared },
+  ): Promise<NoInfer<Result>>;
 }
 
 export interface Route extends RouteDeclaration {
@@ -82,8 +88,8 @@ export function definePublicRoute<Params, Query, Body, Result = void>(
   };
 }
 
-export function defineRoute<Params, Query, Body, Result = void>(
-  definition: RouteDefinition<Params, Query, Body, Result>,
+export function defineRoute<Params, Query, Body, Result = void, Prepared = undefined>(
+  definition: RouteDefinition<Params, Query, Body, Result, Prepared>,
 ): Route {
   return {
     ...definition,
@@ -95,9 +101,10 @@ export function defineRoute<Params, Query, Body, Result = void>(
       }
       if (definition.multipart) await promisify(definition.multipart.parser)(request, response);
       const input = parseRequest(definition, request);
+      const prepared = (await definition.prepare?.({ ...input, context })) as Prepared;
 
       const runHandler = async (handlerContext: AppContext): Promise<unknown> => {
-        const result = await definition.handler({ ...input, context: handlerContext, user });
+        const result = await definition.handler({ ...input, context: handlerContext, user, prepared });
         return definition.response?.parse(result);
       };
       if (!definition.idempotency) return runHandler(context);

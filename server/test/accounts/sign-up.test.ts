@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { setUpTestServer } from '../support/test-server.js';
 import { createEmail, getAccount, signUp } from './account-requests.js';
 
@@ -72,4 +72,30 @@ test('the password is stored with Argon2id', async () => {
     .executeTakeFirstOrThrow();
 
   expect(user.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,/);
+});
+
+describe('a sign-up with an Idempotency-Key', () => {
+  function signUpWithKey(overrides: object, key = 'sign-up-key') {
+    return signUp(server, overrides).set('Idempotency-Key', key);
+  }
+
+  test('gives the same account to each repetition, also at once', async () => {
+    const identifier = createEmail();
+
+    const responses = await Promise.all([1, 2].map(() => signUpWithKey({ identifier }).expect(201)));
+
+    const [first, second] = await Promise.all(responses.map(({ body }) => getAccount(server, body)));
+    expect(second.id).toBe(first.id);
+  });
+
+  test.each([
+    ['password', { password: 'another-password' }, undefined, 'wrongCredentials'],
+    ['name', { displayName: '이도현' }, undefined, 'emailTaken'],
+    ['key', {}, 'another-key', 'emailTaken'],
+  ])('is not repeated by one with another %s', async (_difference, overrides, key, expectedCode) => {
+    const identifier = createEmail();
+    await signUpWithKey({ identifier }).expect(201);
+
+    expect((await signUpWithKey({ identifier, ...overrides }, key)).body.code).toBe(expectedCode);
+  });
 });

@@ -1,7 +1,10 @@
+import { EventEmitter, once } from 'node:events';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createMaskingPool } from '../../src/masking/masking-pool.js';
+import { UploadRefusal } from '../../src/masking/upload-refusal.js';
+import { MAX_HELD_UPLOAD_BYTES } from '../../src/modules/files/multipart.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createBlankImage, createPdf, createUploader, readFixture } from './support.js';
 
@@ -49,6 +52,7 @@ it('keeps each page of a TIFF', async () => {
 describe('an upload is refused', () => {
   it.each([
     ['over 25 MB', async () => [Buffer.alloc(25 * 1024 * 1024 + 1)], 'fileTooLarge', '25 MB'],
+    ['over 50 MB in total', async () => Array(3).fill(Buffer.alloc(17 * 1024 * 1024)), 'fileTooLarge', '50 MB'],
     ['with 11 files', async () => Array(11).fill(blankPng), 'tooManyPages', '10 pages'],
     ['with 11 pages in total', async () => [await createBlankPdf(10), blankPng], 'tooManyPages', '10 pages'],
     ['over 110 megapixels', async () => [createOversizedPng(11_000, 10_001)], 'tooManyPixels', '110 megapixels'],
@@ -81,6 +85,35 @@ describe('an upload is refused', () => {
   it('as a work photo with two pages', async () => {
     expect((await uploadFiles([blankPng, blankPng], { purpose: 'workPhoto' })).body.code).toBe('tooManyPages');
   });
+});
+
+it('refuses an Idempotency-Key that was used with other content', async () => {
+  const uploader = await createUploader(server);
+  await uploader.uploadFiles([blankPng]).set('Idempotency-Key', 'upload-key').expect(201);
+
+  const { body } = await uploader.uploadFiles([await createBlankPdf(1)]).set('Idempotency-Key', 'upload-key');
+
+  expect(body.code).toBe('idempotencyKeyReused');
+});
+
+it('returns 503 while open uploads fill the memory limit, and accepts uploads after them', async () => {
+  const content = Buffer.alloc(25 * 1024 * 1024);
+  const scans = new EventEmitter();
+  const scanEnd = once(scans, 'end');
+  const maskUpload = vi.spyOn(server.context.maskingPool, 'maskUpload').mockImplementation(async () => {
+    await scanEnd;
+    throw new UploadRefusal('unreadableFile');
+  });
+  const openUploads = Array.from({ length: MAX_HELD_UPLOAD_BYTES / content.length }, () => uploadFiles([content]));
+  await vi.waitFor(() => expect(maskUpload).toHaveBeenCalledTimes(openUploads.length), { timeout: 30_000 });
+  maskUpload.mockRestore();
+
+  const refusedResponse = await uploadFiles([blankPng]);
+  scans.emit('end');
+  await Promise.all(openUploads);
+
+  expect(refusedResponse).toMatchObject({ status: 503, headers: { 'retry-after': '5' } });
+  expect((await uploadFiles([blankPng])).status).toBe(201);
 });
 
 describe('a saturated pool', () => {

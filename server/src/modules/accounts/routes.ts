@@ -1,3 +1,4 @@
+import { getIdempotencyKey } from '../../http/idempotency.js';
 import { definePublicRoute, defineRoute, type Route } from '../../http/route.js';
 import { deleteAccount, previewDeletion } from './delete-account.js';
 import { getAccount } from './get-account.js';
@@ -32,7 +33,8 @@ export const accountRoutes: Route[] = [
     body: signUpSchema,
     response: sessionSchema,
     status: 201,
-    handler: ({ context, body, request }) => signUp(context, body, request.ip),
+    idempotency: 'expiring',
+    handler: ({ context, body, request }) => signUp(context, body, request.ip, getIdempotencyKey(request)),
   }),
   definePublicRoute({
     operationId: 'signIn',

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
+import { computeSha256 } from '../../domain/hash.js';
 import type { Role } from '../../domain/roles.js';
-import { createFieldError } from '../../http/api-error.js';
+import { ApiError, createFieldError } from '../../http/api-error.js';
+import { getKeyExpiry } from '../../http/idempotency.js';
 import { createCompany } from '../companies/company.js';
 import { consumeInvitation } from '../companies/invitation-code.js';
 import { limitFailedAttempts } from './attempt-limit.js';
@@ -10,6 +12,7 @@ import { isEmailIdentifier, throwContactConflict } from './contact-conflict.js';
 import { hashPassword } from './credentials.js';
 import type { Session, SignUpInput } from './schemas.js';
 import { createSession } from './sessions.js';
+import { signIn } from './sign-in.js';
 
 async function createMembership(
   context: AppContext,
@@ -29,7 +32,23 @@ async function createMembership(
   return { companyId: await createCompany(context, transaction, userId, company), roles: [...new Set(roles)] };
 }
 
-async function createAccount(context: AppContext, input: SignUpInput): Promise<Session> {
+/** Leaves out the password, which a fast hash would expose. A repetition proves it by signing in. */
+function hashInput(input: SignUpInput): string {
+  return computeSha256(JSON.stringify({ ...input, password: undefined }));
+}
+
+async function isRepetition(db: Database, input: SignUpInput, key: string): Promise<boolean> {
+  const record = await db
+    .selectFrom('users')
+    .innerJoin('idempotencyKeys', 'idempotencyKeys.userId', 'users.id')
+    .select('users.id')
+    .where(isEmailIdentifier(input.identifier) ? 'email' : 'phone', '=', input.identifier)
+    .where((builder) => builder.and({ key, requestHash: hashInput(input) }))
+    .executeTakeFirst();
+  return record !== undefined;
+}
+
+async function createAccount(context: AppContext, input: SignUpInput, key: string | undefined): Promise<Session> {
   const { identifier, displayName, language } = input;
   const passwordHash = await hashPassword(input.password);
   const id = randomUUID();
@@ -51,10 +70,28 @@ async function createAccount(context: AppContext, input: SignUpInput): Promise<S
       })
       .execute()
       .catch((error: unknown) => throwContactConflict(error, { phone: 'identifier', email: 'identifier' }));
+    if (key) {
+      await transaction
+        .insertInto('idempotencyKeys')
+        .values({ userId: id, key, requestHash: hashInput(input), expiresAt: getKeyExpiry(context) })
+        .execute();
+    }
     return createSession(context, transaction, id);
   });
 }
 
-export function signUp(context: AppContext, input: SignUpInput, ipAddress: string | undefined): Promise<Session> {
-  return limitFailedAttempts(context, { ipAddress }, () => createAccount(context, input));
+/** A repetition with the same `idempotencyKey` gives the first account in a new session, since no token is stored. */
+export async function signUp(
+  context: AppContext,
+  input: SignUpInput,
+  ipAddress: string | undefined,
+  idempotencyKey?: string,
+): Promise<Session> {
+  try {
+    return await limitFailedAttempts(context, { ipAddress }, () => createAccount(context, input, idempotencyKey));
+  } catch (error) {
+    const isRefusal = error instanceof ApiError;
+    if (!isRefusal || !idempotencyKey || !(await isRepetition(context.db, input, idempotencyKey))) throw error;
+    return signIn(context, input, ipAddress);
+  }
 }

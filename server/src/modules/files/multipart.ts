@@ -1,28 +1,33 @@
 import type { Request, RequestHandler } from 'express';
 import multer, { MulterError } from 'multer';
 import { ApiError, createFieldError } from '../../http/api-error.js';
-import { MAX_FILE_MEGABYTES, MAX_PAGE_COUNT } from '../../masking/limits.js';
+import { MAX_FILE_MEGABYTES, MAX_PAGE_COUNT, MAX_UPLOAD_MEGABYTES } from '../../masking/limits.js';
 import { UploadRefusal } from '../../masking/upload-refusal.js';
+import { UploadMemory } from './upload-memory.js';
 
 const BUSY_RETRY_SECONDS = 5;
+const MEGABYTE = 1024 * 1024;
+export const MAX_HELD_UPLOAD_BYTES = 6 * MAX_UPLOAD_MEGABYTES * MEGABYTE;
 
-// Memory storage keeps the unmasked original off the disk.
-const parseParts = multer({
-  storage: multer.memoryStorage(),
-  limits: {
-    fileSize: MAX_FILE_MEGABYTES * 1024 * 1024,
-    files: MAX_PAGE_COUNT,
-    fields: 10,
-    fieldSize: 4096,
-    fieldNestingDepth: 0,
-  },
-}).array('file');
+const PART_LIMITS = {
+  fileSize: MAX_FILE_MEGABYTES * MEGABYTE,
+  files: MAX_PAGE_COUNT,
+  fields: 10,
+  fieldSize: 4096,
+  fieldNestingDepth: 0,
+};
+
+const uploadMemory = new UploadMemory({
+  maxUploadBytes: MAX_UPLOAD_MEGABYTES * MEGABYTE,
+  maxTotalBytes: MAX_HELD_UPLOAD_BYTES,
+});
 
 export function convertRefusal({ code, message }: UploadRefusal): ApiError {
   return new ApiError(code, message, { retryAfterSeconds: code === 'maskingBusy' ? BUSY_RETRY_SECONDS : undefined });
 }
 
 function convertParserError(error: unknown): ApiError {
+  if (error instanceof UploadRefusal) return convertRefusal(error);
   const code = error instanceof MulterError ? error.code : undefined;
   if (code === 'LIMIT_FILE_SIZE') return convertRefusal(new UploadRefusal('fileTooLarge'));
   if (code === 'LIMIT_FILE_COUNT') return convertRefusal(new UploadRefusal('tooManyPages'));
@@ -30,6 +35,7 @@ function convertParserError(error: unknown): ApiError {
 }
 
 export const parseUpload: RequestHandler = (request, response, next) => {
+  const parseParts = multer({ storage: uploadMemory.createStorage(response), limits: PART_LIMITS }).array('file');
   void parseParts(request, response, (error: unknown) => next(error ? convertParserError(error) : undefined));
 };
 

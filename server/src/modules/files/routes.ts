@@ -12,12 +12,11 @@ import {
   uploadFormSchema,
   uploadResultSchema,
 } from './schemas.js';
-import { uploadFile } from './upload-file.js';
+import { maskUpload, storeUpload } from './upload-file.js';
 
 export const UPLOAD_RATE_LIMIT = 120;
 
 export const fileRoutes: Route[] = [
-  // No Idempotency-Key: it would hold a transaction open during the scan, and a duplicate upload is deleted unattached.
   defineRoute({
     operationId: 'uploadFile',
     summary: 'Upload a document or a work photo, and mask its resident numbers',
@@ -29,7 +28,9 @@ export const fileRoutes: Route[] = [
     body: uploadFieldsSchema,
     response: uploadResultSchema,
     status: 201,
-    handler: ({ context, user, body, request }) => uploadFile(context, user, body, getUploadedContents(request)),
+    idempotency: 'expiring',
+    prepare: ({ context, body, request }) => maskUpload(context, body, getUploadedContents(request)),
+    handler: ({ context, user, body, prepared }) => storeUpload(context, user, body, prepared),
   }),
   defineRoute({
     operationId: 'getFileMetadata',
