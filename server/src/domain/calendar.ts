@@ -1,6 +1,7 @@
 import { tz } from '@date-fns/tz';
 import {
   addDays,
+  addHours,
   addYears,
   differenceInCalendarDays,
   eachDayOfInterval,
@@ -13,6 +14,7 @@ import {
 
 const DATE_FORMAT = 'yyyy-MM-dd';
 const SEOUL_TIME_ZONE = tz('Asia/Seoul');
+const SEOUL_UTC_OFFSET_HOURS = 9;
 
 export interface DateRange {
   startDate: string;
@@ -23,8 +25,9 @@ export function formatInSeoul(instant: Date, pattern: string): string {
   return format(instant, pattern, { in: SEOUL_TIME_ZONE });
 }
 
+/** Most requests need today's date several times, so this avoids the time zone lookup of `formatInSeoul`. */
 export function getSeoulDate(instant: Date): string {
-  return formatInSeoul(instant, DATE_FORMAT);
+  return addHours(instant, SEOUL_UTC_OFFSET_HOURS).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** `time` is `HH:mm`. Korea has no daylight saving time. */

@@ -43,10 +43,15 @@ const UNIT_COLUMNS = [
   'documentsValidUntil',
 ] as const;
 
-/** A unit with the operator that an offer would name. */
-interface UnitRow extends Pick<Selectable<Equipment>, (typeof UNIT_COLUMNS)[number]> {
-  supplierName: string;
+interface Unit extends Pick<Selectable<Equipment>, (typeof UNIT_COLUMNS)[number]> {
   distanceKm: number;
+}
+
+export type UnitQuery = SelectQueryBuilder<DB, 'equipment', Unit>;
+
+/** A unit with the operator that an offer would name. */
+interface UnitRow extends Unit {
+  supplierName: string;
   operatorId: string | null;
   operatorName: string | null;
   operatorDocumentsValidUntil: string | null;
@@ -88,18 +93,23 @@ export function selectOwnerOperators(
   );
 }
 
-export function selectUnits(
+export function selectUnits(context: AppContext, distanceKm: RawBuilder<number>): UnitQuery {
+  return context.db.selectFrom('equipment').select(UNIT_COLUMNS).select(distanceKm.as('distanceKm'));
+}
+
+/** Adds the supplier and the operator to the rows of `units`, which is cheaper than finding those rows again by id. */
+export function selectUnitDetails(
   context: AppContext,
   criteria: MatchCriteria,
-): SelectQueryBuilder<DB, 'equipment' | 'companies', UnitRow> {
+  units: UnitQuery,
+): SelectQueryBuilder<DB, 'companies', UnitRow> {
   return context.db
-    .selectFrom('equipment')
+    .selectFrom(units.as('equipment'))
     .innerJoin('companies', 'companies.id', 'equipment.companyId')
     .leftJoinLateral(selectOwnerOperators(context, criteria).limit(1).as('operator'), (join) => join.onTrue())
-    .select(UNIT_COLUMNS.map((column) => `equipment.${column}` as const))
+    .selectAll('equipment')
     .select([
       'companies.name as supplierName',
-      getDistanceKm(criteria).as('distanceKm'),
       'operator.id as operatorId',
       'operator.name as operatorName',
       'operator.documentsValidUntil as operatorDocumentsValidUntil',
@@ -118,8 +128,15 @@ export function listLabels(unit: UnitRow, criteria: MatchCriteria): CandidateLab
 
 export function buildCandidate(unit: UnitRow, criteria: MatchCriteria): Candidate {
   return {
-    ...unit,
     equipmentId: unit.id,
+    kind: unit.kind,
+    model: unit.model,
+    tonnage: unit.tonnage,
+    region: unit.region,
+    district: unit.district,
+    dailyRate: unit.dailyRate,
+    verification: unit.verification,
+    supplierName: unit.supplierName,
     capacity: formatCapacity(unit.tonnage),
     distanceKm: roundDistance(unit.distanceKm),
     operatorSurname: unit.operatorName && getSurname(unit.operatorName),
@@ -145,9 +162,11 @@ export async function assessUnit(
   criteria: MatchCriteria,
   equipmentId: string,
 ): Promise<UnitAssessment> {
-  const unit = await selectUnits(context, criteria)
-    .select([isUnitListed(getToday(context.clock)).as('isListed'), isEquipmentFree(criteria).as('isFree')])
-    .where('equipment.id', '=', equipmentId)
+  const units = selectUnits(context, getDistanceKm(criteria))
+    .select(isUnitListed(getToday(context.clock)).as('isListed'))
+    .where('equipment.id', '=', equipmentId);
+  const unit = await selectUnitDetails(context, criteria, units)
+    .select([sql.ref<boolean>('equipment.isListed').as('isListed'), isEquipmentFree(criteria).as('isFree')])
     .executeTakeFirst();
   if (!unit) throw createNotFoundError('Equipment', equipmentId);
   return { unit, exclusionReason: findExclusionReason(unit, criteria) };
