@@ -3,6 +3,7 @@ import { startTestServices } from '@dev/jest/startTestServices';
 import { createProblem, stubApi, TIMEOUT, type RecordedRequest } from '@dev/jest/stubApi';
 import { useAuthStore } from '@/stores/useAuthStore';
 import { api } from './api';
+import { downloadFile } from './download';
 import { endSession, startSession } from './session';
 import { getTokens } from './tokenStorage';
 
@@ -47,6 +48,19 @@ describe('token refresh', () => {
     const results = await Promise.all([api.get('/company'), api.get('/company'), api.get('/company')]);
 
     expect(results).toEqual(Array(3).fill({ siteCount: 3 }));
+    expect(server.getRequests('POST /auth/refresh')).toHaveLength(1);
+  });
+
+  test('runs once for a download, whose file is then the repeated response', async () => {
+    const server = stubApi({ 'GET /files/1': requireNewToken, 'POST /auth/refresh': NEW_TOKENS });
+    const { fileSystem } = await startTestServices();
+
+    await downloadFile({ path: '/files/1', fileName: 'contract.pdf' });
+
+    const cachedTexts = jest
+      .mocked(fileSystem.writeCacheFile)
+      .mock.calls.map(([{ bytes }]) => Buffer.from(bytes).toString());
+    expect(cachedTexts).toEqual(['{"siteCount":3}']);
     expect(server.getRequests('POST /auth/refresh')).toHaveLength(1);
   });
 

@@ -6,13 +6,13 @@ import {
   differenceInCalendarDays,
   eachDayOfInterval,
   format,
+  formatISO,
   lastDayOfMonth,
   parseISO,
 } from 'date-fns';
 
 // Calendar dates are `YYYY-MM-DD` strings, which compare correctly with `<` and `>`. Ranges include both ends.
 
-const DATE_FORMAT = 'yyyy-MM-dd';
 const SEOUL_TIME_ZONE = tz('Asia/Seoul');
 const SEOUL_UTC_OFFSET_HOURS = 9;
 
@@ -21,13 +21,17 @@ export interface DateRange {
   endDate: string;
 }
 
+function toCalendarDate(day: Date): string {
+  return formatISO(day, { representation: 'date' });
+}
+
 export function formatInSeoul(instant: Date, pattern: string): string {
   return format(instant, pattern, { in: SEOUL_TIME_ZONE });
 }
 
 /** Most requests need today's date several times, so this avoids the time zone lookup of `formatInSeoul`. */
 export function getSeoulDate(instant: Date): string {
-  return addHours(instant, SEOUL_UTC_OFFSET_HOURS).toISOString().slice(0, DATE_FORMAT.length);
+  return addHours(instant, SEOUL_UTC_OFFSET_HOURS).toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** `time` is `HH:mm`. Korea has no daylight saving time. */
@@ -36,11 +40,11 @@ export function getSeoulInstant(date: string, time: string): Date {
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
-  return format(addDays(parseISO(date), dayCount), DATE_FORMAT);
+  return toCalendarDate(addDays(parseISO(date), dayCount));
 }
 
 export function addCalendarYears(date: string, yearCount: number): string {
-  return format(addYears(parseISO(date), yearCount), DATE_FORMAT);
+  return toCalendarDate(addYears(parseISO(date), yearCount));
 }
 
 /** Negative when `toDate` is before `fromDate`. */
@@ -55,9 +59,7 @@ export function countDays({ startDate, endDate }: DateRange): number {
 /** Empty when `endDate` is before `startDate`. */
 export function listDates({ startDate, endDate }: DateRange): string[] {
   if (endDate < startDate) return [];
-  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map((day) =>
-    format(day, DATE_FORMAT),
-  );
+  return eachDayOfInterval({ start: parseISO(startDate), end: parseISO(endDate) }).map(toCalendarDate);
 }
 
 /** Returns the `YYYY-MM` month of `date`. */
@@ -67,7 +69,7 @@ export function getMonth(date: string): string {
 
 export function getMonthRange(month: string): DateRange {
   const startDate = `${month}-01`;
-  return { startDate, endDate: format(lastDayOfMonth(parseISO(startDate)), DATE_FORMAT) };
+  return { startDate, endDate: toCalendarDate(lastDayOfMonth(parseISO(startDate))) };
 }
 
 export function getEarlierDate(firstDate: string, secondDate: string): string {

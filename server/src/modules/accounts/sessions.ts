@@ -3,6 +3,7 @@ import { addDays } from 'date-fns';
 import { sql } from 'kysely';
 import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
+import { hasIdIn } from '../../db/id-lookup.js';
 import { computeSha256 } from '../../domain/hash.js';
 import { signAccessToken } from '../../http/access-token.js';
 import { ApiError } from '../../http/api-error.js';
@@ -80,11 +81,10 @@ export async function refreshSession(context: AppContext, refreshToken: string):
 /** Deletes the expired refresh tokens, and each session that they leave without a token. */
 export async function deleteExpiredSessions({ db }: AppContext): Promise<void> {
   const now = new Date();
-  // As an array, the ids are looked up one by one. For `in`, the planner would hash the whole of `sessions`.
   const expiredTokens = db.selectFrom('refreshTokens').select('sessionId').where('expiresAt', '<', now);
   await db
     .deleteFrom('sessions')
-    .where('id', '=', (builder) => builder.fn.any(sql<string[]>`array${expiredTokens}`))
+    .where(hasIdIn(expiredTokens))
     .where(sql`(select max(expires_at) from refresh_tokens where session_id = sessions.id)`, '<', now)
     .execute();
   await db.deleteFrom('refreshTokens').where('expiresAt', '<', now).execute();

@@ -1,7 +1,8 @@
 import { subDays } from 'date-fns';
 import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
-import { drainQueue } from '../../jobs/drain-queue.js';
+import { hasIdIn } from '../../db/id-lookup.js';
+import { runInBatches } from '../../jobs/batches.js';
 import { enqueueJob, type QueuedJob } from '../../jobs/job.js';
 import { detachFile } from '../qual-docs/refresh-verification.js';
 import { UPLOAD_RETENTION_DAYS } from './read-file.js';
@@ -42,11 +43,7 @@ async function takeDueFileKeys(context: AppContext, transaction: Database): Prom
     .where('uploadedAt', '<=', getRetentionCutoff(context))
     .orderBy('uploadedAt')
     .limit(BATCH_SIZE);
-  const checks = await transaction
-    .deleteFrom('uploadChecks')
-    .where('id', 'in', dueChecks)
-    .returning('fileKey')
-    .execute();
+  const checks = await transaction.deleteFrom('uploadChecks').where(hasIdIn(dueChecks)).returning('fileKey').execute();
   return checks.map(({ fileKey }) => fileKey);
 }
 
@@ -68,5 +65,5 @@ async function deleteIfUnattached(transaction: Database, fileKeys: string[]): Pr
 }
 
 export function deleteUnattachedUploads(context: AppContext): Promise<void> {
-  return drainQueue(context.db, (transaction) => takeDueFileKeys(context, transaction), deleteIfUnattached);
+  return runInBatches(context.db, (transaction) => takeDueFileKeys(context, transaction), deleteIfUnattached);
 }

@@ -2,8 +2,9 @@ import { sql } from 'kysely';
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
+import { hasIdIn } from '../../db/id-lookup.js';
 import { addCalendarDays } from '../../domain/calendar.js';
-import { drainQueue } from '../../jobs/drain-queue.js';
+import { runInBatches } from '../../jobs/batches.js';
 import { createAppLink } from '../../mail/app-link.js';
 import { notifyUsers } from '../accounts/notify-users.js';
 import { getCompanyContactId } from '../companies/read-members.js';
@@ -32,7 +33,7 @@ async function takeDueDispatchIds(transaction: Database, today: string): Promise
     .limit(BATCH_SIZE);
   const checks = await transaction
     .deleteFrom('expiryChecks')
-    .where('id', 'in', dueChecks)
+    .where(hasIdIn(dueChecks))
     .returning('dispatchId')
     .execute();
   return checks.map(({ dispatchId }) => dispatchId);
@@ -102,7 +103,7 @@ async function checkDocument(context: AppContext, transaction: Database, documen
 /** E-mails both sides of a dispatch about a document that expires before its last day: once ahead, and once after. */
 export function sendExpiryNotices(context: AppContext): Promise<void> {
   const today = getToday(context.clock);
-  return drainQueue(
+  return runInBatches(
     context.db,
     (transaction) => takeDueDispatchIds(transaction, today),
     async (transaction, dispatchIds) => {

@@ -30,23 +30,34 @@ function getStatus(total: number, paidAmount: number, dueDate: string | null, to
   return today > dueDate ? 'overdue' : 'unpaid';
 }
 
-export function buildStatement({ reports, ...source }: StatementSource, today: string): StatementContent {
+/** A statement that covers several dispatches is due on the earliest of their dates. */
+function getEarliestDueDate(month: string, confirmedReports: StatementReport[]): string | null {
+  // The reports under one revision of a dispatch share their `terms`, and so their due date.
+  const hireEndDateByTerms = new Map(confirmedReports.map(({ terms, hireEndDate }) => [terms, hireEndDate]));
+  const dueDates = [...hireEndDateByTerms].map(([terms, hireEndDate]) =>
+    getDueDate(month, hireEndDate, terms.hire.paymentDays),
+  );
+  return dueDates.sort()[0] ?? null;
+}
+
+export function buildStatement(source: StatementSource, today: string): StatementContent {
+  const { siteId, supplierId, month, siteName, paidAmount, reports } = source;
   const confirmedReports = reports.filter((report) => report.status === 'confirmed');
   const unconfirmedReports = reports.filter((report) => report.status !== 'confirmed');
   const rows = confirmedReports.flatMap((report) => priceReport(report, report.terms));
   const totals = sumRows(rows);
   const countRowsOfType = (dayType: DayType): number => rows.filter((row) => row.item === dayType).length;
 
-  // A statement that covers several dispatches is due on the earliest of their dates.
-  const dueDates = confirmedReports.map(({ hireEndDate, terms }) =>
-    getDueDate(source.month, hireEndDate, terms.hire.paymentDays),
-  );
-  const dueDate = dueDates.sort()[0] ?? null;
+  const dueDate = getEarliestDueDate(month, confirmedReports);
   // The latest terms, because a revision is how a company's details are corrected.
   const { lessor, lessee } = (reports.at(-1) ?? reports[0]).terms;
 
   return {
-    ...source,
+    siteId,
+    supplierId,
+    month,
+    siteName,
+    paidAmount,
     supplier: lessor,
     customer: lessee,
     supplierName: lessor.companyName,
@@ -65,8 +76,8 @@ export function buildStatement({ reports, ...source }: StatementSource, today: s
       kind: terms.equipment.kind,
       plateNo: terms.equipment.plateNo,
     })),
-    outstandingAmount: totals.total - source.paidAmount,
+    outstandingAmount: totals.total - paidAmount,
     dueDate,
-    status: getStatus(totals.total, source.paidAmount, dueDate, today),
+    status: getStatus(totals.total, paidAmount, dueDate, today),
   };
 }

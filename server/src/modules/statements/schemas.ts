@@ -8,12 +8,16 @@ import { dayTypeSchema } from '../work-reports/schemas.js';
 export const statementKeySchema = z.object({ siteId: z.uuid(), supplierId: z.uuid(), month: monthSchema });
 export type StatementKey = z.infer<typeof statementKeySchema>;
 
+/** Half the usual page, because each statement is priced from its reports. It still fills three screens of a phone. */
+const MONTH_PAGE_SIZE = 15;
+
 const groupingSchema = z.enum(['site', 'counterparty']);
 
 export const monthQuerySchema = pageQuerySchema.extend({
   side: dispatchSideSchema,
   month: monthSchema,
   groupBy: groupingSchema.default('site'),
+  limit: pageQuerySchema.shape.limit.unwrap().default(MONTH_PAGE_SIZE),
 });
 export type MonthQuery = z.infer<typeof monthQuerySchema>;
 
