@@ -64,6 +64,7 @@ export const home = {
     title: 'Units by region',
     allUnits: 'All units',
     marker: '{{region}}, {{units}}',
+    chooseArea: 'Choose an area',
     provinceHint: 'Tap a province to see its districts',
     districtHint: 'Tap a district to see its units',
     unavailableMessage: 'Choose a region from the list.',

@@ -64,6 +64,7 @@ export const home: Translation<typeof english> = {
     title: '지역별 장비',
     allUnits: '전체',
     marker: '{{region}}, {{units}}',
+    chooseArea: '지역을 골라 주세요',
     provinceHint: '시·도를 누르면 시·군·구가 보여요',
     districtHint: '시·군·구를 누르면 장비가 보여요',
     unavailableMessage: '목록에서 지역을 골라 주세요.',

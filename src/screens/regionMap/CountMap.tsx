@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAdapters } from '@/adapters/registry';
 import type { RegionCount } from '@/components/catalog/regionCounts';
+import { ModalSheet } from '@/components/overlay/ModalSheet';
 import type { RegionSelection } from '@/services/catalogService';
 import type { Size } from '@/utils/geometry';
-import { CountMarker, DotMarker } from './CountMarker';
+import { CountMarker } from './CountMarker';
 import { getCamera, positionMarkers } from './mapLayout';
+import type { Cluster } from './markerClusters';
 import { getVisibleRegion } from './projection';
+import { RegionRows } from './RegionRows';
 import { useUnitCountLabel } from './useUnitCountLabel';
 
 /** The zoom is rounded to this step, so that the small drift of a pan does not move the markers. */
@@ -35,49 +38,59 @@ export function CountMap({ size, coveredHeight, areas, selection, onSelect }: Co
   const [pinch, setPinch] = useState({ cameraScale: camera.scale, zoom: 1 });
   const scale = camera.scale * (pinch.cameraScale === camera.scale ? pinch.zoom : 1);
 
-  const markers = useMemo(() => {
-    // The selected district goes first, so that it always has room for its marker.
-    const orderedAreas = [...areas].sort(
-      (first, second) => Number(second.code === district) - Number(first.code === district),
-    );
-    return positionMarkers(orderedAreas, region, size, scale);
-  }, [areas, region, district, size, scale]);
-  const areasWithoutMarker = areas.filter((area) => !markers.some(({ code }) => code === area.code));
+  const markers = useMemo(
+    () => positionMarkers(areas, { region, district }, size, scale),
+    [areas, region, district, size, scale],
+  );
 
-  function getMarkerLabel({ name, count }: RegionCount): string {
-    return t('home.map.marker', { region: name, units: getUnitCountLabel(count) });
+  // The areas outlast `isOpen`, so that the sheet keeps its rows while it closes.
+  const [clusterSheet, setClusterSheet] = useState({ isOpen: false, areas: [] as RegionCount[] });
+
+  function closeClusterSheet(): void {
+    setClusterSheet({ ...clusterSheet, isOpen: false });
+  }
+
+  function openMarker(marker: Cluster): void {
+    if (marker.areas.length > 1) setClusterSheet({ isOpen: true, areas: marker.areas });
+    else onSelect(marker.areas[0].selection);
+  }
+
+  function getMarkerLabel(marker: Cluster): string {
+    const names = marker.areas.map(({ name }) => name).join(', ');
+    return t('home.map.marker', { region: names, units: getUnitCountLabel(marker.count) });
   }
 
   return (
-    <MapView
-      region={getVisibleRegion(camera, size)}
-      accessibilityLabel={t('home.map.title')}
-      onRegionChange={({ longitudeDelta }) => {
-        const stepCount = Math.round(size.width / longitudeDelta / camera.scale / ZOOM_STEP);
-        setPinch({ cameraScale: camera.scale, zoom: Math.max(stepCount, 1) * ZOOM_STEP });
-      }}
-      style={StyleSheet.absoluteFill}
-    >
-      {areasWithoutMarker.map((area) => (
-        <Marker
-          key={`dot-${area.code}`}
-          coordinate={{ latitude: area.latitude, longitude: area.longitude }}
-          accessibilityLabel={getMarkerLabel(area)}
-          onPress={() => onSelect(area.selection)}
-        >
-          <DotMarker />
-        </Marker>
-      ))}
-      {markers.map((marker) => (
-        <Marker
-          key={marker.code}
-          coordinate={marker.coordinate}
-          accessibilityLabel={getMarkerLabel(marker)}
-          onPress={() => onSelect(marker.selection)}
-        >
-          <CountMarker name={marker.name} count={marker.count} selected={marker.code === district} />
-        </Marker>
-      ))}
-    </MapView>
+    <>
+      <MapView
+        region={getVisibleRegion(camera, size)}
+        accessibilityLabel={t('home.map.title')}
+        onRegionChange={({ longitudeDelta }) => {
+          const stepCount = Math.round(size.width / longitudeDelta / camera.scale / ZOOM_STEP);
+          setPinch({ cameraScale: camera.scale, zoom: Math.max(stepCount, 1) * ZOOM_STEP });
+        }}
+        style={StyleSheet.absoluteFill}
+      >
+        {markers.map((marker) => (
+          <Marker
+            key={marker.code}
+            coordinate={marker.coordinate}
+            accessibilityLabel={getMarkerLabel(marker)}
+            onPress={() => openMarker(marker)}
+          >
+            <CountMarker name={marker.name} count={marker.count} selected={marker.code === district} />
+          </Marker>
+        ))}
+      </MapView>
+      <ModalSheet visible={clusterSheet.isOpen} onClose={closeClusterSheet} title={t('home.map.chooseArea')}>
+        <RegionRows
+          areas={clusterSheet.areas}
+          onSelect={(areaSelection) => {
+            closeClusterSheet();
+            onSelect(areaSelection);
+          }}
+        />
+      </ModalSheet>
+    </>
   );
 }

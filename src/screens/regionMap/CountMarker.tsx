@@ -22,11 +22,6 @@ export function CountMarker({ name, count, selected }: MarkerContent & { selecte
   );
 }
 
-/** Stands for an area whose marker has no room at this zoom. */
-export function DotMarker(): ReactElement {
-  return <View style={styles.dot} />;
-}
-
 const styles = StyleSheet.create({
   marker: { alignItems: 'center' },
   circle: {
@@ -54,12 +49,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selectedLabel: { backgroundColor: colors.accent, borderColor: colors.accent },
-  dot: {
-    width: 14,
-    height: 14,
-    borderRadius: radii.full,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    backgroundColor: colors.brand,
-  },
 });

@@ -5,8 +5,12 @@ import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi, TIMEOUT } from '@dev/jest/stubApi';
 import { RegionMapScreen } from './RegionMapScreen';
 
-async function renderMap({ isAvailable = true } = {}) {
-  const api = stubApi(CATALOG_STUBS);
+/** Anyang, Gunpo, Uiwang, Gwacheon and Gwangmyeong, which lie within 12 km of one another. */
+const CROWDED_DISTRICT_COUNTS = { 41170: 5, 41410: 4, 41430: 3, 41290: 2, 41210: 1 };
+
+async function renderMap({ isAvailable = true, countOverrides = {} } = {}) {
+  const counts = { ...CATALOG_STUBS['GET /equipment/counts'], ...countOverrides };
+  const api = stubApi({ ...CATALOG_STUBS, 'GET /equipment/counts': counts });
   const adapters = createTestAdapters();
   adapters.map.isAvailable = isAvailable;
   await renderScreen(RegionMapScreen, { adapters });
@@ -28,6 +32,17 @@ it("lists a district's units after its province and its marker are pressed", asy
 
   expect(await screen.findByText('Excavator 14 t')).toBeOnTheScreen();
   expect(api.getRequests('GET /equipment')[0]?.query).toEqual({ region: '41', district: '41590' });
+});
+
+it('reaches a crowded district through the marker that it shares', async () => {
+  const api = await renderMap({ countOverrides: { byDistrict: CROWDED_DISTRICT_COUNTS } });
+  fireEvent.press(screen.getByLabelText('Gyeonggi, 312 units'));
+
+  fireEvent.press(screen.getByLabelText(/, Uiwang, /));
+  fireEvent.press(await screen.findByText('Uiwang'));
+
+  expect(await screen.findByText('Excavator 14 t')).toBeOnTheScreen();
+  expect(api.getRequests('GET /equipment')[0]?.query).toEqual({ region: '41', district: '41430' });
 });
 
 it('goes back from a province to the country', async () => {

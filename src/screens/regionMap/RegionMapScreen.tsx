@@ -8,6 +8,7 @@ import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useBackButton } from '@/components/overlay/useBackButton';
 import { useEquipmentCounts } from '@/hooks/useCatalog';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ScreenProps } from '@/navigation/types';
 import type { RegionSelection } from '@/services/catalogService';
 import { useFilterStore } from '@/stores/useFilterStore';
@@ -18,6 +19,7 @@ import { RegionStatistics } from './RegionStatistics';
 export function RegionMapScreen({ navigation }: ScreenProps<'RegionMap'>): ReactElement {
   const { t } = useTranslation();
   const { formatProvince } = useFormatters();
+  const isShortWindow = useIsShortWindow();
   const { filter } = useFilterStore();
   const countsQuery = useEquipmentCounts(filter);
   const [selection, setSelection] = useState<RegionSelection>({});
@@ -48,7 +50,8 @@ export function RegionMapScreen({ navigation }: ScreenProps<'RegionMap'>): React
       <QueryView query={countsQuery} skeleton={<SkeletonPage blockHeights={[48, 380, 64]} />}>
         {(counts) => (
           <>
-            <RegionStatistics counts={counts} selection={selection} />
+            {/* A short phone needs the height to keep each marker over its province. */}
+            {!isShortWindow && <RegionStatistics counts={counts} selection={selection} />}
             <RegionExplorer
               counts={counts}
               selection={selection}

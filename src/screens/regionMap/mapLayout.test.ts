@@ -4,9 +4,12 @@ import { findProvince, formatDistrict, formatProvince, PROVINCES } from '@/utils
 import { getCamera, positionMarkers, type PositionedMarker } from './mapLayout';
 import { areOverlapping } from './markerLayout';
 
-const SMALL_MAP = { width: 360, height: 400 };
+const SMALL_MAP = { width: 360, height: 466 };
 const LARGE_MAP = { width: 390, height: 580 };
 const GYEONGGI = '41';
+const SUWON = '41110';
+const MAX_PROVINCE_SHIFT_KM = 55;
+const KM_PER_DEGREE = { latitude: 111, longitude: 90 };
 
 function listAreas(provinceCode: string | undefined, language: Language, count: number): RegionCount[] {
   return (findProvince(provinceCode)?.districts ?? PROVINCES).map(({ code, lat, lng }) => ({
@@ -21,13 +24,26 @@ function listAreas(provinceCode: string | undefined, language: Language, count: 
 
 function layOut(
   provinceCode: string | undefined,
-  { size = LARGE_MAP, language = 'en' as Language, count = 100, zoom = 1 } = {},
+  {
+    size = LARGE_MAP,
+    language = 'en' as Language,
+    count = 100,
+    zoom = 1,
+    district = undefined as string | undefined,
+  } = {},
 ) {
   return positionMarkers(
     listAreas(provinceCode, language, count),
-    provinceCode,
+    { region: provinceCode, district },
     size,
     getCamera(provinceCode, size).scale * zoom,
+  );
+}
+
+function getShiftKm({ coordinate, latitude, longitude }: PositionedMarker) {
+  return Math.hypot(
+    (coordinate.latitude - latitude) * KM_PER_DEGREE.latitude,
+    (coordinate.longitude - longitude) * KM_PER_DEGREE.longitude,
   );
 }
 
@@ -51,6 +67,28 @@ it.each([
 
 it('separates the districts of every province', () => {
   expect(PROVINCES.flatMap(({ code }) => listOverlappingNames(layOut(code, { size: SMALL_MAP })))).toEqual([]);
+});
+
+it.each(PROVINCES)('puts each district of $nameEn in exactly one marker', ({ code, districts }) => {
+  const markedCodes = layOut(code, { size: SMALL_MAP }).flatMap(({ areas }) => areas.map((area) => area.code));
+
+  expect(markedCodes.sort()).toEqual(districts.map((district) => district.code).sort());
+});
+
+it('counts the units of all of the districts in a marker', () => {
+  const markers = layOut(GYEONGGI, { size: SMALL_MAP, count: 10 });
+
+  expect(markers.map(({ count }) => count)).toEqual(markers.map(({ areas }) => areas.length * 10));
+});
+
+it('gives a selected district a marker to itself', () => {
+  expect(layOut(GYEONGGI, { size: SMALL_MAP, district: SUWON })[0]).toMatchObject({ name: 'Suwon', count: 100 });
+});
+
+it('keeps each marker near its province on a small phone', () => {
+  const shifts = layOut(undefined, { size: SMALL_MAP, language: 'ko' }).map(getShiftKm);
+
+  expect(Math.max(...shifts)).toBeLessThan(MAX_PROVINCE_SHIFT_KM);
 });
 
 it('keeps Incheon west of Seoul', () => {

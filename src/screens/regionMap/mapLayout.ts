@@ -1,7 +1,9 @@
 import type { Coordinate } from '@/adapters/map/types';
 import type { RegionCount } from '@/components/catalog/regionCounts';
+import type { RegionSelection } from '@/services/catalogService';
 import type { Size } from '@/utils/geometry';
 import { findProvince, PROVINCES } from '@/utils/regions';
+import { createCluster, mergeIntoNearest, type Cluster } from './markerClusters';
 import { layOutMarkers, type Box } from './markerLayout';
 import { getMarkerSize } from './markerSize';
 import { fitCamera, projectCoordinate, unprojectPoint, type Camera } from './projection';
@@ -9,20 +11,26 @@ import { fitCamera, projectCoordinate, unprojectPoint, type Camera } from './pro
 /** The strip at the map's right edge that the filter toolbar covers. */
 const TOOLBAR_WIDTH = 72;
 const EDGE_MARGIN = 6;
+/** The drawer covers this much of the map's lower edge. */
+const VERTICAL_MARGIN = 12;
 /** Room for half a marker on each side of the outermost label points. */
-const FIT_MARGIN = { width: 76, height: 110 };
+const FIT_MARGIN = { width: 76, height: 64 };
 const MAX_SCALE = 1400;
-/** Every province gets a marker. A district's marker stays within this many points of its true position, or is a dot. */
+/** Every province gets a marker. A district's marker stays within this many points of its true position. */
 const MAX_DISTRICT_SHIFT = 26;
 /** How much closer the camera moves to a focused district. */
 const FOCUS_ZOOM = 2;
 /** Ongjin and Ulleung lie so far offshore that fitting them would shrink the rest of their provinces to a few markers. */
 const REMOTE_DISTRICT_CODES = ['28720', '47940'];
 
-export type PositionedMarker = RegionCount & Box & { coordinate: Coordinate };
+export type PositionedMarker = Cluster & Box & { coordinate: Coordinate };
+
+function isRemote({ code }: { code: string }): boolean {
+  return REMOTE_DISTRICT_CODES.includes(code);
+}
 
 function getMarkerArea({ width, height }: Size): Size {
-  return { width: width - TOOLBAR_WIDTH - EDGE_MARGIN, height: height - 2 * EDGE_MARGIN };
+  return { width: width - TOOLBAR_WIDTH - EDGE_MARGIN, height: height - 2 * VERTICAL_MARGIN };
 }
 
 /** Fits the country, or one province, into the part of the map that the toolbar leaves free. */
@@ -30,9 +38,7 @@ function fitMarkerArea(provinceCode: string | undefined, mapSize: Size): Camera 
   const areas = findProvince(provinceCode)?.districts ?? PROVINCES;
   const { width, height } = getMarkerArea(mapSize);
   return fitCamera(
-    areas
-      .filter(({ code }) => !REMOTE_DISTRICT_CODES.includes(code))
-      .map(({ lat, lng }) => ({ latitude: lat, longitude: lng })),
+    areas.filter((area) => !isRemote(area)).map(({ lat, lng }) => ({ latitude: lat, longitude: lng })),
     { width: width - FIT_MARGIN.width, height: height - FIT_MARGIN.height },
     MAX_SCALE,
   );
@@ -52,24 +58,45 @@ export function getCamera(
 }
 
 /**
- * Positions markers for `areas`, in order of priority, so that none overlap at the camera's `scale`. Zooming in makes
- * room for more of them. The result does not depend on panning, so markers stay still under the finger.
+ * Positions markers for `areas`, in order of priority, so that none overlap at the camera's `scale`. An area without room
+ * joins the nearest marker, and zooming in separates them again. A selected district keeps a marker to itself. The
+ * result does not depend on panning, so markers stay still under the finger.
  */
 export function positionMarkers(
   areas: RegionCount[],
-  provinceCode: string | undefined,
+  { region, district }: RegionSelection,
   mapSize: Size,
   scale: number,
 ): PositionedMarker[] {
-  const { center, scale: fittedScale } = fitMarkerArea(provinceCode, mapSize);
+  const { center, scale: fittedScale } = fitMarkerArea(region, mapSize);
   const zoom = scale / fittedScale;
   const { width, height } = getMarkerArea(mapSize);
-  const boxes = areas.map((area) => {
-    const { x, y } = projectCoordinate(area);
-    return { ...area, ...getMarkerSize(area), x: (x - center.x) * scale, y: (y - center.y) * scale };
-  });
-  const maxShift = provinceCode ? MAX_DISTRICT_SHIFT : Infinity;
-  return layOutMarkers(boxes, { width: width * zoom, height: height * zoom }, maxShift).map((box) => ({
+  const layoutArea = { width: width * zoom, height: height * zoom };
+  const maxShift = region ? MAX_DISTRICT_SHIFT : Infinity;
+
+  function createBox(cluster: Cluster): Cluster & Box {
+    const { x, y } = projectCoordinate(cluster);
+    return { ...cluster, ...getMarkerSize(cluster), x: (x - center.x) * scale, y: (y - center.y) * scale };
+  }
+
+  /** Merging widens a marker, so the merged clusters are laid out again. */
+  function layOutClusters(clusters: Cluster[]): (Cluster & Box)[] {
+    const boxes = layOutMarkers(clusters.map(createBox), layoutArea, maxShift);
+    if (boxes.length === clusters.length) return boxes;
+    const selected = clusters.filter(({ code }) => code === district);
+    const others = clusters.filter(({ code }) => code !== district);
+    const hosts = others.filter(({ code }) => boxes.some((box) => box.code === code));
+    const crowdedAreas = others.filter((cluster) => !hosts.includes(cluster)).flatMap((cluster) => cluster.areas);
+    if (hosts.length === 0 || crowdedAreas.length === 0) return clusters.map(createBox);
+    return layOutClusters([...selected, ...mergeIntoNearest(hosts, crowdedAreas)]);
+  }
+
+  // The selected district goes first, so that it always has room for its marker.
+  const clusters = areas
+    .map((area) => createCluster(area))
+    .sort((first, second) => Number(second.code === district) - Number(first.code === district));
+  const mainlandBoxes = layOutClusters(clusters.filter((cluster) => !isRemote(cluster)));
+  return [...mainlandBoxes, ...clusters.filter(isRemote).map(createBox)].map((box) => ({
     ...box,
     coordinate: unprojectPoint({ x: center.x + box.x / scale, y: center.y + box.y / scale }),
   }));

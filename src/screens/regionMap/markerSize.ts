@@ -13,7 +13,8 @@ export type MarkerContent = Pick<RegionCount, 'name' | 'count'>;
 
 /** The layout needs sizes before anything is rendered, so markers ignore the system's font scale. */
 export function getMarkerSize({ name, count }: MarkerContent): Size {
-  const nameWidth = name.length * (/[가-힣]/.test(name) ? CHARACTER_WIDTHS.hangul : CHARACTER_WIDTHS.latin);
+  const hangulCount = name.match(/[가-힣]/g)?.length ?? 0;
+  const nameWidth = hangulCount * CHARACTER_WIDTHS.hangul + (name.length - hangulCount) * CHARACTER_WIDTHS.latin;
   const countWidth = formatNumber(count).length * CHARACTER_WIDTHS.digit;
   return {
     width: Math.max(sizes.touchTarget, nameWidth + TEXT_PADDING, countWidth + TEXT_PADDING),
