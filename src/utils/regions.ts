@@ -6,6 +6,8 @@ type District = Province['districts'][number];
 
 export const PROVINCES: Province[] = REGION_DATA.provinces;
 
+const DISTRICTS: District[] = PROVINCES.flatMap(({ districts }) => districts);
+
 const ENGLISH_ABBREVIATIONS: Record<string, string> = {
   43: 'Chungbuk',
   44: 'Chungnam',
@@ -18,7 +20,7 @@ export function findProvince(provinceCode: string | undefined): Province | undef
 }
 
 export function findDistrict(districtCode: string | undefined): District | undefined {
-  return PROVINCES.flatMap(({ districts }) => districts).find(({ code }) => code === districtCode);
+  return DISTRICTS.find(({ code }) => code === districtCode);
 }
 
 /** The short name, such as 경기. Empty for a code that this build's list does not have. */

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,24 +8,21 @@ import { VerificationBadge } from '@/components/equipment/VerificationBadge';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ListedEquipment } from '@/services/catalogService';
 
-interface ListedEquipmentCardProps {
-  unit: ListedEquipment;
-  /** Keep it stable: a list renders all of its mounted rows again whenever it scrolls. */
-  onPress: (equipmentId: string) => void;
-}
-
+/** Memoised, because a list renders all of its mounted rows again whenever it scrolls. */
 export const ListedEquipmentCard = memo(function ListedEquipmentCard({
   unit,
-  onPress,
-}: ListedEquipmentCardProps): ReactElement {
+}: {
+  unit: ListedEquipment;
+}): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatEquipment, formatRegion, formatWon } = useFormatters();
   return (
     <EquipmentCard
       kind={unit.kind}
       title={formatEquipment(unit.kind, unit.tonnage)}
       subtitle={`${unit.model} · ${formatRegion(unit.region, unit.district)}`}
-      onPress={() => onPress(unit.id)}
+      onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: unit.id })}
     >
       <AppText variant="button" style={styles.rate}>
         {formatWon(unit.dailyRate)}

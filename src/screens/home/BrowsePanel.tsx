@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FilterBar } from '@/components/catalog/FilterBar';
@@ -22,7 +22,7 @@ interface BrowsePanelProps {
 }
 
 /** The list's heading, region chips and filters, which stay at the top while the list scrolls. */
-export function BrowsePanel({ selection, onSelect }: BrowsePanelProps): ReactElement {
+export const BrowsePanel = memo(function BrowsePanel({ selection, onSelect }: BrowsePanelProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { filter } = useFilterStore();
@@ -52,7 +52,7 @@ export function BrowsePanel({ selection, onSelect }: BrowsePanelProps): ReactEle
       <FilterBar />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { kindImages } from '@/assets/images';
@@ -16,8 +16,12 @@ import { SetupCard } from './SetupCard';
 import { ShortcutGrid } from './ShortcutGrid';
 import { TaskSection } from './TaskSection';
 
+interface HomeOverviewProps {
+  onSelectKind: (kind: EquipmentKind) => void;
+}
+
 /** Everything above the list. Its counts are nationwide and ignore the list's filters. */
-export function HomeOverview({ onSelectKind }: { onSelectKind: (kind: EquipmentKind) => void }): ReactElement {
+export const HomeOverview = memo(function HomeOverview({ onSelectKind }: HomeOverviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const counts = useEquipmentCounts({}).data;
@@ -51,7 +55,7 @@ export function HomeOverview({ onSelectKind }: { onSelectKind: (kind: EquipmentK
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sections: { marginTop: -HERO_OVERLAP, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg, gap: spacing.md },

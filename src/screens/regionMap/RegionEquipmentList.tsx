@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListedEquipmentCard } from '@/components/catalog/ListedEquipmentCard';
@@ -16,9 +15,7 @@ interface RegionEquipmentListProps {
   onSelect: (selection: RegionSelection) => void;
 }
 
-/** The chips reach the districts that are only dots on the map. */
 export function RegionEquipmentList({ counts, selection, onSelect }: RegionEquipmentListProps): ReactElement {
-  const navigation = useNavigation();
   const { filter } = useFilterStore();
   const query = useEquipmentList({ ...filter, ...selection });
   return (
@@ -31,12 +28,7 @@ export function RegionEquipmentList({ counts, selection, onSelect }: RegionEquip
       <PagedList
         query={query}
         getKey={(unit) => unit.id}
-        renderItem={(unit) => (
-          <ListedEquipmentCard
-            unit={unit}
-            onPress={() => navigation.navigate('EquipmentDetail', { equipmentId: unit.id })}
-          />
-        )}
+        renderItem={(unit) => <ListedEquipmentCard unit={unit} />}
         empty={<NoUnitsView selection={selection} onSelect={onSelect} />}
       />
     </View>
