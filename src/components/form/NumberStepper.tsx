@@ -15,6 +15,7 @@ interface NumberStepperProps<Values extends FieldValues> extends FieldProps<Valu
   max: number;
   step?: number;
   unit: string;
+  disabled?: boolean;
 }
 
 export function NumberStepper<Values extends FieldValues>({
@@ -22,6 +23,7 @@ export function NumberStepper<Values extends FieldValues>({
   max,
   step = 1,
   unit,
+  disabled = false,
   ...fieldProps
 }: NumberStepperProps<Values>): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +39,7 @@ export function NumberStepper<Values extends FieldValues>({
           icon={Minus}
           variant="filled"
           label={t('common.decrease', { label })}
-          disabled={value <= min}
+          disabled={disabled || value <= min}
           onPress={() => field.onChange(Math.max(min, value - step))}
         />
         <AppText variant="title" align="center" aria-live="polite" style={styles.value}>
@@ -50,7 +52,7 @@ export function NumberStepper<Values extends FieldValues>({
           icon={Plus}
           variant="filled"
           label={t('common.increase', { label })}
-          disabled={value >= max}
+          disabled={disabled || value >= max}
           onPress={() => field.onChange(Math.min(max, value + step))}
         />
       </View>

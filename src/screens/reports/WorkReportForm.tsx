@@ -56,6 +56,7 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
   const [date, dayType, hours, overtime] = useWatch({ control, name: ['date', 'dayType', 'hours', 'overtime'] });
   const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const isWorked = dayType !== 'notWorked';
+  const isLocked = editedDay.status === 'confirmed';
 
   /** A queued report can reach the server days later, so the errors that the controls allow are checked here. */
   function listFieldErrors(values: ReportFormValues): FieldError[] {
@@ -87,19 +88,14 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
   }
 
   const submitLabel = isWorked ? t('reports.submitHours', { hours: hours + overtime }) : t('reports.submit');
-  const stepperProps = { control, step: HOUR_STEP, unit: t('reports.hourUnit') };
+  const stepperProps = { control, step: HOUR_STEP, unit: t('reports.hourUnit'), disabled: isLocked };
 
   return (
     <FormBody
       footer={
         <ActionFooter
-          hint={{ icon: CloudUpload, text: t('reports.offlineHint') }}
-          primary={{
-            label: submitLabel,
-            loading: isSubmitting,
-            disabled: editedDay.status === 'confirmed',
-            onPress: submit,
-          }}
+          hint={isLocked ? undefined : { icon: CloudUpload, text: t('reports.offlineHint') }}
+          primary={{ label: submitLabel, loading: isSubmitting, disabled: isLocked, onPress: submit }}
         >
           <InlineError message={errorMessage} />
         </ActionFooter>
@@ -107,7 +103,7 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
     >
       <HireSummary dispatch={dispatch} date={date} />
       <ReportProblem day={editedDay} />
-      {editedDay.status === 'confirmed' && <NoticeRow tone="neutral" icon={Lock} text={t('reports.lockedNotice')} />}
+      {isLocked && <NoticeRow tone="neutral" icon={Lock} text={t('reports.lockedNotice')} />}
       <FieldRow>
         <DateField
           dateStyle="weekday"
@@ -124,6 +120,7 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
           name="dayType"
           label={t('reports.dayType')}
           options={DAY_TYPES.map((value) => ({ value, label: t(`reports.dayTypes.${value}`) }))}
+          disabled={isLocked}
           onSelect={suggestHours}
         />
       </FieldRow>
@@ -150,12 +147,15 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
         name="description"
         label={t(isWorked ? 'reports.description' : 'reports.notWorkedReason')}
         multiline
+        readOnly={isLocked}
       />
-      <Controller
-        control={control}
-        name="photo"
-        render={({ field }) => <PhotoField photo={field.value} onChange={field.onChange} />}
-      />
+      {!isLocked && (
+        <Controller
+          control={control}
+          name="photo"
+          render={({ field }) => <PhotoField photo={field.value} onChange={field.onChange} />}
+        />
+      )}
       {editedDay.queuedReport && (
         <DiscardReportButton reportId={editedDay.queuedReport.id} onDiscard={() => leaveScreen()} />
       )}

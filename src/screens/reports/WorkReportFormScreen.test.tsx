@@ -84,6 +84,14 @@ test('a confirmed report cannot be submitted again', async () => {
   expect(screen.getByRole('button', { name: /^Submit report/ })).toBeDisabled();
 });
 
+test("a confirmed report's fields cannot be edited", async () => {
+  await renderForm([createReport('2027-06-14', { status: 'confirmed' })], '2027-06-14');
+
+  expect(screen.getByLabelText('Work done')).toHaveProp('readOnly', true);
+  expect(screen.getByRole('button', { name: 'Day type' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Increase Overtime' })).toBeDisabled();
+});
+
 test('leaving still asks about typed text after a refetch has changed the form', async () => {
   const api = await renderForm([], '2027-06-14');
   enterDescription('Trenching');
