@@ -52,7 +52,7 @@ test('an approver invited by e-mail signs up with the code', async ({ page }) =>
   const email = `${randomUUID()}@sejin.example`;
   await signIn(page, await createAccount({ roles: ['requester'] }));
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, 'Invite an approver by e-mail');
+  await pressButton(page, 'Invite an approver');
   await fillField(page, 'E-mail', email);
   await pressButton(page, 'Send invitation');
   const code = await readMailedCode(email);

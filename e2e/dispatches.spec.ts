@@ -47,7 +47,7 @@ test('a rejected contract is edited into version 2, which the supplier signs', a
   await page.getByRole('button', { name: 'Edit', exact: true }).click();
   await pickDateTime(page.getByRole('button', { name: /^End date/ }), await getServerDate(12));
   await page.getByRole('button', { name: 'Send for agreement' }).click();
-  await expect(page.getByText("The supplier's signature is outstanding")).toBeVisible();
+  await expect(page.getByText('The supplier’s signature is outstanding')).toBeVisible();
 
   await signIn(page, dispatch.supplier);
   await openScreen(page, 'DispatchDetail', { dispatchId: dispatch.dispatchId });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, iconSizes, radii, sizes, spacing, tones, type ColorName } from '@/constants/theme';
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
@@ -45,6 +46,8 @@ export function ActionButton({
   accessibilityLabel = label,
   style,
 }: ActionButtonProps): ReactElement {
+  // Enlarged text needs the icon's width to stay on one line.
+  const showsIcon = !useIsTextEnlarged() && !loading;
   const { surface } = VARIANTS[variant];
   const hasDisabledSurface = disabled && variant !== 'text';
   const color = disabled ? 'textTertiary' : VARIANTS[variant].color;
@@ -56,8 +59,8 @@ export function ActionButton({
       onPress={() => onPress()}
       style={[styles.button, styles[size], surface, hasDisabledSurface && styles.disabled, style]}
     >
-      {loading && <ActivityIndicator color={colors[color]} />}
-      {!loading && Icon && <Icon size={size === 'small' ? iconSizes.small : iconSizes.medium} color={colors[color]} />}
+      {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {showsIcon && Icon && <Icon size={size === 'small' ? iconSizes.small : iconSizes.medium} color={colors[color]} />}
       <AppText variant={size === 'small' ? 'strong' : 'button'} color={color} align="center" style={styles.label}>
         {label}
       </AppText>

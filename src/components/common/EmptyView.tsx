@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { illustrations, type IllustrationName } from '@/assets/images';
 import { spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 
 const ILLUSTRATION_ASPECT_RATIO = 7 / 5;
-const MAX_ILLUSTRATION_HEIGHT = 180;
-/** Keeps the action in view on a short phone. */
-const ILLUSTRATION_WINDOW_FRACTION = 0.21;
+/** The compact layout keeps the action in view under Home's filters. */
+const ILLUSTRATION_HEIGHTS = { regular: 175, compact: 110 };
 
 interface EmptyViewProps {
   illustration: IllustrationName;
@@ -19,9 +19,10 @@ interface EmptyViewProps {
 }
 
 export function EmptyView({ illustration, title, message, action, children }: EmptyViewProps): ReactElement {
-  const height = Math.min(MAX_ILLUSTRATION_HEIGHT, useWindowDimensions().height * ILLUSTRATION_WINDOW_FRACTION);
+  const isCompact = useIsShortWindow();
+  const height = isCompact ? ILLUSTRATION_HEIGHTS.compact : ILLUSTRATION_HEIGHTS.regular;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       <Image
         aria-hidden
         source={illustrations[illustration]}
@@ -51,6 +52,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
     gap: spacing.xl,
   },
+  compactContainer: { paddingVertical: spacing.sm, gap: spacing.lg },
   illustration: { alignSelf: 'center' },
   texts: { gap: spacing.sm },
 });

@@ -32,7 +32,11 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, styles[variant], disabled && styles.disabled]}
     >
-      {loading ? <ActivityIndicator color={colors[color]} /> : <Icon size={iconSizes.large} color={colors[color]} />}
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon size={iconSizes.large} color={colors[color]} />
+      )}
     </AppPressable>
   );
 }

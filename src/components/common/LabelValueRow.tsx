@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 import { AppText } from './AppText';
 
 interface LabelValueRowProps {
@@ -11,12 +12,17 @@ interface LabelValueRowProps {
 }
 
 export function LabelValueRow({ label, value, emphasized = false }: LabelValueRowProps): ReactElement {
+  const canWrap = useIsTextEnlarged();
   return (
-    <View style={styles.row}>
-      <AppText variant="bodySmall" color="textSecondary" style={styles.label}>
+    <View style={[styles.row, canWrap && styles.wrappingRow]}>
+      <AppText variant="bodySmall" color="textSecondary" style={!canWrap && styles.label}>
         {label}
       </AppText>
-      <AppText variant={emphasized ? 'title' : 'value'} align="right" style={styles.value}>
+      <AppText
+        variant={emphasized ? 'title' : 'value'}
+        align="right"
+        style={canWrap ? styles.wrappingValue : styles.value}
+      >
         {value}
       </AppText>
     </View>
@@ -24,7 +30,9 @@ export function LabelValueRow({ label, value, emphasized = false }: LabelValueRo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.lg, paddingVertical: 2 },
+  row: { flexDirection: 'row', alignItems: 'baseline', columnGap: spacing.lg, paddingVertical: 2 },
+  wrappingRow: { flexWrap: 'wrap' },
   label: { maxWidth: '55%' },
   value: { flex: 1 },
+  wrappingValue: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, iconSizes, sizes, spacing } from '@/constants/theme';
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
@@ -32,6 +33,7 @@ export function ListRow({
   destructive = false,
 }: ListRowProps): ReactElement {
   const color = destructive ? 'error' : 'text';
+  const isValueBelow = useIsTextEnlarged();
   const content = (
     <>
       {Icon && <Icon size={iconSizes.medium} color={colors[color]} />}
@@ -45,8 +47,13 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {value && isValueBelow ? (
+          <AppText variant="bodySmall" color="textSecondary">
+            {value}
+          </AppText>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isValueBelow ? (
         <AppText variant="bodySmall" color="textSecondary" align="right" style={styles.value}>
           {value}
         </AppText>

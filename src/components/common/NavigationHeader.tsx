@@ -43,7 +43,7 @@ export function NavigationHeader({
           onPress={onBack ?? navigation.goBack}
         />
         <View style={styles.titles}>
-          <AppText role="heading" variant="heading" color={color} numberOfLines={1}>
+          <AppText role="heading" variant="heading" color={color} numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </AppText>
           {subtitle ? (

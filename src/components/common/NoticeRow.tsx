@@ -23,7 +23,11 @@ export function NoticeRow({ tone, icon: Icon, text, detail, action, flush = fals
         <AppText variant="label" tone={tone}>
           {text}
         </AppText>
-        {detail ? <AppText variant="caption">{detail}</AppText> : null}
+        {detail ? (
+          <AppText variant="caption" color={tone === 'neutral' ? 'textSecondary' : 'text'}>
+            {detail}
+          </AppText>
+        ) : null}
       </View>
       {action && (
         <AppPressable onPress={() => action.onPress()} style={styles.action}>

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { loadNextPage, type PagedQueryState } from './queryState';
+import { Spinner } from './Spinner';
 import { StaleDataBanner } from './StaleDataBanner';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -48,7 +49,7 @@ export function PagedList<Item>({
         ListEmptyComponent={
           <View style={[styles.item, placeholderStyle]}>{query.data ? empty : <QueryPlaceholder query={query} />}</View>
         }
-        ListFooterComponent={query.isFetchingNextPage ? <ActivityIndicator color={colors.brand} /> : null}
+        ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
         onEndReached={() => loadNextPage(query)}
         refreshControl={usePullToRefresh(query.refetch)}
         // A refresh adds new rows at the top, where they must come into view.

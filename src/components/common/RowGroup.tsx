@@ -20,4 +20,4 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs } });

@@ -18,7 +18,7 @@ export function SectionHeader({ title, detail, trailing, style }: SectionHeaderP
         {title}
       </AppText>
       {detail ? (
-        <AppText variant="label" color="textSecondary" align="right" style={styles.detail}>
+        <AppText variant="label" color="textSecondary" style={styles.detail}>
           {detail}
         </AppText>
       ) : null}
@@ -28,7 +28,7 @@ export function SectionHeader({ title, detail, trailing, style }: SectionHeaderP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, paddingTop: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },
   detail: { flexShrink: 1 },
 });

@@ -1,13 +1,11 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
-
-/** Above this, a date or a time range no longer fits half a row. */
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.15;
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 
 /** Puts fields side by side at equal widths, or one below the other when the text is enlarged. */
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isStacked = useIsTextEnlarged();
   return (
     <View style={isStacked ? styles.column : styles.row}>
       {Children.toArray(children)

@@ -27,7 +27,7 @@ export function PinMap({ region, pin, onPress }: PinMapProps): ReactElement {
         style={StyleSheet.absoluteFill}
       >
         {pin && (
-          <Marker coordinate={pin} anchor="bottom">
+          <Marker coordinate={pin} anchor="bottom" accessibilityLabel={t('common.location.pin')}>
             <Svg width={36} height={46} viewBox="0 0 36 46">
               <Path
                 d="M18 2a16 16 0 0 1 16 16c0 11-16 26-16 26S2 29 2 18A16 16 0 0 1 18 2z"

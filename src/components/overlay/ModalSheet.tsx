@@ -5,6 +5,7 @@ import { useCallback, useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { Divider } from '@/components/common/Divider';
 import { IconButton } from '@/components/common/IconButton';
 import { spacing } from '@/constants/theme';
 import { SheetFrame } from './SheetFrame';
@@ -38,10 +39,14 @@ export function ModalSheet({
   // A pressed alert can open another screen at any time, and the portal would stay above it.
   const isShown = useIsFocused() && visible;
   const [isMounted, setIsMounted] = useState(isShown);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const unmountSheet = useCallback(() => setIsMounted(false), []);
   const swipeProps = useVerticalSwipe((direction) => {
     if (direction === 'down') onClose();
   });
+
+  const isOverflowing = Math.round(contentHeight) > Math.round(bodyHeight);
 
   if (isShown && !isMounted) setIsMounted(true);
   if (!isMounted) return null;
@@ -57,10 +62,17 @@ export function ModalSheet({
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </View>
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          style={styles.body}
+          contentContainerStyle={styles.content}
+        >
           {description ? <AppText color="textSecondary">{description}</AppText> : null}
           {children}
         </ScrollView>
+        {footer && isOverflowing ? <Divider /> : null}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </SheetFrame>
     </Portal>
@@ -69,7 +81,7 @@ export function ModalSheet({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xl, paddingRight: spacing.sm },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
   body: { flexGrow: 0 },
   content: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xs, gap: spacing.md },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg, gap: spacing.sm },

@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { ModalSheet } from './ModalSheet';
+
+/** A longer list of one-line options, such as the provinces, takes two columns. */
+const MAX_SINGLE_COLUMN_COUNT = 10;
 
 export interface Option<Value> {
   value: Value;
@@ -26,23 +29,30 @@ export function OptionSheet<Value extends string | number>({
   onSelect,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
+  const isGrid = options.length > MAX_SINGLE_COLUMN_COUNT && options.every(({ description }) => !description);
   return (
     <ModalSheet {...sheetProps}>
-      <View role="radiogroup">
+      <View role="radiogroup" style={isGrid && styles.grid}>
         {options.map((option) => (
-          <ChoiceRow
-            key={option.value}
-            role="radio"
-            label={option.label}
-            description={option.description}
-            checked={option.value === value}
-            onPress={() => {
-              onSelect(option.value);
-              sheetProps.onClose();
-            }}
-          />
+          <View key={option.value} style={isGrid && styles.cell}>
+            <ChoiceRow
+              role="radio"
+              label={option.label}
+              description={option.description}
+              checked={option.value === value}
+              onPress={() => {
+                onSelect(option.value);
+                sheetProps.onClose();
+              }}
+            />
+          </View>
         ))}
       </View>
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '50%', justifyContent: 'center' },
+});

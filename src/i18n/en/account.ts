@@ -144,7 +144,7 @@ export const account = {
     owner: 'Owner',
     selfApprover: 'Self-approval',
     invited: 'Invited',
-    invite: 'Invite an approver by e-mail',
+    invite: 'Invite an approver',
     inviteTitle: 'Invite by e-mail',
     inviteMessage: 'We e-mail a code that works once, within 7 days.',
     invitedRoles: {

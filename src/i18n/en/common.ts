@@ -68,6 +68,7 @@ export const common = {
     latitude: 'Latitude',
     longitude: 'Longitude',
     map: 'Location map',
+    pin: 'Chosen location',
     mapHint: 'Tap the map to move the pin',
     mapUnavailableTitle: 'The map is not available',
     mapUnavailableMessage: 'Choose a district, then correct the coordinates if you know them.',

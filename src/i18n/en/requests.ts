@@ -128,7 +128,7 @@ export const requests = {
   send: {
     title: 'Send offer',
     rate: 'Daily rate for this offer',
-    rateHint: "The supplier's listed rate is {{rate}}",
+    rateHint: 'The supplier’s listed rate is {{rate}}',
     confirmLabels: 'I understand and want this unit',
     signature: 'Sending is your signature on the rental contract. It binds once the supplier accepts.',
     submit: 'Sign and send',
@@ -180,7 +180,7 @@ export const requests = {
     completedDispatches: 'Completed dispatches',
     dispatchCount: '{{dispatchCount}}',
     guarantee: 'Payment guarantee',
-    signature: "Accepting signs the contract and releases the unit's and operator's documents to the requester.",
+    signature: 'Accepting signs the contract and releases the unit’s and operator’s documents to the requester.',
     acceptAndSign: 'Accept and sign',
     accepted: 'Accepted. The dispatch is scheduled.',
   },

@@ -36,7 +36,7 @@ export const tasks = {
     dismiss: 'Not now',
     enabled: 'Alerts are on',
     denied: 'Alerts are off',
-    deniedDetail: "You can turn them on in your phone's settings.",
+    deniedDetail: 'You can turn them on in your phone’s settings.',
   },
   errors: {},
 };

@@ -6,7 +6,7 @@ export const api: Translation<typeof english> = {
     offline: '인터넷 연결이 필요해요',
     timeout: '응답이 너무 늦어요. 다시 시도해 주세요.',
     cancelled: '취소했어요.',
-    unknown: '문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+    unknown: '문제가 생겼어요.\n잠시 후 다시 시도해 주세요.',
 
     malformedRequest: '보낸 내용을 읽지 못했어요. 입력한 내용을 확인해 주세요.',
     unauthenticated: '다시 로그인해 주세요.',

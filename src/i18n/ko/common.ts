@@ -32,7 +32,7 @@ export const common: Translation<typeof englishCommon> = {
   needsConnectionHint: '연결 상태를 확인하고 다시 시도해 주세요.',
   offlineBanner: '오프라인 – 마지막 업데이트 {{time}}',
   timeoutTitle: '응답이 너무 늦어요',
-  timeoutMessage: '15초 동안 응답이 없어 멈췄어요. 연결 상태를 확인하고 다시 시도해 주세요.',
+  timeoutMessage: '15초 동안 응답이 없어 멈췄어요.\n연결 상태를 확인하고 다시 시도해 주세요.',
   cannotCall: '이 기기에서는 전화를 걸 수 없어요',
   errorTitle: '불러오지 못했어요',
 
@@ -70,6 +70,7 @@ export const common: Translation<typeof englishCommon> = {
     latitude: '위도',
     longitude: '경도',
     map: '위치 지도',
+    pin: '선택한 위치',
     mapHint: '지도를 눌러 위치를 맞춰 주세요',
     mapUnavailableTitle: '지도를 표시할 수 없어요',
     mapUnavailableMessage: '시·군·구를 고르고, 좌표를 알면 직접 고쳐 주세요.',

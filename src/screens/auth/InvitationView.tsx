@@ -43,7 +43,7 @@ export function InvitationView({ code, onChangeCode }: InvitationViewProps): Rea
     );
   }
   return (
-    <QueryView query={query} skeleton={<SkeletonPage blockHeights={[320]} />}>
+    <QueryView query={query} skeleton={<SkeletonPage blockHeights={[260]} />}>
       {({ companyName, inviterName, email, role }) => (
         <>
           <ScrollContent>

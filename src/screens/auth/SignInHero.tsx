@@ -13,16 +13,16 @@ const MIN_WINDOW_HEIGHT_FOR_DRAWING = 760;
 
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const showsDrawing = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_DRAWING;
   return (
     <HeroHeader groundHeight={GROUND_HEIGHT} style={styles.hero}>
       <View style={styles.texts}>
         <Wordmark iconSize={44} />
-        <AppText variant="display" color="onBrand" maxFontSizeMultiplier={1.2}>
+        <AppText variant={showsDrawing ? 'display' : 'title'} color="onBrand" maxFontSizeMultiplier={1.2}>
           {t('account.signIn.tagline')}
         </AppText>
       </View>
-      {height >= MIN_WINDOW_HEIGHT_FOR_DRAWING && (
+      {showsDrawing && (
         <View aria-hidden style={styles.drawing}>
           <Image source={kindImages.excavator} style={styles.excavator} />
           <Image source={kindImages.dump} style={styles.dumpTruck} />

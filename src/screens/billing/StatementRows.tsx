@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Statement } from '@/services/statementService';
+import { formatPlateNo } from '@/utils/fleet';
 
 type StatementRow = Statement['rows'][number];
 
@@ -25,7 +26,7 @@ export function StatementRows({ statement }: { statement: Statement }): ReactEle
     const duration = item === 'overtime' ? ` ${t('reports.hourCount', { hours })}` : '';
     return {
       title: `${formatDate(date, 'weekday')} · ${itemName}${duration}`,
-      subtitle: `${t(`common.kinds.${kind}`)} ${plateNo}`,
+      subtitle: `${t(`common.kinds.${kind}`)} ${formatPlateNo(plateNo)}`,
     };
   }
 

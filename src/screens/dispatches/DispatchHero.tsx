@@ -3,22 +3,23 @@ import Building from 'lucide-react-native/icons/building';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { kindImages } from '@/assets/images';
 import { AppText } from '@/components/common/AppText';
 import { HeroHeader } from '@/components/common/HeroHeader';
 import { IconText } from '@/components/common/IconText';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
+import { Skeleton } from '@/components/common/Skeleton';
 import { DispatchStatusBadge } from '@/components/dispatch/DispatchStatusBadge';
 import { colors, iconSizes, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { Dispatch } from '@/services/dispatchService';
 
 const GROUND_HEIGHT = 38;
 const SUMMARY_HEIGHT = 92;
+const SKELETON_WIDTHS = [130, 100, 180];
 const MACHINE_SIZE = { width: 156, height: 104 };
-/** Below this window height, in lines of scaled text, the illustrated hero would leave the tabs too little room. */
-const MIN_SCALED_HEIGHT = 700;
 
 interface DispatchHeroProps {
   dispatch: Dispatch | undefined;
@@ -84,15 +85,20 @@ function IllustratedHero({ dispatch }: { dispatch: Dispatch }): ReactElement {
 
 export function DispatchHero({ dispatch, isLoading }: DispatchHeroProps): ReactElement {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_SCALED_HEIGHT;
+  const isCompact = useIsShortWindow();
   if (dispatch) return isCompact ? <CompactHero dispatch={dispatch} /> : <IllustratedHero dispatch={dispatch} />;
 
   const groundHeight = isLoading && !isCompact ? GROUND_HEIGHT : 0;
   return (
     <HeroHeader groundHeight={groundHeight}>
       <NavigationHeader variant="hero" title={t('dispatches.title')} />
-      {isLoading && <View style={{ height: GROUND_HEIGHT + (isCompact ? 0 : SUMMARY_HEIGHT) }} />}
+      {isLoading && (
+        <View style={[styles.skeleton, { height: GROUND_HEIGHT + (isCompact ? 0 : SUMMARY_HEIGHT) }]}>
+          {(isCompact ? SKELETON_WIDTHS.slice(-1) : SKELETON_WIDTHS).map((width) => (
+            <Skeleton key={width} width={width} height={22} color="onBrandFill" />
+          ))}
+        </View>
+      )}
     </HeroHeader>
   );
 }
@@ -105,6 +111,7 @@ const styles = StyleSheet.create({
     paddingRight: MACHINE_SIZE.width,
     paddingBottom: spacing.md,
   },
+  skeleton: { paddingHorizontal: spacing.gutter, gap: spacing.sm },
   compactSummary: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
   parties: {

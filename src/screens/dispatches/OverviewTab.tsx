@@ -12,6 +12,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNewRequest } from '@/hooks/useNewRequest';
 import { GuaranteeCard } from '@/screens/billing/GuaranteeCard';
 import type { Dispatch } from '@/services/dispatchService';
+import { formatPlateNo } from '@/utils/fleet';
 import { ContactList } from './ContactList';
 import { DispatchActions } from './DispatchActions';
 import { DispatchNotices } from './DispatchNotices';
@@ -44,7 +45,7 @@ export function OverviewTab({ dispatch, isGuaranteeFirst }: OverviewTabProps): R
           <LabelValueRow label={t('dispatches.overview.site')} value={terms.site.name} />
           <LabelValueRow label={t('dispatches.overview.address')} value={terms.site.address} />
           <LabelValueRow label={t('dispatches.overview.model')} value={terms.equipment.model} />
-          <LabelValueRow label={t('dispatches.overview.plateNo')} value={terms.equipment.plateNo} />
+          <LabelValueRow label={t('dispatches.overview.plateNo')} value={formatPlateNo(terms.equipment.plateNo)} />
         </Card>
         <SectionHeader
           title={t('dispatches.overview.terms')}

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Formatters } from '@/hooks/useFormatters';
 import type { Schema } from '@/services/apiTypes';
+import { formatPlateNo } from '@/utils/fleet';
 import { formatBizRegNo, formatPhoneNumber } from '@/utils/numbers';
 
 type Terms = Schema<'TermsSnapshot'>;
@@ -78,7 +79,7 @@ function describeFields(
       values: [
         formatEquipment(equipment.kind, equipment.tonnage),
         equipment.model,
-        equipment.plateNo,
+        formatPlateNo(equipment.plateNo),
         describeExpiry('inspection', equipment.inspectionExpiresOn),
         describeExpiry('insurance', equipment.insuranceExpiresOn),
       ],

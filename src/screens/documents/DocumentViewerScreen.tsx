@@ -57,7 +57,7 @@ export function DocumentViewerScreen({ route, navigation }: ScreenProps<'Documen
         subtitle={labels && `${labels.versionLabel} · ${loadedDocument.siteName}`}
         trailing={loadedDocument && file && <FileButtons document={loadedDocument} file={file} />}
       />
-      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[460, 56]} />}>
+      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[260, 188, 56]} />}>
         {(document) =>
           file ? (
             <>

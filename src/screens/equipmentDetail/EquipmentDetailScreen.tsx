@@ -44,7 +44,7 @@ export function EquipmentDetailScreen({ navigation, route }: ScreenProps<'Equipm
               message={t('home.detail.unavailableMessage')}
             />
           ) : (
-            <QueryPlaceholder query={query} skeleton={<SkeletonPage blockHeights={[180, 36, 64, 120, 64]} />} />
+            <QueryPlaceholder query={query} skeleton={<SkeletonPage blockHeights={[270, 104, 150]} />} />
           )}
         </ScrollContent>
       </Screen>

@@ -11,6 +11,7 @@ import { PagedList } from '@/components/common/PagedList';
 import type { PagedQueryState } from '@/components/common/queryState';
 import { OPERATOR_DOC_TYPES } from '@/constants/qualDocs';
 import { spacing } from '@/constants/theme';
+import { MAX_SIDE_BY_SIDE_FONT_SCALE } from '@/hooks/useIsTextEnlarged';
 import type { Subject, SubjectKey } from '@/services/fleetService';
 import { QUAL_DOC_ICONS } from './qualDocIcons';
 import { ReasonStrips } from './ReasonStrips';
@@ -48,7 +49,7 @@ function EmptyFleet({ subjectType, onAdd }: Pick<SubjectListProps, 'subjectType'
           {docTypes.map((docType) => (
             <View key={docType} style={styles.document}>
               <IconTile icon={QUAL_DOC_ICONS[docType]} />
-              <AppText variant="label" align="center">
+              <AppText variant="label" align="center" maxFontSizeMultiplier={MAX_SIDE_BY_SIDE_FONT_SCALE}>
                 {t(`common.qualDocTypes.${docType}`)}
               </AppText>
             </View>

@@ -15,6 +15,7 @@ import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { fonts, sizes, spacing, type Tone } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { MAX_SIDE_BY_SIDE_FONT_SCALE } from '@/hooks/useIsTextEnlarged';
 
 interface Shortcut {
   name: 'sites' | 'requests' | 'offers' | 'dispatches' | 'operators' | 'statements';
@@ -67,7 +68,7 @@ export function ShortcutGrid(): ReactElement {
         .map(({ name, icon, tone, onPress }) => (
           <AppPressable key={name} onPress={onPress} style={styles.shortcut}>
             <IconTile icon={icon} tone={tone} />
-            <AppText variant="caption" style={styles.label}>
+            <AppText variant="caption" maxFontSizeMultiplier={MAX_SIDE_BY_SIDE_FONT_SCALE} style={styles.label}>
               {t(`home.shortcuts.${name}`)}
             </AppText>
           </AppPressable>

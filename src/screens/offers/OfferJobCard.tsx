@@ -11,6 +11,7 @@ import { OfferStatusStrip } from '@/components/offers/OfferStatus';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Offer } from '@/services/offerService';
+import { formatPlateNo } from '@/utils/fleet';
 import { OfferOverview } from './OfferOverview';
 
 export function OfferJobCard({ offer }: { offer: Offer }): ReactElement {
@@ -24,7 +25,7 @@ export function OfferJobCard({ offer }: { offer: Offer }): ReactElement {
         <OfferOverview offer={offer} />
         <Divider />
         <IconText icon={Building2} text={offer.siteAddress} />
-        <IconText icon={IdCard} text={`${model} · ${plateNo}`} />
+        <IconText icon={IdCard} text={`${model} · ${formatPlateNo(plateNo)}`} />
         {offer.requestedTonnage !== tonnage && (
           <IconText
             icon={Info}

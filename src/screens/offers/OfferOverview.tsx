@@ -9,12 +9,14 @@ import { IconText } from '@/components/common/IconText';
 import { EquipmentThumbnail } from '@/components/equipment/EquipmentThumbnail';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 import type { OfferSummary } from '@/services/offerService';
 
 /** Where, when and which unit. */
 export function OfferOverview({ offer }: { offer: OfferSummary }): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange, formatDistrict, formatEquipment, formatTimeRange } = useFormatters();
+  const isTextEnlarged = useIsTextEnlarged();
   const { site, equipment, terms } = offer;
   const distance = t('requests.kilometers', { distance: offer.distanceKm });
   const unitParts = [formatEquipment(equipment.kind, equipment.tonnage)];
@@ -31,7 +33,7 @@ export function OfferOverview({ offer }: { offer: OfferSummary }): ReactElement 
         />
         <IconText icon={Truck} text={unitParts.join(' · ')} />
       </View>
-      <EquipmentThumbnail kind={equipment.kind} size="small" />
+      {!isTextEnlarged && <EquipmentThumbnail kind={equipment.kind} size="small" />}
     </View>
   );
 }

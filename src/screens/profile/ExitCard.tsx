@@ -4,10 +4,9 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
-import { colors } from '@/constants/theme';
+import { Spinner } from '@/components/common/Spinner';
 import { useSignOut } from '@/hooks/useAuth';
 import { useLeaveCompany } from '@/hooks/useCompany';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -18,7 +17,7 @@ export function ExitCard(): ReactElement {
   const navigation = useNavigation();
   const { id, company, allowedActions } = useCurrentUser();
   const queuedReports = useQueuedReportSummary();
-  const spinner = <ActivityIndicator color={colors.textSecondary} />;
+  const spinner = <Spinner color="textSecondary" />;
 
   const signOutAction = useSignOut({
     confirmation: {

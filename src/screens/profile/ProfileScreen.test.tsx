@@ -52,7 +52,7 @@ describe('Profile', () => {
     api.setStub('POST /company/invitations', INVITATION);
     api.setStub('GET /company', { ...OVERVIEW, invitations: [INVITATION] });
 
-    await pressButton('Invite an approver by e-mail');
+    await pressButton('Invite an approver');
     fireEvent.changeText(await screen.findByLabelText('E-mail'), INVITATION.email);
     await pressButton('Send invitation');
 

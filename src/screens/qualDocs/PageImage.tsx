@@ -1,10 +1,11 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { AppText } from '@/components/common/AppText';
 import { getQueryFailure } from '@/components/common/queryState';
+import { Spinner } from '@/components/common/Spinner';
 import { colors, spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { usePageImage } from '@/hooks/useQualDocs';
@@ -39,7 +40,7 @@ export function PageImage({ page, label }: { page: FilePage; label: string }): R
           />
         </>
       ) : (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.textSecondary} />
+        <Spinner color="textSecondary" />
       )}
     </View>
   );

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { colors, iconSizes, radii, spacing, tones } from '@/constants/theme';
 import { useEventTimeFormatter } from '@/hooks/useEventTimeFormatter';
+import { MAX_SIDE_BY_SIDE_FONT_SCALE } from '@/hooks/useIsTextEnlarged';
 import type { StepName, TimelineStep } from './timelineSteps';
 
 const MARKER_SIZE = 26;
@@ -66,11 +67,22 @@ export function StatusTimeline({ steps }: { steps: TimelineStep[] }): ReactEleme
             <StepMarker step={step} />
             <Connector target={steps[index + 1]} />
           </View>
-          <AppText variant="badge" color={LABEL_COLORS[step.state]} align="center">
+          <AppText
+            variant="badge"
+            color={LABEL_COLORS[step.state]}
+            align="center"
+            maxFontSizeMultiplier={MAX_SIDE_BY_SIDE_FONT_SCALE}
+          >
             {t(`requests.timeline.${step.name}`)}
           </AppText>
           {step.state !== 'future' && (
-            <AppText variant="caption" color="textSecondary" align="center" style={styles.time}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_SIDE_BY_SIDE_FONT_SCALE}
+              style={styles.time}
+            >
               {step.occurredAt ? formatEventTime(step.occurredAt) : t('requests.timeline.now')}
             </AppText>
           )}

@@ -11,8 +11,8 @@ import { useFile, type RemoteFile } from '@/hooks/useFiles';
 function LoadingIndicator(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="progressbar" aria-label={t('sharing.viewer.loading')} style={styles.loading}>
-      <ActivityIndicator size="large" color={colors.textSecondary} />
+    <View accessible role="progressbar" aria-label={t('sharing.viewer.loading')} style={styles.loading}>
+      <ActivityIndicator aria-hidden size="large" color={colors.textSecondary} />
       <AppText variant="label" color="textSecondary">
         {t('sharing.viewer.loading')}
       </AppText>
