@@ -3,14 +3,20 @@ import sharp, { type Region } from 'sharp';
 import type { Page as ApiPage, Schema } from '@/services/apiTypes';
 import { callApi, createAccount, createFixture, getServerDate, type TestAccount } from './support/api';
 import { openScreen, pickDateTime, pickFile, signIn } from './support/app';
+import { createHireWithWithheldPhoto } from './support/dispatches';
 import { API_URL } from './support/environment';
-import { createUnreadableIdCard, ID_CARD_PATH, uploadImages } from './support/fleet';
+import {
+  createUnreadableIdCard,
+  drawBoxOverLastDigits,
+  ID_CARD_PATH,
+  ID_CARD_SIZE,
+  LAST_DIGITS_REGION,
+  uploadImages,
+} from './support/fleet';
 import { test } from './support/test';
 
-const ID_CARD_SIZE = { width: 1012, height: 638 };
-/** Where the ID card shows `900101-1`, and where it shows `234567`. */
+/** Where the ID card shows `900101-1`. */
 const PREFIX_REGION = { left: 70, top: 260, width: 195, height: 38 };
-const LAST_DIGITS_REGION = { left: 278, top: 262, width: 152, height: 34 };
 const OCR_WAIT = { timeout: 30_000 };
 
 function getButton(page: Page, name: string | RegExp) {
@@ -28,6 +34,10 @@ async function readGreyPixels(image: Buffer | string, region: Region) {
   return [...(await sharp(image).resize(ID_CARD_SIZE).extract(region).greyscale().raw().toBuffer())];
 }
 
+function isDark(pixel: number) {
+  return pixel < 70;
+}
+
 function measureShare(pixels: number[], predicate: (pixel: number, index: number) => boolean) {
   return pixels.filter(predicate).length / pixels.length;
 }
@@ -38,7 +48,7 @@ async function expectMaskedIdCard(image: Buffer) {
   const prefix = await readGreyPixels(image, PREFIX_REGION);
   const lastDigits = await readGreyPixels(image, LAST_DIGITS_REGION);
   expect(measureShare(prefix, (pixel, index) => Math.abs(pixel - originalPrefix[index]!) > 60)).toBeLessThan(0.01);
-  expect(measureShare(lastDigits, (pixel) => pixel < 70)).toBeGreaterThan(0.65);
+  expect(measureShare(lastDigits, isDark)).toBeGreaterThan(0.65);
   expect(measureShare(lastDigits, (pixel) => pixel > 200)).toBeGreaterThan(0.02);
 }
 
@@ -154,18 +164,28 @@ test('a box drawn on a zoomed, unreadable ID card is burned in where it was draw
   await pageImage.waitFor();
 
   await getButton(page, 'Zoom in').click();
-  const frame = (await pageImage.boundingBox())!;
-  const scale = frame.width / ID_CARD_SIZE.width;
-  const { left, top, width, height } = LAST_DIGITS_REGION;
-  await page.mouse.move(frame.x + left * scale, frame.y + top * scale);
-  await page.mouse.down();
-  await page.mouse.move(frame.x + (left + width) * scale, frame.y + (top + height) * scale, { steps: 5 });
-  await page.mouse.up();
+  await drawBoxOverLastDigits(pageImage);
   await getButton(page, 'Hide number').click();
 
   await expect(page.getByText('ID number hidden')).toBeVisible();
   const storedFile = await downloadStoredFile(supplier, fileKey);
-  const isDark = (pixel: number) => pixel < 70;
   expect(measureShare(await readGreyPixels(storedFile, LAST_DIGITS_REGION), isDark)).toBeGreaterThan(0.65);
   expect(measureShare(await readGreyPixels(storedFile, PREFIX_REGION), isDark)).toBe(0);
+});
+
+test('a withheld work photo reaches the site once the supplier has hidden its number', async ({ page }) => {
+  const { requester, supplier, dispatchId } = await createHireWithWithheldPhoto();
+  const getSiteReport = async () =>
+    (await callApi<Schema<'WorkReportList'>>(requester, 'GET', `/dispatches/${dispatchId}/work-reports`)).items[0]!;
+  expect(await getSiteReport()).toMatchObject({ isPhotoWithheld: true });
+  await signIn(page, supplier);
+
+  await page.getByText('Check site photo for an ID number').click();
+  await drawBoxOverLastDigits(page.getByAltText(/^Document page/));
+  await getButton(page, 'Hide number').click();
+
+  await expect(page.getByTestId('mask-canvas')).toBeHidden();
+  await expect(page.getByText('Check site photo for an ID number')).toBeHidden();
+  const photo = await downloadStoredFile(requester, (await getSiteReport()).photoKey!);
+  expect(measureShare(await readGreyPixels(photo, LAST_DIGITS_REGION), isDark)).toBeGreaterThan(0.65);
 });

@@ -1,5 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
 import { createRoot } from 'react-dom/client';
+import { Dimensions } from 'react-native';
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/navigationRef';
 import { signIn } from '@/services/authService';
@@ -40,10 +41,14 @@ function updateConnectivity({ connectivity }: PreviewAdapters): void {
   connectivity.setOnline(navigator.onLine && !getDeviceSetting('isOffline'));
 }
 
-/** Query parameters: `systemBars`, `link` (a deep link that launches the app) and `askForAlerts`. */
+/**
+ * Query parameters: `systemBars`, `askForAlerts`, `link` (a deep link that launches the app) and `fontScale` (the value
+ * that layouts read until the window is resized; it does not enlarge the text).
+ */
 export async function mountApp(container: HTMLElement): Promise<void> {
   const parameters = new URLSearchParams(location.search);
   document.body.classList.toggle('has-system-bars', parameters.has('systemBars'));
+  Dimensions.get('window').fontScale = Number(parameters.get('fontScale') ?? 1);
 
   const adapters = createPreviewAdapters(parameters);
   updateConnectivity(adapters);

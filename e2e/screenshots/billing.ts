@@ -3,7 +3,7 @@ import type { Schema } from '@/services/apiTypes';
 import type { WorkReport } from '@/services/workReportService';
 import { callApi, type TestAccount } from '../support/api';
 import { openScreen, setOffline } from '../support/app';
-import { stubResponse } from '../support/requestStates';
+import { createHireWithWithheldPhoto } from '../support/dispatches';
 import { addButtonPress, captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
@@ -29,6 +29,10 @@ async function openReportForm(
 ): Promise<void> {
   const { dispatchId, date } = await findReport(account, isMatch);
   await openScreen(page, 'WorkReportForm', { dispatchId, date });
+}
+
+async function createSupplierWithWithheldPhoto(): Promise<TestAccount> {
+  return (await createHireWithWithheldPhoto()).supplier;
 }
 
 function hasPhoto({ photoKey }: WorkReport): boolean {
@@ -68,14 +72,17 @@ captureScene('reports-not-started', {
 });
 
 captureScene('reports-withheld-photo', {
-  login: 'supplier',
+  login: createSupplierWithWithheldPhoto,
   async open(context) {
-    const report = await findReport(context.account, hasPhoto);
-    const items = [{ ...report, isPhotoWithheld: true, allowedActions: ['correct', 'reviewPhoto'] }];
-    await stubResponse(context.page, '/dispatches/*/work-reports', { items });
     await openReportsTab(context);
-    await context.page.getByRole('button', { name: context.t('reports.reviewPhoto') }).scrollIntoViewIfNeeded();
+    await context.page
+      .getByRole('button', { name: context.t('reports.reviewPhoto'), exact: true })
+      .scrollIntoViewIfNeeded();
   },
+});
+captureScene('work-photo-needs-review', {
+  login: createSupplierWithWithheldPhoto,
+  open: addButtonPress(openReportsTab, (t) => t('reports.reviewPhoto')),
 });
 
 captureScreenStates('work-photo', {
@@ -106,7 +113,7 @@ captureScene('report-form-confirmed', {
   open: (context) => openReportForm(context, ({ status }) => status === 'confirmed'),
 });
 
-captureScene('report-waiting', { login: 'supplier', open: queueReportOffline });
+captureScene('report-waiting', { isViewportDependent: true, login: 'supplier', open: queueReportOffline });
 captureScene('report-waiting-on-home', {
   login: 'supplier',
   async open(context) {

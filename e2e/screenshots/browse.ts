@@ -5,8 +5,7 @@ import { captureScene, captureScreenStates, type SceneContext } from '../support
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const GYEONGGI = /^(Gyeonggi|경기)/;
-/** Gyeonggi's district with the most demo units. A crowded district is a dot until the map is zoomed. */
-const YANGPYEONG = /^(Yangpyeong|양평군)/;
+const SUWON = /Suwon|수원시/;
 
 async function pressButton({ page }: SceneContext, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name }).first().click();
@@ -35,6 +34,12 @@ async function openProvince(context: SceneContext): Promise<void> {
   await context.page.getByTestId('map-area').getByRole('button', { name: GYEONGGI }).click();
 }
 
+/** Suwon is too close to its neighbours to have a marker of its own. */
+async function openCluster(context: SceneContext): Promise<void> {
+  await openProvince(context);
+  await context.page.getByTestId('map-area').getByRole('button', { name: SUWON }).click();
+}
+
 async function openSavedSite({ page, account }: SceneContext): Promise<void> {
   const { items } = await callApi<Page<Schema<'Site'>>>(account, 'GET', '/sites');
   await openScreen(page, 'SiteForm', { siteId: items[0]!.id });
@@ -51,6 +56,7 @@ captureScene('home-supplier', { login: 'supplier' });
 captureScene('home-approver', { login: 'approver' });
 captureScene('home-new-account', { login: () => createAccount({ roles: ['requester', 'supplier'] }) });
 captureScreenStates('home-list', {
+  isViewportDependent: true,
   login: 'requester',
   request: '/equipment',
   emptyResponse: EMPTY_PAGE,
@@ -58,6 +64,7 @@ captureScreenStates('home-list', {
 });
 captureScene('home-districts', { login: 'requester', open: (context) => pressButton(context, GYEONGGI) });
 captureScene('home-cached', {
+  isViewportDependent: true,
   login: 'requester',
   async open(context) {
     await scrollToList(context);
@@ -78,17 +85,20 @@ for (const filter of ['kind', 'tonnage', 'dates'] as const) {
 }
 
 captureScreenStates('map', {
+  isViewportDependent: true,
   login: 'requester',
   request: '/equipment/counts',
   emptyResponse: { total: 0, byKind: {}, byRegion: {}, byDistrict: {} },
   open: ({ page }) => openScreen(page, 'RegionMap'),
 });
-captureScene('map-districts', { login: 'requester', open: openProvince });
+captureScene('map-districts', { isViewportDependent: true, login: 'requester', open: openProvince });
+captureScene('map-cluster', { isViewportDependent: true, login: 'requester', open: openCluster });
 captureScene('map-drawer', {
+  isViewportDependent: true,
   login: 'requester',
   async open(context) {
-    await openProvince(context);
-    await pressButton(context, YANGPYEONG);
+    await openCluster(context);
+    await context.page.getByRole('dialog').getByRole('button', { name: SUWON }).click();
   },
 });
 captureScene('map-unavailable', {

@@ -3,7 +3,7 @@ import type { Locator } from '@playwright/test';
 import type { Page as ApiPage, Schema } from '@/services/apiTypes';
 import { callApi, createAccount, createFixture, getServerDate, type TestAccount } from '../support/api';
 import { enableDeviceSetting, openScreen, pickFile } from '../support/app';
-import { createUnreadableIdCard, ID_CARD_PATH, uploadImages } from '../support/fleet';
+import { createUnreadableIdCard, drawBoxOverLastDigits, ID_CARD_PATH, uploadImages } from '../support/fleet';
 import { holdRequests, stubResponse } from '../support/requestStates';
 import { captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
 
@@ -192,11 +192,7 @@ captureScene('mask-editor', {
   async open(context) {
     const { page, t } = context;
     await openUpload(context, 'idCard', [await createUnreadableIdCard()]);
-    const { x, y, width, height } = (await page.getByAltText(t('fleet.mask.canvas')).boundingBox())!;
-    await page.mouse.move(x + width * 0.27, y + height * 0.39);
-    await page.mouse.down();
-    await page.mouse.move(x + width * 0.45, y + height * 0.49, { steps: 5 });
-    await page.mouse.up();
+    await drawBoxOverLastDigits(page.getByAltText(t('fleet.mask.canvas')));
   },
 });
 

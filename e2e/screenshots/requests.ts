@@ -119,6 +119,13 @@ captureScene('new-request-terms', {
     await page.getByText(t('requests.form.fuelPayer'), { exact: true }).evaluate((label) => label.scrollIntoView());
   },
 });
+captureScene('new-request-hours-sheet', {
+  login: 'requester',
+  open: addButtonPress(
+    ({ page }) => openScreen(page, 'NewRequest'),
+    (t) => t('requests.terms.hours'),
+  ),
+});
 captureScene('new-request-site-sheet', {
   login: 'requester',
   async open({ page, t }) {

@@ -1,5 +1,6 @@
 import type { Schema } from '@/services/apiTypes';
-import { callApi, createAccount, type TestAccount } from './api';
+import { callApi, createAccount, getServerDate, type TestAccount } from './api';
+import { createUnreadableIdCard, uploadImages } from './fleet';
 import { createSiteAt, createUnitNear, postOffer, postRequest } from './requests';
 
 export interface TestDispatch {
@@ -27,6 +28,16 @@ export async function createDispatch(options: DispatchOptions = {}): Promise<Tes
   const offerId = await postOffer(requester, request, unit);
   const { dispatchId } = await callApi<{ dispatchId: string }>(unit.supplier, 'POST', `/offers/${offerId}/accept`, {});
   return { requester, supplier: unit.supplier, dispatchId };
+}
+
+/** Creates a hire that starts today, with a report whose photo needs the supplier's review. */
+export async function createHireWithWithheldPhoto(): Promise<TestDispatch> {
+  const date = await getServerDate();
+  const hire = await createDispatch({ request: { startDate: date, endDate: await getServerDate(2) } });
+  const { fileKey } = await uploadImages(hire.supplier, 'workPhoto', [await createUnreadableIdCard()]);
+  const report = { date, dayType: 'full', hours: 8, overtime: 0, description: '맨홀 터파기', photoKey: fileKey };
+  await callApi(hire.supplier, 'POST', `/dispatches/${hire.dispatchId}/work-reports`, report);
+  return hire;
 }
 
 export function getDispatch(account: TestAccount, dispatchId: string): Promise<Schema<'Dispatch'>> {

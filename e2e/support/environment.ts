@@ -40,7 +40,7 @@ export function createWebServers({
 }: WebServerOptions): PlaywrightTestConfig['webServer'] {
   const sharedOptions = {
     cwd: PROJECT_ROOT,
-    timeout: 180_000,
+    timeout: 300_000,
     // The server drops its database on SIGTERM.
     gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
   } as const;

@@ -19,6 +19,11 @@ import { test } from './test';
 /** The longest animation is a sheet's 400 ms. */
 const ANIMATION_DURATION_MS = 450;
 
+const { FONT_SCALE } = process.env;
+
+const VIEWPORTS = { small: { width: 360, height: 640 }, large: { width: 390, height: 844 } };
+type ViewportName = keyof typeof VIEWPORTS;
+
 export interface SceneContext {
   page: Page;
   /** Translates into the scene's language, for finding elements. */
@@ -37,6 +42,11 @@ export interface Scene {
   launchParameters?: Record<string, string>;
   /** A request that stays unanswered on purpose, so the capture does not wait for it. */
   heldRequest?: PathPattern;
+  /**
+   * Opens the scene once for each viewport, for a scroll offset, a map or a snackbar. By default it opens on the small
+   * one, which is then resized.
+   */
+  isViewportDependent?: boolean;
 }
 
 export interface ScreenScene extends Scene {
@@ -82,22 +92,33 @@ function scaleText(page: Page, fontScale: number): Promise<void> {
 }
 
 function defineCapture(name: string, scene: Scene, prepare?: (page: Page) => Promise<void>): void {
-  test(name, async ({ page, locale }, { project, titlePath }) => {
-    const area = path.basename(titlePath[0]!, '.ts');
-    const pendingRequests = trackRequests(page);
-    const account = typeof scene.login === 'string' ? await getDemoAccount(scene.login) : await scene.login?.();
-    await launchApp(page, scene.launchParameters);
-    await prepare?.(page);
-    if (account) await signIn(page, account);
-    await scene.open?.({ page, t: i18n.getFixedT(locale!.slice(0, 2)), account: account! });
-    await page.mouse.move(0, 0);
-    await waitUntilSettled(page, pendingRequests, scene.heldRequest);
-    if (process.env.FONT_SCALE) await scaleText(page, Number(process.env.FONT_SCALE));
-    await page.screenshot({ path: path.join(PROJECT_ROOT, 'screenshots', project.name, area, `${name}.png`) });
-  });
+  // The preview's font scale does not survive a resize.
+  const canResize = !scene.isViewportDependent && !FONT_SCALE;
+  const viewportGroups: ViewportName[][] = canResize ? [['small', 'large']] : [['small'], ['large']];
+  for (const viewportNames of viewportGroups) {
+    test(`${name} (${viewportNames.join(', ')})`, async ({ page }, { project, titlePath }) => {
+      const area = path.basename(titlePath[0]!, '.ts');
+      const pendingRequests = trackRequests(page);
+      const account = typeof scene.login === 'string' ? await getDemoAccount(scene.login) : await scene.login?.();
+      await page.setViewportSize(VIEWPORTS[viewportNames[0]!]);
+      await launchApp(page, { ...scene.launchParameters, fontScale: FONT_SCALE ?? '1' });
+      await prepare?.(page);
+      if (account) await signIn(page, account);
+      await scene.open?.({ page, t: i18n.getFixedT(project.name), account: account! });
+      await page.mouse.move(0, 0);
+
+      for (const viewportName of viewportNames) {
+        await page.setViewportSize(VIEWPORTS[viewportName]);
+        await waitUntilSettled(page, pendingRequests, scene.heldRequest);
+        if (FONT_SCALE) await scaleText(page, Number(FONT_SCALE));
+        const outputDirectory = path.join(PROJECT_ROOT, 'screenshots', `${project.name}-${viewportName}`, area);
+        await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
+      }
+    });
+  }
 }
 
-/** One screenshot. */
+/** One screenshot for each language and viewport. */
 export function captureScene(name: string, scene: Scene): void {
   defineCapture(name, scene);
 }
