@@ -1,6 +1,7 @@
+import { addMinutes } from 'date-fns';
 import { decodeJwt, SignJWT } from 'jose';
 import supertest from 'supertest';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { createApp } from '../../src/app.js';
 import { MAX_FAILURES_PER_SUBJECT } from '../../src/modules/accounts/attempt-limit.js';
@@ -90,6 +91,16 @@ describe('an access token', () => {
       .sign(Buffer.from(server.context.config.TOKEN_SECRET + secretSuffix));
 
     await server.requestAs({ accessToken }).get('/account').expect(expectedStatus);
+  });
+
+  test('that has been accepted still expires after 15 minutes', async () => {
+    const session = await createSession();
+    await server.requestAs(session).get('/account').expect(200);
+
+    vi.setSystemTime(addMinutes(new Date(), 15));
+    onTestFinished(() => void vi.useRealTimers());
+
+    await server.requestAs(session).get('/account').expect(401);
   });
 
   test('is not accepted as a refresh token', async () => {
