@@ -24,6 +24,10 @@ function createOversizedPng(width: number, height: number) {
   return png;
 }
 
+function createOversizedPdf() {
+  return createPdf((pdf) => pdf.image(createOversizedPng(11_000, 10_001), { width: 400 }));
+}
+
 function createBlankPdf(pageCount: number) {
   return createPdf((pdf) => Array.from({ length: pageCount - 1 }, () => pdf.addPage()));
 }
@@ -56,6 +60,7 @@ describe('an upload is refused', () => {
     ['with 11 files', async () => Array(11).fill(blankPng), 'tooManyPages', '10 pages'],
     ['with 11 pages in total', async () => [await createBlankPdf(10), blankPng], 'tooManyPages', '10 pages'],
     ['over 110 megapixels', async () => [createOversizedPng(11_000, 10_001)], 'tooManyPixels', '110 megapixels'],
+    ['with such an image in a PDF', async () => [await createOversizedPdf()], 'tooManyPixels', '110 megapixels'],
     [
       'with SVG content',
       async () => [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')],

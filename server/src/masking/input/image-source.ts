@@ -1,13 +1,13 @@
 import decodeHeic from 'heic-decode';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { toColorImage, type ColorImage } from '../image.js';
-import { MAX_MEGAPIXELS, MAX_PAGE_SIDE } from '../limits.js';
-import { UploadRefusal } from '../upload-refusal.js';
+import { MAX_PAGE_SIDE } from '../limits.js';
 import type { PageSource } from './page-source.js';
+import { assertWithinPixelLimit } from './pixel-limit.js';
 
 async function readHeader(content: Uint8Array, pageIndex: number): Promise<Metadata> {
   const header = await sharp(content, { page: pageIndex, limitInputPixels: false }).metadata();
-  if (header.width * header.height > MAX_MEGAPIXELS * 1e6) throw new UploadRefusal('tooManyPixels');
+  assertWithinPixelLimit(header);
   return header;
 }
 

@@ -3,10 +3,12 @@ import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import { getDocument, VerbosityLevel, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import sharp from 'sharp';
 import { toColorImage, type ColorImage } from '../image.js';
-import { MAX_MEGAPIXELS, MAX_PAGE_SIDE } from '../limits.js';
+import { MAX_PAGE_SIDE } from '../limits.js';
 import { FALLBACK_FONT_PATH } from '../ocr-data.js';
 import { UploadRefusal } from '../upload-refusal.js';
 import type { PageSource } from './page-source.js';
+import { listPdfImageSizes } from './pdf-image-sizes.js';
+import { assertWithinPixelLimit, MAX_PIXEL_COUNT } from './pixel-limit.js';
 
 const PIXELS_PER_POINT = 200 / 72;
 const MIN_PAGE_SIDE = 1280;
@@ -25,7 +27,7 @@ async function loadDocument(content: Uint8Array): Promise<PDFDocumentProxy> {
     cMapUrl: resolvePdfJsDirectory('cmaps'),
     standardFontDataUrl: resolvePdfJsDirectory('standard_fonts'),
     wasmUrl: resolvePdfJsDirectory('wasm'),
-    maxImageSize: MAX_MEGAPIXELS * 1e6,
+    maxImageSize: MAX_PIXEL_COUNT,
     isEvalSupported: false,
     verbosity: VerbosityLevel.ERRORS,
   });
@@ -57,7 +59,11 @@ export async function openPdfSource(content: Uint8Array): Promise<PageSource> {
   return {
     isPdf: true,
     pageCount: document.numPages,
-    decodePage: (pageIndex) => renderPage(document, pageIndex),
+    async decodePage(pageIndex) {
+      // pdf.js would leave an oversized image out of the page without an error.
+      (await listPdfImageSizes(content)).forEach(assertWithinPixelLimit);
+      return renderPage(document, pageIndex);
+    },
     close: () => document.destroy(),
   };
 }
