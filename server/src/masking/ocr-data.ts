@@ -12,6 +12,7 @@ function resolveModelFile(fileName: string): string {
 export const OCR_DATA_PATHS = {
   detectionModel: resolveModelFile('ch_PP-OCRv4_det_infer.onnx'),
   recognitionModel: resolveModelFile('ch_PP-OCRv4_rec_infer.onnx'),
+  directionModel: resolveModelFile('ch_ppocr_mobile_v2.0_cls_infer.onnx'),
   alphabet: resolveModelFile('ppocr_keys_v1.txt'),
   koreanModel: resolvePackageFile('@tesseract.js-data/kor', '4.0.0_best_int/kor.traineddata.gz'),
 };

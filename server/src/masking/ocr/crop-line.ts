@@ -1,8 +1,9 @@
 import { toPagePoint, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
 
-/** The input height of the recognition model. */
+/** The usual input height of the recognition model. */
 export const CROP_HEIGHT = 48;
+const GLYPH_MARGIN = CROP_HEIGHT / 8;
 const MIN_CONTRAST = 8;
 
 function sampleBilinear({ pixels, width, height }: GreyImage, pageX: number, pageY: number): number {
@@ -21,35 +22,39 @@ function findPercentile(histogram: Uint32Array, pixelCount: number, share: numbe
   return histogram.findIndex((count) => (cumulativeCount += count) >= share * pixelCount);
 }
 
-/** Makes faded, shaded and light-on-dark text read like black print on white. */
-function normalizeContrast(pixels: Uint8Array): Uint8Array {
+/** Makes faded, shaded and light-on-dark text read like black print on white, in place. */
+function normalizeContrast(pixels: Uint8Array): void {
   const histogram = new Uint32Array(256);
-  for (const value of pixels) histogram[value] = (histogram[value] ?? 0) + 1;
+  for (let index = 0; index < pixels.length; index++) {
+    const value = pixels[index] ?? 0;
+    histogram[value] = (histogram[value] ?? 0) + 1;
+  }
   const getPercentile = (share: number): number => findPercentile(histogram, pixels.length, share);
   const isLightOnDark = getPercentile(0.98) - getPercentile(0.5) > 3 * (getPercentile(0.5) - getPercentile(0.02));
   const ink = getPercentile(isLightOnDark ? 0.98 : 0.02);
   const paper = getPercentile(isLightOnDark ? 0.1 : 0.9);
   const gain = (isLightOnDark ? -255 : 255) / Math.max(Math.abs(paper - ink), MIN_CONTRAST);
   const levels = Uint8ClampedArray.from(histogram, (_, value) => (value - ink) * gain);
-  return pixels.map((value) => levels[value] ?? 0);
+  for (let index = 0; index < pixels.length; index++) pixels[index] = levels[pixels[index] ?? 0] ?? 0;
 }
 
-/** Resamples `box` to an upright image of `CROP_HEIGHT` by `width` pixels. */
-export function cropLine(page: GreyImage, box: OrientedBox, width: number): GreyImage {
+/** Resamples `box` to an upright image of `width` by `height` pixels. */
+export function cropLine(page: GreyImage, box: OrientedBox, width: number, height = CROP_HEIGHT): GreyImage {
   const columnStep = box.width / width;
   const stepX = columnStep * Math.cos(box.angle);
   const stepY = columnStep * Math.sin(box.angle);
-  const pixels = new Uint8Array(width * CROP_HEIGHT);
-  for (let row = 0; row < CROP_HEIGHT; row++) {
+  const pixels = new Uint8Array(width * height);
+  for (let row = 0; row < height; row++) {
     const start = toPagePoint(box, {
       x: (columnStep - box.width) / 2,
-      y: ((row + 0.5) / CROP_HEIGHT - 0.5) * box.height,
+      y: ((row + 0.5) / height - 0.5) * box.height,
     });
     for (let column = 0; column < width; column++) {
       pixels[row * width + column] = sampleBilinear(page, start.x + column * stepX, start.y + column * stepY);
     }
   }
-  return { pixels: normalizeContrast(pixels), width, height: CROP_HEIGHT, channels: 1 };
+  normalizeContrast(pixels);
+  return { pixels, width, height, channels: 1 };
 }
 
 /** The crop width that keeps the box's proportions. */
@@ -57,13 +62,18 @@ export function getNaturalCropWidth(box: OrientedBox): number {
   return Math.round((CROP_HEIGHT * box.width) / box.height);
 }
 
+/** The least result of `measureColumnContrasts` for a column that crosses a glyph. */
+export const MIN_INK_CONTRAST = 110;
+
 /** For each column, the difference between its lightest and darkest pixel within the height of the glyphs. */
 export function measureColumnContrasts({ pixels, width }: GreyImage): number[] {
   return Array.from({ length: width }, (_, column) => {
-    const values = Array.from(
-      { length: 0.75 * CROP_HEIGHT },
-      (_, row) => pixels[(row + CROP_HEIGHT / 8) * width + column] ?? 0,
-    );
-    return Math.max(...values) - Math.min(...values);
+    let lightest = 0;
+    let darkest = 255;
+    for (let row = GLYPH_MARGIN; row < CROP_HEIGHT - GLYPH_MARGIN; row++) {
+      lightest = Math.max(lightest, pixels[row * width + column] ?? 0);
+      darkest = Math.min(darkest, pixels[row * width + column] ?? 0);
+    }
+    return lightest - darkest;
   });
 }

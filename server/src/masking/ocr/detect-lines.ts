@@ -3,6 +3,7 @@ import { openRawImage, toGreyImage, type GreyImage } from '../image.js';
 import { computeMean } from '../statistics.js';
 import { enhancePage } from './enhance-page.js';
 import { findInkArea } from './find-ink-area.js';
+import { measureBlocks } from './measure-blocks.js';
 import { runModel, type OcrModels } from './models.js';
 
 const MODEL_STRIDE = 32;
@@ -65,13 +66,13 @@ function getPadding(length: number): number {
 
 /** Finds text lines with the page scaled to `longerSide`. A box's angle may be wrong by 180°. */
 export async function detectLines(models: OcrModels, page: GreyImage, longerSide: number): Promise<OrientedBox[]> {
-  const scaled = await enhancePage(
-    await toGreyImage(openRawImage(page).resize(longerSide, longerSide, { fit: 'inside' })),
-  );
-  const area = findInkArea(scaled);
+  const scaled = await toGreyImage(openRawImage(page).resize(longerSide, longerSide, { fit: 'inside' }));
+  const blocks = measureBlocks(scaled);
+  const area = findInkArea(scaled, blocks);
   if (!area) return [];
+  const enhanced = await enhancePage(scaled, blocks.brightest);
   const padding = { right: getPadding(area.width), bottom: getPadding(area.height), background: 'white' };
-  const input = await toGreyImage(openRawImage(scaled).extract(area).extend(padding));
+  const input = await toGreyImage(openRawImage(enhanced).extract(area).extend(padding));
 
   const toPagePixel = ({ x, y }: Point): Point => ({
     x: ((area.left + x + 0.5) * page.width) / scaled.width,

@@ -1,24 +1,22 @@
 import type { Region } from 'sharp';
 import type { GreyImage } from '../image.js';
+import { BLOCK_SIDE, type BlockExtremes } from './measure-blocks.js';
 
-const MAX_INK_VALUE = 200;
-const MARGIN = 16;
+/** A share of the page's brightest value, which the grain of a darker table under the document stays below. */
+const MIN_INK_CONTRAST = 0.1;
 
-/** The smallest region of an enhanced page that holds all its ink, or null for a blank page. */
-export function findInkArea({ pixels, width, height }: GreyImage): Region | null {
-  const firstIndex = pixels.findIndex((value) => value <= MAX_INK_VALUE);
-  if (firstIndex < 0) return null;
-  let minX = width;
-  let maxX = 0;
-  let lastIndex = firstIndex;
-  for (let index = firstIndex; index < pixels.length; index++) {
-    if ((pixels[index] ?? 0) > MAX_INK_VALUE) continue;
-    minX = Math.min(minX, index % width);
-    maxX = Math.max(maxX, index % width);
-    lastIndex = index;
-  }
-  const left = Math.max(0, minX - MARGIN);
-  const top = Math.max(0, Math.floor(firstIndex / width) - MARGIN);
-  const bottom = Math.min(height, Math.floor(lastIndex / width) + MARGIN);
-  return { left, top, width: Math.min(width, maxX + MARGIN) - left, height: bottom - top };
+/** The smallest region of `page` that holds all its ink and a block's margin, or null for a blank page. */
+export function findInkArea(page: GreyImage, { brightest, darkest }: BlockExtremes): Region | null {
+  const minDifference = MIN_INK_CONTRAST * brightest.pixels.reduce((a, b) => Math.max(a, b));
+  const inkIndexes = [...brightest.pixels.keys()].filter(
+    (index) => (brightest.pixels[index] ?? 0) - (darkest.pixels[index] ?? 0) > minDifference,
+  );
+  if (inkIndexes.length === 0) return null;
+  const columns = inkIndexes.map((index) => index % brightest.width);
+  const rows = inkIndexes.map((index) => Math.floor(index / brightest.width));
+  const left = Math.max(0, (Math.min(...columns) - 1) * BLOCK_SIDE);
+  const top = Math.max(0, (Math.min(...rows) - 1) * BLOCK_SIDE);
+  const right = Math.min(page.width, (Math.max(...columns) + 2) * BLOCK_SIDE);
+  const bottom = Math.min(page.height, (Math.max(...rows) + 2) * BLOCK_SIDE);
+  return { left, top, width: right - left, height: bottom - top };
 }

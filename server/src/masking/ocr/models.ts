@@ -4,9 +4,11 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import type { GreyImage } from '../image.js';
 import { OCR_DATA_PATHS } from '../ocr-data.js';
+import { simplifyModel } from './simplify-model.js';
 
 export interface OcrModels {
   detection: InferenceSession;
+  direction: InferenceSession;
   recognition: InferenceSession;
   /** The recognition model's classes. Index 0 is the CTC blank. */
   alphabet: string[];
@@ -22,6 +24,10 @@ const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   enableMemPattern: false,
 };
 
+async function loadPaddleModel(path: string): Promise<InferenceSession> {
+  return InferenceSession.create(simplifyModel(await readFile(path)), SESSION_OPTIONS);
+}
+
 async function loadKoreanModel(): Promise<Worker> {
   const langPath = dirname(OCR_DATA_PATHS.koreanModel);
   const worker = await createWorker('kor', OEM.LSTM_ONLY, { langPath, cacheMethod: 'none' });
@@ -30,13 +36,14 @@ async function loadKoreanModel(): Promise<Worker> {
 }
 
 export async function loadModels(): Promise<Omit<OcrModels, 'deadline'>> {
-  const [korean, detection, recognition, characters] = await Promise.all([
+  const [korean, detection, direction, recognition, characters] = await Promise.all([
     loadKoreanModel(),
-    InferenceSession.create(OCR_DATA_PATHS.detectionModel, SESSION_OPTIONS),
-    InferenceSession.create(OCR_DATA_PATHS.recognitionModel, SESSION_OPTIONS),
+    loadPaddleModel(OCR_DATA_PATHS.detectionModel),
+    InferenceSession.create(OCR_DATA_PATHS.directionModel, SESSION_OPTIONS),
+    loadPaddleModel(OCR_DATA_PATHS.recognitionModel),
     readFile(OCR_DATA_PATHS.alphabet, 'utf8'),
   ]);
-  return { detection, recognition, korean, alphabet: ['', ...characters.trimEnd().split('\n'), ' '] };
+  return { detection, direction, recognition, korean, alphabet: ['', ...characters.trimEnd().split('\n'), ' '] };
 }
 
 export function assertBeforeDeadline({ deadline }: OcrModels): void {
@@ -46,7 +53,7 @@ export function assertBeforeDeadline({ deadline }: OcrModels): void {
 /** Runs a PaddleOCR model, each of which takes three planes of values from -1 to 1 and has one output. */
 export async function runModel(
   models: OcrModels,
-  name: 'detection' | 'recognition',
+  name: 'detection' | 'direction' | 'recognition',
   image: GreyImage,
 ): Promise<Float32Array> {
   assertBeforeDeadline(models);

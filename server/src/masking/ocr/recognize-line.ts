@@ -1,8 +1,11 @@
 import type { OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
 import { createTextLine, type Glyph, type TextLine } from './text-line.js';
-import { cropLine, getNaturalCropWidth } from './crop-line.js';
+import { CROP_HEIGHT, cropLine, getNaturalCropWidth } from './crop-line.js';
 import { runModel, type OcrModels } from './models.js';
+
+/** A crop 32 pixels high, which takes less than half the time. The model was also trained at that height. */
+export const REDUCED_SCALE = 0.66;
 
 const BLANK_INDEX = 0;
 const PIXELS_PER_TIME_STEP = 8;
@@ -52,15 +55,16 @@ function decodeGlyphs(probabilities: Float32Array, alphabet: string[], lineWidth
 
 /**
  * Reads digits and Latin text with their positions. The model has no Hangul: it skips or misreads it. CPU time and
- * accuracy both fall with `widthScale`.
+ * accuracy both fall with `scale`, the crop's size relative to the model's usual input.
  */
 export async function recognizeLine(
   models: OcrModels,
   page: GreyImage,
   box: OrientedBox,
-  widthScale = 1,
+  scale = 1,
 ): Promise<TextLine> {
-  const stepCount = Math.ceil(Math.min(widthScale * getNaturalCropWidth(box), MAX_CROP_WIDTH) / PIXELS_PER_TIME_STEP);
-  const probabilities = await runModel(models, 'recognition', cropLine(page, box, stepCount * PIXELS_PER_TIME_STEP));
+  const stepCount = Math.ceil(Math.min(scale * getNaturalCropWidth(box), MAX_CROP_WIDTH) / PIXELS_PER_TIME_STEP);
+  const crop = cropLine(page, box, stepCount * PIXELS_PER_TIME_STEP, Math.round(scale * CROP_HEIGHT));
+  const probabilities = await runModel(models, 'recognition', crop);
   return createTextLine(box, decodeGlyphs(probabilities, models.alphabet, box.width));
 }

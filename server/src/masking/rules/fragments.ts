@@ -1,6 +1,6 @@
 import type { OrientedBox } from '../geometry.js';
 import { BIRTH_DATE, DASH } from '../number-pattern.js';
-import { getMatchBox, matchLine, type LineMatch, type TextLine } from '../ocr/text-line.js';
+import { countConfidentDigits, getMatchBox, matchLine, type LineMatch, type TextLine } from '../ocr/text-line.js';
 import { isFullyRead, isRead, MIN_SUSPECT_DIGIT_COUNT, type LineReading } from '../ocr/line-reading.js';
 import { blankKnownFormats, countDigits, countUnknownDigits, explainsDigits } from './known-formats.js';
 
@@ -27,6 +27,7 @@ const FRAGMENT_PATTERNS = [
 /** Seven digits or more, with at most two other characters between neighbours. */
 const DIGIT_CLUSTER = /\d(?:[^\d_]{0,2}\d){6,}/g;
 const MIN_UNREAD_DIGIT_COUNT = 4;
+const MIN_CLEAR_KOREAN_CONFIDENCE = 0.85;
 const MIN_GLYPH_CONFIDENCE = 0.9;
 
 function isDoubtful({ glyphs }: LineMatch): boolean {
@@ -45,7 +46,13 @@ export function findFragments(reading: LineReading): Fragment[] {
   const { line, korean } = reading;
   const fragments = matchFragments(line);
   if (!korean) return fragments;
-  if (fragments.length > 0) return explainsDigits(korean.text, countDigits(line.text)) ? [] : fragments;
+  if (fragments.length > 0) {
+    // The digit model reads some syllables as doubtful digits, such as 기 as 71.
+    const isKoreanClear = korean.confidence >= MIN_CLEAR_KOREAN_CONFIDENCE;
+    return explainsDigits(korean.text, isKoreanClear ? countConfidentDigits(line) : countDigits(line.text))
+      ? []
+      : fragments;
+  }
 
   const unreadDigitCount = isRead(reading) ? 0 : countUnknownDigits(line.text);
   if (unreadDigitCount >= MIN_UNREAD_DIGIT_COUNT) return [{ box: line.box, digitCount: unreadDigitCount }];

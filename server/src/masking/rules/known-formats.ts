@@ -14,7 +14,7 @@ const KNOWN_FORMATS = [
   String.raw`20\d\d${DASH}(?:\d{8}|\d{3,6})`,
   // Plates, and plates whose syllable the digit model misread.
   String.raw`\d{2,3}[가-힣]\d{4}`,
-  String.raw`^0\d{1,2}[^\d\s-]{1,2}\d{4}$`,
+  String.raw`^0\d{1,2}[^\d\s-][^\s-]?\d{4}$`,
   // Amounts and measurements.
   String.raw`\d{1,6}(?:kg|mm|cc|rpm|원)`,
   String.raw`\d{1,3}(?:[,.]\d{3})+`,

@@ -1,6 +1,6 @@
 import { sliceBox, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
-import { cropLine, measureColumnContrasts } from '../ocr/crop-line.js';
+import { cropLine, measureColumnContrasts, MIN_INK_CONTRAST } from '../ocr/crop-line.js';
 import { getMatchBox, matchLine, type TextLine } from '../ocr/text-line.js';
 import type { Fragment } from './fragments.js';
 import { blankKnownFormats } from './known-formats.js';
@@ -9,7 +9,6 @@ import { blankKnownFormats } from './known-formats.js';
 const PROBE_WIDTH = 1.5;
 const MAX_EDGE_DISTANCE = 1;
 const PROBE_COLUMN_COUNT = 48;
-const MIN_INK_CONTRAST = 110;
 /** A table's rule or a paper's edge fills far fewer columns. */
 const MIN_INK_COLUMN_SHARE = 0.5;
 

@@ -20,7 +20,9 @@ async function readLineDates(
   { line, korean }: LineReading,
 ): Promise<DocumentDate[]> {
   const dates = findDates(line.text);
-  const isConfident = line.glyphs.filter(isDigit).every(({ confidence }) => confidence >= MIN_DIGIT_CONFIDENCE);
+  // Digits before the year are misread syllables of a caption.
+  const dateGlyphs = line.glyphs.slice(Math.max(0, line.text.search(YEAR)));
+  const isConfident = dateGlyphs.filter(isDigit).every(({ confidence }) => confidence >= MIN_DIGIT_CONFIDENCE);
   if (isConfident && dates.length >= Math.max(1, listYears(line.text).length)) return dates;
   const { text } = korean?.box === line.box ? korean : await recognizeKorean(models, page, line.box);
   const koreanDates = findDates(text);

@@ -2,7 +2,7 @@ import { containsPoint, sliceBox, type OrientedBox } from '../geometry.js';
 import { mixChannels, RED_ONLY, type ColorImage, type GreyImage } from '../image.js';
 import type { OcrModels } from '../ocr/models.js';
 import { recognizeKorean } from '../ocr/recognize-korean.js';
-import { recognizeLine } from '../ocr/recognize-line.js';
+import { recognizeLine, REDUCED_SCALE } from '../ocr/recognize-line.js';
 import type { TextLine } from '../ocr/text-line.js';
 import type { Fragment } from '../rules/fragments.js';
 import { explainsDigits } from '../rules/known-formats.js';
@@ -37,18 +37,25 @@ export async function resolveFragment(
   page: Page,
   { box, digitCount }: Fragment,
 ): Promise<ResidentNumber[] | null> {
-  for (const margin of [NARROW_MARGIN, WIDE_MARGIN]) {
-    const line = await recognizeLine(models, page.grey, widenBox(box, margin));
-    const numbers = findOverlappingNumbers(line, box);
-    if (numbers.length > 0) return numbers;
-    // A wide crop can reach a neighbouring value, whose format says nothing about this fragment.
-    if (margin === WIDE_MARGIN) break;
-    if (explainsDigits(line.text, digitCount)) return [];
-    const korean = await recognizeKorean(models, page.grey, line.box);
-    if (explainsDigits(korean.text, digitCount)) return [];
+  const narrowBox = widenBox(box, NARROW_MARGIN);
+  const line = await recognizeLine(models, page.grey, narrowBox);
+  const numbers = findOverlappingNumbers(line, box);
+  if (numbers.length > 0) return numbers;
+  if (explainsDigits(line.text, digitCount)) return [];
+  if (explainsDigits((await recognizeKorean(models, page.grey, narrowBox)).text, digitCount)) return [];
+
+  // These readings can only find a number: a wide crop reaches neighbouring values, whose formats prove nothing.
+  const wideBox = widenBox(box, WIDE_MARGIN);
+  const attempts = [
+    // A smaller crop makes soft edges sharper.
+    () => recognizeLine(models, page.grey, narrowBox, REDUCED_SCALE),
+    () => recognizeLine(models, page.grey, wideBox),
+    // A red seal is invisible in the red channel.
+    () => recognizeLine(models, mixChannels(page.color, RED_ONLY), wideBox),
+  ];
+  for (const readLine of attempts) {
+    const foundNumbers = findOverlappingNumbers(await readLine(), box);
+    if (foundNumbers.length > 0) return foundNumbers;
   }
-  // A red seal is invisible in the red channel.
-  const red = mixChannels(page.color, RED_ONLY);
-  const numbers = findOverlappingNumbers(await recognizeLine(models, red, widenBox(box, WIDE_MARGIN)), box);
-  return numbers.length > 0 ? numbers : null;
+  return null;
 }
