@@ -1,5 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { refetchStaleQueries } from '@/services/queryClient';
 import { useTasks } from './useTasks';
 
 /**
@@ -7,11 +7,10 @@ import { useTasks } from './useTasks';
  * the mounted screens refetch and agree with the badges.
  */
 export function useRefetchOnTaskChange(): void {
-  const queryClient = useQueryClient();
   // Structural sharing keeps the array's identity while the tasks are unchanged.
   const tasks = useTasks().data?.items;
 
   useEffect(() => {
-    if (tasks) void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
-  }, [tasks, queryClient]);
+    if (tasks) refetchStaleQueries();
+  }, [tasks]);
 }

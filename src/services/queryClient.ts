@@ -33,3 +33,8 @@ export const queryClient: QueryClient = new QueryClient({
     },
   }),
 });
+
+/** Tabs and covered screens stay mounted, so returning to one would otherwise show its old data. */
+export function refetchStaleQueries(): void {
+  void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+}

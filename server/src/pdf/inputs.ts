@@ -16,6 +16,8 @@ export interface Approval {
   /** Hex SHA-256 of the PDF that the approver saw, which is this document without the stamp and the record page. */
   reviewedSha256: string;
   isSelfApproval: boolean;
+  /** Set when the reviewed file was deleted because more of its photo was masked afterwards. */
+  photoMaskedAt?: Date;
 }
 
 interface DispatchDocumentInput {

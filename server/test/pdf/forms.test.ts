@@ -86,6 +86,11 @@ describe('approval', () => {
   test('notes a self-approval', async () => {
     expect(await renderText({ ...CONTRACT, approval: { ...APPROVAL, isSelfApproval: true } })).toContain('본인 승인');
   });
+
+  test('the record says when the photo was masked after the approval', async () => {
+    const approval = { ...APPROVAL, photoMaskedAt: new Date('2027-06-10T01:30:00Z') };
+    expect(await renderText({ ...CONTRACT, approval })).toContain('2027. 6. 10. 10:30');
+  });
 });
 
 describe('work plan', () => {

@@ -34,8 +34,7 @@ async function createReportWithPhoto(maskStatus: 'notApplicable' | 'needsReview'
   };
 }
 
-async function createApprovedReport() {
-  const report = await createReportWithPhoto('notApplicable');
+async function approveReport(report: Awaited<ReturnType<typeof createReportWithPhoto>>) {
   const approver = await createAccount(server.context, { roles: ['approver'], companyId: report.requester.companyId });
   await server.requestAs(report.requester).post(`/documents/${report.document.id}/request-approval`).expect(204);
   await approveDocument(approver, report.document).expect(204);
@@ -56,20 +55,51 @@ test("masking more of a photo changes its copy in the report's PDF", async () =>
   expect((await readRenderedInput()).report.photoJpeg).toEqual(maskedPhoto);
 });
 
-test('in an approved PDF, masking changes the photo and nothing else', async () => {
-  const { maskPhoto, readRenderedInput } = await createApprovedReport();
+test('in an approved PDF, masking changes the photo and adds its time to the record', async () => {
+  const { maskPhoto, readRenderedInput } = await approveReport(await createReportWithPhoto('notApplicable'));
   const approvedInput = await readRenderedInput();
 
   const photoJpeg = await maskPhoto();
 
-  expect(await readRenderedInput()).toEqual({ ...approvedInput, report: { ...approvedInput.report, photoJpeg } });
+  expect(await readRenderedInput()).toEqual({
+    ...approvedInput,
+    approval: { ...approvedInput.approval, photoMaskedAt: server.clock.getNow().toISOString() },
+    report: { ...approvedInput.report, photoJpeg },
+  });
 });
 
 test('masking deletes the PDF that the approver reviewed', async () => {
-  const { maskPhoto, requester, document } = await createApprovedReport();
+  const { maskPhoto, requester, document } = await approveReport(await createReportWithPhoto('notApplicable'));
 
   await maskPhoto();
 
   const response = await server.requestAs(requester).get(`/files/${document.fileKey}`);
   expect(response.body.code).toBe('fileContentDeleted');
+});
+
+test('a photo that is released after the PDF was issued stays out of the approved PDF', async () => {
+  const report = await createReportWithPhoto('needsReview');
+  await report.maskPhoto();
+
+  await approveReport(report);
+
+  expect((await report.readRenderedInput()).report.photoJpeg).toBeNull();
+});
+
+test('masking a photo that the approved PDF does not embed leaves that PDF unchanged', async () => {
+  const { maskPhoto, readRenderedInput } = await approveReport(await createReportWithPhoto('needsReview'));
+  const approvedInput = await readRenderedInput();
+
+  await maskPhoto();
+  await maskPhoto();
+
+  expect(await readRenderedInput()).toEqual(approvedInput);
+});
+
+test('the supplier can mask more of the photo of a confirmed report', async () => {
+  const { supplier, dispatch } = await createReportWithPhoto('notApplicable');
+
+  const { body } = await server.requestAs(supplier).get(`/dispatches/${dispatch.id}/work-reports`).expect(200);
+
+  expect(body.items).toMatchObject([{ allowedActions: ['maskPhoto'] }]);
 });

@@ -7,17 +7,12 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OverlayProvider } from '@/components/overlay/OverlayProvider';
 import { colors } from '@/constants/theme';
 import { navigationRef } from '@/navigation/navigationRef';
-import { queryClient } from '@/services/queryClient';
+import { refetchStaleQueries } from '@/services/queryClient';
 
 const NAVIGATION_THEME: Theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.background, text: colors.text },
 };
-
-/** Tabs and covered screens stay mounted, so returning to one would otherwise show its old data. */
-function refetchStaleQueries(): void {
-  void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
-}
 
 interface InterfaceProvidersProps {
   children: ReactNode;

@@ -45,7 +45,8 @@ export function DocumentViewerScreen({ route, navigation }: ScreenProps<'Documen
   const file: RemoteFile | undefined =
     labels && loadedDocument.fileKey
       ? {
-          path: `/files/${loadedDocument.fileKey}`,
+          // Masking a report's photo changes the file and keeps its key, and an approval must name the file on screen.
+          path: `/files/${loadedDocument.fileKey}?sha256=${loadedDocument.sha256}`,
           title: `${labels.title} ${labels.versionLabel} ${loadedDocument.siteName}`,
         }
       : undefined;

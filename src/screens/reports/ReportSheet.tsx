@@ -90,6 +90,15 @@ export function ReportSheet({ report, visible, onClose }: ReportSheetProps): Rea
               <WorkPhoto source={{ key: photoKey }} resizeMode="contain" />
             </View>
           )}
+          {photoKey && allowedActions.includes('maskPhoto') && (
+            <ActionButton
+              variant="text"
+              size="small"
+              icon={EyeOff}
+              label={t('fleet.document.hideMore')}
+              onPress={createClosingHandler(() => navigation.navigate('WorkPhoto', { fileKey: photoKey }))}
+            />
+          )}
           {allowedActions.includes('confirm') && (
             <AppText variant="note" color="textSecondary">
               {t('reports.confirmHint')}

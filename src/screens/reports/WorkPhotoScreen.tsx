@@ -9,7 +9,7 @@ import { useUploadedFile } from '@/hooks/useQualDocs';
 import type { ScreenProps } from '@/navigation/types';
 import { MaskEditor } from '@/screens/qualDocs/maskEditor/MaskEditor';
 
-/** The supplier's review of a work photo that is withheld because it may show a resident number. */
+/** Lets the supplier review a withheld work photo, or mask more of a released one. */
 export function WorkPhotoScreen({ navigation, route }: ScreenProps<'WorkPhoto'>): ReactElement {
   const { t } = useTranslation();
   const query = useUploadedFile(route.params.fileKey);

@@ -30,7 +30,8 @@ export function buildFormValues(draft: RequestDraft): RequestFormValues {
     offeredRate: formatOptionalAmount(draft.offeredRate),
     signalman: draft.signalman,
     notes: draft.notes,
-    overtimeRate: formatOptionalAmount(draft.overtimeRate),
+    // Zero is a rate, and blank stands for the default one.
+    overtimeRate: formatWonInput(String(draft.overtimeRate ?? '')),
     paymentDays: draft.paymentDays,
     transportFee: formatOptionalAmount(draft.transportFee),
     transportPayer: draft.transportPayer,

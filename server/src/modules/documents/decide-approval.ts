@@ -59,15 +59,14 @@ async function buildApproval(
   reviewedSha256: string,
 ): Promise<Approval> {
   await requireReviewedHash(context.db, document, reviewedSha256);
-  const { companyName, isSelfApprover } = await context.db
+  const { isSelfApprover } = await context.db
     .selectFrom('users')
-    .innerJoin('companies', 'companies.id', 'users.companyId')
-    .select(['companies.name as companyName', 'users.isSelfApprover'])
-    .where('users.id', '=', user.id)
+    .select('isSelfApprover')
+    .where('id', '=', user.id)
     .executeTakeFirstOrThrow();
   return {
     approverName: user.displayName,
-    approverCompanyName: companyName,
+    approverCompanyName: document.snapshot.lessee.companyName,
     approvedAt: context.clock.getNow(),
     reviewedSha256,
     isSelfApproval: isSelfApprover || document.requestedBy === user.id,

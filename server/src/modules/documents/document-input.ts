@@ -35,10 +35,7 @@ async function loadSignatures(db: Database, termsId: string): Promise<GeneratedD
 async function loadReport(context: AppContext, document: LoadedDocument): Promise<WorkReportInput['report']> {
   const { photoBlobId, submittedAt, confirmedAt, ...report } = await context.db
     .selectFrom('workReports')
-    // The requester receives the PDF, so a photo that needs review stays out of it.
-    .leftJoin('files as photo', (join) =>
-      join.onRef('photo.key', '=', 'workReports.photoKey').on('photo.maskStatus', '!=', 'needsReview'),
-    )
+    .leftJoin('files as photo', 'photo.key', 'workReports.photoKey')
     .select(['date', 'dayType', 'hours', 'overtime', 'description', 'submittedAt', 'confirmedAt'])
     .select('photo.blobId as photoBlobId')
     .where('workReports.id', '=', document.workReportId)
@@ -46,7 +43,7 @@ async function loadReport(context: AppContext, document: LoadedDocument): Promis
     .executeTakeFirstOrThrow();
   return {
     ...report,
-    photoJpeg: photoBlobId ? await context.fileStore.readBlob(photoBlobId) : null,
+    photoJpeg: document.includesPhoto && photoBlobId ? await context.fileStore.readBlob(photoBlobId) : null,
     submission: { signerName: document.authorName, signedAt: submittedAt },
     confirmation: { signerName: document.confirmerName, signedAt: confirmedAt },
   };

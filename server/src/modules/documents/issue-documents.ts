@@ -27,6 +27,17 @@ interface DocumentSource {
   authorName: string;
 }
 
+/** The requester receives the PDF, so a photo that needs review stays out of it. */
+async function hasReleasedPhoto(transaction: Database, workReportId: string): Promise<boolean> {
+  const photo = await transaction
+    .selectFrom('workReports')
+    .innerJoin('files', 'files.key', 'workReports.photoKey')
+    .select('files.maskStatus')
+    .where('workReports.id', '=', workReportId)
+    .executeTakeFirst();
+  return photo !== undefined && photo.maskStatus !== 'needsReview';
+}
+
 /** Inserts the next version as a draft, queues its rendering, and returns its id. */
 export async function insertDocumentVersion(
   context: AppContext,
@@ -39,9 +50,10 @@ export async function insertDocumentVersion(
     .select((builder) => builder.fn.max<number | null>('version').as('lastVersion'))
     .where((builder) => builder.and({ dispatchId, docType, workReportId }))
     .executeTakeFirstOrThrow();
+  const includesPhoto = workReportId !== null && (await hasReleasedPhoto(transaction, workReportId));
   const { id } = await transaction
     .insertInto('generatedDocs')
-    .values({ ...document, version: (lastVersion ?? 0) + 1, createdAt: context.clock.getNow() })
+    .values({ ...document, includesPhoto, version: (lastVersion ?? 0) + 1, createdAt: context.clock.getNow() })
     .returning('id')
     .executeTakeFirstOrThrow();
   await enqueueJob(transaction, renderDocumentsJob, dispatchId);

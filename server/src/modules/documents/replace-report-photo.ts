@@ -15,19 +15,16 @@ async function discardReviewedFile(context: AppContext, document: LoadedDocument
   const { reviewedFileKey, approverName, approvedAt, isSelfApproval } = document;
   if (!reviewedFileKey || !approverName || !approvedAt) return null;
 
+  const photoMaskedAt = context.clock.getNow();
   const { blobId, sha256 } = await context.db
     .updateTable('files')
-    .set({ contentDeletedAt: context.clock.getNow() })
+    .set({ contentDeletedAt: photoMaskedAt })
     .where('key', '=', reviewedFileKey)
     .returning(['blobId', 'sha256'])
     .executeTakeFirstOrThrow();
   await enqueueJob(context.db, deleteBlobJob, blobId);
-  const company = await context.db
-    .selectFrom('companies')
-    .select('name')
-    .where('id', '=', document.approvalCompanyId)
-    .executeTakeFirstOrThrow();
-  return { approverName, approverCompanyName: company.name, approvedAt, reviewedSha256: sha256, isSelfApproval };
+  const approverCompanyName = document.snapshot.lessee.companyName;
+  return { approverName, approverCompanyName, approvedAt, reviewedSha256: sha256, isSelfApproval, photoMaskedAt };
 }
 
 async function replaceDocumentFile(context: AppContext, document: LoadedDocument): Promise<void> {
@@ -59,7 +56,8 @@ async function replaceReportPhoto(context: AppContext, photoKey: string): Promis
     await runInTransaction(context.db, async (transaction) => {
       await transaction.selectFrom('dispatches').select('id').where('id', '=', dispatchId).forNoKeyUpdate().execute();
       for (const document of await loadDocuments(transaction, { dispatchId, workReportId: id })) {
-        if (document.fileKey) await replaceDocumentFile({ ...context, db: transaction }, document);
+        if (document.includesPhoto && document.fileKey)
+          await replaceDocumentFile({ ...context, db: transaction }, document);
       }
     });
   }

@@ -32,7 +32,9 @@ async function selectReports(
   return rows.map((row) => {
     const isPhotoWithheld = row.maskStatus === 'needsReview';
     const allowedActions: WorkReport['allowedActions'] = listAllowedActions(WORK_REPORT_MACHINE, row.status, actors);
-    if (isPhotoWithheld && !row.contentDeletedAt && actors.includes('supplier')) allowedActions.push('reviewPhoto');
+    if (row.photoKey && !row.contentDeletedAt && actors.includes('supplier')) {
+      allowedActions.push(isPhotoWithheld ? 'reviewPhoto' : 'maskPhoto');
+    }
     return { ...row, isPhotoWithheld, confirmedByRequester: row.status === 'confirmed', allowedActions };
   });
 }

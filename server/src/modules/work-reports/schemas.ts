@@ -60,7 +60,7 @@ export const workReportSchema = z
     submittedAt: z.date(),
     confirmedAt: z.date().nullable(),
     documentId: z.uuid().nullable(),
-    allowedActions: z.array(z.enum(['correct', 'confirm', 'return', 'reviewPhoto'])),
+    allowedActions: z.array(z.enum(['correct', 'confirm', 'return', 'reviewPhoto', 'maskPhoto'])),
   })
   .meta({ id: 'WorkReport' });
 export type WorkReport = z.infer<typeof workReportSchema>;

@@ -4,7 +4,7 @@ import { ApiError } from '../../http/api-error.js';
 import type { DispatchActor } from '../dispatches/access.js';
 import type { WorkReport } from './schemas.js';
 
-type ReportAction = Exclude<WorkReport['allowedActions'][number], 'reviewPhoto'>;
+type ReportAction = Exclude<WorkReport['allowedActions'][number], 'reviewPhoto' | 'maskPhoto'>;
 
 export const WORK_REPORT_MACHINE: StatusMachine<ReportAction, WorkReportStatus, DispatchActor> = {
   correct: { from: ['submitted', 'returned'], to: 'submitted', by: ['supplier'] },

@@ -12,6 +12,13 @@ function createRecordRow(role: string, companyName: string, signature: Signature
   ];
 }
 
+function createMaskingNote(maskedAt: Date): Block {
+  return createNote(
+    `승인 후 임대인이 사진의 일부를 더 가려 ${formatSeoulDateTime(maskedAt)}에 이 파일을 다시 만들었습니다. ` +
+      '사진 외의 내용은 같으며, 승인자가 열람한 파일은 삭제되었습니다.',
+  );
+}
+
 function buildRecordPage(input: GeneratedDocumentInput, title: string, approval: Approval): Block[] {
   const { terms, signatures } = input;
   return [
@@ -49,6 +56,7 @@ function buildRecordPage(input: GeneratedDocumentInput, title: string, approval:
     createHeading('승인자가 열람한 파일'),
     createFieldTable([[['SHA-256', approval.reviewedSha256]]]),
     createNote('승인 도장과 이 기록 쪽을 넣기 전 파일의 해시값입니다. 파일이 한 글자라도 바뀌면 값이 달라집니다.'),
+    ...(approval.photoMaskedAt ? [createMaskingNote(approval.photoMaskedAt)] : []),
   ];
 }
 
