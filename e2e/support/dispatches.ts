@@ -27,6 +27,8 @@ export async function createDispatch(options: DispatchOptions = {}): Promise<Tes
   const request = await postRequest(requester, site, options.request);
   const offerId = await postOffer(requester, request, unit);
   const { dispatchId } = await callApi<{ dispatchId: string }>(unit.supplier, 'POST', `/offers/${offerId}/accept`, {});
+  // On a busy machine, the acceptance responds before its PDFs exist.
+  await callApi(requester, 'POST', `/dispatches/${dispatchId}/retry-documents`);
   return { requester, supplier: unit.supplier, dispatchId };
 }
 

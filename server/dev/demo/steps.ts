@@ -5,7 +5,7 @@ import { approveDocument } from '../../src/modules/documents/decide-approval.js'
 import { getDocument } from '../../src/modules/documents/get-document.js';
 import { renderPendingDocuments } from '../../src/modules/documents/render-documents.js';
 import { requestApproval } from '../../src/modules/documents/request-approval.js';
-import { acceptOffer } from '../../src/modules/offers/accept-offer.js';
+import { commitAcceptance } from '../../src/modules/offers/accept-offer.js';
 import { sendOffer } from '../../src/modules/offers/send-offer.js';
 import { createRequest } from '../../src/modules/requests/create-request.js';
 import { candidateLabelSchema, requestInputSchema } from '../../src/modules/requests/schemas.js';
@@ -62,8 +62,8 @@ export class DemoSteps {
 
   async createDispatch(dayOffset: number, supplier: Account, hire: DemoHire): Promise<DemoDispatch> {
     const offerId = await this.sendOffer(this.timeline.getContextOnDay(dayOffset, '08:42'), hire);
-    const { dispatchId } = await acceptOffer(this.timeline.getContextOnDay(dayOffset, '09:05'), supplier, offerId, {});
-    return { id: dispatchId, supplier };
+    const context = this.timeline.getContextOnDay(dayOffset, '09:05');
+    return { id: await commitAcceptance(context, supplier, offerId, {}), supplier };
   }
 
   /** Requests approval of the current version, and returns the document's id. */

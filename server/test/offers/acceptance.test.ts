@@ -3,12 +3,14 @@ import { createAccount } from '../../dev/factories/accounts.js';
 import { createOperator } from '../../dev/factories/fleet.js';
 import { createOffer, createRequest } from '../../dev/factories/requests.js';
 import { insertBooking } from '../../src/modules/availability/bookings.js';
+import { stubPdfRendering } from '../dispatches/dispatch-helpers.js';
 import { createScenario, HIRE_DATES, type Scenario } from '../requests/scenario.js';
 import { setUpTestServer, TODAY } from '../support/test-server.js';
 
 const CONCURRENT_ACCEPTANCE_COUNT = 50;
 
 const server = setUpTestServer();
+stubPdfRendering(server);
 let scenario: Scenario;
 beforeEach(async () => {
   scenario = await createScenario(server);
@@ -87,6 +89,15 @@ test('e-mails the requester', async () => {
 
 test('succeeds with documents pending when rendering fails', async () => {
   vi.spyOn(server.context.pdfPool, 'renderDocument').mockRejectedValue(new Error('Renderer is down'));
+  const offer = await scenario.createOffer(await scenario.createUnit());
+
+  const response = await postAcceptance(offer).expect(200);
+
+  expect(await getDispatch(response.body.dispatchId)).toMatchObject({ status: 'scheduled', documentsPending: true });
+});
+
+test('responds with documents pending when rendering does not finish', async () => {
+  vi.spyOn(server.context.pdfPool, 'renderDocument').mockReturnValue(new Promise(() => {}));
   const offer = await scenario.createOffer(await scenario.createUnit());
 
   const response = await postAcceptance(offer).expect(200);

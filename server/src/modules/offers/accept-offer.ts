@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
@@ -19,6 +20,8 @@ import type { Acceptance, AcceptanceInput } from './schemas.js';
 /** An acceptance holds a connection for dozens of statements, so an unlimited burst would take the whole pool. */
 const MAX_CONCURRENT_ACCEPTANCES = 2;
 const limitAcceptances = pLimit(MAX_CONCURRENT_ACCEPTANCES);
+/** Well below the app's request timeout of 15 s, which would report a committed acceptance as failed. */
+const MAX_RENDERING_WAIT_MS = 8000;
 
 /**
  * The users' lock makes a supplier's acceptances run one at a time, which covers every offer that can clash, and holds
@@ -77,18 +80,29 @@ async function recordAcceptance(
   return dispatchId;
 }
 
-/** Accepting is the supplier's signature. The PDFs are rendered after the commit, so that no lock waits for them. */
+/** Accepting is the supplier's signature. Returns the id of the dispatch, whose PDFs are still pending. */
+export function commitAcceptance(
+  context: AppContext,
+  user: CurrentUser,
+  offerId: string,
+  input: AcceptanceInput,
+): Promise<string> {
+  return limitAcceptances(() =>
+    runInTransaction(context.db, (transaction) =>
+      recordAcceptance({ ...context, db: transaction }, user, offerId, input),
+    ),
+  );
+}
+
+/** The PDFs are rendered after the commit, so that no lock waits for them. */
 export async function acceptOffer(
   context: AppContext,
   user: CurrentUser,
   offerId: string,
   input: AcceptanceInput,
 ): Promise<Acceptance> {
-  const dispatchId = await limitAcceptances(() =>
-    runInTransaction(context.db, (transaction) =>
-      recordAcceptance({ ...context, db: transaction }, user, offerId, input),
-    ),
-  );
-  await renderPendingDocuments(context, dispatchId);
+  const dispatchId = await commitAcceptance(context, user, offerId, input);
+  const deadline = setTimeout(MAX_RENDERING_WAIT_MS, undefined, { ref: false });
+  await Promise.race([renderPendingDocuments(context, dispatchId), deadline]);
   return { dispatchId };
 }
