@@ -1,14 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { callApi, createAccount, listMail } from './support/api';
-import { launchApp, openScreen, signIn } from './support/app';
+import { getButton, launchApp, openScreen, signIn } from './support/app';
 import { test } from './support/test';
 
 const PASSWORD = 'excavator-14';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function fillField(page: Page, name: string, value: string): Promise<void> {
   return page.getByRole('textbox', { name, exact: true }).fill(value);
@@ -28,19 +24,19 @@ async function readMailedCode(recipient: string): Promise<string> {
 
 async function signOut(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, 'Sign out');
+  await getButton(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 }
 
 test('a supplier signs up with a phone number, and is still signed in after a restart', async ({ page }) => {
   await launchApp(page);
-  await pressButton(page, 'Create an account');
+  await getButton(page, 'Create an account').click();
   await fillProfile(page, `010-${randomInt(6000, 9000)}-${randomInt(1000, 10_000)}`);
   await page.getByRole('checkbox', { name: 'Supplier' }).click();
   await fillField(page, 'Company name', 'Hanul Heavy');
   await fillField(page, 'Business registration number', '123-45-67891');
-  await pressButton(page, 'Create account');
+  await getButton(page, 'Create account').click();
   await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
 
   await launchApp(page);
@@ -52,16 +48,16 @@ test('an approver invited by e-mail signs up with the code', async ({ page }) =>
   const email = `${randomUUID()}@sejin.example`;
   await signIn(page, await createAccount({ roles: ['requester'] }));
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, 'Invite an approver');
+  await getButton(page, 'Invite an approver').click();
   await fillField(page, 'E-mail', email);
-  await pressButton(page, 'Send invitation');
+  await getButton(page, 'Send invitation').click();
   const code = await readMailedCode(email);
   await signOut(page);
 
   await openScreen(page, 'JoinCompany', { code });
-  await pressButton(page, 'Create an account');
+  await getButton(page, 'Create an account').click();
   await fillProfile(page, email);
-  await pressButton(page, 'Create account');
+  await getButton(page, 'Create account').click();
 
   await expect(page.getByRole('tab', { name: 'Approvals' })).toBeVisible();
 });
@@ -73,11 +69,11 @@ test('an invitation opened while signed out is shown again after sign-in', async
   await launchApp(page);
   await openScreen(page, 'JoinCompany', { code: await readMailedCode(email) });
 
-  await pressButton(page, 'Sign in');
+  await getButton(page, 'Sign in').click();
   await fillField(page, 'Phone number or e-mail', email);
   await fillField(page, 'Password', password);
-  await pressButton(page, 'Sign in');
-  await pressButton(page, 'Join');
+  await getButton(page, 'Sign in').click();
+  await getButton(page, 'Join').click();
 
   await expect(page.getByRole('tab', { name: 'Approvals' })).toBeVisible();
 });
@@ -85,13 +81,13 @@ test('an invitation opened while signed out is shown again after sign-in', async
 test('a forgotten password is reset with the e-mailed code', async ({ page }) => {
   const { email } = await createAccount({ roles: ['requester'] });
   await launchApp(page);
-  await pressButton(page, 'Forgot your password?');
+  await getButton(page, 'Forgot your password?').click();
   await fillField(page, 'E-mail', email);
-  await pressButton(page, 'Send code');
+  await getButton(page, 'Send code').click();
 
   await fillField(page, 'Code from the e-mail', await readMailedCode(email));
   await fillField(page, 'New password', PASSWORD);
-  await pressButton(page, 'Save and sign in');
+  await getButton(page, 'Save and sign in').click();
 
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
@@ -101,9 +97,9 @@ test('deleting the account returns to Sign in', async ({ page }) => {
   await signIn(page, account);
   await openScreen(page, 'DeleteAccount');
 
-  await pressButton(page, 'Delete account');
+  await getButton(page, 'Delete account').click();
   await fillField(page, 'Password', account.password);
-  await pressButton(page, 'Delete for good');
+  await getButton(page, 'Delete for good').click();
 
   await expect(page.getByText('Your account was deleted.')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import sharp, { type Region } from 'sharp';
 import type { Page as ApiPage, Schema } from '@/services/apiTypes';
 import { callApi, createAccount, createFixture, getServerDate, type TestAccount } from './support/api';
-import { openScreen, pickDateTime, pickFile, signIn } from './support/app';
+import { getButton, openScreen, pickDateTime, pickFile, signIn } from './support/app';
 import { createHireWithWithheldPhoto } from './support/dispatches';
 import { API_URL } from './support/environment';
 import {
@@ -19,10 +19,6 @@ import { test } from './support/test';
 const PREFIX_REGION = { left: 70, top: 260, width: 195, height: 38 };
 const OCR_WAIT = { timeout: 30_000 };
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function uploadFromCamera(page: Page) {
   await getButton(page, 'Camera').click();
   await getButton(page, 'Take photo').click();
@@ -38,7 +34,7 @@ function isDark(pixel: number) {
   return pixel < 70;
 }
 
-function measureShare(pixels: number[], predicate: (pixel: number, index: number) => boolean) {
+function measureFraction(pixels: number[], predicate: (pixel: number, index: number) => boolean) {
   return pixels.filter(predicate).length / pixels.length;
 }
 
@@ -47,9 +43,9 @@ async function expectMaskedIdCard(image: Buffer) {
   const originalPrefix = await readGreyPixels(ID_CARD_PATH, PREFIX_REGION);
   const prefix = await readGreyPixels(image, PREFIX_REGION);
   const lastDigits = await readGreyPixels(image, LAST_DIGITS_REGION);
-  expect(measureShare(prefix, (pixel, index) => Math.abs(pixel - originalPrefix[index]!) > 60)).toBeLessThan(0.01);
-  expect(measureShare(lastDigits, isDark)).toBeGreaterThan(0.65);
-  expect(measureShare(lastDigits, (pixel) => pixel > 200)).toBeGreaterThan(0.02);
+  expect(measureFraction(prefix, (pixel, index) => Math.abs(pixel - originalPrefix[index]!) > 60)).toBeLessThan(0.01);
+  expect(measureFraction(lastDigits, isDark)).toBeGreaterThan(0.65);
+  expect(measureFraction(lastDigits, (pixel) => pixel > 200)).toBeGreaterThan(0.02);
 }
 
 async function downloadStoredFile({ accessToken }: TestAccount, fileKey: string) {
@@ -169,8 +165,8 @@ test('a box drawn on a zoomed, unreadable ID card is burned in where it was draw
 
   await expect(page.getByText('ID number hidden')).toBeVisible();
   const storedFile = await downloadStoredFile(supplier, fileKey);
-  expect(measureShare(await readGreyPixels(storedFile, LAST_DIGITS_REGION), isDark)).toBeGreaterThan(0.65);
-  expect(measureShare(await readGreyPixels(storedFile, PREFIX_REGION), isDark)).toBe(0);
+  expect(measureFraction(await readGreyPixels(storedFile, LAST_DIGITS_REGION), isDark)).toBeGreaterThan(0.65);
+  expect(measureFraction(await readGreyPixels(storedFile, PREFIX_REGION), isDark)).toBe(0);
 });
 
 test('a withheld work photo reaches the site once the supplier has hidden its number', async ({ page }) => {
@@ -187,5 +183,5 @@ test('a withheld work photo reaches the site once the supplier has hidden its nu
   await expect(page.getByTestId('mask-canvas')).toBeHidden();
   await expect(page.getByText('Check site photo for an ID number')).toBeHidden();
   const photo = await downloadStoredFile(requester, (await getSiteReport()).photoKey!);
-  expect(measureShare(await readGreyPixels(photo, LAST_DIGITS_REGION), isDark)).toBeGreaterThan(0.65);
+  expect(measureFraction(await readGreyPixels(photo, LAST_DIGITS_REGION), isDark)).toBeGreaterThan(0.65);
 });

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Schema } from '@/services/apiTypes';
 import { addCalendarDays, formatDate } from '@/utils/dates';
 import { advanceClock, callApi, getServerDate } from './support/api';
-import { openScreen, pickDateTime, pickFile, signIn } from './support/app';
+import { getButton, openScreen, pickDateTime, pickFile, signIn } from './support/app';
 import { createDispatch, getDispatch, type TestDispatch } from './support/dispatches';
 import { ID_CARD_PATH, uploadImages } from './support/fleet';
 import { test } from './support/test';
@@ -20,10 +20,6 @@ async function findStartDate(): Promise<string> {
 async function advanceToEvening(date: string): Promise<void> {
   const { now } = await advanceClock(0);
   await advanceClock((Date.parse(`${date}T18:00:00+09:00`) - Date.parse(now)) / HOUR_MS);
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 async function selectDayType(page: Page, name: string): Promise<void> {

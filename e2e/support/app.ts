@@ -37,6 +37,10 @@ export async function enableDeviceSetting(page: Page, setting: DeviceSetting): P
   await page.evaluate((key) => localStorage.setItem(key, 'true'), getDeviceSettingKey(setting));
 }
 
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
 /** Presses `field` and confirms `value` (YYYY-MM-DD or HH:mm) in the system picker. */
 export async function pickDateTime(field: Locator, value: string): Promise<void> {
   await field.click();
