@@ -58,6 +58,28 @@ test('deletion leaves no name, phone number or e-mail address in the profile', a
     expect(JSON.stringify(user)).not.toContain(value);
 });
 
+test("deletion erases the contacts of the last member's sites", async () => {
+  const { requester, request } = await createOpenOffer(server.context);
+
+  await deleteAccount(requester).expect(204);
+
+  const sites = await server.context.db.selectFrom('sites').selectAll().where('id', '=', request.siteId).execute();
+  expect(sites).toMatchObject([{ managerName: '', managerPhone: '' }]);
+});
+
+test("deletion erases the names of the supplier's operators", async () => {
+  const { supplier, offer } = await createOpenOffer(server.context);
+
+  await deleteAccount(supplier).expect(204);
+
+  const operators = await server.context.db
+    .selectFrom('operators')
+    .selectAll()
+    .where('id', '=', offer.operatorId)
+    .execute();
+  expect(operators).toMatchObject([{ name: '', phone: null }]);
+});
+
 test('the phone number can sign up again', async () => {
   const account = await createRequester();
   await deleteAccount(account).expect(204);

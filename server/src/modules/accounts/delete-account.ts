@@ -7,7 +7,8 @@ import { releaseMembership } from '../companies/membership.js';
 import { hasColleagues } from '../companies/read-members.js';
 import { ACTIVE_STATUSES } from '../dispatches/status.js';
 import { deleteFleetOfUser } from '../equipment/delete-fleet.js';
-import { cancelRequestsOfSite, closeOpenWorkOfUser } from '../requests/cancel-requests.js';
+import { closeOpenWorkOfUser } from '../requests/cancel-requests.js';
+import { closeSitesOfCompany } from '../sites/delete-site.js';
 import { listUnpaidStatements } from '../statements/list-unpaid-statements.js';
 import { requirePassword } from './credentials.js';
 import type { DeletionPreview } from './schemas.js';
@@ -67,8 +68,7 @@ export async function previewDeletion(context: AppContext, user: CurrentUser): P
 
 /** The name and business number remain for the other parties' records. */
 async function closeCompany(context: AppContext, transaction: Database, companyId: string): Promise<void> {
-  const sites = await transaction.selectFrom('sites').select('id').where('companyId', '=', companyId).execute();
-  for (const site of sites) await cancelRequestsOfSite(context, transaction, site.id);
+  await closeSitesOfCompany(context, transaction, companyId);
   await transaction
     .updateTable('companies')
     .set({ representativeName: null, address: null, phone: null })

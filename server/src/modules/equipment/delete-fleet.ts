@@ -20,7 +20,7 @@ async function softDeleteSubject(context: AppContext, transaction: Database, sub
   await requireNoActiveDispatch(transaction, subject);
   await transaction
     .updateTable(SUBJECT_TABLES[subjectType])
-    .set(subjectType === 'equipment' ? { deletedAt, active: false } : { deletedAt, phone: null })
+    .set(subjectType === 'equipment' ? { deletedAt, active: false } : { deletedAt, name: '', phone: null })
     .where('id', '=', subjectId)
     .execute();
   await transaction

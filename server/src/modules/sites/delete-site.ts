@@ -1,5 +1,5 @@
 import type { AppContext } from '../../context.js';
-import { runInTransaction } from '../../db/database.js';
+import { runInTransaction, type Database } from '../../db/database.js';
 import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { cancelRequestsOfSite } from '../requests/cancel-requests.js';
@@ -30,4 +30,19 @@ export function deleteSite(context: AppContext, user: CurrentUser, siteId: strin
       .where('id', '=', siteId)
       .execute();
   });
+}
+
+/** For a company whose last member deletes their account. Contracts hold their own copy of these contacts. */
+export async function closeSitesOfCompany(
+  context: AppContext,
+  transaction: Database,
+  companyId: string,
+): Promise<void> {
+  const sites = await transaction
+    .updateTable('sites')
+    .set({ managerName: '', managerPhone: '' })
+    .where('companyId', '=', companyId)
+    .returning('id')
+    .execute();
+  for (const site of sites) await cancelRequestsOfSite(context, transaction, site.id);
 }
