@@ -17,7 +17,7 @@ export function createDispatchFiles(overrides: Partial<DispatchFiles> = {}): Dis
       isFormerOperator: false,
     })),
     jobDocIds: ['contract'],
-    allowedActions: [],
+    allowedActions: ['share'],
     ...overrides,
   };
 }

@@ -10,8 +10,7 @@ const REPORT_TASK = {
   id: 'task-1',
   type: 'writeReports',
   dispatchId: 'dispatch-1',
-  firstDate: '2027-06-14',
-  dayCount: 1,
+  dates: ['2027-06-14'],
 } as const;
 
 function Prefetcher() {

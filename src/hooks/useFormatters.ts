@@ -3,11 +3,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EquipmentKind } from '@/constants/equipment';
 import { getLanguage, type Language } from '@/i18n/i18n';
+import { getServerNow } from '@/stores/useServerTimeStore';
 import {
   formatDate,
   formatDateRange,
   formatDateTime,
   formatTimeRange,
+  getSeoulDate,
   type DateStyle,
   type Instant,
 } from '@/utils/dates';
@@ -31,6 +33,12 @@ export interface Formatters {
   formatRegion: (provinceCode: string, districtCode: string) => string;
 }
 
+/** Records are kept for years, so a date of an earlier year names it. */
+function chooseDateStyle(date: string): 'short' | 'long' {
+  const currentYear = getSeoulDate(getServerNow()).slice(0, 'YYYY'.length);
+  return date < currentYear ? 'long' : 'short';
+}
+
 function createFormatters(language: Language, t: TFunction): Formatters {
   return {
     language,
@@ -41,9 +49,10 @@ function createFormatters(language: Language, t: TFunction): Formatters {
       const name = tradeName === '미니' ? t('common.miniClass') : tradeName;
       return name ? `${formatTonnage(tonnage, language)} (${name})` : formatTonnage(tonnage, language);
     },
-    formatDate: (date, style) => formatDate(date, language, style),
-    formatDateTime: (instant, style) => formatDateTime(instant, language, style),
-    formatDateRange: (startDate, endDate) => formatDateRange(startDate, endDate, language),
+    formatDate: (date, style) => formatDate(date, language, style ?? chooseDateStyle(date)),
+    formatDateTime: (instant, style) =>
+      formatDateTime(instant, language, style ?? chooseDateStyle(getSeoulDate(instant))),
+    formatDateRange: (startDate, endDate) => formatDateRange(startDate, endDate, language, chooseDateStyle(endDate)),
     formatTimeRange: (hours) => formatTimeRange(hours, language),
     formatProvince: (provinceCode) => formatProvince(provinceCode, language),
     formatDistrict: (districtCode) => formatDistrict(districtCode, language),

@@ -33,20 +33,19 @@ export function useTasks(): UseQueryResult<TaskList> {
   });
 }
 
-/** Whether every day of a report task has a report in this phone's queue, which the server does not know of yet. */
-function isResolvedByQueue(task: Task, queuedReports: QueuedReport[]): boolean {
-  if (task.type !== 'writeReports' && task.type !== 'correctReports') return false;
-  const isCorrection = task.type === 'correctReports';
-  const matchingReports = queuedReports.filter(
-    ({ dispatchId, input }) => dispatchId === task.dispatchId && (input.replacesVersion !== undefined) === isCorrection,
+/** Removes the dates whose report is in this phone's queue, and drops a task that has no other. */
+function omitQueuedDates(task: Task, queuedReports: QueuedReport[]): Task[] {
+  if (task.type !== 'writeReports' && task.type !== 'correctReports') return [task];
+  const dates = task.dates.filter(
+    (date) => !queuedReports.some(({ dispatchId, input }) => dispatchId === task.dispatchId && input.date === date),
   );
-  return matchingReports.length >= task.dayCount;
+  return dates.length > 0 ? [{ ...task, dates }] : [];
 }
 
 /** The tasks that Home lists and the badges count. */
 export function useOpenTasks(): Task[] | undefined {
   const queuedReports = useQueuedReports();
-  return useTasks().data?.items.filter((task) => !isResolvedByQueue(task, queuedReports));
+  return useTasks().data?.items.flatMap((task) => omitQueuedDates(task, queuedReports));
 }
 
 /** The number of Home's tasks that each tab resolves. A tab without any has no entry. */

@@ -53,7 +53,7 @@ test('a resolved task loses its alert', async () => {
 
 test('a report that falls due at midnight raises no alert', async () => {
   const notifications = await startKnownDevice();
-  const task = { ...JOB, id: '1', type: 'writeReports', dispatchId: ROW_ID, firstDate: '2027-06-08', dayCount: 1 };
+  const task = { ...JOB, id: '1', type: 'writeReports', dispatchId: ROW_ID, dates: ['2027-06-08'] };
 
   await updateAlerts(USER_ID, createTaskList([task]));
 

@@ -52,18 +52,24 @@ export function formatDateTime(instant: Instant, language: Language, style: Date
   return `${formatDate(getSeoulDate(instant), language, style)} ${formatTime(instant)}`;
 }
 
-export function formatDateRange(startDate: string, endDate: string, language: Language): string {
-  if (startDate === endDate) return formatDate(startDate, language);
+/** The `long` style adds the year, which a range that spans two years always has. */
+export function formatDateRange(
+  startDate: string,
+  endDate: string,
+  language: Language,
+  style: 'short' | 'long' = 'short',
+): string {
+  if (startDate === endDate) return formatDate(startDate, language, style);
   const start = parseISO(startDate);
   const end = parseISO(endDate);
   const isSameYear = start.getFullYear() === end.getFullYear();
   if (isSameYear && start.getMonth() === end.getMonth()) {
     return language === 'ko'
-      ? `${formatDate(startDate, language)}~${end.getDate()}일`
-      : `${start.getDate()}–${formatDate(endDate, language)}`;
+      ? `${formatDate(startDate, language, style)}~${end.getDate()}일`
+      : `${start.getDate()}–${formatDate(endDate, language, style)}`;
   }
   return [startDate, endDate]
-    .map((date) => formatDate(date, language, isSameYear ? 'short' : 'long'))
+    .map((date) => formatDate(date, language, isSameYear ? style : 'long'))
     .join(language === 'ko' ? '~' : ' – ');
 }
 

@@ -21,9 +21,9 @@ function formatDaysLeft(daysLeft: number, t: TFunction): string {
   return daysLeft === 0 ? t('tasks.dueToday') : t('tasks.daysLeft', { count: daysLeft });
 }
 
-function formatReportDates(firstDate: string, dayCount: number, t: TFunction): string {
+function formatReportDates([firstDate = '', ...laterDates]: string[], t: TFunction): string {
   const date = formatDate(firstDate, getLanguage());
-  return dayCount === 1 ? date : t('tasks.moreDates', { date, count: dayCount - 1 });
+  return laterDates.length === 0 ? date : t('tasks.moreDates', { date, count: laterDates.length });
 }
 
 function getJobDetail(task: JobTask, equipment: string, t: TFunction): string {
@@ -31,7 +31,7 @@ function getJobDetail(task: JobTask, equipment: string, t: TFunction): string {
   if (task.type === 'pickAnotherUnit') return t(`tasks.pickReasons.${task.reason}`);
   if (task.type === 'fileGuarantee') return formatDaysLeft(task.daysLeft, t);
   if (task.type === 'reviewWorkPhoto') return formatDate(task.date, getLanguage());
-  return 'firstDate' in task ? `${formatReportDates(task.firstDate, task.dayCount, t)} · ${equipment}` : equipment;
+  return 'dates' in task ? `${formatReportDates(task.dates, t)} · ${equipment}` : equipment;
 }
 
 function getJobPath(task: JobTask): string {
@@ -53,7 +53,7 @@ function getJobPath(task: JobTask): string {
       return `dispatches/${task.dispatchId}/reports`;
     case 'writeReports':
     case 'correctReports':
-      return `dispatches/${task.dispatchId}/reports/${task.firstDate}`;
+      return `dispatches/${task.dispatchId}/reports/${task.dates[0]}`;
   }
 }
 

@@ -89,6 +89,7 @@ export const ERROR_STATUSES = {
   dispatchNotStarted: 409,
   revisionPending: 409,
   revisionOutdated: 409,
+  transportLocked: 409,
   documentNotReady: 409,
   workDetailsRequired: 409,
   noApprover: 409,

@@ -1,5 +1,6 @@
 import type { Route } from '../http/route.js';
 import { accountRoutes } from './accounts/routes.js';
+import { appLinkRoutes } from './app-links/routes.js';
 import { availabilityRoutes } from './availability/routes.js';
 import { cardRoutes } from './cards/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
@@ -22,6 +23,7 @@ import { workReportRoutes } from './work-reports/routes.js';
 
 export const apiRoutes: Route[] = [
   ...accountRoutes,
+  ...appLinkRoutes,
   ...availabilityRoutes,
   ...cardRoutes,
   ...catalogRoutes,

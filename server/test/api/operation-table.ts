@@ -131,6 +131,7 @@ function listRequestEntries({ site, equipment, operator, request, offer }: Scena
     widenRequestRadius: { ...REQUESTER, ...selectId(request), body: { radiusKm: 50 } },
     cancelRequest: { ...REQUESTER, ...selectId(request) },
     sendOffer: { ...REQUESTER, ...selectId(request), body: { equipmentId: equipment.id } },
+    getAppLinkPage: { ...PUBLIC, params: { resource: 'offers', id: offer.id } },
     withdrawOffer: { ...REQUESTER, ...selectId(offer) },
     listOffers: SUPPLIER,
     getOffer: { ...SUPPLIER, ...selectId(offer) },

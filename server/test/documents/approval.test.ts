@@ -38,7 +38,7 @@ describe('requesting approval', () => {
     const { approver, contract } = await createPendingContract();
 
     expect(await listMail(approver)).toMatchObject([
-      { subject: '승인 요청: 임대차계약서', text: expect.stringContaining(`jangbiro://documents/${contract.id}`) },
+      { subject: '승인 요청: 임대차계약서', text: expect.stringContaining(`/app/documents/${contract.id}`) },
     ]);
   });
 

@@ -79,6 +79,13 @@ describe('an e-mailed link', () => {
     expect(await readPdfPages((await downloadBundle()).body)).toHaveLength(7);
   });
 
+  test('to job documents alone is refused once the dispatch is cancelled', async () => {
+    const { requester, jobDocIds, sendLink, updateDispatch } = await createSharedDispatch(server);
+    const { linkPath } = await sendLink(requester, { docIds: jobDocIds });
+    await updateDispatch({ status: 'cancelled' });
+    await server.requestAnonymously().get(linkPath).expect(403);
+  });
+
   test('is refused once the dispatch is cancelled', async () => {
     const { updateDispatch, openPage, downloadBundle } = await createLink();
     await updateDispatch({ status: 'cancelled' });

@@ -94,3 +94,9 @@ describe('the share log', () => {
     expect([...firstPage.body.items, ...secondPage.body.items]).toEqual([newer.body, older.body]);
   });
 });
+
+test("a cancelled dispatch's job documents cannot be shared", async () => {
+  const { requester, jobDocIds, shareByEmail, updateDispatch } = await createSharedDispatch(server);
+  await updateDispatch({ status: 'cancelled' });
+  await shareByEmail(requester, { docIds: jobDocIds }).expect(409);
+});

@@ -168,19 +168,19 @@ describe('work reports', () => {
   test('the unreported days up to today are one task', async () => {
     const { supplier } = await insertFirstDayReport('confirmed');
 
-    expect(await listTasks(supplier, 'writeReports')).toMatchObject([{ firstDate: '2027-05-22', dayCount: 2 }]);
+    expect(await listTasks(supplier, 'writeReports')).toMatchObject([{ dates: ['2027-05-22', '2027-05-23'] }]);
   });
 
   test('a submitted report awaits the requester', async () => {
     const { requester } = await insertFirstDayReport('submitted');
 
-    expect(await listTasks(requester, 'confirmReports')).toMatchObject([{ firstDate: '2027-05-21', dayCount: 1 }]);
+    expect(await listTasks(requester, 'confirmReports')).toMatchObject([{ dates: ['2027-05-21'] }]);
   });
 
   test('a returned report awaits the supplier', async () => {
     const { requester, supplier } = await insertFirstDayReport('returned');
 
-    expect(await listTasks(supplier, 'correctReports')).toMatchObject([{ firstDate: '2027-05-21' }]);
+    expect(await listTasks(supplier, 'correctReports')).toMatchObject([{ dates: ['2027-05-21'] }]);
     expect(await listTasks(requester, 'confirmReports')).toEqual([]);
   });
 });

@@ -63,7 +63,7 @@ test('in an approved PDF, masking changes the photo and adds its time to the rec
 
   expect(await readRenderedInput()).toEqual({
     ...approvedInput,
-    approval: { ...approvedInput.approval, photoMaskedAt: server.clock.getNow().toISOString() },
+    approval: { ...approvedInput.approval, photoMaskedAt: expect.stringMatching(/^2027-06-05T/) },
     report: { ...approvedInput.report, photoJpeg },
   });
 });

@@ -175,6 +175,7 @@ export const account = {
     unconfirmed_one: '{{count}} work report is waiting for you',
     unconfirmed_other: '{{count}} work reports are waiting for you',
     unconfirmedDetail: 'Nobody else in your company can confirm work. Confirm or return each report first.',
+    viewTasks: 'View today’s tasks',
     viewDispatches: 'View dispatches',
     unpaid: 'Unpaid statements',
     unpaidDetail: 'Deleting your account does not settle them. Save a copy first.',

@@ -193,6 +193,7 @@ export const dispatches = {
     dispatchNotStarted: 'The dispatch has not started yet. Cancel it instead.',
     revisionPending: 'A contract change is still waiting for agreement.',
     revisionOutdated: 'The proposed dates are no longer possible. Decline this change and propose new ones.',
+    transportLocked: 'The transport fee and who pays it cannot change once work is reported.',
     documentNotReady: 'The PDF is still being prepared. Try again in a moment.',
     workDetailsRequired: 'Add the work details first.',
     noApprover: 'Your company has no approver. Add one in Profile.',

@@ -52,6 +52,7 @@ export const sharing = {
   log: {
     title: 'Share log',
     empty: 'Nothing shared yet. Tap Share to send documents by KakaoTalk or e-mail.',
+    cancelled: 'The documents of a cancelled dispatch cannot be shared.',
     statuses: {
       queued: 'Queued',
       sent: 'Sent',

@@ -172,6 +172,7 @@ export const account: Translation<typeof english> = {
     blockedDetail: '배차가 끝나거나 취소된 뒤에 탈퇴할 수 있어요.',
     unconfirmed_other: '확인을 기다리는 작업일보가 {{count}}건 있어요',
     unconfirmedDetail: '회사에 대신 확인할 사람이 없어요. 먼저 확인하거나 반려해 주세요.',
+    viewTasks: '오늘 할 일 보기',
     viewDispatches: '배차 보기',
     unpaid: '미정산 거래명세서',
     unpaidDetail: '탈퇴해도 대금은 정산되지 않아요. 거래명세서를 먼저 저장해 두세요.',

@@ -192,6 +192,7 @@ export const dispatches: Translation<typeof english> = {
     dispatchNotStarted: '아직 시작 전이에요. 배차 취소를 이용해 주세요.',
     revisionPending: '아직 동의를 기다리는 계약 변경이 있어요.',
     revisionOutdated: '제안된 날짜로는 더 이상 바꿀 수 없어요. 거절한 뒤 새로 제안해 주세요.',
+    transportLocked: '작업일보가 제출된 뒤에는 운반비와 부담 주체를 바꿀 수 없어요.',
     documentNotReady: 'PDF를 만들고 있어요. 잠시 후 다시 시도해 주세요.',
     workDetailsRequired: '작업 정보를 먼저 입력해 주세요.',
     noApprover: '회사에 결재자가 없어요. 내 정보에서 추가해 주세요.',

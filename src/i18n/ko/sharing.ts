@@ -44,6 +44,7 @@ export const sharing: Translation<typeof english> = {
   log: {
     title: '공유 기록',
     empty: '아직 공유한 서류가 없어요. 공유를 눌러 카카오톡이나 이메일로 보낼 수 있어요.',
+    cancelled: '취소된 배차의 서류는 공유할 수 없어요.',
     statuses: {
       queued: '발송 대기',
       sent: '발송 완료',

@@ -52,6 +52,17 @@ test('starts a new request from a completed dispatch', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'NewRequest', params: { sourceRequestId: 'request-1' } });
 });
 
+test("leads to the reopened request after the supplier's cancellation", async () => {
+  await renderDetail({ status: 'cancelled', endedBy: 'supplier', allowedActions: ['requestAgain'] });
+  expect(screen.getByRole('button', { name: 'View request' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Request again' })).not.toBeOnTheScreen();
+});
+
+test('shows the year of a hire that ended in an earlier year', async () => {
+  await renderDetail({ startDate: '2025-06-14', endDate: '2025-06-18' });
+  expect(screen.getByText('14–18 Jun 2025')).toBeVisible();
+});
+
 test('warns about a qualification document that expired during the job', async () => {
   await renderDetail({ expiringQualDocs: [{ docType: 'insurance', expiresOn: '2027-06-15', isExpired: true }] });
   expect(screen.getByText('Insurance expired on 15 Jun')).toBeVisible();

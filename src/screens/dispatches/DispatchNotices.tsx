@@ -12,31 +12,15 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { Dispatch } from '@/services/dispatchService';
 import type { QualDocType } from '@/services/qualDocService';
 
-function EndingNotice({ dispatch }: { dispatch: Dispatch }): ReactElement | null {
+function EndingNotice({ dispatch: { status, endedBy, endReason } }: { dispatch: Dispatch }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { endedBy, requestId } = dispatch;
   if (!endedBy) return null;
 
-  const detail = dispatch.endReason ?? undefined;
-  if (dispatch.status !== 'cancelled') {
-    return (
-      <NoticeRow tone="neutral" icon={Flag} text={t(`dispatches.overview.finishedBy.${endedBy}`)} detail={detail} />
-    );
-  }
-  const wasRequestReopened = endedBy === 'supplier' && dispatch.allowedActions.includes('requestAgain');
-  const requestAction = {
-    label: t('dispatches.overview.viewRequest'),
-    onPress: () => navigation.navigate('RequestDetail', { requestId }),
-  };
-  return (
-    <NoticeRow
-      tone="warning"
-      icon={Ban}
-      text={t(`dispatches.overview.cancelledBy.${endedBy}`)}
-      detail={detail}
-      action={wasRequestReopened ? requestAction : undefined}
-    />
+  const detail = endReason ?? undefined;
+  return status === 'cancelled' ? (
+    <NoticeRow tone="warning" icon={Ban} text={t(`dispatches.overview.cancelledBy.${endedBy}`)} detail={detail} />
+  ) : (
+    <NoticeRow tone="neutral" icon={Flag} text={t(`dispatches.overview.finishedBy.${endedBy}`)} detail={detail} />
   );
 }
 

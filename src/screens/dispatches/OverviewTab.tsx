@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { ActionFooter } from '@/components/common/ActionFooter';
 import { Card } from '@/components/common/Card';
 import { LabelValueRow } from '@/components/common/LabelValueRow';
@@ -23,18 +25,36 @@ interface OverviewTabProps {
   isGuaranteeFirst?: boolean;
 }
 
+/** A supplier's cancellation reopens the request, so a new one would duplicate it. */
+function RequestFooter({ dispatch: { requestId, status, endedBy } }: { dispatch: Dispatch }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openNewRequest = useNewRequest();
+  if (status === 'cancelled' && endedBy === 'supplier') {
+    const openRequest = (): void => navigation.navigate('RequestDetail', { requestId });
+    return <ActionFooter primary={{ label: t('dispatches.overview.viewRequest'), onPress: openRequest }} />;
+  }
+  const requestAgain = (): void => openNewRequest({ sourceRequestId: requestId });
+  return <ActionFooter primary={{ label: t('requests.requestAgain'), icon: RotateCcw, onPress: requestAgain }} />;
+}
+
 export function OverviewTab({ dispatch, isGuaranteeFirst }: OverviewTabProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const refreshDispatch = useDispatchRefresh(dispatch.id);
-  const openNewRequest = useNewRequest();
+  const scrollRef = useRef<ScrollView>(null);
   const { terms, latestProposal } = dispatch;
   const guaranteeCard = dispatch.status !== 'cancelled' && <GuaranteeCard dispatchId={dispatch.id} />;
   const revisionNote = t('dispatches.overview.revisedFrom', { date: formatDate(dispatch.effectiveFrom) });
 
+  // The actions are at the end of the page, and their results at its start.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [dispatch.endedBy, latestProposal?.id]);
+
   return (
     <>
-      <ScrollContent onRefresh={refreshDispatch}>
+      <ScrollContent ref={scrollRef} onRefresh={refreshDispatch}>
         {isGuaranteeFirst && guaranteeCard}
         <DispatchNotices dispatch={dispatch} />
         {latestProposal?.status === 'proposed' && <RevisionCard dispatch={dispatch} revision={latestProposal} />}
@@ -57,15 +77,7 @@ export function OverviewTab({ dispatch, isGuaranteeFirst }: OverviewTabProps): R
         {!isGuaranteeFirst && guaranteeCard}
         <DispatchActions dispatch={dispatch} />
       </ScrollContent>
-      {dispatch.allowedActions.includes('requestAgain') && (
-        <ActionFooter
-          primary={{
-            label: t('requests.requestAgain'),
-            icon: RotateCcw,
-            onPress: () => openNewRequest({ sourceRequestId: dispatch.requestId }),
-          }}
-        />
-      )}
+      {dispatch.allowedActions.includes('requestAgain') && <RequestFooter dispatch={dispatch} />}
     </>
   );
 }

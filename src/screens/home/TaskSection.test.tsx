@@ -36,24 +36,28 @@ test('a long list shows three rows until it is expanded', async () => {
   expect(screen.getAllByRole('button', OFFER_ROW)).toHaveLength(5);
 });
 
-test('a report that waits in the queue resolves its task', async () => {
-  const date = '2027-06-14';
-  const task = {
-    ...JOB,
-    id: 'task-1',
-    type: 'writeReports',
-    dispatchId: ROW_ID,
-    firstDate: date,
-    dayCount: 1,
-  } as const;
+async function renderWithQueuedReport(dates: string[]) {
+  const task = { ...JOB, id: 'task-1', type: 'writeReports', dispatchId: ROW_ID, dates } as const;
   stubApi({ 'GET /tasks': createTaskList([task]) });
-  await renderScreen(TaskSection);
+  const view = await renderScreen(TaskSection, { destinations: ['WorkReportForm'] });
   await screen.findByText('Write work report');
-
-  const input = { date, dayType: 'full', hours: 8, overtime: 0, description: 'Digging' } as const;
+  const input = { date: '2027-06-14', dayType: 'full', hours: 8, overtime: 0, description: 'Digging' } as const;
   await act(() => enqueueReport('user-1', { dispatchId: ROW_ID, siteName: JOB.siteName, input, photo: null }));
+  return view;
+}
+
+test('a report that waits in the queue resolves its task', async () => {
+  await renderWithQueuedReport(['2027-06-14']);
 
   expect(await screen.findByText('Nothing is waiting for you')).toBeOnTheScreen();
+});
+
+test('a task opens its first day that is not in the queue', async () => {
+  const { getCurrentRoute } = await renderWithQueuedReport(['2027-06-14', '2027-06-15']);
+
+  await userEvent.press(await screen.findByRole('button', { name: /15 Jun/ }));
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'WorkReportForm', params: { date: '2027-06-15' } });
 });
 
 test('a timeout offers a retry', async () => {

@@ -21,6 +21,7 @@ import { FormIntroduction } from '@/components/form/FormIntroduction';
 import { spacing } from '@/constants/theme';
 import { useDeletionPreview } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/types';
+import type { Schema } from '@/services/apiTypes';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { UnpaidStatements } from './UnpaidStatements';
 import { useQueuedReportSummary } from './useQueuedReportSummary';
@@ -46,6 +47,15 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     label: t('account.deletion.viewDispatches'),
     onPress: () => navigation.popTo('Main', { screen: 'Jobs', params: { segment: 'dispatches' } }),
   };
+  const tasksButton: ActionButtonProps = {
+    label: t('account.deletion.viewTasks'),
+    onPress: () => navigation.popTo('Main', { screen: 'Home' }),
+  };
+
+  function chooseButton({ activeDispatchCount, unconfirmedReportCount }: Schema<'DeletionPreview'>): ActionButtonProps {
+    if (activeDispatchCount > 0) return dispatchesButton;
+    return unconfirmedReportCount > 0 ? tasksButton : deleteButton;
+  }
 
   return (
     <Screen>
@@ -92,9 +102,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
                 ))}
               </RowGroup>
             </ScrollContent>
-            <ActionFooter
-              primary={activeDispatchCount + unconfirmedReportCount > 0 ? dispatchesButton : deleteButton}
-            />
+            <ActionFooter primary={chooseButton({ activeDispatchCount, unconfirmedReportCount, unpaidStatements })} />
           </>
         )}
       </QueryView>

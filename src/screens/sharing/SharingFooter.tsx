@@ -17,17 +17,19 @@ export function SharingFooter({ dispatchId }: { dispatchId: string }): ReactElem
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const docIds = files ? GROUP_NAMES.flatMap((groupName) => listGroupDocIds(files, groupName)) : [];
   const disabled = docIds.length === 0;
+  const downloadButton = {
+    label: t('sharing.downloadAll'),
+    icon: Download,
+    disabled,
+    loading: saveAction.isPending,
+    onPress: () => saveAction.run({ path: getBundlePath(dispatchId, docIds), title: bundleTitle }),
+  };
+  if (files && !files.allowedActions.includes('share')) return <ActionFooter primary={downloadButton} />;
 
   return (
     <>
       <ActionFooter
-        secondary={{
-          label: t('sharing.downloadAll'),
-          icon: Download,
-          disabled,
-          loading: saveAction.isPending,
-          onPress: () => saveAction.run({ path: getBundlePath(dispatchId, docIds), title: bundleTitle }),
-        }}
+        secondary={downloadButton}
         primary={{ label: t('common.share'), icon: Share2, disabled, onPress: () => setIsSheetVisible(true) }}
       />
       <ShareSheet dispatchId={dispatchId} visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />

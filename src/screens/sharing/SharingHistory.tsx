@@ -90,7 +90,7 @@ export function SharingHistory({ dispatchId }: { dispatchId: string }): ReactEle
     <>
       <HistorySection
         title={t('sharing.log.title')}
-        emptyText={t('sharing.log.empty')}
+        emptyText={t(files?.qualDocAccess === 'cancelled' ? 'sharing.log.cancelled' : 'sharing.log.empty')}
         query={query}
         renderRow={(shareLog) => <ShareLogRow key={shareLog.id} shareLog={shareLog} />}
       />

@@ -1,6 +1,7 @@
 import type { RawResponse } from '../../http/raw-response.js';
-import { renderMailHtml, type MailContent } from '../../mail/layout.js';
+import type { MailContent } from '../../mail/layout.js';
 import type { Account } from '../accounts/schemas.js';
+import { renderAppLinkPage } from '../app-links/app-link-page.js';
 import { formatInvitationCode } from './invitation-code.js';
 import type { InvitedRole } from './schemas.js';
 
@@ -40,16 +41,13 @@ export function createInvitationMail(
   };
 }
 
-/** Hands `code` to the app without looking it up, so that a link scanner neither consumes nor confirms it. */
 export function renderInvitationPage(code: string): RawResponse {
-  const content = renderMailHtml({
+  return renderAppLinkPage(`invitations/${code}`, {
     subject: '장비로 초대 · Jangbiro invitation',
     paragraphs: [
       '장비로 앱이 설치된 휴대폰에서 아래 버튼을 누르거나, 앱에 이 코드를 입력해 주세요.',
       'Tap the button on a phone that has Jangbiro, or enter this code in the app.',
     ],
     code: formatInvitationCode(code),
-    link: { label: '앱에서 열기 · Open in the app', url: `jangbiro://invitations/${code}` },
   });
-  return { content, contentType: 'text/html' };
 }

@@ -45,7 +45,7 @@ export function requireActor(dispatch: AccessibleDispatch, actor: DispatchActor)
   throw new ApiError('forbidden', `This operation requires the ${actor} of dispatch ${dispatch.id}.`);
 }
 
-export function requireNotCancelled({ id, status }: DispatchRow): void {
+export function requireNotCancelled({ id, status }: Pick<DispatchRow, 'id' | 'status'>): void {
   if (status === 'cancelled') throw new ApiError('invalidTransition', `Dispatch ${id} is cancelled.`);
 }
 

@@ -7,11 +7,12 @@ import { lockUnitAndOperator, rebookDispatch } from '../availability/bookings.js
 import { adoptProposedContract, issueChangedDocuments } from '../documents/issue-documents.js';
 import { lockOverlappingRequests, withdrawClashingOffers } from '../offers/clashing-offers.js';
 import { getOppositeSide } from './access.js';
+import { getCurrentTerms } from './agreed-terms.js';
 import { notifySide } from './mail.js';
 import { REVISION_AGREED_NOTICE } from './notices.js';
 import { pinCurrentQualDocs, unpinQualDocs } from './pinned-qual-docs.js';
 import { beginRevisionAction, getRevisionForUser } from './revision-access.js';
-import { findDateError, getEffectiveDate, requireAvailability } from './revision-rules.js';
+import { findDateError, getEffectiveDate, requireAvailability, requireBillableTransport } from './revision-rules.js';
 import { signTerms } from './signatures.js';
 
 /** Adds the second signature and applies the revision. Reports and bookings may have changed since it was proposed. */
@@ -37,6 +38,8 @@ export function agreeToRevision(context: AppContext, user: CurrentUser, revision
     const effectiveFrom = await getEffectiveDate(transaction, dispatchId, changes.startDate);
     const dateError = findDateError(dispatch, changes, { today, effectiveFrom });
     if (dateError) throw new ApiError('revisionOutdated', dateError.message);
+    const { snapshot: currentSnapshot } = await getCurrentTerms(transaction, dispatchId);
+    requireBillableTransport(currentSnapshot.hire, snapshot.hire, effectiveFrom);
     await requireAvailability(context, transaction, dispatch, { snapshot, effectiveFrom });
 
     await transaction

@@ -2,7 +2,7 @@ import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import type { DispatchSide, Language } from '../../db/generated/schema.js';
 import { formatDateRange } from '../../domain/korean-format.js';
-import { createAppLink } from '../../mail/app-link.js';
+import { createAppLink, type AppLinkTarget } from '../../mail/app-link.js';
 import { notifyUsers } from '../accounts/notify-users.js';
 import { getCompanyContactId } from '../companies/read-members.js';
 import type { DispatchRow } from './access.js';
@@ -27,14 +27,16 @@ export async function sendDispatchNotice(
   { template, text, reason, documentId }: DispatchNotice,
 ): Promise<void> {
   const { site, equipment } = (await getCurrentTerms(transaction, dispatch.id)).snapshot;
+  const target: AppLinkTarget = documentId
+    ? { resource: 'documents', id: documentId }
+    : { resource: 'dispatches', id: dispatch.id };
   await notifyUsers(context, transaction, userIds, {
     template,
     createContent(language) {
       const { subject, body } = text[language];
       const paragraphs = [body, `${site.name} · ${equipment.plateNo} · ${formatDateRange(dispatch)}`];
       if (reason) paragraphs.push(`${REASON_LABELS[language]}: ${reason}`);
-      const link = createAppLink(language, documentId ? `documents/${documentId}` : `dispatches/${dispatch.id}`);
-      return { subject, paragraphs, link };
+      return { subject, paragraphs, link: createAppLink(context.config, language, target) };
     },
   });
 }

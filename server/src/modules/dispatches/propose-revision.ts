@@ -23,6 +23,7 @@ import {
   hasDefaultOvertimeRate,
   listChangedFields,
   requireAvailability,
+  requireBillableTransport,
 } from './revision-rules.js';
 import type { RevisionInput } from './schemas.js';
 import { signTerms } from './signatures.js';
@@ -64,9 +65,9 @@ async function getNextRevisionNumber(db: Database, dispatch: AccessibleDispatch)
 async function buildRevisedSnapshot(
   db: Database,
   dispatch: AccessibleDispatch,
+  currentSnapshot: TermsSnapshot,
   input: RevisionInput,
 ): Promise<TermsSnapshot> {
-  const { snapshot: currentSnapshot } = await getCurrentTerms(db, dispatch.id);
   const overtimeRate = hasDefaultOvertimeRate(currentSnapshot) ? null : currentSnapshot.hire.overtimeRate;
   const revisedTerms = { ...currentSnapshot.hire, overtimeRate, ...input };
   const snapshot = await buildTermsSnapshot(db, {
@@ -94,10 +95,12 @@ export function proposeRevision(
     const dispatch = await lockDispatchForUser(transaction, user, dispatchId);
     const proposedBy = await getProposingSide(transaction, dispatch, input.operatorId ?? dispatch.operatorId);
     const revision = await getNextRevisionNumber(transaction, dispatch);
-    const snapshot = await buildRevisedSnapshot(transaction, dispatch, input);
+    const { snapshot: currentSnapshot } = await getCurrentTerms(transaction, dispatchId);
+    const snapshot = await buildRevisedSnapshot(transaction, dispatch, currentSnapshot, input);
     const effectiveFrom = await getEffectiveDate(transaction, dispatchId, snapshot.hire.startDate);
     const dateError = findDateError(dispatch, snapshot.hire, { today: getToday(context.clock), effectiveFrom });
     if (dateError) throw dateError;
+    requireBillableTransport(currentSnapshot.hire, snapshot.hire, effectiveFrom);
     await requireAvailability(context, transaction, dispatch, { snapshot, effectiveFrom });
 
     const { id: termsId } = await transaction

@@ -2,8 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { addCalendarDays, countDays, type DateRange } from '../../domain/calendar.js';
-import type { TermsSnapshot } from '../../domain/terms.js';
-import { createFieldError, type ApiError } from '../../http/api-error.js';
+import type { HireTerms, TermsSnapshot } from '../../domain/terms.js';
+import { createFieldError, ApiError } from '../../http/api-error.js';
 import { isEquipmentFree, isOperatorFree } from '../availability/bookings.js';
 import { buildHireTerms } from '../offers/hire-terms.js';
 import { listEligibleOperators } from '../operators/eligible-operators.js';
@@ -54,6 +54,14 @@ export function findDateError(
     return createFieldError('endDate', 'dateInPast', `endDate is before ${today}.`);
   }
   return undefined;
+}
+
+/** Transport is billed with the first confirmed day, on that day's terms, so a later revision would never be billed. */
+export function requireBillableTransport(current: HireTerms, revised: HireTerms, effectiveFrom: string): void {
+  const isChanged = current.transportFee !== revised.transportFee || current.transportPayer !== revised.transportPayer;
+  if (isChanged && effectiveFrom > revised.startDate) {
+    throw new ApiError('transportLocked', 'transportFee and transportPayer cannot change once work is reported.');
+  }
 }
 
 /** Throws unless the unit and the operator of `snapshot` can work from `effectiveFrom` to its end date. */

@@ -2,7 +2,7 @@ import type { AppContext } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import type { Language } from '../../db/generated/schema.js';
 import { formatDateRange, formatSeoulDateTime, formatWon } from '../../domain/korean-format.js';
-import { createAppLink } from '../../mail/app-link.js';
+import { createAppLink, type AppLinkTarget } from '../../mail/app-link.js';
 import type { MailContent } from '../../mail/layout.js';
 import { notifyUsers } from '../accounts/notify-users.js';
 import { getCompanyContactId } from '../companies/read-members.js';
@@ -92,12 +92,14 @@ export async function enqueueOfferMail(
   const userId = isForSupplier
     ? offer.supplierId
     : await getCompanyContactId(transaction, offer.companyId, offer.senderId);
-  const screenPath = isForSupplier ? `offers/${offerId}` : `requests/${offer.requestId}`;
+  const target: AppLinkTarget = isForSupplier
+    ? { resource: 'offers', id: offerId }
+    : { resource: 'requests', id: offer.requestId };
   await notifyUsers(context, transaction, [userId], {
     template,
     createContent: (language) => ({
       ...TEMPLATES[template][language](offer),
-      link: createAppLink(language, screenPath),
+      link: createAppLink(context.config, language, target),
     }),
   });
 }

@@ -84,7 +84,7 @@ async function sendNotice(context: AppContext, transaction: Database, notice: Ex
     template: 'documentExpiry',
     createContent: (language) => ({
       ...createExpiryMail(notice, language),
-      link: createAppLink(language, `dispatches/${dispatchId}`),
+      link: createAppLink(context.config, language, { resource: 'dispatches', id: dispatchId }),
     }),
   });
 }

@@ -19,6 +19,10 @@ export async function getDispatchFiles(
     .where('standing', '=', 'current')
     .orderBy('docType')
     .execute();
+  const allowedActions: DispatchFiles['allowedActions'] = [];
+  if (dispatch.status !== 'cancelled') allowedActions.push('share');
+  if (dispatch.supplierId === viewer.id) allowedActions.push('listDownloads');
+
   return {
     qualDocAccess,
     qualDocs: qualDocs.map((qualDoc) => ({
@@ -27,6 +31,6 @@ export async function getDispatchFiles(
       isFormerOperator: qualDoc.subjectType === 'operator' && qualDoc.subjectId !== dispatch.operatorId,
     })),
     jobDocIds: jobDocs.map(({ id }) => id),
-    allowedActions: dispatch.supplierId === viewer.id ? ['listDownloads'] : [],
+    allowedActions,
   };
 }

@@ -3,7 +3,8 @@ import { computeSha256 } from '../../domain/hash.js';
 import { ApiError } from '../../http/api-error.js';
 import { createRateCounter } from '../../http/rate-limit.js';
 import type { RawResponse } from '../../http/raw-response.js';
-import type { Viewer } from './access.js';
+import { requireNotCancelled } from '../dispatches/access.js';
+import { getSharedDispatch, type Viewer } from './access.js';
 import { createBundle } from './create-bundle.js';
 import { renderLinkPage, renderRefusalPage } from './link-pages.js';
 import { getLink } from './link-status.js';
@@ -39,11 +40,10 @@ async function serveActiveLink(
   if (link.status !== 'active') return renderRefusalPage(link.status);
 
   try {
-    return await createResponse({
-      ...row,
-      sender: { id: row.senderId, companyId: row.companyId },
-      expiresAt: link.expiresAt,
-    });
+    const sender = { id: row.senderId, companyId: row.companyId };
+    // A contract or a real-name card does not show that its dispatch was cancelled.
+    requireNotCancelled(await getSharedDispatch(context, sender, row.dispatchId));
+    return await createResponse({ ...row, sender, expiresAt: link.expiresAt });
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     if (error.code === 'tooManyRequests') return renderRefusalPage('rateLimited');

@@ -34,7 +34,7 @@ export const dispatchFilesSchema = z
       }),
     ),
     jobDocIds: z.array(z.uuid()).meta({ description: 'The current version of each document but the work reports.' }),
-    allowedActions: z.array(z.enum(['listDownloads'])),
+    allowedActions: z.array(z.enum(['share', 'listDownloads'])),
   })
   .meta({ id: 'DispatchFiles' });
 export type DispatchFiles = z.infer<typeof dispatchFilesSchema>;

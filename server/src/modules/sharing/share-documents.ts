@@ -6,6 +6,7 @@ import { computeSha256 } from '../../domain/hash.js';
 import { formatSeoulDateTime } from '../../domain/korean-format.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { enqueueUserMail } from '../../mail/outbox.js';
+import { requireNotCancelled } from '../dispatches/access.js';
 import type { ShareInput, ShareLog } from './schemas.js';
 import { selectDocuments, type Selection } from './select-documents.js';
 import { getShareLog } from './share-logs.js';
@@ -54,6 +55,7 @@ export function shareDocuments(
     const transactionContext = { ...context, db: transaction };
     const { channel, docIds } = input;
     const selection = await selectDocuments(transactionContext, user, { dispatchId, docIds });
+    requireNotCancelled(selection.dispatch);
     const delivery =
       channel === 'email'
         ? await enqueueLinkMail(transactionContext, user, input.recipient, selection)

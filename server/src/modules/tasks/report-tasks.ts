@@ -25,12 +25,11 @@ async function listTasksByReportStatus(
       'dispatches.id',
     )
     .select(({ fn }) => [
-      fn.min('workReports.date').as('firstDate'),
+      sql<string[]>`array_agg(work_reports.date::text order by work_reports.date)`.as('dates'),
       fn.max('submittedAt').as('lastSubmittedAt'),
-      sql<number>`count(*)::integer`.as('dayCount'),
     ])
     .groupBy(['dispatches.id', 'sites.id', 'equipment.id'])
-    .orderBy('firstDate')
+    .orderBy('dates')
     .execute();
   // A newly submitted report changes the id, so that the phone raises another alert.
   return rows.map((row) => ({ ...row, type, id: `${type}:${row.dispatchId}:${row.lastSubmittedAt.getTime()}` }));
@@ -62,8 +61,8 @@ export async function listPhotoReviewTasks({ db, user }: TaskQuery): Promise<Tas
 /** One task per dispatch, for its hire dates up to today that have no report. */
 export async function listMissingReportTasks({ db, user, today }: TaskQuery): Promise<Task[]> {
   const earliestDate = addCalendarDays(today, -MISSING_REPORT_LOOKBACK_DAYS);
-  const missingDays = sql<{ firstDate: string; dayCount: number }>`(
-    select min(day)::date as first_date, count(*)::integer as day_count
+  const missingDays = sql<{ dates: string[] }>`(
+    select array_agg(day::date::text order by day) as dates
     from generate_series(
       greatest(dispatches.start_date, ${earliestDate}::date)::timestamp,
       least(dispatches.end_date, ${today}::date)::timestamp,
@@ -73,11 +72,11 @@ export async function listMissingReportTasks({ db, user, today }: TaskQuery): Pr
   )`;
   const rows = await selectDispatches(db)
     .crossJoinLateral(missingDays.as('missing'))
-    .select(['firstDate', 'dayCount'])
+    .select('dates')
     .where('supplierId', '=', user.id)
     .where('dispatches.endDate', '>=', earliestDate)
-    .where('dayCount', '>', 0)
-    .orderBy('firstDate')
+    .where('dates', 'is not', null)
+    .orderBy('dates')
     .execute();
   return rows.map((row) => ({ ...row, type: 'writeReports', id: `writeReports:${row.dispatchId}` }));
 }
