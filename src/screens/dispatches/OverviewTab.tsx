@@ -49,7 +49,7 @@ export function OverviewTab({ dispatch, isGuaranteeFirst }: OverviewTabProps): R
 
   // The actions are at the end of the page, and their results at its start.
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0 });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [dispatch.endedBy, latestProposal?.id]);
 
   return (
