@@ -28,7 +28,7 @@ describe('a line of digits', () => {
     expect(findNumbers(createLine('900101-1******'))).toMatchObject([{ mask: null }]);
   });
 
-  it.each(['1-1234567', '1234567', '900101-', '1011234567', '900101-123-4567', 'NO9001011234567'])(
+  it.each(['1-1234567', '1234567', '900101-', '1011234567', '01041234567', '900101-123-4567', 'NO9001011234567'])(
     '%s is a fragment',
     (text) => {
       expect(findFragments({ line: createLine(text), korean: null })).not.toEqual([]);

@@ -22,6 +22,7 @@ it.each([
   ['fax.png', 'masked'],
   ['two-cards-one-reversed.webp', 'masked'],
   ['sideways-already-masked.webp', 'masked'],
+  ['red-seal-in-list.jpg', 'masked'],
   ['no-number.webp', 'notApplicable'],
 ])('%s is released as %s, with masks on the last six digits only', async (file, maskStatus) => {
   expect(await maskSample(file)).toMatchObject({
@@ -38,6 +39,8 @@ it.each([
   'grey-seal-in-sentence.webp',
   'grey-seal-in-column.webp',
   'grey-seal-over-heading.webp',
+  'grey-seal-unlabelled.jpg',
+  'grey-seal-amid-hangul.jpg',
   'faded.webp',
   'two-cards-one-faded.webp',
   'blurred.webp',

@@ -10,8 +10,14 @@ const FINE_SIDE = 1536;
 /** In the detector's pixels. It starts to miss lines below this height. */
 const MIN_RELIABLE_LINE_HEIGHT = 11;
 const MIN_RELIABLE_LINE_COUNT = 4;
-/** A narrower box holds at most three digits. */
-const MIN_ASPECT_RATIO = 2.2;
+const MIN_LINE_ASPECT_RATIO = 2.2;
+/** A narrower box holds at most two digits. */
+const MIN_ASPECT_RATIO = 1.2;
+
+/** A short box holds a word of two syllables, or the few digits of a number that stick out from under a seal. */
+export function isShortBox(box: OrientedBox): boolean {
+  return box.width < MIN_LINE_ASPECT_RATIO * box.height;
+}
 
 /** The angle along which most text runs. Averaging doubled angles makes opposite directions count as the same. */
 function computeTextAxis(boxes: OrientedBox[]): number {
@@ -43,9 +49,9 @@ function refineBoxes(page: GreyImage, boxes: OrientedBox[]): OrientedBox[] {
  */
 export async function locateLines(models: OcrModels, page: GreyImage): Promise<OrientedBox[]> {
   const boxes = refineBoxes(page, await detectLines(models, page, COARSE_SIDE));
-  const lineHeight =
-    (computeMedian(boxes.map(({ height }) => height)) * COARSE_SIDE) / Math.max(page.width, page.height);
-  const isReliable = boxes.length >= MIN_RELIABLE_LINE_COUNT && lineHeight >= MIN_RELIABLE_LINE_HEIGHT;
+  const lineHeights = boxes.filter((box) => !isShortBox(box)).map(({ height }) => height);
+  const lineHeight = (computeMedian(lineHeights) * COARSE_SIDE) / Math.max(page.width, page.height);
+  const isReliable = lineHeights.length >= MIN_RELIABLE_LINE_COUNT && lineHeight >= MIN_RELIABLE_LINE_HEIGHT;
   const isSideways = Math.abs(computeTextAxis(boxes)) > Math.PI / 4;
   if (isReliable && !isSideways) return boxes;
 

@@ -9,7 +9,8 @@ const KNOWN_FORMATS = [
   String.raw`(?:19|20)\d\d\D{0,3}(?:0[1-9]|1[0-2])\D{0,3}(?:0[1-9]|[12]\d|3[01])(?:\D{0,2}24:?00)?`,
   // Phone, business, licence and account numbers, but not a resident number in which a scratch reads as a second dash.
   String.raw`(?!\d{6}${DASH}(?:\d${DASH}?){7}(?!${DASH}?\d))\d{1,6}(?:${DASH}\d{2,6}){2,3}`,
-  String.raw`010${DASH}?\d{4}${DASH}?\d{4}`,
+  // Mobile numbers that lost a dash, but not a resident number of early January whose year is covered.
+  String.raw`(?!010[1-9][1-8]\d{6})010${DASH}?\d{4}${DASH}?\d{4}`,
   // Document and policy numbers that start with a year.
   String.raw`20\d\d${DASH}(?:\d{8}|\d{3,6})`,
   // Plates, and plates whose syllable the digit model misread.

@@ -3,6 +3,9 @@ import { MIN_KOREAN_CONFIDENCE, MIN_SUSPECT_DIGIT_COUNT, type LineReading } from
 import { countConfidentDigits } from '../ocr/text-line.js';
 import type { ResidentNumber } from './numbers.js';
 
+/** A form can have two numbers in one column, such as a policyholder's and the insured's. */
+const MIN_LIST_LENGTH = 3;
+
 // These are measured in heights of the number.
 const ROW_TOLERANCE = 1;
 const MAX_ROW_PITCH = 3;
@@ -20,16 +23,22 @@ function isConfidentlyRead({ line, korean }: LineReading): boolean {
   return (korean?.confidence ?? 0) >= MIN_KOREAN_CONFIDENCE || countConfidentDigits(line) >= MIN_SUSPECT_DIGIT_COUNT;
 }
 
-/** A column heading shows that `number` is in a table. The seal can hide that too, so other digits in its row also do. */
-function isInTable(number: OrientedBox, labels: OrientedBox[], readings: LineReading[]): boolean {
+/** A column heading shows that `number` is in a table. A seal can hide that too, so neighbouring digits also do. */
+function isInTable(
+  number: OrientedBox,
+  numbers: ResidentNumber[],
+  labels: OrientedBox[],
+  readings: LineReading[],
+): boolean {
   const hasHeading = labels.some((box) => isInColumn(number, box) && getRowOffset(number, box) < -ROW_TOLERANCE);
+  const isInList = numbers.filter(({ box }) => isInColumn(number, box)).length >= MIN_LIST_LENGTH;
   const hasOtherDigitsInRow = readings.some(
     ({ line }) =>
       countConfidentDigits(line) >= MIN_SUSPECT_DIGIT_COUNT &&
       !isInColumn(number, line.box) &&
       Math.abs(getRowOffset(number, line.box)) < ROW_TOLERANCE,
   );
-  return hasHeading || hasOtherDigitsInRow;
+  return hasHeading || isInList || hasOtherDigitsInRow;
 }
 
 /**
@@ -49,6 +58,6 @@ export function findNumbersBesideUnreadCell(
       .map(({ line }) => getRowOffset(number, line.box))
       .filter((rowOffset) => Math.abs(rowOffset) < MAX_ROW_PITCH)
       .some((rowOffset) => cellOffsets.every((cellOffset) => Math.abs(cellOffset - rowOffset) > ROW_TOLERANCE));
-    return hasUnreadCell && isInTable(number, labels, readings);
+    return hasUnreadCell && isInTable(number, numbers, labels, readings);
   });
 }

@@ -36,14 +36,16 @@ function getKoreanCrop({ box, text }: TextLine): OrientedBox {
 
 /**
  * The digit model returns nothing for text that it cannot read, so an empty reading proves nothing. A line counts as
- * read only when one of the models is confident; until then it is tried at full width, and then upside down.
+ * read only when one of the models is confident; until then it is tried at full size, and then upside down.
  */
 async function readLine(models: OcrModels, page: GreyImage, surveyedLine: TextLine): Promise<LineReading> {
   const korean = await recognizeKorean(models, page, getKoreanCrop(surveyedLine));
   if (korean.confidence >= MIN_KOREAN_CONFIDENCE && countUnknownDigits(korean.text) < MIN_SUSPECT_DIGIT_COUNT)
     return { line: surveyedLine, korean };
 
-  const line = await recognizeLine(models, page, surveyedLine.box);
+  const fullSizeLine = await recognizeLine(models, page, surveyedLine.box);
+  // Amid Hangul, the digit model can skip at one size the digits that it reads at another.
+  const line = countConfidentDigits(fullSizeLine) < countConfidentDigits(surveyedLine) ? surveyedLine : fullSizeLine;
   if (isRead({ line, korean })) return { line, korean };
 
   const reversedLine = await recognizeLine(models, page, reverseBox(line.box));

@@ -7,6 +7,7 @@ import type { TextLine } from '../ocr/text-line.js';
 import type { Fragment } from '../rules/fragments.js';
 import { explainsDigits } from '../rules/known-formats.js';
 import { findNumbers, type ResidentNumber } from '../rules/numbers.js';
+import { snapMask } from './snap-mask.js';
 
 export interface Page {
   color: ColorImage;
@@ -16,16 +17,25 @@ export interface Page {
 // These are measured in line heights.
 const NARROW_MARGIN = 0.8;
 const WIDE_MARGIN = 6;
+const WIDE_MASK_HEIGHT = 1.4;
 
 function widenBox(box: OrientedBox, marginInHeights: number): OrientedBox {
   const halfWidth = box.width / 2 + marginInHeights * box.height;
   return sliceBox(box, -halfWidth, halfWidth);
 }
 
-function findOverlappingNumbers(line: TextLine, box: OrientedBox): ResidentNumber[] {
-  return findNumbers(line).filter(
-    (number) => containsPoint(number.box, box.center) || containsPoint(box, number.box.center),
-  );
+/** `line` was read from `image`. */
+function findOverlappingNumbers(image: GreyImage, line: TextLine, box: OrientedBox): ResidentNumber[] {
+  return findNumbers(line)
+    .filter((number) => containsPoint(number.box, box.center) || containsPoint(box, number.box.center))
+    .map((number) => ({ ...number, mask: number.mask && snapMask(image, number.mask) }));
+}
+
+/** Looks for the rest of a number on both sides of `box`. */
+async function findNumbersAround(models: OcrModels, image: GreyImage, box: OrientedBox): Promise<ResidentNumber[]> {
+  const numbers = findOverlappingNumbers(image, await recognizeLine(models, image, widenBox(box, WIDE_MARGIN)), box);
+  // The angle of a short box is a few degrees off, which displaces a mask that lies outside it.
+  return numbers.map(({ box, mask }) => ({ box, mask: mask && { ...mask, height: WIDE_MASK_HEIGHT * mask.height } }));
 }
 
 /**
@@ -34,27 +44,26 @@ function findOverlappingNumbers(line: TextLine, box: OrientedBox): ResidentNumbe
  */
 export async function resolveFragment(
   models: OcrModels,
-  page: Page,
+  { color, grey }: Page,
   { box, digitCount }: Fragment,
 ): Promise<ResidentNumber[] | null> {
   const narrowBox = widenBox(box, NARROW_MARGIN);
-  const line = await recognizeLine(models, page.grey, narrowBox);
-  const numbers = findOverlappingNumbers(line, box);
+  const line = await recognizeLine(models, grey, narrowBox);
+  const numbers = findOverlappingNumbers(grey, line, box);
   if (numbers.length > 0) return numbers;
   if (explainsDigits(line.text, digitCount)) return [];
-  if (explainsDigits((await recognizeKorean(models, page.grey, narrowBox)).text, digitCount)) return [];
+  if (explainsDigits((await recognizeKorean(models, grey, narrowBox)).text, digitCount)) return [];
 
   // These readings can only find a number: a wide crop reaches neighbouring values, whose formats prove nothing.
-  const wideBox = widenBox(box, WIDE_MARGIN);
   const attempts = [
     // A smaller crop makes soft edges sharper.
-    () => recognizeLine(models, page.grey, narrowBox, REDUCED_SCALE),
-    () => recognizeLine(models, page.grey, wideBox),
+    async () => findOverlappingNumbers(grey, await recognizeLine(models, grey, narrowBox, REDUCED_SCALE), box),
+    () => findNumbersAround(models, grey, box),
     // A red seal is invisible in the red channel.
-    () => recognizeLine(models, mixChannels(page.color, RED_ONLY), wideBox),
+    () => findNumbersAround(models, mixChannels(color, RED_ONLY), box),
   ];
-  for (const readLine of attempts) {
-    const foundNumbers = findOverlappingNumbers(await readLine(), box);
+  for (const attempt of attempts) {
+    const foundNumbers = await attempt();
     if (foundNumbers.length > 0) return foundNumbers;
   }
   return null;

@@ -1,6 +1,6 @@
 import { containsPoint, type OrientedBox } from '../geometry.js';
 import { LUMINANCE, mixChannels, type ColorImage } from '../image.js';
-import { locateLines } from '../ocr/locate-lines.js';
+import { isShortBox, locateLines } from '../ocr/locate-lines.js';
 import type { OcrModels } from '../ocr/models.js';
 import { surveyLines } from '../ocr/survey-lines.js';
 import { countConfidentDigits } from '../ocr/text-line.js';
@@ -15,7 +15,6 @@ import { isLegible } from '../rules/legibility.js';
 import { findNumbersBesideUnreadCell } from '../rules/number-column.js';
 import type { ResidentNumber } from '../rules/numbers.js';
 import { findObscuredDigits } from '../rules/obscured-digits.js';
-import { snapMask } from './snap-mask.js';
 import { computeSum } from '../statistics.js';
 
 export interface PageScan {
@@ -50,17 +49,24 @@ async function resolveFragments(
 export async function scanPage(models: OcrModels, color: ColorImage): Promise<PageScan> {
   const grey = mixChannels(color, LUMINANCE);
   const surveyedLines = await surveyLines(models, grey, await locateLines(models, grey));
-  const readings = await completeReadings(models, grey, surveyedLines);
+  // Short lines are searched for digits only. They say nothing about labels or the page's legibility.
+  const shortLines = surveyedLines.filter(({ box }) => isShortBox(box));
+  const longLines = surveyedLines.filter(({ box }) => !isShortBox(box));
+  const readings = await completeReadings(models, grey, longLines);
 
   const lines = readings.map(({ line }) => line);
-  const fragments = [...readings.flatMap(findFragments), ...lines.flatMap((line) => findObscuredDigits(grey, line))];
+  const fragments = [
+    ...readings.flatMap(findFragments),
+    ...shortLines.flatMap((line) => findFragments({ line, korean: null })),
+    ...[...lines, ...shortLines].flatMap((line) => findObscuredDigits(grey, line)),
+  ];
   const { numbers, openFragments } = await resolveFragments(models, { color, grey }, fragments);
   const labels = readings.flatMap(({ korean }) => (korean && isNumberLabel(korean.text) ? korean.box : []));
   const openLabels = findLabelsWithoutNumber(labels, numbers, lines);
   const openCellCount = findNumbersBesideUnreadCell(numbers, labels, readings).length;
   const openCardCount = countCardsWithoutNumber(readings, numbers.length);
   return {
-    numbers: numbers.map(({ box, mask }) => ({ box, mask: mask && snapMask(grey, mask) })),
+    numbers,
     unresolvedCount: openFragments.length + openLabels.length + openCellCount + openCardCount,
     lineCount: lines.length,
     confidentDigitCount: computeSum(lines.map(countConfidentDigits)),
