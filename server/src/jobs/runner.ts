@@ -4,7 +4,7 @@ import type { AppContext } from '../context.js';
 import { createJobLogger } from './job-logger.js';
 import { queuedJobs, scheduledJobs } from './registry.js';
 
-const JOB_CONCURRENCY = 3;
+export const JOB_CONCURRENCY = 3;
 const ONE_DAY_MS = 24 * 60 * 60 * 1000;
 
 // Cron expressions are in UTC: 15:10 is 00:10 in Seoul. The backfill runs a daily job that was missed during downtime.
