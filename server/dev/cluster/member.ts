@@ -17,6 +17,7 @@ const config = loadConfig(process.env);
 const context = await createContext(config, new SharedClock(offsetPath), createLogger(config.LOG_LEVEL));
 
 if (role === 'api') {
+  await context.maskingPool.preloadModels();
   const server = await startHttpServer(createApp(context, apiRoutes), config.HOST, 0);
   process.send?.((server.address() as AddressInfo).port);
   await waitForShutdownSignal();
