@@ -51,7 +51,8 @@ export function CountMap({ size, coveredHeight, areas, selection, onSelect }: Co
   }
 
   function openMarker(marker: Cluster): void {
-    if (marker.areas.length > 1) setClusterSheet({ isOpen: true, areas: marker.areas });
+    const largestFirst = [...marker.areas].sort((first, second) => second.count - first.count);
+    if (largestFirst.length > 1) setClusterSheet({ isOpen: true, areas: largestFirst });
     else onSelect(marker.areas[0].selection);
   }
 

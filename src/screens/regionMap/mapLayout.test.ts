@@ -91,6 +91,14 @@ it('keeps each marker near its province on a small phone', () => {
   expect(Math.max(...shifts)).toBeLessThan(MAX_PROVINCE_SHIFT_KM);
 });
 
+it('positions the provinces regardless of their order', () => {
+  const reversedAreas = listAreas(undefined, 'en', 100).reverse();
+
+  const markers = positionMarkers(reversedAreas, {}, SMALL_MAP, getCamera(undefined, SMALL_MAP).scale);
+
+  expect(markers).toEqual(layOut(undefined, { size: SMALL_MAP }));
+});
+
 it('keeps Incheon west of Seoul', () => {
   const getLongitude = (name: string) => layOut(undefined).find((marker) => marker.name === name)!.coordinate.longitude;
 

@@ -91,10 +91,15 @@ export function positionMarkers(
     return layOutClusters([...selected, ...mergeIntoNearest(hosts, crowdedAreas)]);
   }
 
-  // The selected district goes first, so that it always has room for its marker.
+  // The selected district goes first, so that it always has room for its marker. Provinces all have room, and a fixed
+  // order keeps them still when a filter changes their counts.
   const clusters = areas
     .map((area) => createCluster(area))
-    .sort((first, second) => Number(second.code === district) - Number(first.code === district));
+    .sort((first, second) =>
+      region
+        ? Number(second.code === district) - Number(first.code === district)
+        : Number(first.code) - Number(second.code),
+    );
   const mainlandBoxes = layOutClusters(clusters.filter((cluster) => !isRemote(cluster)));
   return [...mainlandBoxes, ...clusters.filter(isRemote).map(createBox)].map((box) => ({
     ...box,
