@@ -35,8 +35,11 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
   // Centres the empty and failed views, a little above the middle.
-  const placeholderStyle = !header && { minHeight: height * PLACEHOLDER_HEIGHT_FRACTION };
+  const placeholderStyle = {
+    minHeight: Math.max(height - (header ? headerHeight : 0), 0) * PLACEHOLDER_HEIGHT_FRACTION,
+  };
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       {showsStaleBanner && <StaleDataBanner query={query} />}
@@ -45,7 +48,13 @@ export function PagedList<Item>({
         extraData={extraData}
         keyExtractor={getKey}
         renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
-        ListHeaderComponent={header && <View style={styles.item}>{header}</View>}
+        ListHeaderComponent={
+          header && (
+            <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)} style={styles.item}>
+              {header}
+            </View>
+          )
+        }
         ListEmptyComponent={
           <View style={[styles.item, placeholderStyle]}>{query.data ? empty : <QueryPlaceholder query={query} />}</View>
         }

@@ -24,13 +24,19 @@ function SkeletonCard({ height }: { height: number }): ReactElement {
   );
 }
 
+interface SkeletonPageProps {
+  blockHeights: number[];
+  /** A form has fields where another screen has cards. */
+  isForm?: boolean;
+}
+
 /** The loading state of a screen that is not a list: one block for each of `blockHeights`. */
-export function SkeletonPage({ blockHeights }: { blockHeights: number[] }): ReactElement {
+export function SkeletonPage({ blockHeights, isForm = false }: SkeletonPageProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.page}>
       {blockHeights.map((height, index) =>
-        height >= CARD_HEIGHT_RANGE.min && height <= CARD_HEIGHT_RANGE.max ? (
+        !isForm && height >= CARD_HEIGHT_RANGE.min && height <= CARD_HEIGHT_RANGE.max ? (
           <SkeletonCard key={index} height={height} />
         ) : (
           <Skeleton key={index} height={height} radius={radii.field} />

@@ -18,7 +18,7 @@ export const api: Translation<typeof english> = {
     validationFailed: '표시된 항목을 확인해 주세요.',
     mailLimitReached: '오늘 보낼 수 있는 메일을 모두 보냈어요. 내일 다시 시도해 주세요.',
     tooManyRequests: '짧은 시간에 너무 많이 보냈어요. 15분 뒤에 다시 시도해 주세요.',
-    internalError: '서버에 문제가 생겼어요. 잠시 후 다시 시도해 주세요.',
+    internalError: '서버에 문제가 생겼어요.\n잠시 후 다시 시도해 주세요.',
     serviceUnavailable: '지금은 서비스를 이용할 수 없어요. 잠시 후 다시 시도해 주세요.',
 
     required: '필수 입력 항목이에요.',

@@ -8,26 +8,24 @@ import { Wordmark } from '@/components/common/Wordmark';
 import { radii, spacing } from '@/constants/theme';
 
 const GROUND_HEIGHT = radii.sheet + spacing.lg;
-/** On a shorter window the drawing would push the sign-in button out of view. */
-const MIN_WINDOW_HEIGHT_FOR_DRAWING = 760;
+/** On a shorter window the full drawing would push the sign-in button out of view. */
+const MIN_HEIGHT_FOR_FULL_DRAWING = 760;
 
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
-  const showsDrawing = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_DRAWING;
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_DRAWING;
   return (
     <HeroHeader groundHeight={GROUND_HEIGHT} style={styles.hero}>
       <View style={styles.texts}>
         <Wordmark iconSize={44} />
-        <AppText variant={showsDrawing ? 'display' : 'title'} color="onBrand" maxFontSizeMultiplier={1.2}>
+        <AppText variant={isCompact ? 'title' : 'display'} color="onBrand" maxFontSizeMultiplier={1.2}>
           {t('account.signIn.tagline')}
         </AppText>
       </View>
-      {showsDrawing && (
-        <View aria-hidden style={styles.drawing}>
-          <Image source={kindImages.excavator} style={styles.excavator} />
-          <Image source={kindImages.dump} style={styles.dumpTruck} />
-        </View>
-      )}
+      <View aria-hidden style={[styles.drawing, isCompact && styles.compactDrawing]}>
+        <Image source={kindImages.excavator} style={isCompact ? styles.compactExcavator : styles.excavator} />
+        {!isCompact && <Image source={kindImages.dump} style={styles.dumpTruck} />}
+      </View>
     </HeroHeader>
   );
 }
@@ -36,6 +34,8 @@ const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: GROUND_HEIGHT },
   texts: { paddingHorizontal: spacing.xxl, paddingTop: spacing.lg, paddingBottom: spacing.sm, gap: spacing.xl },
   drawing: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', marginBottom: -10 },
+  compactDrawing: { justifyContent: 'flex-end', marginTop: -spacing.md, marginRight: spacing.sm, marginBottom: -6 },
+  compactExcavator: { width: 96, height: 64 },
   excavator: { width: 222, height: 148 },
   dumpTruck: { width: 138, height: 92, marginBottom: 4 },
 });

@@ -18,7 +18,7 @@ export function DispatchFormScreen({ dispatchId, title, children }: DispatchForm
   return (
     <Screen background="surface">
       <NavigationHeader leading="close" title={title} subtitle={query.data?.terms.site.name} />
-      <QueryView query={query} skeleton={<SkeletonPage blockHeights={[60, 60, 60, 110]} />}>
+      <QueryView query={query} skeleton={<SkeletonPage isForm blockHeights={[60, 60, 60, 110]} />}>
         {children}
       </QueryView>
     </Screen>

@@ -21,7 +21,7 @@ function NewEquipmentForm({ onSaved }: FormProps): ReactElement {
 function EditEquipmentForm({ equipmentId, onSaved }: FormProps & { equipmentId: string }): ReactElement {
   const query = useOwnEquipment(equipmentId);
   return (
-    <QueryView query={query} skeleton={<SkeletonPage blockHeights={[180, 60, 60, 60]} />}>
+    <QueryView query={query} skeleton={<SkeletonPage isForm blockHeights={[180, 60, 60, 60]} />}>
       {(equipment) => <EquipmentForm equipment={equipment} defaultBase={equipment} onSaved={onSaved} />}
     </QueryView>
   );

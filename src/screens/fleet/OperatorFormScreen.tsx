@@ -11,7 +11,7 @@ import { OperatorForm } from './OperatorForm';
 function EditOperatorForm({ operatorId, onSaved }: { operatorId: string; onSaved: () => void }): ReactElement {
   const query = useOwnOperator(operatorId);
   return (
-    <QueryView query={query} skeleton={<SkeletonPage blockHeights={[60, 60, 180]} />}>
+    <QueryView query={query} skeleton={<SkeletonPage isForm blockHeights={[60, 60, 180]} />}>
       {(operator) => <OperatorForm operator={operator} onSaved={onSaved} />}
     </QueryView>
   );

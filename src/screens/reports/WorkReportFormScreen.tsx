@@ -46,7 +46,7 @@ export function WorkReportFormScreen({ route }: ScreenProps<'WorkReportForm'>): 
       <NavigationHeader leading="close" title={t('reports.title')} />
       <QueryView
         query={{ ...dispatchQuery, data: isReady ? dispatchQuery.data : undefined }}
-        skeleton={<SkeletonPage blockHeights={[52, 60, 108, 110, 190]} />}
+        skeleton={<SkeletonPage isForm blockHeights={[52, 60, 108, 110, 190]} />}
       >
         {renderForm}
       </QueryView>

@@ -24,7 +24,7 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
         <ScrollContent>
           <QueryPlaceholder
             query={draftQuery.data ? sitesQuery : draftQuery}
-            skeleton={<SkeletonPage blockHeights={[60, 168, 60, 60, 60]} />}
+            skeleton={<SkeletonPage isForm blockHeights={[60, 168, 60, 60, 60]} />}
           />
         </ScrollContent>
       );

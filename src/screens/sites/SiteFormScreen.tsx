@@ -10,7 +10,7 @@ import { SiteForm } from './SiteForm';
 
 function SavedSiteForm({ siteId }: { siteId: string }): ReactElement {
   return (
-    <QueryView query={useSite(siteId)} skeleton={<SkeletonPage blockHeights={[60, 60, 60, 220, 60]} />}>
+    <QueryView query={useSite(siteId)} skeleton={<SkeletonPage isForm blockHeights={[60, 60, 60, 220, 60]} />}>
       {(site) => <SiteForm site={site} />}
     </QueryView>
   );
