@@ -1,5 +1,6 @@
 import { toPagePoint, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
+import { computeMean } from '../statistics.js';
 
 /** The usual input height of the recognition model. */
 export const CROP_HEIGHT = 48;
@@ -65,15 +66,21 @@ export function getNaturalCropWidth(box: OrientedBox): number {
 /** The least result of `measureColumnContrasts` for a column that crosses a glyph. */
 export const MIN_INK_CONTRAST = 110;
 
+function getGlyphColumn({ pixels, width }: GreyImage, column: number): number[] {
+  const values: number[] = [];
+  for (let row = GLYPH_MARGIN; row < CROP_HEIGHT - GLYPH_MARGIN; row++) values.push(pixels[row * width + column] ?? 0);
+  return values;
+}
+
 /** For each column, the difference between its lightest and darkest pixel within the height of the glyphs. */
-export function measureColumnContrasts({ pixels, width }: GreyImage): number[] {
-  return Array.from({ length: width }, (_, column) => {
-    let lightest = 0;
-    let darkest = 255;
-    for (let row = GLYPH_MARGIN; row < CROP_HEIGHT - GLYPH_MARGIN; row++) {
-      lightest = Math.max(lightest, pixels[row * width + column] ?? 0);
-      darkest = Math.min(darkest, pixels[row * width + column] ?? 0);
-    }
-    return lightest - darkest;
+export function measureColumnContrasts(crop: GreyImage): number[] {
+  return Array.from({ length: crop.width }, (_, column) => {
+    const values = getGlyphColumn(crop, column);
+    return Math.max(...values) - Math.min(...values);
   });
+}
+
+/** For each column, its mean value within the height of the glyphs. */
+export function measureColumnBrightness(crop: GreyImage): number[] {
+  return Array.from({ length: crop.width }, (_, column) => computeMean(getGlyphColumn(crop, column)));
 }
