@@ -24,6 +24,8 @@ export function createConnectionPool(databaseUrl: string, poolSize: number, logg
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    // Connections stay open: in a burst, opening them and filling their catalog caches would delay every request.
+    idleTimeoutMillis: 0,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     options: PLANNER_OPTIONS,

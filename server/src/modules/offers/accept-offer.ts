@@ -17,8 +17,8 @@ import { getIncomingOfferRow, type IncomingOfferRow } from './incoming-offers.js
 import { enqueueOfferMail } from './mail.js';
 import type { Acceptance, AcceptanceInput } from './schemas.js';
 
-/** An acceptance holds a connection for dozens of statements, so an unlimited burst would take the whole pool. */
-const MAX_CONCURRENT_ACCEPTANCES = 2;
+/** An acceptance runs dozens of statements. Several at once would take the CPU and the pool from other requests. */
+const MAX_CONCURRENT_ACCEPTANCES = 1;
 const limitAcceptances = pLimit(MAX_CONCURRENT_ACCEPTANCES);
 /** Well below the app's request timeout of 15 s, which would report a committed acceptance as failed. */
 const MAX_RENDERING_WAIT_MS = 8000;
