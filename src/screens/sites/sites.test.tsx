@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import type { Site } from '@/services/siteService';
@@ -44,6 +45,17 @@ describe('Sites', () => {
     await renderScreen(SitesScreen);
 
     expect(await screen.findByText('Add your first site to request equipment.')).toBeOnTheScreen();
+  });
+
+  it('reloads the list on pull to refresh', async () => {
+    stubApi({ 'GET /sites': { items: [SITE], nextCursor: null } });
+    await renderScreen(SitesScreen);
+    await screen.findByText(SITE.name);
+    stubApi({ 'GET /sites': { items: [{ ...SITE, name: 'Osan Depot' }], nextCursor: null } });
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('Osan Depot')).toBeOnTheScreen();
   });
 
   it("calls a site's manager", async () => {
