@@ -4,7 +4,7 @@ import { describeTask } from '@/utils/taskDescription';
 import { parseDeepLink } from './deepLinks';
 
 const DISPATCH = { ...JOB, dispatchId: ROW_ID };
-const REPORTS = { ...DISPATCH, firstDate: '2027-06-07', dayCount: 2 };
+const REPORTS = { ...DISPATCH, dates: ['2027-06-07', '2027-06-08'] };
 const DOCUMENT = { ...JOB, documentId: ROW_ID, docType: 'workPlan' };
 
 test.each([
