@@ -44,7 +44,10 @@ export function CountMap({ size, coveredHeight, areas, selection, onSelect }: Co
   );
 
   // The areas outlast `isOpen`, so that the sheet keeps its rows while it closes.
-  const [clusterSheet, setClusterSheet] = useState({ isOpen: false, areas: [] as RegionCount[] });
+  const [clusterSheet, setClusterSheet] = useState<{ isOpen: boolean; areas: RegionCount[] }>({
+    isOpen: false,
+    areas: [],
+  });
 
   function closeClusterSheet(): void {
     setClusterSheet({ ...clusterSheet, isOpen: false });
