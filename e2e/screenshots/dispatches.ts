@@ -1,4 +1,4 @@
-import type { DispatchTab, RevisionKind } from '@/navigation/params/dispatches';
+import type { DispatchTab, RevisionKind } from '@/navigation/types';
 import type { Page, Schema } from '@/services/apiTypes';
 import { callApi, createFixture, getServerDate, type TestAccount } from '../support/api';
 import { openScreen } from '../support/app';

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { TabParams } from '@/navigation/params/tabs';
+import type { TabParams } from '@/navigation/types';
 import type { QueuedReport } from '@/services/reportQueue';
 import { fetchTasks, type Task, type TaskList } from '@/services/taskService';
 import { useQueuedReports } from './useReportQueue';

@@ -24,7 +24,7 @@ import { MyEquipmentScreen } from '@/screens/fleet/MyEquipmentScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { JobsScreen } from '@/screens/jobs/JobsScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
-import type { TabParams } from './params/tabs';
+import type { TabParams } from './types';
 import { usePendingInvitation } from './usePendingInvitation';
 
 const Tabs = createBottomTabNavigator<TabParams>();

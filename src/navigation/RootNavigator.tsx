@@ -6,7 +6,6 @@ import { browseScreens } from './groups/browse';
 import { dispatchesScreens } from './groups/dispatches';
 import { fleetScreens } from './groups/fleet';
 import { requestsScreens } from './groups/requests';
-import { sharingScreens } from './groups/sharing';
 import { MainTabs } from './MainTabs';
 import { Stack } from './stack';
 import { useDeepLinks } from './useDeepLinks';
@@ -27,7 +26,6 @@ export function RootNavigator(): ReactElement {
             {dispatchesScreens}
             {fleetScreens}
             {requestsScreens}
-            {sharingScreens}
           </>
         ) : (
           authScreens

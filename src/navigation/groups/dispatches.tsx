@@ -2,6 +2,7 @@ import { DispatchDetailScreen } from '@/screens/dispatches/DispatchDetailScreen'
 import { RevisionFormScreen } from '@/screens/dispatchForms/RevisionFormScreen';
 import { WorkDetailsFormScreen } from '@/screens/dispatchForms/WorkDetailsFormScreen';
 import { DocumentViewerScreen } from '@/screens/documents/DocumentViewerScreen';
+import { FileViewerScreen } from '@/screens/sharing/FileViewerScreen';
 import { Stack } from '../stack';
 
 export const dispatchesScreens = (
@@ -10,5 +11,6 @@ export const dispatchesScreens = (
     <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
     <Stack.Screen name="WorkDetailsForm" component={WorkDetailsFormScreen} />
     <Stack.Screen name="RevisionForm" component={RevisionFormScreen} />
+    <Stack.Screen name="FileViewer" component={FileViewerScreen} />
   </Stack.Group>
 );

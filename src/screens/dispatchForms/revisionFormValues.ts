@@ -1,4 +1,4 @@
-import type { RevisionKind } from '@/navigation/params/dispatches';
+import type { RevisionKind } from '@/navigation/types';
 import type { Schema } from '@/services/apiTypes';
 import type { Dispatch, RevisionInput } from '@/services/dispatchService';
 import { addCalendarDays } from '@/utils/dates';

@@ -13,7 +13,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { useOverlay } from '@/components/overlay/overlayContext';
 import { ReasonSheet } from '@/components/overlay/ReasonSheet';
 import { useCancelDispatch, useFinishDispatchEarly } from '@/hooks/useDispatches';
-import type { RevisionKind } from '@/navigation/params/dispatches';
+import type { RevisionKind } from '@/navigation/types';
 import type { Dispatch } from '@/services/dispatchService';
 
 interface ActionRow extends ListRowProps {

@@ -1,6 +1,0 @@
-export type BrowseParams = {
-  RegionMap: undefined;
-  EquipmentDetail: { equipmentId: string };
-  Sites: undefined;
-  SiteForm: { siteId?: string } | undefined;
-};

@@ -1,5 +1,0 @@
-export type RequestsParams = {
-  NewRequest: { equipmentId?: string; sourceRequestId?: string } | undefined;
-  RequestDetail: { requestId: string };
-  OfferDetail: { offerId: string };
-};
