@@ -7,7 +7,7 @@ import { DateField } from '@/components/form/DateField';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { TimeRangeField } from '@/components/form/TimeRangeField';
-import { ToggleRow } from '@/components/form/ToggleRow';
+import { SwitchField } from '@/components/form/SwitchField';
 import { HireDateFields } from '@/components/offers/HireDateFields';
 import { TermsSection } from '@/components/offers/TermsSection';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -78,7 +78,7 @@ export function TermsFields({ dispatch }: { dispatch: Dispatch }): ReactElement 
       <HireDateFields isStartDateLocked={!dispatch.allowedActions.includes('changeStartDate')} />
       <TimeRangeField control={control} name="hours" label={t('requests.terms.hours')} />
       <TextField control={control} name="dailyRate" type="won" label={t('common.dailyRate')} required />
-      <ToggleRow control={control} name="signalman" icon={Flag} label={t('requests.form.signalman')} />
+      <SwitchField control={control} name="signalman" icon={Flag} label={t('requests.form.signalman')} />
       <TextField control={control} name="notes" label={t('requests.form.notes')} multiline optional />
       <TermsSection />
     </>

@@ -8,7 +8,7 @@ import { Divider } from '@/components/common/Divider';
 import { IconText } from '@/components/common/IconText';
 import { NoticeRow } from '@/components/common/NoticeRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { CheckboxRow } from '@/components/form/CheckboxRow';
+import { CheckboxField } from '@/components/form/CheckboxField';
 import { FormBody } from '@/components/form/FormScreen';
 import { KindSelector } from '@/components/form/KindSelector';
 import { SubmitFooter } from '@/components/form/SubmitFooter';
@@ -102,7 +102,7 @@ export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactEle
       {isNewPerson && (
         <>
           <Divider />
-          <CheckboxRow
+          <CheckboxField
             control={control}
             name="hasConsent"
             label={t(isSelf ? 'fleet.operator.ownConsent' : 'fleet.operator.consent')}

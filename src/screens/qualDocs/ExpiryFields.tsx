@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CheckboxRow } from '@/components/form/CheckboxRow';
+import { CheckboxField } from '@/components/form/CheckboxField';
 import { DateField } from '@/components/form/DateField';
 import { useServerToday } from '@/hooks/useServerTime';
 import type { Subject } from '@/services/fleetService';
@@ -46,7 +46,7 @@ export function ExpiryFields({ control, subject, docType, suggestedDate }: Expir
         optional={!isDateRequired}
       />
       {(docType === 'registration' || docType === 'inspection') && (
-        <CheckboxRow
+        <CheckboxField
           control={control}
           name="isRegistrationAndInspection"
           label={t(docType === 'registration' ? 'fleet.document.alsoInspection' : 'fleet.document.alsoRegistration')}

@@ -14,7 +14,7 @@ import { FormBody } from '@/components/form/FormScreen';
 import { KindSelector } from '@/components/form/KindSelector';
 import { TextField } from '@/components/form/TextField';
 import { TimeRangeField } from '@/components/form/TimeRangeField';
-import { ToggleRow } from '@/components/form/ToggleRow';
+import { SwitchField } from '@/components/form/SwitchField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { HireDateFields } from '@/components/offers/HireDateFields';
 import { TermsSection } from '@/components/offers/TermsSection';
@@ -106,7 +106,7 @@ export function RequestForm({ draft, draftParameters, onCreated }: RequestFormPr
           <TimeRangeField control={control} name="hours" label={t('requests.terms.hours')} />
         </FieldRow>
         <TextField control={control} name="offeredRate" type="won" label={t('requests.form.offeredRate')} required />
-        <ToggleRow
+        <SwitchField
           control={control}
           name="signalman"
           icon={Flag}

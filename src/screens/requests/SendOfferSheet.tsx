@@ -11,7 +11,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { IconText } from '@/components/common/IconText';
 import { InlineError } from '@/components/common/InlineError';
 import { NoticeRow } from '@/components/common/NoticeRow';
-import { CheckboxRow } from '@/components/form/CheckboxRow';
+import { CheckboxField } from '@/components/form/CheckboxField';
 import { TextField } from '@/components/form/TextField';
 import { OfferTerms } from '@/components/offers/OfferTerms';
 import { ModalSheet } from '@/components/overlay/ModalSheet';
@@ -80,7 +80,7 @@ export function SendOfferSheet({ visible, onClose, request, candidate }: SendOff
           {labels.map((label) => (
             <NoticeRow key={label} tone="warning" icon={TriangleAlert} text={t(`requests.labels.${label}`)} />
           ))}
-          <CheckboxRow control={control} name="areLabelsConfirmed" label={t('requests.send.confirmLabels')} />
+          <CheckboxField control={control} name="areLabelsConfirmed" label={t('requests.send.confirmLabels')} />
         </View>
       )}
       <TextField

@@ -9,7 +9,7 @@ import { IconText } from '@/components/common/IconText';
 import { InlineError } from '@/components/common/InlineError';
 import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
 import { SkeletonList } from '@/components/common/SkeletonList';
-import { CheckboxRow } from '@/components/form/CheckboxRow';
+import { CheckboxField } from '@/components/form/CheckboxField';
 import { TextField } from '@/components/form/TextField';
 import { ModalSheet } from '@/components/overlay/ModalSheet';
 import { spacing } from '@/constants/theme';
@@ -97,7 +97,7 @@ export function ShareSheet({
         <>
           <View>
             {groups.map((group) => (
-              <CheckboxRow
+              <CheckboxField
                 key={group.name}
                 control={control}
                 name={group.name}

@@ -6,18 +6,18 @@ import { FieldMessage } from './FieldMessage';
 import { useField, type FieldProps } from './useField';
 import { useScrollOnFocus } from './useScrollOnFocus';
 
-interface CheckboxRowProps<Values extends FieldValues> extends FieldProps<Values> {
+interface CheckboxFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   description?: string;
   detail?: string;
   disabled?: boolean;
 }
 
-export function CheckboxRow<Values extends FieldValues>({
+export function CheckboxField<Values extends FieldValues>({
   description,
   detail,
   disabled,
   ...fieldProps
-}: CheckboxRowProps<Values>): ReactElement {
+}: CheckboxFieldProps<Values>): ReactElement {
   const { field, label, errorMessage } = useField(fieldProps);
   const viewRef = useScrollOnFocus(field.ref);
   return (

@@ -5,13 +5,13 @@ import { FieldMessage } from './FieldMessage';
 import { SwitchRow, type SwitchRowProps } from './SwitchRow';
 import { useField, type FieldProps } from './useField';
 
-type ToggleRowProps<Values extends FieldValues> = FieldProps<Values> & Pick<SwitchRowProps, 'description' | 'icon'>;
+type SwitchFieldProps<Values extends FieldValues> = FieldProps<Values> & Pick<SwitchRowProps, 'description' | 'icon'>;
 
-export function ToggleRow<Values extends FieldValues>({
+export function SwitchField<Values extends FieldValues>({
   description,
   icon,
   ...fieldProps
-}: ToggleRowProps<Values>): ReactElement {
+}: SwitchFieldProps<Values>): ReactElement {
   const { field, label, errorMessage } = useField(fieldProps);
   return (
     <View>
