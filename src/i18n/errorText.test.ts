@@ -1,8 +1,8 @@
 import openApiDocument from '../../server/openapi.json';
-import { englishText } from './englishText';
+import * as englishText from './englishText';
 import { findErrorKey } from './errorText';
 
-test("every error code of the server has the user's words", () => {
+test('every error code of the server has a translation key', () => {
   const codesWithoutText = openApiDocument.components.schemas.ErrorCode.enum.filter((code) => !findErrorKey(code));
 
   expect(codesWithoutText).toEqual([]);

@@ -1,4 +1,4 @@
-import { englishText } from './englishText';
+import * as englishText from './englishText';
 
 /** Returns the translation key for an error `code`, from whichever namespace lists it under `errors`. */
 export function findErrorKey(code: string): string | undefined {

@@ -2,8 +2,9 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { englishText } from './englishText';
-import { koreanText } from './koreanText';
+import * as englishText from './englishText';
+import * as koreanText from './koreanText';
+import type { Translation } from './translation';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,7 +18,10 @@ export type Language = (typeof LANGUAGES)[number];
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: englishText }, ko: { translation: koreanText } },
+  resources: {
+    en: { translation: englishText },
+    ko: { translation: koreanText satisfies Translation<typeof englishText> },
+  },
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

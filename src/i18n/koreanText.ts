@@ -1,27 +1,12 @@
-import { account } from './ko/account';
-import { api } from './ko/api';
-import { billing } from './ko/billing';
-import { common } from './ko/common';
-import { dispatches } from './ko/dispatches';
-import { fleet } from './ko/fleet';
-import { home } from './ko/home';
-import { reports } from './ko/reports';
-import { requests } from './ko/requests';
-import { sharing } from './ko/sharing';
-import { sites } from './ko/sites';
-import { tasks } from './ko/tasks';
-
-export const koreanText = {
-  account,
-  api,
-  billing,
-  common,
-  dispatches,
-  fleet,
-  home,
-  reports,
-  requests,
-  sharing,
-  sites,
-  tasks,
-};
+export { account } from './ko/account';
+export { api } from './ko/api';
+export { billing } from './ko/billing';
+export { common } from './ko/common';
+export { dispatches } from './ko/dispatches';
+export { fleet } from './ko/fleet';
+export { home } from './ko/home';
+export { reports } from './ko/reports';
+export { requests } from './ko/requests';
+export { sharing } from './ko/sharing';
+export { sites } from './ko/sites';
+export { tasks } from './ko/tasks';

@@ -1,7 +1,7 @@
-import type { common as englishCommon } from '../en/common';
+import type { common as english } from '../en/common';
 import type { Translation } from '../translation';
 
-export const common: Translation<typeof englishCommon> = {
+export const common: Translation<typeof english> = {
   appName: '장비로',
   wordmark: '장비로',
 
