@@ -10,6 +10,7 @@ export const fleet = {
   deleteBlocked: 'Not possible while a dispatch is scheduled or in progress',
   deleteMessage: 'Its documents are deleted and open offers are withdrawn. Records of past dispatches are kept.',
   deleted: 'Deleted',
+  change: 'Change',
   rejected: 'Rejected by Jangbiro',
 
   status: {
@@ -56,7 +57,6 @@ export const fleet = {
     plateLocked: 'The plate and kind cannot change while a dispatch is scheduled or in progress.',
     newDocumentsTitle: 'Change the plate or kind?',
     newDocumentsMessage: 'The unit then needs a new registration, inspection and insurance before it gets offers.',
-    change: 'Change',
   },
 
   operator: {

@@ -14,6 +14,7 @@ export const fleet: Translation<typeof english> = {
   deleteBlocked: '예정되었거나 진행 중인 배차가 있어 삭제할 수 없어요',
   deleteMessage: '서류가 함께 삭제되고 받은 제안은 철회돼요. 지난 배차 기록은 남아요.',
   deleted: '삭제했어요',
+  change: '바꾸기',
   rejected: '장비로 운영팀이 반려했어요',
 
   status: {
@@ -59,7 +60,6 @@ export const fleet: Translation<typeof english> = {
     plateLocked: '예정되었거나 진행 중인 배차가 있어 등록번호와 기종은 바꿀 수 없어요.',
     newDocumentsTitle: '등록번호나 기종을 바꿀까요?',
     newDocumentsMessage: '등록증, 검사증, 보험증권을 새로 올려야 다시 제안을 받을 수 있어요.',
-    change: '바꾸기',
   },
 
   operator: {

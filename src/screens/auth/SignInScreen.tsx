@@ -17,6 +17,7 @@ import { useSignIn } from '@/hooks/useAuth';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { ScreenProps } from '@/navigation/types';
 import { useAuthStore } from '@/stores/useAuthStore';
+import { IdentifierField } from './IdentifierField';
 import { SignInHero } from './SignInHero';
 
 /** Keeps the next field, an inline error and the sign-in button above the keyboard. */
@@ -48,17 +49,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           {signOutReason && signOutReason !== 'requested' && !errorMessage && (
             <NoticeRow tone="info" icon={Info} text={t(`account.signIn.${signOutReason}`)} />
           )}
-          <TextField
-            control={form.control}
-            name="identifier"
-            label={t('account.fields.identifier')}
-            required
-            type="email"
-            autoComplete="username"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('password')}
-          />
+          <IdentifierField control={form.control} name="identifier" onSubmitEditing={() => form.setFocus('password')} />
           <TextField
             control={form.control}
             name="password"

@@ -16,6 +16,7 @@ import { useSignUp } from '@/hooks/useAuth';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { getLanguage } from '@/i18n/i18n';
 import type { ScreenProps } from '@/navigation/types';
+import { IdentifierField } from './IdentifierField';
 import { InvitationCodeField } from './InvitationCodeField';
 import { RoleCards } from './RoleCards';
 
@@ -68,17 +69,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('identifier')}
       />
-      <TextField
-        control={control}
-        name="identifier"
-        label={t('account.fields.identifier')}
-        required
-        type="email"
-        autoComplete="username"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <IdentifierField control={control} name="identifier" onSubmitEditing={() => form.setFocus('password')} />
       <NewPasswordField control={control} name="password" label={t('account.fields.password')} />
       <ActionButton
         variant="outline"

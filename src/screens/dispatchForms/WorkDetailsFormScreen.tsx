@@ -2,12 +2,11 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionFooter } from '@/components/common/ActionFooter';
-import { InlineError } from '@/components/common/InlineError';
 import { NoticeRow } from '@/components/common/NoticeRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { ChipField } from '@/components/form/ChipField';
 import { FormBody } from '@/components/form/FormScreen';
+import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useOverlay } from '@/components/overlay/overlayContext';
@@ -55,13 +54,13 @@ function WorkDetailsForm({
   });
   const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: updateWorkDetails } = useUpdateWorkDetails(dispatch.id);
-  const { submit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
+  const submission = useFormSubmission(form, async (values) => {
     const updatedDispatch = await updateWorkDetails(values);
     showSnackbar({ message: t('common.saved'), variant: 'success' });
     leaveScreen(() => onSaved(updatedDispatch));
   });
 
-  // No field blocks saving: a site may learn the answers one at a time. Approval is what needs them all.
+  // No field is `required`: partial details can be saved, and only approval needs all of `requiredDetails`.
   const getFieldProps = (name: keyof FormValues): { name: keyof FormValues; label: string; optional: boolean } => ({
     name,
     label: t(`dispatches.workDetails.${name}`),
@@ -70,13 +69,7 @@ function WorkDetailsForm({
   const { control } = form;
 
   return (
-    <FormBody
-      footer={
-        <ActionFooter primary={{ label: t('common.save'), onPress: submit, loading: isSubmitting }}>
-          <InlineError message={errorMessage} />
-        </ActionFooter>
-      }
-    >
+    <FormBody footer={<SubmitFooter label={t('common.save')} submission={submission} />}>
       <NoticeRow tone="neutral" icon={Info} text={t('dispatches.workDetails.explanation')} />
       {PLAN_FIELDS.map((name) => (
         <TextField

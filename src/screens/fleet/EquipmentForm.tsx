@@ -11,13 +11,11 @@ import { FormBody } from '@/components/form/FormScreen';
 import { KindSelector } from '@/components/form/KindSelector';
 import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
-import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { LocationPicker } from '@/components/map/LocationPicker';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { useSaveEquipment } from '@/hooks/useFleet';
-import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { EquipmentInput, OwnEquipment } from '@/services/fleetService';
 import { formatNumber } from '@/utils/numbers';
+import { useSubjectSubmission } from './useSubjectSubmission';
 
 const LOCATION_FIELDS = { region: 'region', district: 'district', latitude: 'baseLat', longitude: 'baseLng' } as const;
 
@@ -47,33 +45,17 @@ function getDefaultValues(equipment: OwnEquipment | undefined, base: Base | unde
 
 export function EquipmentForm({ equipment, defaultBase, onSaved }: EquipmentFormProps): ReactElement {
   const { t } = useTranslation();
-  const { confirm, showSnackbar } = useOverlay();
   const form = useForm({ defaultValues: getDefaultValues(equipment, defaultBase) });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
-  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: saveEquipment } = useSaveEquipment(equipment?.id);
   const isPlateLocked = equipment !== undefined && !equipment.allowedActions.includes('changePlateOrKind');
 
-  function willLoseDocuments(values: FormValues): boolean {
-    if (isPlateLocked || !equipment?.requiredDocuments.some(({ document }) => document)) return false;
-    return values.kind !== equipment.kind || values.plateNo !== equipment.plateNo;
-  }
-
-  function confirmNewDocuments(): Promise<boolean> {
-    return confirm({
-      title: t('fleet.equipment.newDocumentsTitle'),
-      message: t('fleet.equipment.newDocumentsMessage'),
-      confirmLabel: t('fleet.equipment.change'),
-      destructive: true,
-    });
-  }
-
-  const submission = useFormSubmission(form, async (values) => {
-    if (willLoseDocuments(values) && !(await confirmNewDocuments())) return;
-    const { id } = await saveEquipment(values);
-    if (equipment) showSnackbar({ message: t('common.saved'), variant: 'success' });
-    leaveScreen(() => onSaved(id));
+  const submission = useSubjectSubmission(form, {
+    subject: equipment,
+    changesIdentity: (values) => values.kind !== equipment?.kind || values.plateNo !== equipment.plateNo,
+    saveSubject: saveEquipment,
+    onSaved,
   });
 
   return (

@@ -14,13 +14,11 @@ import { KindSelector } from '@/components/form/KindSelector';
 import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useOverlay } from '@/components/overlay/overlayContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSaveOperator } from '@/hooks/useFleet';
-import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { OperatorInput, OwnOperator } from '@/services/fleetService';
 import { formatPhoneNumber } from '@/utils/numbers';
+import { useSubjectSubmission } from './useSubjectSubmission';
 
 interface OperatorFormProps {
   /** Absent for a new operator. */
@@ -31,7 +29,6 @@ interface OperatorFormProps {
 export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { confirm, showSnackbar } = useOverlay();
   const [isSelf, setIsSelf] = useState(false);
   const form = useForm<OperatorInput>({
     defaultValues: {
@@ -45,24 +42,13 @@ export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactEle
   const [name, licenseKinds] = useWatch({ control, name: ['name', 'licenseKinds'] });
   const isNameLocked = operator !== undefined && !operator.allowedActions.includes('changeName');
   const isNewPerson = name.trim() !== operator?.name;
-  const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const { mutateAsync: saveOperator } = useSaveOperator(operator?.id);
 
-  function confirmNewDocuments(): Promise<boolean> {
-    return confirm({
-      title: t('fleet.operator.newDocumentsTitle'),
-      message: t('fleet.operator.newDocumentsMessage'),
-      confirmLabel: t('fleet.equipment.change'),
-      destructive: true,
-    });
-  }
-
-  const submission = useFormSubmission(form, async (values) => {
-    const willLoseDocuments = isNewPerson && operator?.requiredDocuments.some(({ document }) => document);
-    if (willLoseDocuments && !(await confirmNewDocuments())) return;
-    const { id } = await saveOperator(values);
-    if (operator) showSnackbar({ message: t('common.saved'), variant: 'success' });
-    leaveScreen(() => onSaved(id));
+  const submission = useSubjectSubmission(form, {
+    subject: operator,
+    changesIdentity: () => isNewPerson,
+    saveSubject: saveOperator,
+    onSaved,
   });
 
   function toggleSelf(isChecked: boolean): void {

@@ -21,7 +21,6 @@ import { FormIntroduction } from '@/components/form/FormIntroduction';
 import { spacing } from '@/constants/theme';
 import { useDeletionPreview } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/types';
-import type { Schema } from '@/services/apiTypes';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { UnpaidStatements } from './UnpaidStatements';
 import { useQueuedReportSummary } from './useQueuedReportSummary';
@@ -52,7 +51,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     onPress: () => navigation.popTo('Main', { screen: 'Home' }),
   };
 
-  function chooseButton({ activeDispatchCount, unconfirmedReportCount }: Schema<'DeletionPreview'>): ActionButtonProps {
+  function chooseButton(activeDispatchCount: number, unconfirmedReportCount: number): ActionButtonProps {
     if (activeDispatchCount > 0) return dispatchesButton;
     return unconfirmedReportCount > 0 ? tasksButton : deleteButton;
   }
@@ -102,7 +101,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
                 ))}
               </RowGroup>
             </ScrollContent>
-            <ActionFooter primary={chooseButton({ activeDispatchCount, unconfirmedReportCount, unpaidStatements })} />
+            <ActionFooter primary={chooseButton(activeDispatchCount, unconfirmedReportCount)} />
           </>
         )}
       </QueryView>

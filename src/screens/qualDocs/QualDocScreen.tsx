@@ -1,13 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavigationHeader } from '@/components/common/NavigationHeader';
-import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
-import { Screen } from '@/components/common/Screen';
-import { ScrollContent } from '@/components/common/ScrollContent';
-import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useSubject } from '@/hooks/useFleet';
 import { useUploadedFile } from '@/hooks/useQualDocs';
 import type { ScreenProps } from '@/navigation/types';
+import { FilePlaceholderScreen } from './FilePlaceholderScreen';
 import { QualDocReview } from './QualDocReview';
 import { UploadSheet } from './UploadSheet';
 
@@ -19,17 +15,8 @@ export function QualDocScreen({ navigation, route }: ScreenProps<'QualDoc'>): Re
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (!subjectQuery.data || !fileQuery.data) {
-    return (
-      <Screen>
-        <NavigationHeader leading="close" title={t(`common.qualDocTypes.${docType}`)} />
-        <ScrollContent>
-          <QueryPlaceholder
-            query={subjectQuery.data ? fileQuery : subjectQuery}
-            skeleton={<SkeletonPage blockHeights={[60, 280, 60]} />}
-          />
-        </ScrollContent>
-      </Screen>
-    );
+    const query = subjectQuery.data ? fileQuery : subjectQuery;
+    return <FilePlaceholderScreen title={t(`common.qualDocTypes.${docType}`)} query={query} />;
   }
   return (
     <>

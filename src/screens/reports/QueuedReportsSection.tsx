@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SectionHeader } from '@/components/common/SectionHeader';
@@ -12,7 +12,7 @@ import { ReportBadge } from './ReportBadge';
 import { getQueueStatus } from './reportDays';
 
 /** Shows every unsent report on Home, including one whose dispatch no longer lists its date. */
-export function QueuedReportsSection({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function QueuedReportsSection(): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ export function QueuedReportsSection({ style }: { style?: StyleProp<ViewStyle> }
   if (queuedReports.length === 0) return null;
 
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       <SectionHeader title={t('reports.queueTitle')} />
       <RowGroup>
         {queuedReports.map((report) => (

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavigationHeader } from '@/components/common/NavigationHeader';
-import { QueryPlaceholder } from '@/components/common/QueryPlaceholder';
-import { Screen } from '@/components/common/Screen';
-import { ScrollContent } from '@/components/common/ScrollContent';
-import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { useUploadedFile } from '@/hooks/useQualDocs';
 import type { ScreenProps } from '@/navigation/types';
+import { FilePlaceholderScreen } from '@/screens/qualDocs/FilePlaceholderScreen';
 import { MaskEditor } from '@/screens/qualDocs/maskEditor/MaskEditor';
 
 /** Lets the supplier review a withheld work photo, or mask more of a released one. */
@@ -15,15 +11,6 @@ export function WorkPhotoScreen({ navigation, route }: ScreenProps<'WorkPhoto'>)
   const query = useUploadedFile(route.params.fileKey);
   const title = t('reports.photo');
 
-  if (query.data) {
-    return <MaskEditor file={query.data} subtitle={title} initialPageIndex={0} onClose={() => navigation.goBack()} />;
-  }
-  return (
-    <Screen>
-      <NavigationHeader leading="close" title={title} />
-      <ScrollContent>
-        <QueryPlaceholder query={query} skeleton={<SkeletonPage blockHeights={[60, 280, 60]} />} />
-      </ScrollContent>
-    </Screen>
-  );
+  if (!query.data) return <FilePlaceholderScreen title={title} query={query} />;
+  return <MaskEditor file={query.data} subtitle={title} initialPageIndex={0} onClose={() => navigation.goBack()} />;
 }
