@@ -1,7 +1,8 @@
 import { createOwnEquipment } from '@dev/jest/fleetFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '@/navigation/navigationRef';
 import type { OwnEquipment } from '@/services/fleetService';
 import { OwnEquipmentScreen } from './OwnEquipmentScreen';
 
@@ -11,7 +12,10 @@ async function renderEquipment(overrides: Partial<OwnEquipment> = {}) {
     'PUT /my/equipment/equipment-1/active': createOwnEquipment({ active: false }),
     'DELETE /my/equipment/equipment-1': undefined,
   });
-  return { api, ...(await renderScreen(OwnEquipmentScreen, { params: { equipmentId: 'equipment-1' } })) };
+  return {
+    api,
+    ...(await renderScreen(OwnEquipmentScreen, { params: { equipmentId: 'equipment-1' }, destinations: ['About'] })),
+  };
 }
 
 it('deletes the unit after a confirmation', async () => {
@@ -20,6 +24,21 @@ it('deletes the unit after a confirmation', async () => {
   await fireEventAsync.press(await screen.findByRole('button', { name: 'Delete' }));
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
   expect(api.getRequests('DELETE /my/equipment/equipment-1')).toHaveLength(1);
+});
+
+it('does not close another screen that was opened before the deletion completes', async () => {
+  const { api, getCurrentRoute } = await renderEquipment();
+  let finishRequest: (response: undefined) => void = () => {};
+  api.setStub('DELETE /my/equipment/equipment-1', () => new Promise((resolve) => (finishRequest = resolve)));
+
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Delete equipment' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Delete' }));
+  await fireEventAsync.press(await screen.findByRole('button', { name: 'Back' }));
+  act(() => navigationRef.navigate('About'));
+  finishRequest(undefined);
+
+  await screen.findByText('Deleted');
+  expect(getCurrentRoute()?.name).toBe('About');
 });
 
 it('says why a dispatched unit cannot be deleted', async () => {

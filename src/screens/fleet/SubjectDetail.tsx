@@ -11,6 +11,7 @@ import { RowGroup } from '@/components/common/RowGroup';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { useDeleteSubject } from '@/hooks/useFleet';
+import { useNavigateIfFocused } from '@/hooks/useNavigateIfFocused';
 import type { Subject } from '@/services/fleetService';
 import { getSubjectKey } from '@/utils/fleet';
 import { DocumentsSection } from './DocumentsSection';
@@ -31,12 +32,13 @@ interface SubjectDetailProps {
 function DeleteSubjectRow({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const navigateIfFocused = useNavigateIfFocused();
   const subjectKey = getSubjectKey(subject);
   const title = t(`fleet.${subjectKey.subjectType}.delete`);
 
   const deleteSubject = useDeleteSubject({
     successMessage: t('fleet.deleted'),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: () => navigateIfFocused(navigation.goBack),
     confirmation: {
       title: t(`fleet.${subjectKey.subjectType}.deleteTitle`),
       message: t('fleet.deleteMessage'),

@@ -2,10 +2,11 @@ import { createAccount } from '@dev/jest/createAccount';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createOffer, SERVER_TIME } from '@dev/jest/requestFixtures';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { OfferDetailScreen } from './OfferDetailScreen';
 
 const ACCEPT_ROUTE = 'POST /offers/offer-1/accept';
+const ACCEPTED_MESSAGE = 'Accepted. The dispatch is scheduled.';
 
 async function renderOffer(offer = createOffer(), account = createAccount()) {
   const api = stubApi({ 'GET /offers/offer-1': offer, [ACCEPT_ROUTE]: { dispatchId: 'dispatch-1' } });
@@ -19,14 +20,35 @@ async function renderOffer(offer = createOffer(), account = createAccount()) {
   return { api, ...view };
 }
 
-test('accepts with the chosen operator and opens the dispatch', async () => {
-  const { api, getCurrentRoute } = await renderOffer();
+test('accepts with the chosen operator', async () => {
+  const { api } = await renderOffer();
 
   fireEvent.press(screen.getByRole('radio', { name: 'Choi Byung-ho' }));
   fireEvent.press(screen.getByRole('button', { name: 'Accept and sign' }));
 
-  await waitFor(() => expect(getCurrentRoute()?.params).toEqual({ dispatchId: 'dispatch-1' }));
+  await screen.findByText(ACCEPTED_MESSAGE);
   expect(api.getRequests(ACCEPT_ROUTE)[0]?.body).toEqual({ operatorId: 'operator-2' });
+});
+
+test('opens the dispatch after acceptance', async () => {
+  const { getCurrentRoute } = await renderOffer();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Accept and sign' }));
+
+  await waitFor(() => expect(getCurrentRoute()?.params).toEqual({ dispatchId: 'dispatch-1' }));
+});
+
+test('does not replace the previous screen when the user goes back before acceptance completes', async () => {
+  const { api, getCurrentRoute } = await renderOffer();
+  let finishRequest: (response: object) => void = () => {};
+  api.setStub(ACCEPT_ROUTE, () => new Promise((resolve) => (finishRequest = resolve)));
+
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Accept and sign' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Back' }));
+  finishRequest({ dispatchId: 'dispatch-1' });
+
+  await screen.findByText(ACCEPTED_MESSAGE);
+  expect(getCurrentRoute()?.name).toBe('Previous');
 });
 
 test('preselects an eligible operator when the named one is no longer eligible', async () => {

@@ -13,6 +13,7 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { OfferTerms } from '@/components/offers/OfferTerms';
+import { useNavigateIfFocused } from '@/hooks/useNavigateIfFocused';
 import { useAcceptOffer, useOffer } from '@/hooks/useOffers';
 import type { ScreenProps } from '@/navigation/types';
 import type { Offer } from '@/services/offerService';
@@ -29,6 +30,7 @@ function chooseOperatorId(offer: Offer, pickedId: string | undefined): string | 
 
 export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetail'>): ReactElement {
   const { t } = useTranslation();
+  const navigateIfFocused = useNavigateIfFocused();
   const { offerId } = route.params;
   const query = useOffer(offerId);
   const [pickedOperatorId, setPickedOperatorId] = useState<string>();
@@ -36,7 +38,7 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
   const decline = useDeclineConfirmation();
   const accept = useAcceptOffer(offerId, {
     successMessage: t('requests.offer.accepted'),
-    onSuccess: ({ dispatchId }) => navigation.replace('DispatchDetail', { dispatchId }),
+    onSuccess: ({ dispatchId }) => navigateIfFocused(() => navigation.replace('DispatchDetail', { dispatchId })),
   });
 
   function renderFooter({ allowedActions, dispatchId }: Offer): ReactElement | null {
