@@ -56,6 +56,8 @@ export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactEle
     setIsSelf(isChecked);
     form.setValue('name', isChecked ? user.displayName : '', options);
     form.setValue('phone', isChecked ? formatPhoneNumber(user.phone ?? '') : '', options);
+    // The checkbox now states another person's consent.
+    form.setValue('hasConsent', false);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { createOwnOperator } from '@dev/jest/fleetFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { OperatorFormScreen } from './OperatorFormScreen';
 
 it('adds the signed-in user as the operator', async () => {
@@ -24,7 +24,17 @@ it('adds the signed-in user as the operator', async () => {
   });
 });
 
-it('names the licence of a chosen kind', async () => {
+it("does not count the user's own consent for another operator", async () => {
+  await renderScreen(OperatorFormScreen);
+
+  await fireEventAsync.press(screen.getByRole('switch', { name: 'I operate it myself' }));
+  await fireEventAsync.press(screen.getByRole('checkbox', { name: /I agree to share my documents/ }));
+  await fireEventAsync.press(screen.getByRole('switch', { name: 'I operate it myself' }));
+
+  expect(screen.getByRole('checkbox', { name: /The operator agreed/ })).not.toBeChecked();
+});
+
+it('names the license of a chosen kind', async () => {
   await renderScreen(OperatorFormScreen);
   fireEvent.press(screen.getByRole('checkbox', { name: 'Dump truck' }));
   expect(await screen.findByText('Class 1 large vehicle license')).toBeOnTheScreen();
