@@ -48,6 +48,8 @@ export function CandidatePicker({ request, onRefresh }: CandidatePickerProps): R
       equipmentId === pickedCandidate?.equipmentId && allowedActions.includes('sendOffer'),
   );
   const hasNoMatches = candidates?.length === 0 && !hideLabelled;
+  // The filter must stay reachable when the filtered list fails to load.
+  const isToolbarVisible = hideLabelled || Boolean(candidates?.length);
   const radiusKm = request.widerRadiiKm.find((value) => value === pickedRadiusKm) ?? request.widerRadiiKm[0];
 
   function renderFooter(): ReactElement | null {
@@ -78,10 +80,10 @@ export function CandidatePicker({ request, onRefresh }: CandidatePickerProps): R
           <View style={styles.header}>
             <RequestOverview request={request} />
             <RequestNotices request={request} />
-            {candidates && !hasNoMatches && (
+            {isToolbarVisible && (
               <CandidateToolbar
                 request={request}
-                candidateCount={candidates.length}
+                candidateCount={candidates?.length}
                 hasMore={query.hasNextPage}
                 hideLabelled={hideLabelled}
                 onToggleLabelled={() => setHideLabelled(!hideLabelled)}

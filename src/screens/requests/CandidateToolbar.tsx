@@ -10,7 +10,8 @@ import type { DispatchRequest } from '@/services/requestService';
 
 interface CandidateToolbarProps {
   request: DispatchRequest;
-  candidateCount: number;
+  /** Undefined until the candidates have loaded. */
+  candidateCount: number | undefined;
   hasMore: boolean;
   hideLabelled: boolean;
   onToggleLabelled: () => void;
@@ -28,13 +29,18 @@ export function CandidateToolbar({
   const { t } = useTranslation();
   const [isRadiusSheetOpen, setIsRadiusSheetOpen] = useState(false);
   const radius = request.radiusKm;
-  const title = hasMore
-    ? t('requests.candidates.countMore', { shownCount: candidateCount, radius })
-    : t('requests.candidates.count', { count: candidateCount, radius });
+
+  function formatTitle(count: number): string {
+    return hasMore
+      ? t('requests.candidates.countMore', { shownCount: count, radius })
+      : t('requests.candidates.count', { count, radius });
+  }
 
   return (
     <>
-      <SectionHeader title={title} detail={t('requests.candidates.order')} />
+      {candidateCount !== undefined && (
+        <SectionHeader title={formatTitle(candidateCount)} detail={t('requests.candidates.order')} />
+      )}
       <ChipRow wrap>
         <Chip
           variant="outline"

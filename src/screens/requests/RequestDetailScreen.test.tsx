@@ -1,6 +1,6 @@
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createCandidate, createRequest, createSentOffer, SERVER_TIME } from '@dev/jest/requestFixtures';
-import { createProblem, stubApi } from '@dev/jest/stubApi';
+import { createProblem, stubApi, TIMEOUT } from '@dev/jest/stubApi';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { RequestDetailScreen } from './RequestDetailScreen';
 
@@ -99,6 +99,18 @@ test('the filter asks the server to hide labelled units', async () => {
 
   await screen.findByText('No units without a warning');
   expect(api.getRequests(CANDIDATES_ROUTE).at(-1)?.query).toMatchObject({ hideLabelled: 'true' });
+});
+
+test('the filter can be turned off when the filtered list fails to load', async () => {
+  const api = await renderRequest();
+  await screen.findByRole('radio', { name: /Hanul Heavy/ });
+  api.setStub(CANDIDATES_ROUTE, TIMEOUT);
+  await pressButton('No warnings');
+  await screen.findByText('This is taking too long');
+
+  await pressButton('No warnings');
+
+  expect(await screen.findByRole('radio', { name: /Hanul Heavy/ })).toBeOnTheScreen();
 });
 
 test('with no matches, widens the radius to the chosen distance', async () => {
