@@ -13,15 +13,20 @@ export function DeleteAccountSheet({ visible, onClose }: { visible: boolean; onC
   const form = useForm({ defaultValues: { password: '' } });
   const { mutateAsync: deleteAccount } = useDeleteAccount();
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, deleteAccount);
+  function closeSheet(): void {
+    form.reset();
+    onClose();
+  }
+
   return (
     <ModalSheet
       visible={visible}
-      onClose={onClose}
+      onClose={closeSheet}
       title={t('account.deletion.confirmTitle')}
       description={t('account.deletion.confirmMessage')}
       footer={
         <ButtonRow
-          secondary={{ label: t('common.cancel'), onPress: onClose }}
+          secondary={{ label: t('common.cancel'), onPress: closeSheet }}
           primary={{ label: t('account.deletion.confirm'), variant: 'danger', loading: isSubmitting, onPress: submit }}
         />
       }

@@ -155,6 +155,18 @@ describe('Delete account', () => {
     expect(await adapters.keychain.getSecret('session')).not.toBeNull();
   });
 
+  test('clears the typed password when the confirmation is cancelled', async () => {
+    stubApi({ 'GET /account/deletion': EMPTY_PREVIEW });
+    await renderScreen(DeleteAccountScreen);
+    await pressButton('Delete account');
+    fireEvent.changeText(await screen.findByLabelText('Password'), 'excavator-14');
+
+    await pressButton('Cancel');
+    await pressButton('Delete account');
+
+    expect(await screen.findByLabelText('Password')).toHaveDisplayValue('');
+  });
+
   test('discards the queued reports with the account', async () => {
     stubApi({ 'GET /account/deletion': EMPTY_PREVIEW, 'DELETE /account': undefined });
     const { adapters } = await renderScreen(DeleteAccountScreen, { adapters: createAdaptersWithQueuedReport() });
