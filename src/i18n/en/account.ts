@@ -171,7 +171,7 @@ export const account = {
     heading: 'Before you go',
     blocked_one: '{{count}} dispatch is scheduled or in progress',
     blocked_other: '{{count}} dispatches are scheduled or in progress',
-    blockedDetail: 'You can delete your account once they are completed or cancelled.',
+    blockedDetail: 'You can delete your account once every dispatch is completed or cancelled.',
     unconfirmed_one: '{{count}} work report is waiting for you',
     unconfirmed_other: '{{count}} work reports are waiting for you',
     unconfirmedDetail: 'Nobody else in your company can confirm work. Confirm or return each report first.',

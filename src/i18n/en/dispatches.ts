@@ -185,7 +185,11 @@ export const dispatches = {
       approved: 'No approved documents yet',
       rejected: 'No rejected documents',
     },
-    emptyMessage: 'Documents appear here when a site manager requests approval.',
+    emptyMessage: {
+      pending: 'Documents appear here when a site manager requests approval.',
+      approved: 'Documents move here once they are approved.',
+      rejected: 'Documents move here once they are rejected.',
+    },
   },
 
   errors: {

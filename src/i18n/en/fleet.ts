@@ -125,7 +125,7 @@ export const fleet = {
     replace: 'Replace',
     delete: 'Delete document',
     deleteTitle: 'Delete this document?',
-    deleteMessage: 'There are no offers until you upload it again. Sites of past dispatches keep their copy.',
+    deleteMessage: 'You get no offers until you upload it again. Sites of past dispatches keep their copy.',
     saved: '{{document}} saved',
   },
 

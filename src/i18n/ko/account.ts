@@ -142,7 +142,7 @@ export const account: Translation<typeof english> = {
     empty: '아직 결재자가 없어요. 서류를 결재할 사람을 초대해 주세요.',
     you: '{{name}} (나)',
     owner: '대표 계정',
-    selfApprover: '본인 결재',
+    selfApprover: '본인 승인',
     invited: '초대함',
     invite: '이메일로 결재자 초대',
     inviteTitle: '이메일로 초대',
@@ -163,7 +163,7 @@ export const account: Translation<typeof english> = {
     removeLabel: '{{name}} 내보내기',
     removed: '구성원을 내보냈어요',
     approveMyself: '내가 직접 결재하기',
-    approveMyselfDone: '이제 직접 결재할 수 있어요. 서류에는 본인 결재로 기록돼요.',
+    approveMyselfDone: '이제 직접 결재할 수 있어요. 서류에는 본인 승인으로 기록돼요.',
   },
   deletion: {
     title: '회원 탈퇴',

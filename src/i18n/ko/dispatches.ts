@@ -184,7 +184,11 @@ export const dispatches: Translation<typeof english> = {
       approved: '아직 승인한 서류가 없어요',
       rejected: '반려한 서류가 없어요',
     },
-    emptyMessage: '현장에서 결재를 요청하면 여기에 표시돼요.',
+    emptyMessage: {
+      pending: '현장에서 결재를 요청하면 여기에 표시돼요.',
+      approved: '서류를 승인하면 여기에 표시돼요.',
+      rejected: '서류를 반려하면 여기에 표시돼요.',
+    },
   },
 
   errors: {

@@ -30,7 +30,7 @@ export const fleet: Translation<typeof english> = {
     endsToday: '{{document}} 오늘까지 유효',
     needsReview: '{{document}} 주민번호 확인 필요',
     reviewDeadline: '그대로 두면 {{deadline}}에 삭제돼요',
-    noOperator: '이 기종을 맡을 조종사가 없어요',
+    noOperator: '이 기종의 검증된 조종사가 없어요',
   },
   remedies: { missing: '올리기', expired: '갱신', expiringSoon: '갱신', needsReview: '가리기' },
   nextStep: {

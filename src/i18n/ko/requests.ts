@@ -75,7 +75,7 @@ export const requests: Translation<typeof english> = {
     earlierOffers: '지난 제안',
     withdraw: '제안 철회',
     withdrawTitle: '제안을 철회할까요?',
-    withdrawMessage: '장비 업체는 더 이상 수락할 수 없고, 다른 장비를 선택할 수 있어요.',
+    withdrawMessage: '장비 업체가 더 이상 수락할 수 없게 돼요. 철회한 뒤 다른 장비를 선택해 주세요.',
     keepWaiting: '더 기다리기',
     withdrawn: '제안을 철회했어요',
     withdrawHint: '철회하면 다른 장비를 선택할 수 있어요',

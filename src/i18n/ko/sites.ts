@@ -8,7 +8,7 @@ export const sites: Translation<typeof english> = {
   deleteSite: '현장 삭제',
   emptyTitle: '등록한 현장이 없어요',
   emptyMessage: '첫 현장을 추가하고 장비를 요청해 보세요.',
-  activeDispatchCount_other: '진행 중인 배차 {{count}}건',
+  activeDispatchCount_other: '예정·진행 배차 {{count}}건',
   openRequestCount_other: '요청 {{count}}건',
   callManager: '{{name}}에게 전화',
   name: '현장명',

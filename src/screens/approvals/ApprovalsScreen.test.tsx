@@ -37,8 +37,13 @@ test('opens a document for review', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'DocumentViewer', params: { documentId: 'document-1' } });
 });
 
-test('has an empty state for each list', async () => {
+test.each([
+  ['Approved', 'Documents move here once they are approved.'],
+  ['Rejected', 'Documents move here once they are rejected.'],
+])('the empty %s list says what fills it', async (tabName, expectedText) => {
   await renderInbox();
-  fireEvent.press(screen.getByRole('tab', { name: 'Rejected' }));
-  expect(await screen.findByText('No rejected documents')).toBeVisible();
+
+  fireEvent.press(screen.getByRole('tab', { name: tabName }));
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });

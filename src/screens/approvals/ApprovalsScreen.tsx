@@ -49,7 +49,7 @@ export function ApprovalsScreen({ navigation }: TabScreenProps<'Approvals'>): Re
           <EmptyView
             illustration="documents"
             title={t(`dispatches.approvals.empty.${filter}`)}
-            message={t('dispatches.approvals.emptyMessage')}
+            message={t(`dispatches.approvals.emptyMessage.${filter}`)}
           />
         }
       />
