@@ -1,5 +1,5 @@
 import { renderScreen } from '@dev/jest/renderScreen';
-import { stubApi } from '@dev/jest/stubApi';
+import { stubApi, type RecordedRequest } from '@dev/jest/stubApi';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { StatementDetailScreen } from './StatementDetailScreen';
 import { StatementsScreen } from './StatementsScreen';
@@ -24,17 +24,23 @@ const STATEMENT = {
   allowedActions: [],
 };
 
-function renderMonth(statements) {
-  const totals = { amount: 9_000_000, vat: 900_000, total: 9_900_000 };
+const MONTH_TOTALS = { totals: STATEMENT.totals, outstandingAmount: 0 };
+
+function createPage(statements: (typeof STATEMENT)[], groupBy: unknown, nextCursor: string | null = null) {
+  const groupField = groupBy === 'site' ? 'siteId' : 'supplierId';
+  const items = statements.map((statement) => ({ ...statement, groupId: statement[groupField], groupTotal: 1 }));
+  return { ...MONTH_TOTALS, items, groupBy, nextCursor };
+}
+
+async function renderMonth(firstPage: (typeof STATEMENT)[], secondPage?: (typeof STATEMENT)[]) {
   const api = stubApi({
-    'GET /statements': ({ query: { groupBy } }) => {
-      const groupField = groupBy === 'site' ? 'siteId' : 'supplierId';
-      const items = statements.map((statement) => ({ ...statement, groupId: statement[groupField], groupTotal: 1 }));
-      return { items, nextCursor: null, groupBy, totals, outstandingAmount: 0 };
-    },
+    'GET /statements': ({ query: { groupBy, cursor } }: RecordedRequest) =>
+      secondPage && cursor === 'page-2'
+        ? createPage(secondPage, groupBy)
+        : createPage(firstPage, groupBy, secondPage && 'page-2'),
   });
-  const options = { account: { roles: ['requester'] }, serverTime: '2027-06-15T00:00:00Z' };
-  return renderScreen(StatementsScreen, options).then(() => api);
+  await renderScreen(StatementsScreen, { account: { roles: ['requester'] }, serverTime: '2027-06-15T00:00:00Z' });
+  return api;
 }
 
 test("grouping by supplier puts that supplier's sites under one heading", async () => {
@@ -42,7 +48,23 @@ test("grouping by supplier puts that supplier's sites under one heading", async 
 
   fireEvent.press(await screen.findByRole('button', { name: 'By supplier' }));
 
-  expect(await screen.findByText('Hanul Heavy')).toBeOnTheScreen();
+  expect(await screen.findAllByRole('heading', { name: 'Hanul Heavy' })).toHaveLength(1);
+});
+
+test('scrolling to the end of the month loads its second page', async () => {
+  // FlashList's Jest setup measures each row as 100 points and the list as 900, so 30 rows overflow it.
+  const firstPage = Array.from({ length: 30 }, (_item, index) => ({
+    ...STATEMENT,
+    siteId: `site-${index}`,
+    siteName: `Site ${index}`,
+  }));
+  const api = await renderMonth(firstPage, [{ ...STATEMENT, siteId: 'site-30', siteName: 'Pangyo' }]);
+  const firstHeading = await screen.findByText('Site 0');
+  expect(api.getRequests('GET /statements')).toHaveLength(1);
+
+  fireEvent.scroll(firstHeading, { nativeEvent: { contentOffset: { x: 0, y: 2100 } } });
+
+  expect(await screen.findByText('Pangyo')).toBeOnTheScreen();
 });
 
 test('an overdue statement is flagged', async () => {
@@ -51,13 +73,13 @@ test('an overdue statement is flagged', async () => {
   expect(await screen.findByText('Overdue')).toBeOnTheScreen();
 });
 
-test('the previous month is one tap away', async () => {
+test('the stepper loads the previous month', async () => {
   const api = await renderMonth([]);
 
   fireEvent.press(screen.getByRole('button', { name: 'Previous month' }));
 
   expect(await screen.findByText('No work reported in May 2027')).toBeOnTheScreen();
-  expect(api.getRequests('GET /statements').at(-1).query).toMatchObject({ side: 'requester', month: '2027-05' });
+  expect(api.getRequests('GET /statements').at(-1)?.query).toMatchObject({ side: 'requester', month: '2027-05' });
 });
 
 test('marking a statement paid sends the total that was shown', async () => {
