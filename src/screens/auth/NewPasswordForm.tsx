@@ -19,7 +19,7 @@ export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps):
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { code: '', newPassword: '' } });
   const { mutateAsync: resetPassword } = useResetPassword();
-  const resendCode = useResendResetCode(t('account.reset.resent'));
+  const resendAction = useResendResetCode(t('account.reset.resent'));
   const submission = useFormSubmission(form, (values) => resetPassword({ ...values, email }));
   return (
     <FormBody footer={<SubmitFooter label={t('account.reset.submit')} submission={submission} />}>
@@ -37,8 +37,8 @@ export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps):
         variant="secondary"
         size="small"
         label={t('account.reset.resend')}
-        loading={resendCode.isPending}
-        onPress={() => resendCode.run(email)}
+        loading={resendAction.isPending}
+        onPress={() => resendAction.run(email)}
       />
       <ActionButton variant="text" size="small" label={t('account.reset.changeEmail')} onPress={onChangeEmail} />
     </FormBody>

@@ -50,7 +50,7 @@ test('marks every empty field and sends nothing', async () => {
   expect(api.requests).toEqual([]);
 });
 
-test('points to empty fields from beside the button, since they may be out of view', async () => {
+test('shows a validation summary beside the submit button', async () => {
   await renderScreen(SignUpScreen, { account: null });
 
   pressButton('Create account');
@@ -81,7 +81,7 @@ test("shows the server's field error with its limit", async () => {
   expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
 });
 
-test('sends an invitation code in place of roles and company', async () => {
+test('sends an invitation code instead of roles and company', async () => {
   const api = stubApi({ 'POST /auth/signup': SESSION });
   await renderScreen(SignUpScreen, { account: null });
   fillProfile();

@@ -35,8 +35,8 @@ export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availabil
   const subject = useSubject(route.params).data;
   const query = useCalendarEntries(route.params, month);
   const hasFailed = !query.data && Boolean(getQueryFailure(query));
-  const deleteDates = useDeleteUnavailableDates();
-  const addDates = useAddUnavailableDates({
+  const deleteAction = useDeleteUnavailableDates();
+  const addAction = useAddUnavailableDates({
     successMessage: t('fleet.calendar.marked'),
     onSuccess: () => setSelection(null),
   });
@@ -47,7 +47,7 @@ export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availabil
       message: t('fleet.calendar.removeMessage'),
       confirmLabel: t('fleet.calendar.removeConfirm'),
     });
-    if (isConfirmed) deleteDates.run(id);
+    if (isConfirmed) deleteAction.run(id);
   }
 
   function handleEntryPress(entry: CalendarEntry): void {
@@ -91,8 +91,8 @@ export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availabil
           primary={{
             label: t('fleet.calendar.mark'),
             disabled: !selection,
-            loading: addDates.isPending,
-            onPress: () => selection && addDates.run({ ...route.params, ...selection }),
+            loading: addAction.isPending,
+            onPress: () => selection && addAction.run({ ...route.params, ...selection }),
           }}
         />
       )}

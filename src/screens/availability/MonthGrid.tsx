@@ -32,7 +32,7 @@ function DayCell({ date, today, entries, selection, ...handlers }: MonthGridProp
   const entryType = entry && (entry.dispatchId ? 'dispatch' : 'unavailable');
   const appearance = entryType && ENTRY_APPEARANCES[entryType];
   const isSelected = selection !== null && containsDate(selection, date);
-  const band = isSelected ? selection : entry;
+  const range = isSelected ? selection : entry;
   const freeDayColor = date < today ? 'textTertiary' : 'text';
   const dateLabel = formatDate(date, 'weekday');
 
@@ -46,8 +46,8 @@ function DayCell({ date, today, entries, selection, ...handlers }: MonthGridProp
         styles.day,
         appearance && { backgroundColor: tones[appearance.tone].background },
         isSelected && styles.selectedDay,
-        date === band?.startDate && styles.bandStart,
-        date === band?.endDate && styles.bandEnd,
+        date === range?.startDate && styles.rangeStart,
+        date === range?.endDate && styles.rangeEnd,
       ]}
     >
       <AppText
@@ -97,8 +97,8 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   day: { minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.xs },
   selectedDay: { backgroundColor: colors.inverse },
-  bandStart: { borderTopLeftRadius: radii.field, borderBottomLeftRadius: radii.field },
-  bandEnd: { borderTopRightRadius: radii.field, borderBottomRightRadius: radii.field },
+  rangeStart: { borderTopLeftRadius: radii.field, borderBottomLeftRadius: radii.field },
+  rangeEnd: { borderTopRightRadius: radii.field, borderBottomRightRadius: radii.field },
   mark: { height: 14, flexDirection: 'row', alignItems: 'center', gap: 2 },
   todayDot: { width: 6, height: 6, borderRadius: radii.full, backgroundColor: colors.brand },
   selectedTodayDot: { backgroundColor: colors.accent },

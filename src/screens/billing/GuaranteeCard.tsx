@@ -18,7 +18,7 @@ import { FilingNotice } from './FilingNotice';
 function GuaranteeDetails({ dispatchId, guarantee }: { dispatchId: string; guarantee: Guarantee }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const setFiled = useSetGuaranteeFiled(dispatchId);
+  const setFiledAction = useSetGuaranteeFiled(dispatchId);
   const { siteId, guaranteeType, guarantor, guaranteeNo, filing, allowedActions } = guarantee;
   const evidenceFile = { path: `/dispatches/${dispatchId}/evidence-bundle`, title: t('billing.guarantee.evidence') };
 
@@ -38,7 +38,7 @@ function GuaranteeDetails({ dispatchId, guarantee }: { dispatchId: string; guara
       {filing && (
         <FilingNotice
           filing={filing}
-          onUndo={allowedActions.includes('markUnfiled') ? () => setFiled.run(false) : undefined}
+          onUndo={allowedActions.includes('markUnfiled') ? () => setFiledAction.run(false) : undefined}
         />
       )}
       {allowedActions.includes('markFiled') && (
@@ -47,8 +47,8 @@ function GuaranteeDetails({ dispatchId, guarantee }: { dispatchId: string; guara
           size="small"
           icon={Check}
           label={t('billing.guarantee.markFiled')}
-          loading={setFiled.isPending}
-          onPress={() => setFiled.run(true)}
+          loading={setFiledAction.isPending}
+          onPress={() => setFiledAction.run(true)}
         />
       )}
       {allowedActions.includes('editSite') && (
@@ -72,7 +72,7 @@ function GuaranteeDetails({ dispatchId, guarantee }: { dispatchId: string; guara
   );
 }
 
-/** For a dispatch that is not cancelled. */
+/** `dispatchId` must not name a cancelled dispatch. */
 export function GuaranteeCard({ dispatchId }: { dispatchId: string }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -13,7 +13,7 @@ export function PaymentFooter({ statement }: { statement: Statement }): ReactEle
   const { siteId, supplierId, month, allowedActions, customerName } = statement;
   const key = { siteId, supplierId, month };
   const outstandingAmount = formatWon(statement.outstandingAmount);
-  const markPaid = useMarkStatementPaid(key, {
+  const markPaidAction = useMarkStatementPaid(key, {
     successMessage: t('billing.markedPaid'),
     confirmation: {
       title: t('billing.markPaidTitle', { amount: outstandingAmount }),
@@ -21,7 +21,7 @@ export function PaymentFooter({ statement }: { statement: Statement }): ReactEle
       confirmLabel: t('billing.markPaid'),
     },
   });
-  const markUnpaid = useMarkStatementUnpaid(key, {
+  const markUnpaidAction = useMarkStatementUnpaid(key, {
     confirmation: { title: t('billing.markUnpaidTitle'), confirmLabel: t('billing.markUnpaid'), destructive: true },
   });
 
@@ -32,8 +32,8 @@ export function PaymentFooter({ statement }: { statement: Statement }): ReactEle
         primary={{
           label: t('billing.markPaid'),
           icon: CircleCheck,
-          loading: markPaid.isPending,
-          onPress: () => markPaid.run(statement.totals.total),
+          loading: markPaidAction.isPending,
+          onPress: () => markPaidAction.run(statement.totals.total),
         }}
       />
     );
@@ -45,8 +45,8 @@ export function PaymentFooter({ statement }: { statement: Statement }): ReactEle
         label: t('billing.markUnpaid'),
         icon: Undo2,
         variant: 'secondary',
-        loading: markUnpaid.isPending,
-        onPress: () => markUnpaid.run(),
+        loading: markUnpaidAction.isPending,
+        onPress: () => markUnpaidAction.run(),
       }}
     />
   );

@@ -17,8 +17,8 @@ export function StatementFiles({ statement }: { statement: Statement }): ReactEl
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
-  const saveFile = useSaveFile();
-  const shareFile = useShareFile();
+  const saveAction = useSaveFile();
+  const shareAction = useShareFile();
   const { siteId, supplierId, month, siteName } = statement;
   const basePath = `/statements/${siteId}/${supplierId}/${month}`;
   const title = t('billing.documentTitle');
@@ -40,14 +40,14 @@ export function StatementFiles({ statement }: { statement: Statement }): ReactEl
             <IconButton
               icon={Download}
               label={t('billing.saveExcel')}
-              loading={saveFile.isPending}
-              onPress={() => saveFile.run(spreadsheet)}
+              loading={saveAction.isPending}
+              onPress={() => saveAction.run(spreadsheet)}
             />
             <IconButton
               icon={Share2}
               label={t('billing.shareExcel')}
-              loading={shareFile.isPending}
-              onPress={() => shareFile.run(spreadsheet)}
+              loading={shareAction.isPending}
+              onPress={() => shareAction.run(spreadsheet)}
             />
           </>
         }

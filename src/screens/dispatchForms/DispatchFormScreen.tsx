@@ -12,7 +12,7 @@ interface DispatchFormScreenProps {
   children: (dispatch: Dispatch) => ReactElement;
 }
 
-/** The frame of a form that starts from a dispatch's current values. */
+/** Loads the dispatch for a form whose initial values come from it. */
 export function DispatchFormScreen({ dispatchId, title, children }: DispatchFormScreenProps): ReactElement {
   const query = useDispatch(dispatchId);
   return (

@@ -82,7 +82,7 @@ describe('the work details form', () => {
     return { api, ...rendered };
   }
 
-  test('saves a partial answer', async () => {
+  test('saves incomplete details', async () => {
     const { api } = await saveTravelRoute();
     expect(api.getRequests(DETAILS_ROUTE)[0]?.body).toMatchObject({ travelRoute: 'Gate 2', workMethod: '' });
   });

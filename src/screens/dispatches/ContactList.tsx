@@ -39,7 +39,7 @@ function ContactRow({ icon, title, role, phone }: Contact): ReactElement {
   );
 }
 
-/** The other side's people come first. */
+/** Lists the counterparty's contacts first. */
 export function ContactList({ terms, sides }: Pick<Dispatch, 'terms' | 'sides'>): ReactElement {
   const { t } = useTranslation();
   const { lessor, lessee, operator, site } = terms;

@@ -105,7 +105,7 @@ describe('the Documents tab', () => {
     expect(getCurrentRoute()).toMatchObject({ name: 'DocumentViewer', params: { documentId: 'document-1' } });
   });
 
-  test('notices without a tap that pending documents are ready', async () => {
+  test('polls until pending documents are ready', async () => {
     const { api } = await renderDetail(pendingDocuments, 'documents');
     expect(screen.getByText('Documents pending')).toBeVisible();
     api.setStub(DISPATCH_ROUTE, buildDispatch());

@@ -14,7 +14,7 @@ import { SharingHistory } from '@/screens/sharing/SharingHistory';
 import type { Dispatch } from '@/services/dispatchService';
 import { DocumentGroup } from './DocumentGroup';
 
-/** A long hire has a report for every day, which would push the share log out of reach. */
+/** A long hire has a report for every day, which would push the share log far down the page. */
 const COLLAPSED_REPORT_COUNT = 3;
 
 function PendingNotice({ dispatchId }: { dispatchId: string }): ReactElement {

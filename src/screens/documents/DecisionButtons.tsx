@@ -8,7 +8,7 @@ import type { GeneratedDoc } from '@/services/documentService';
 
 interface DecisionButtonsProps {
   document: GeneratedDoc;
-  /** An approval records `sha256` as the file that the approver saw, so it waits for the pages. */
+  /** An approval records `sha256` as the file that the approver saw, so Approve is disabled until this is true. */
   isFileDisplayed: boolean;
   sha256: string;
 }

@@ -87,7 +87,7 @@ function RejectedButtons({ document, onOpenVersion }: DocumentProps): ReactEleme
   );
 }
 
-/** For a document that the user cannot act on: leads to the version or the revision that matters now. */
+/** For a document with no allowed action: opens the pending revision or the current version, if there is one. */
 function ReadOnlyButton({ document, onOpenVersion }: DocumentProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();

@@ -16,7 +16,7 @@ async function saveField(label: string, text: string) {
   await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
 }
 
-it('saves a new rate without a question', async () => {
+it('saves a new rate without a confirmation', async () => {
   const { api, getCurrentRoute } = await renderEditForm();
   await saveField('Daily rate', '800000');
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));

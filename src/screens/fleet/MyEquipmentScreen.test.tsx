@@ -21,19 +21,28 @@ it('leads from the empty state to the form', async () => {
   expect(getCurrentRoute()?.name).toBe('EquipmentForm');
 });
 
-it('counts the days to an expiry and opens the renewal from the card', async () => {
-  await renderList(
-    createOwnEquipment({
-      reasons: [{ code: 'expiringSoon', docType: 'insurance' }],
-      requiredDocuments: [createRequiredDocument('insurance', { expiresOn: '2027-06-07' })],
-    }),
-  );
-  await screen.findByText('Insurance ends in 18 days');
-  fireEvent.press(screen.getByRole('button', { name: 'Renew' }));
-  expect(await screen.findByText('Upload insurance')).toBeOnTheScreen();
+describe('a document that expires soon', () => {
+  const equipment = createOwnEquipment({
+    reasons: [{ code: 'expiringSoon', docType: 'insurance' }],
+    requiredDocuments: [createRequiredDocument('insurance', { expiresOn: '2027-06-07' })],
+  });
+
+  it('shows the number of days left', async () => {
+    await renderList(equipment);
+
+    expect(await screen.findByText('Insurance ends in 18 days')).toBeOnTheScreen();
+  });
+
+  it('can be renewed from the card', async () => {
+    await renderList(equipment);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Renew' }));
+
+    expect(await screen.findByText('Upload insurance')).toBeOnTheScreen();
+  });
 });
 
-it('says when an operator is what a verified unit lacks', async () => {
+it('flags a verified unit that has no operator', async () => {
   await renderList(createOwnEquipment({ hasOperator: false }));
   expect(await screen.findByText('No verified operator for this kind')).toBeOnTheScreen();
 });

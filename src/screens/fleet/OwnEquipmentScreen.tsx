@@ -19,7 +19,7 @@ import { SubjectDetail } from './SubjectDetail';
 function ReceiveOffersRow({ equipment }: { equipment: OwnEquipment }): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useOverlay();
-  const setActive = useSetEquipmentActive(equipment.id);
+  const setActiveAction = useSetEquipmentActive(equipment.id);
 
   async function confirmPause(): Promise<void> {
     const isConfirmed = await confirm({
@@ -27,7 +27,7 @@ function ReceiveOffersRow({ equipment }: { equipment: OwnEquipment }): ReactElem
       message: t('fleet.equipment.pauseMessage'),
       confirmLabel: t('fleet.equipment.pause'),
     });
-    if (isConfirmed) setActive.run(false);
+    if (isConfirmed) setActiveAction.run(false);
   }
 
   return (
@@ -35,7 +35,7 @@ function ReceiveOffersRow({ equipment }: { equipment: OwnEquipment }): ReactElem
       icon={BellRing}
       label={t('fleet.equipment.receiveOffers')}
       checked={equipment.active}
-      onChange={(active) => (active ? setActive.run(true) : void confirmPause())}
+      onChange={(active) => (active ? setActiveAction.run(true) : void confirmPause())}
     />
   );
 }

@@ -10,7 +10,7 @@ interface ReasonStripsProps {
   onResolve: DocumentActions['resolveReason'];
 }
 
-/** The foot of a list card: each open point with the action that resolves it. */
+/** A list card's footer: each of the subject's verification reasons, with the action that resolves it. */
 export function ReasonStrips({ subject, onResolve }: ReasonStripsProps): ReactElement {
   const { t } = useTranslation();
   return (

@@ -11,7 +11,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useServerToday } from '@/hooks/useServerTime';
 import type { Subject } from '@/services/fleetService';
 
-/** The verification badge, followed by what qualifies it most. */
+/** The verification badge and the first qualifier that applies: paused, no offers, expiring soon or the expiry date. */
 export function StatusLine({ subject }: { subject: Subject }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();

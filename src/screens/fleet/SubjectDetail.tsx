@@ -36,7 +36,7 @@ function DeleteSubjectRow({ subject }: { subject: Subject }): ReactElement {
   const subjectKey = getSubjectKey(subject);
   const title = t(`fleet.${subjectKey.subjectType}.delete`);
 
-  const deleteSubject = useDeleteSubject({
+  const deleteAction = useDeleteSubject({
     successMessage: t('fleet.deleted'),
     onSuccess: () => navigateIfFocused(navigation.goBack),
     confirmation: {
@@ -56,7 +56,7 @@ function DeleteSubjectRow({ subject }: { subject: Subject }): ReactElement {
       leading={<IconTile icon={Trash} tone="error" />}
       title={title}
       showChevron={false}
-      onPress={() => deleteSubject.run(subjectKey)}
+      onPress={() => deleteAction.run(subjectKey)}
     />
   );
 }

@@ -8,7 +8,7 @@ import { NoticeRow } from '@/components/common/NoticeRow';
 import { useFleetSummary } from '@/hooks/useFleet';
 import type { Subject } from '@/services/fleetService';
 
-/** What stops offers and no upload can resolve: a rejection, or the lack of an operator for a verified unit. */
+/** Shows why `subject` gets no offers when no upload can resolve it: a rejection, or a verified unit with no operator. */
 export function SubjectNotice({ subject }: { subject: Subject }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

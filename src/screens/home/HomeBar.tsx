@@ -10,7 +10,7 @@ import { Wordmark } from '@/components/common/Wordmark';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useMainAction } from './useMainAction';
 
-/** Takes over the hero's main button once the hero has scrolled away. */
+/** Home's top bar. While `isCollapsed`, it shows the hero's main button, which has scrolled out of view. */
 export function HomeBar({ isCollapsed }: { isCollapsed: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -9,11 +9,11 @@ import { spacing } from '@/constants/theme';
 import { formatCount } from '@/utils/numbers';
 import { useMainAction } from './useMainAction';
 
-/** How far the first card reaches up into the hero. */
+/** The height by which the first card overlaps the hero. */
 export const HERO_OVERLAP = 28;
 const GROUND_HEIGHT = HERO_OVERLAP + 14;
 const MAX_MACHINE_WIDTH = 240;
-/** The room that the text and the button need beside the machine. */
+/** The width that the text and the button need beside the machine. */
 const TEXT_COLUMN_WIDTH = 180;
 
 export function HomeHero({ unitCount }: { unitCount: number | undefined }): ReactElement {

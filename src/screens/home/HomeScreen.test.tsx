@@ -103,7 +103,7 @@ it('keeps the list under a banner when the connection drops', async () => {
   expect(screen.getByText('Excavator 14 t')).toBeOnTheScreen();
 });
 
-it("gives a supplier Add a unit in place of a requester's actions", async () => {
+it("shows a supplier Add a unit instead of the requester's actions", async () => {
   await renderScreen(HomeScreen, { account: { roles: ['supplier'] } });
   await screen.findByText('Excavator 14 t');
 

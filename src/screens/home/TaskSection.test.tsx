@@ -8,7 +8,7 @@ import { TaskSection } from './TaskSection';
 
 const OFFER_ROW = { name: /Answer offer: Crane 50 t/ };
 
-async function renderAlertPrompt(promptAnswer) {
+async function renderAlertPrompt(promptAnswer: 'granted' | 'denied') {
   stubApi({ 'GET /tasks': createTaskList() });
   const adapters = createTestAdapters();
   Object.assign(adapters.notifications, { permission: 'undetermined', promptAnswer });

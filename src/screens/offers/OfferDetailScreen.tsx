@@ -35,8 +35,8 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
   const query = useOffer(offerId);
   const [pickedOperatorId, setPickedOperatorId] = useState<string>();
   const operatorId = query.data && chooseOperatorId(query.data, pickedOperatorId);
-  const decline = useDeclineConfirmation();
-  const accept = useAcceptOffer(offerId, {
+  const declineAction = useDeclineConfirmation();
+  const acceptAction = useAcceptOffer(offerId, {
     successMessage: t('requests.offer.accepted'),
     onSuccess: ({ dispatchId }) => navigateIfFocused(() => navigation.replace('DispatchDetail', { dispatchId })),
   });
@@ -52,15 +52,15 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
         primary={{
           label: t('requests.offer.acceptAndSign'),
           icon: Check,
-          onPress: () => operatorId && accept.run(operatorId),
-          loading: accept.isPending,
-          disabled: !operatorId || decline.isPending,
+          onPress: () => operatorId && acceptAction.run(operatorId),
+          loading: acceptAction.isPending,
+          disabled: !operatorId || declineAction.isPending,
         }}
         secondary={{
           label: t('requests.offers.decline'),
-          onPress: () => decline.run(offerId),
-          loading: decline.isPending,
-          disabled: accept.isPending,
+          onPress: () => declineAction.run(offerId),
+          loading: declineAction.isPending,
+          disabled: acceptAction.isPending,
         }}
       >
         <IconText icon={PenLine} text={t('requests.offer.signature')} variant="caption" color="textSecondary" />

@@ -17,8 +17,8 @@ export function OfferList(): ReactElement {
   const navigation = useNavigation();
   const [state, setState] = useState<OfferState>('open');
   const query = useOffers(state);
-  const decline = useDeclineConfirmation();
-  const decliningOfferId = decline.isPending ? decline.variables : undefined;
+  const declineAction = useDeclineConfirmation();
+  const decliningOfferId = declineAction.isPending ? declineAction.variables : undefined;
 
   return (
     <PagedList
@@ -43,7 +43,7 @@ export function OfferList(): ReactElement {
           offer={offer}
           isDeclining={offer.id === decliningOfferId}
           onOpen={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
-          onDecline={() => decline.run(offer.id)}
+          onDecline={() => declineAction.run(offer.id)}
         />
       )}
       empty={

@@ -51,7 +51,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     onPress: () => navigation.popTo('Main', { screen: 'Home' }),
   };
 
-  function chooseButton(activeDispatchCount: number, unconfirmedReportCount: number): ActionButtonProps {
+  function choosePrimaryButton(activeDispatchCount: number, unconfirmedReportCount: number): ActionButtonProps {
     if (activeDispatchCount > 0) return dispatchesButton;
     return unconfirmedReportCount > 0 ? tasksButton : deleteButton;
   }
@@ -101,7 +101,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
                 ))}
               </RowGroup>
             </ScrollContent>
-            <ActionFooter primary={chooseButton(activeDispatchCount, unconfirmedReportCount)} />
+            <ActionFooter primary={choosePrimaryButton(activeDispatchCount, unconfirmedReportCount)} />
           </>
         )}
       </QueryView>

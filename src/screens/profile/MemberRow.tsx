@@ -19,7 +19,7 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
   const roleLine = (member.isOwner ? [t('account.members.owner'), ...roleNames] : roleNames).join(' · ');
   const contact = member.email ?? formatPhoneNumber(member.phone ?? '');
 
-  const removal = useRemoveMember({
+  const removeAction = useRemoveMember({
     successMessage: t('account.members.removed'),
     confirmation: {
       title: t('account.members.removeTitle', { name }),
@@ -40,8 +40,8 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
             icon={UserRoundMinus}
             color="textSecondary"
             label={t('account.members.removeLabel', { name })}
-            loading={removal.isPending}
-            onPress={() => removal.run(member.id)}
+            loading={removeAction.isPending}
+            onPress={() => removeAction.run(member.id)}
           />
         )
       }

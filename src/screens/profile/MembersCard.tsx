@@ -43,7 +43,7 @@ export function MembersCard({ query }: { query: UseQueryResult<CompanyOverview> 
   const { t } = useTranslation();
   const { allowedActions } = useCurrentUser();
   const [isInviting, setIsInviting] = useState(false);
-  const roleAddition = useAddRole(t('account.members.approveMyselfDone'));
+  const addRoleAction = useAddRole(t('account.members.approveMyselfDone'));
   return (
     <Card>
       <MemberList query={query} />
@@ -62,8 +62,8 @@ export function MembersCard({ query }: { query: UseQueryResult<CompanyOverview> 
           size="small"
           icon={Stamp}
           label={t('account.members.approveMyself')}
-          loading={roleAddition.isPending}
-          onPress={() => roleAddition.run('approver')}
+          loading={addRoleAction.isPending}
+          onPress={() => addRoleAction.run('approver')}
         />
       )}
       <InviteSheet visible={isInviting} onClose={() => setIsInviting(false)} />

@@ -13,7 +13,7 @@ import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { formatPhoneNumber } from '@/utils/numbers';
 
-/** How far the first card reaches into the header. */
+/** The height by which the first card overlaps the header. */
 export const CARD_OVERLAP = spacing.xxxl;
 
 export function ProfileHeader(): ReactElement {

@@ -23,7 +23,7 @@ export function SettingsCard(): ReactElement {
   const navigation = useNavigation();
   const { confirm } = useOverlay();
   const { allowedActions } = useCurrentUser();
-  const roleAddition = useAddRole(t('account.profile.roleAdded'));
+  const addRoleAction = useAddRole(t('account.profile.roleAdded'));
 
   async function confirmRole(role: 'requester' | 'supplier'): Promise<void> {
     const isConfirmed = await confirm({
@@ -32,7 +32,7 @@ export function SettingsCard(): ReactElement {
       message: t(`account.roleDescriptions.${role}`),
       confirmLabel: t('common.add'),
     });
-    if (isConfirmed) roleAddition.run(role);
+    if (isConfirmed) addRoleAction.run(role);
   }
 
   return (

@@ -12,7 +12,7 @@ interface DeleteDocumentButtonProps {
 export function DeleteDocumentButton({ qualDocId, onDeleted }: DeleteDocumentButtonProps): ReactElement {
   const { t } = useTranslation();
 
-  const deleteQualDoc = useDeleteQualDoc({
+  const deleteAction = useDeleteQualDoc({
     successMessage: t('fleet.deleted'),
     onSuccess: onDeleted,
     confirmation: {
@@ -27,8 +27,8 @@ export function DeleteDocumentButton({ qualDocId, onDeleted }: DeleteDocumentBut
     <IconButton
       icon={Trash}
       label={t('fleet.document.delete')}
-      loading={deleteQualDoc.isPending}
-      onPress={() => deleteQualDoc.run(qualDocId)}
+      loading={deleteAction.isPending}
+      onPress={() => deleteAction.run(qualDocId)}
     />
   );
 }

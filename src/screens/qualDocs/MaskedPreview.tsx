@@ -14,7 +14,7 @@ import type { UploadedFile } from '@/services/qualDocService';
 import { PageImage } from './PageImage';
 import { PageSwitcher } from './PageSwitcher';
 
-/** Leaves room for the expiry date below the page. */
+/** Keeps the expiry date field visible below the page. */
 const MAX_PAGE_WINDOW_FRACTION = 0.36;
 
 const STATUS_APPEARANCES = {
@@ -31,7 +31,7 @@ interface MaskedPreviewProps {
   onReplace: () => void;
 }
 
-/** The file as it is stored, which is what a site gets. */
+/** Shows the stored, masked file, which is the version that a site receives. */
 export function MaskedPreview({
   file,
   documentName,

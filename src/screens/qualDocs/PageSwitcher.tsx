@@ -13,7 +13,7 @@ interface PageSwitcherProps {
   onChange: (pageIndex: number) => void;
 }
 
-/** For a dark background. A document of one page has none. */
+/** Styled for a dark background. Renders nothing when `pageCount` is 1. */
 export function PageSwitcher({ pageIndex, pageCount, onChange }: PageSwitcherProps): ReactElement | null {
   const { t } = useTranslation();
   if (pageCount < 2) return null;

@@ -62,7 +62,7 @@ describe('a new upload', () => {
     expect(api.getRequests('POST /qual-docs')[0]?.body).toMatchObject({ isRegistrationAndInspection: true });
   });
 
-  it('is not left without a question', async () => {
+  it('asks for confirmation before it is discarded', async () => {
     await renderDocument('registration');
     await screen.findByText('ID number hidden');
     await pressButton('Close');
@@ -86,7 +86,7 @@ describe('a file that needs review', () => {
     expect(screen.queryByRole('button', { name: 'No number' })).toBeNull();
   });
 
-  it('shows the masked result after the drawn box is burned in', async () => {
+  it('shows the masked result after the drawn box is applied', async () => {
     const { api } = await renderDocument('insurance', UNREADABLE_FILE);
     api.setStub('POST /files/upload-1/masks', createUploadResult());
     await drawBox();

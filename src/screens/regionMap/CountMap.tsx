@@ -43,7 +43,7 @@ export function CountMap({ size, coveredHeight, areas, selection, onSelect }: Co
     [areas, region, district, size, scale],
   );
 
-  // The areas outlast `isOpen`, so that the sheet keeps its rows while it closes.
+  // `areas` is not cleared with `isOpen`, so that the sheet keeps its rows while it closes.
   const [clusterSheet, setClusterSheet] = useState<{ isOpen: boolean; areas: RegionCount[] }>({
     isOpen: false,
     areas: [],

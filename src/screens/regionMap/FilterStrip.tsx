@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FilterBar } from '@/components/catalog/FilterBar';
 import { colors, spacing } from '@/constants/theme';
 
-/** The filters under the header, for when there is no map to carry the toolbar. */
+/** The filters under the header, shown when the map and its FilterToolbar are not. */
 export function FilterStrip(): ReactElement {
   return (
     <View style={styles.strip}>

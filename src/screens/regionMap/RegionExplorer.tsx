@@ -30,7 +30,7 @@ interface RegionExplorerProps {
   onToggleList: (isOpen: boolean) => void;
 }
 
-/** The map, or the region list in its place, with the drawer of units over it. */
+/** The map, or its RegionList fallback, with the drawer of units over it. */
 export function RegionExplorer({
   counts,
   selection,

@@ -5,7 +5,7 @@ import { MapUnavailableView } from '@/components/map/MapUnavailableView';
 import { FilterStrip } from './FilterStrip';
 import { RegionRows, type RegionRowsProps } from './RegionRows';
 
-/** Takes the map's place on a phone that cannot show one. */
+/** The fallback when the map adapter's `isAvailable` is false. */
 export function RegionList(rowsProps: RegionRowsProps): ReactElement {
   const { t } = useTranslation();
   return (

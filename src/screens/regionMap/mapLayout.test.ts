@@ -1,5 +1,6 @@
 import type { RegionCount } from '@/components/catalog/regionCounts';
 import type { Language } from '@/i18n/i18n';
+import type { Size } from '@/utils/geometry';
 import { findProvince, formatDistrict, formatProvince, PROVINCES } from '@/utils/regions';
 import { getCamera, positionMarkers, type PositionedMarker } from './mapLayout';
 import { areOverlapping } from './markerLayout';
@@ -22,15 +23,17 @@ function listAreas(provinceCode: string | undefined, language: Language, count: 
   }));
 }
 
-function layOut(
+interface LayoutOptions {
+  size?: Size;
+  language?: Language;
+  count?: number;
+  zoom?: number;
+  district?: string;
+}
+
+function layOutRegion(
   provinceCode: string | undefined,
-  {
-    size = LARGE_MAP,
-    language = 'en' as Language,
-    count = 100,
-    zoom = 1,
-    district = undefined as string | undefined,
-  } = {},
+  { size = LARGE_MAP, language = 'en', count = 100, zoom = 1, district }: LayoutOptions = {},
 ) {
   return positionMarkers(
     listAreas(provinceCode, language, count),
@@ -59,34 +62,34 @@ it.each([
   { size: SMALL_MAP, language: 'en', count: 34_000 },
   { size: LARGE_MAP, language: 'en', count: 100 },
 ] as const)('separates all 16 provinces at width $size.width in $language with $count units each', (options) => {
-  const markers = layOut(undefined, options);
+  const markers = layOutRegion(undefined, options);
 
   expect(markers).toHaveLength(16);
   expect(listOverlappingNames(markers)).toEqual([]);
 });
 
 it('separates the districts of every province', () => {
-  expect(PROVINCES.flatMap(({ code }) => listOverlappingNames(layOut(code, { size: SMALL_MAP })))).toEqual([]);
+  expect(PROVINCES.flatMap(({ code }) => listOverlappingNames(layOutRegion(code, { size: SMALL_MAP })))).toEqual([]);
 });
 
 it.each(PROVINCES)('puts each district of $nameEn in exactly one marker', ({ code, districts }) => {
-  const markedCodes = layOut(code, { size: SMALL_MAP }).flatMap(({ areas }) => areas.map((area) => area.code));
+  const markedCodes = layOutRegion(code, { size: SMALL_MAP }).flatMap(({ areas }) => areas.map((area) => area.code));
 
   expect(markedCodes.sort()).toEqual(districts.map((district) => district.code).sort());
 });
 
 it('counts the units of all of the districts in a marker', () => {
-  const markers = layOut(GYEONGGI, { size: SMALL_MAP, count: 10 });
+  const markers = layOutRegion(GYEONGGI, { size: SMALL_MAP, count: 10 });
 
   expect(markers.map(({ count }) => count)).toEqual(markers.map(({ areas }) => areas.length * 10));
 });
 
-it('gives a selected district a marker to itself', () => {
-  expect(layOut(GYEONGGI, { size: SMALL_MAP, district: SUWON })[0]).toMatchObject({ name: 'Suwon', count: 100 });
+it('does not merge the selected district', () => {
+  expect(layOutRegion(GYEONGGI, { size: SMALL_MAP, district: SUWON })[0]).toMatchObject({ name: 'Suwon', count: 100 });
 });
 
 it('keeps each marker near its province on a small phone', () => {
-  const shifts = layOut(undefined, { size: SMALL_MAP, language: 'ko' }).map(getShiftKm);
+  const shifts = layOutRegion(undefined, { size: SMALL_MAP, language: 'ko' }).map(getShiftKm);
 
   expect(Math.max(...shifts)).toBeLessThan(MAX_PROVINCE_SHIFT_KM);
 });
@@ -96,24 +99,29 @@ it('positions the provinces regardless of their order', () => {
 
   const markers = positionMarkers(reversedAreas, {}, SMALL_MAP, getCamera(undefined, SMALL_MAP).scale);
 
-  expect(markers).toEqual(layOut(undefined, { size: SMALL_MAP }));
+  expect(markers).toEqual(layOutRegion(undefined, { size: SMALL_MAP }));
 });
 
 it('keeps Incheon west of Seoul', () => {
-  const getLongitude = (name: string) => layOut(undefined).find((marker) => marker.name === name)!.coordinate.longitude;
+  const westToEast = layOutRegion(undefined).sort(
+    (first, second) => first.coordinate.longitude - second.coordinate.longitude,
+  );
 
-  expect(getLongitude('Incheon')).toBeLessThan(getLongitude('Seoul'));
+  expect(westToEast.map(({ name }) => name).filter((name) => name === 'Seoul' || name === 'Incheon')).toEqual([
+    'Incheon',
+    'Seoul',
+  ]);
 });
 
-it('makes room for every district when zoomed in', () => {
-  expect(layOut(GYEONGGI).length).toBeLessThan(31);
-  expect(layOut(GYEONGGI, { zoom: 5 })).toHaveLength(31);
+it('gives every district its own marker when zoomed in', () => {
+  expect(layOutRegion(GYEONGGI).length).toBeLessThan(31);
+  expect(layOutRegion(GYEONGGI, { zoom: 5 })).toHaveLength(31);
 });
 
 it('zooms to mainland Incheon, not to its remote islands', () => {
-  expect(layOut('28').length).toBeGreaterThanOrEqual(8);
+  expect(layOutRegion('28').length).toBeGreaterThanOrEqual(8);
 });
 
 it('positions the only district of Sejong', () => {
-  expect(layOut('36')).toHaveLength(1);
+  expect(layOutRegion('36')).toHaveLength(1);
 });

@@ -13,7 +13,7 @@ const TOOLBAR_WIDTH = 72;
 const EDGE_MARGIN = 6;
 /** The drawer covers this much of the map's lower edge. */
 const VERTICAL_MARGIN = 12;
-/** Room for half a marker on each side of the outermost label points. */
+/** Space for half a marker on each side of the outermost label points. */
 const FIT_MARGIN = { width: 76, height: 64 };
 const MAX_SCALE = 1400;
 /** Every province gets a marker. A district's marker stays within this many points of its true position. */
@@ -58,9 +58,9 @@ export function getCamera(
 }
 
 /**
- * Positions markers for `areas`, in order of priority, so that none overlap at the camera's `scale`. An area without room
- * joins the nearest marker, and zooming in separates them again. A selected district keeps a marker to itself. The
- * result does not depend on panning, so markers stay still under the finger.
+ * Positions markers for `areas`, in order of priority, so that none overlap at the camera's `scale`. An area that does not
+ * fit is merged into the nearest marker until `scale` grows. The selected `district` is never merged. The result does
+ * not depend on the camera's centre, so panning does not move the markers.
  */
 export function positionMarkers(
   areas: RegionCount[],
@@ -83,16 +83,18 @@ export function positionMarkers(
   function layOutClusters(clusters: Cluster[]): (Cluster & Box)[] {
     const boxes = layOutMarkers(clusters.map(createBox), layoutArea, maxShift);
     if (boxes.length === clusters.length) return boxes;
-    const selected = clusters.filter(({ code }) => code === district);
-    const others = clusters.filter(({ code }) => code !== district);
-    const hosts = others.filter(({ code }) => boxes.some((box) => box.code === code));
-    const crowdedAreas = others.filter((cluster) => !hosts.includes(cluster)).flatMap((cluster) => cluster.areas);
-    if (hosts.length === 0 || crowdedAreas.length === 0) return clusters.map(createBox);
-    return layOutClusters([...selected, ...mergeIntoNearest(hosts, crowdedAreas)]);
+    const selectedClusters = clusters.filter(({ code }) => code === district);
+    const otherClusters = clusters.filter(({ code }) => code !== district);
+    const positionedClusters = otherClusters.filter(({ code }) => boxes.some((box) => box.code === code));
+    const unpositionedAreas = otherClusters
+      .filter((cluster) => !positionedClusters.includes(cluster))
+      .flatMap((cluster) => cluster.areas);
+    if (positionedClusters.length === 0 || unpositionedAreas.length === 0) return clusters.map(createBox);
+    return layOutClusters([...selectedClusters, ...mergeIntoNearest(positionedClusters, unpositionedAreas)]);
   }
 
-  // The selected district goes first, so that it always has room for its marker. Provinces all have room, and a fixed
-  // order keeps them still when a filter changes their counts.
+  // The selected district goes first, so that its marker is always positioned. All provinces fit, and a fixed
+  // order keeps their positions when a filter changes their counts.
   const clusters = areas
     .map((area) => createCluster(area))
     .sort((first, second) =>

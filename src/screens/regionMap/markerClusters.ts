@@ -3,7 +3,7 @@ import type { RegionCount } from '@/components/catalog/regionCounts';
 import type { MarkerContent } from './markerSize';
 import { projectCoordinate } from './projection';
 
-/** One marker's areas. It stands at the first, which also names it. */
+/** One marker's areas. The first of `areas` gives it its code, name and coordinate. */
 export interface Cluster extends MarkerContent, Coordinate {
   code: string;
   areas: [RegionCount, ...RegionCount[]];

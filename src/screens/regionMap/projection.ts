@@ -30,7 +30,7 @@ export function getVisibleRegion({ center, scale }: Camera, { width, height }: S
   };
 }
 
-/** Returns the closest camera that shows all of `coordinates` within `size`. */
+/** Returns the camera with the largest scale, up to `maxScale`, that shows all of `coordinates` within `size`. */
 export function fitCamera(coordinates: Coordinate[], size: Size, maxScale: number): Camera {
   const points = coordinates.map(projectCoordinate);
   const xValues = points.map(({ x }) => x);

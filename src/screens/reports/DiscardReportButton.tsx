@@ -11,7 +11,7 @@ interface DiscardReportButtonProps {
 
 export function DiscardReportButton({ reportId, onDiscard }: DiscardReportButtonProps): ReactElement {
   const { t } = useTranslation();
-  const discardReport = useDiscardQueuedReport({
+  const discardAction = useDiscardQueuedReport({
     onSuccess: onDiscard,
     confirmation: {
       title: t('reports.discardTitle'),
@@ -26,7 +26,7 @@ export function DiscardReportButton({ reportId, onDiscard }: DiscardReportButton
       variant="text"
       icon={Trash2}
       label={t('reports.discard')}
-      onPress={() => discardReport.run(reportId)}
+      onPress={() => discardAction.run(reportId)}
     />
   );
 }

@@ -34,7 +34,7 @@ export function ReportSheet({ report, visible, onClose }: ReportSheetProps): Rea
   const navigation = useNavigation();
   const [isReturning, setIsReturning] = useState(false);
   const { dispatchId, date, documentId, photoKey, allowedActions } = report;
-  const confirmReports = useConfirmReports(dispatchId, { successMessage: t('reports.confirmed') });
+  const confirmAction = useConfirmReports(dispatchId, { successMessage: t('reports.confirmed') });
   const { mutateAsync: returnReport } = useReturnReport();
 
   function createClosingHandler(action: () => void): () => void {
@@ -52,7 +52,7 @@ export function ReportSheet({ report, visible, onClose }: ReportSheetProps): Rea
           primary={{
             label: t('reports.confirm'),
             icon: Check,
-            onPress: createClosingHandler(() => confirmReports.run([report])),
+            onPress: createClosingHandler(() => confirmAction.run([report])),
           }}
         />
       )}

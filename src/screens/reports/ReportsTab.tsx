@@ -25,7 +25,7 @@ export function ReportsTab({ dispatch }: { dispatch: Schema<'Dispatch'> }): Reac
   const today = useServerToday();
   const query = useWorkReports(dispatch.id);
   const queuedReports = useQueuedReports();
-  const confirmReports = useConfirmReports(dispatch.id, { successMessage: t('reports.confirmed') });
+  const confirmAction = useConfirmReports(dispatch.id, { successMessage: t('reports.confirmed') });
   const [deselectedIds, setDeselectedIds] = useState<string[]>([]);
   const [sheet, setSheet] = useState<{ report: WorkReport; visible: boolean }>();
 
@@ -68,8 +68,8 @@ export function ReportsTab({ dispatch }: { dispatch: Schema<'Dispatch'> }): Reac
             label: t('reports.confirmCount', { count: selectedReports.length }),
             icon: CheckCheck,
             disabled: selectedReports.length === 0,
-            loading: confirmReports.isPending,
-            onPress: () => confirmReports.run(selectedReports),
+            loading: confirmAction.isPending,
+            onPress: () => confirmAction.run(selectedReports),
           }}
         />
       );

@@ -40,7 +40,7 @@ export function CandidatePicker({ request, onRefresh }: CandidatePickerProps): R
   const [pickedRadiusKm, setPickedRadiusKm] = useState<number>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const query = useCandidates(request, hideLabelled);
-  const widenRadius = useWidenRadius(request.id);
+  const widenAction = useWidenRadius(request.id);
 
   const candidates = query.data && movePreferredFirst(query.data, preferredCandidate);
   const selectedCandidate = candidates?.find(
@@ -55,8 +55,8 @@ export function CandidatePicker({ request, onRefresh }: CandidatePickerProps): R
   function renderFooter(): ReactElement | null {
     if (hasNoMatches && radiusKm) {
       const label = t('requests.candidates.searchWithin', { radius: radiusKm });
-      const onPress = (): void => widenRadius.run(radiusKm);
-      return <ActionFooter primary={{ label, icon: Radar, onPress, loading: widenRadius.isPending }} />;
+      const onPress = (): void => widenAction.run(radiusKm);
+      return <ActionFooter primary={{ label, icon: Radar, onPress, loading: widenAction.isPending }} />;
     }
     if (!candidates?.length) return null;
     const label = selectedCandidate
@@ -87,7 +87,7 @@ export function CandidatePicker({ request, onRefresh }: CandidatePickerProps): R
                 hasMore={query.hasNextPage}
                 hideLabelled={hideLabelled}
                 onToggleLabelled={() => setHideLabelled(!hideLabelled)}
-                onWiden={widenRadius.run}
+                onWiden={widenAction.run}
               />
             )}
           </View>

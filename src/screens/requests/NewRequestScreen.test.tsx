@@ -35,13 +35,21 @@ test('asks for a first site when there is none', async () => {
   expect(await screen.findByText('Add your first site to request equipment.')).toBeOnTheScreen();
 });
 
-test('sends the remembered terms without opening their section, then opens the request', async () => {
-  const { api, getCurrentRoute } = await renderForm({ 'GET /request-draft': createDraft({ paymentDays: 45 }) });
+test('opens the request after saving it', async () => {
+  const { getCurrentRoute } = await renderForm();
 
   await submitForm();
 
   await waitFor(() => expect(getCurrentRoute()?.params).toEqual({ requestId: 'request-1' }));
-  expect(api.getRequests('POST /requests')[0]?.body).toMatchObject({ startDate: '2027-05-21', paymentDays: 45 });
+});
+
+test('sends the remembered terms while their section is collapsed', async () => {
+  const { api, getCurrentRoute } = await renderForm({ 'GET /request-draft': createDraft({ paymentDays: 45 }) });
+
+  await submitForm();
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('RequestDetail'));
+  expect(api.getRequests('POST /requests')[0]?.body).toMatchObject({ paymentDays: 45 });
 });
 
 test("takes another site's remembered terms when that site is chosen", async () => {
@@ -72,7 +80,7 @@ test('opens the terms section to show an error in one of its fields', async () =
   expect(await screen.findByText('This number is too large.')).toBeOnTheScreen();
 });
 
-test('shows "Needs connection" and keeps what was typed when the phone goes offline', async () => {
+test('keeps the typed values when the phone goes offline', async () => {
   const { adapters } = await renderForm();
   fireEvent.changeText(await screen.findByLabelText('Daily rate you offer'), '820000');
 

@@ -14,7 +14,7 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
   const { t } = useTranslation();
   const { requestId } = route.params;
   const query = useRequest(requestId);
-  const cancelRequest = useCancelRequest({
+  const cancelAction = useCancelRequest({
     successMessage: t('requests.detail.cancelled'),
     confirmation: {
       title: t('requests.detail.cancelTitle'),
@@ -30,8 +30,8 @@ export function RequestDetailScreen({ route }: ScreenProps<'RequestDetail'>): Re
       variant="text"
       size="small"
       label={t('requests.detail.cancel')}
-      loading={cancelRequest.isPending}
-      onPress={() => cancelRequest.run(requestId)}
+      loading={cancelAction.isPending}
+      onPress={() => cancelAction.run(requestId)}
     />
   );
 

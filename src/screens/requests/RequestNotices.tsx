@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { NoticeRow } from '@/components/common/NoticeRow';
 import type { DispatchRequest } from '@/services/requestService';
 
-/** Why an open request is not going as the requester expected. */
+/** The warnings of an open request: it was reopened, its offer was withdrawn, or its preferred unit is unavailable. */
 export function RequestNotices({ request }: { request: DispatchRequest }): ReactElement {
   const { t } = useTranslation();
   const lastEventType = request.timeline.at(-1)?.type;

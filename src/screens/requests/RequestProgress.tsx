@@ -26,7 +26,7 @@ export function RequestProgress({ request, onRefresh }: RequestProgressProps): R
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openNewRequest = useNewRequest();
-  const withdrawOffer = useWithdrawOffer({
+  const withdrawAction = useWithdrawOffer({
     successMessage: t('requests.detail.withdrawn'),
     confirmation: {
       title: t('requests.detail.withdrawTitle'),
@@ -48,8 +48,8 @@ export function RequestProgress({ request, onRefresh }: RequestProgressProps): R
           primary={{
             variant: 'secondary',
             label: t('requests.detail.withdraw'),
-            onPress: () => withdrawOffer.run(currentOffer.id),
-            loading: withdrawOffer.isPending,
+            onPress: () => withdrawAction.run(currentOffer.id),
+            loading: withdrawAction.isPending,
           }}
         />
       );

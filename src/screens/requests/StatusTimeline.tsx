@@ -16,7 +16,7 @@ import type { StepName, TimelineStep } from './timelineSteps';
 
 const MARKER_SIZE = 26;
 
-/** The events that did not move the request forward. Every other past step shows a tick. */
+/** The events that end an offer or a request without a match. Every other past step shows a check mark. */
 const INTERRUPTION_ICONS: Partial<Record<StepName, LucideIcon>> = {
   offerDeclined: X,
   offerWithdrawn: Undo2,

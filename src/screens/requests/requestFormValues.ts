@@ -30,7 +30,7 @@ export function buildFormValues(draft: RequestDraft): RequestFormValues {
     offeredRate: formatOptionalAmount(draft.offeredRate),
     signalman: draft.signalman,
     notes: draft.notes,
-    // Zero is a rate, and blank stands for the default one.
+    // 0 is a valid rate; an empty string selects the default rate.
     overtimeRate: formatWonInput(String(draft.overtimeRate ?? '')),
     paymentDays: draft.paymentDays,
     transportFee: formatOptionalAmount(draft.transportFee),

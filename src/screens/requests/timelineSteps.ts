@@ -17,7 +17,7 @@ function listRemainingSteps({ status, timeline }: DispatchRequest): StepName[] {
   return timeline.length > 1 ? ['pickUnit', 'offerAccepted'] : ['pickUnit', 'offerSent', 'offerAccepted'];
 }
 
-/** At most four steps: the first event, the latest events that fit, and what is still to come. */
+/** At most four steps: the first event, the latest events that fit, and the remaining steps. */
 export function listTimelineSteps(request: DispatchRequest): TimelineStep[] {
   const remainingSteps = listRemainingSteps(request).map((name, index): TimelineStep => ({
     name,

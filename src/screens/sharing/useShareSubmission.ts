@@ -28,7 +28,7 @@ export function useShareSubmission(
   const { confirm, showSnackbar } = useOverlay();
   const bundleTitle = useBundleTitle(dispatchId);
   const sendLink = useSendLink(dispatchId);
-  const recordShare = useRecordShare(dispatchId);
+  const recordShareAction = useRecordShare(dispatchId);
 
   /** Returns `null` when nothing was sent. */
   async function resolveChannel(result: ShareResult): Promise<'kakao' | 'other' | null> {
@@ -47,7 +47,7 @@ export function useShareSubmission(
     const result = await shareFile({ path: getBundlePath(dispatchId, docIds), title: bundleTitle });
     const channel = await resolveChannel(result);
     if (!channel) return;
-    recordShare.run({ channel, docIds });
+    recordShareAction.run({ channel, docIds });
     onShared();
   }
 

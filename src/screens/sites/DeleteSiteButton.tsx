@@ -10,7 +10,7 @@ import type { Site } from '@/services/siteService';
 export function DeleteSiteButton({ site, onDeleted }: { site: Site; onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();
 
-  const deletion = useDeleteSite({
+  const deleteAction = useDeleteSite({
     successMessage: t('sites.deleted'),
     onSuccess: onDeleted,
     confirmation: {
@@ -34,8 +34,8 @@ export function DeleteSiteButton({ site, onDeleted }: { site: Site; onDeleted: (
       size="small"
       icon={Trash}
       label={t('sites.deleteSite')}
-      loading={deletion.isPending}
-      onPress={() => deletion.run(site.id)}
+      loading={deleteAction.isPending}
+      onPress={() => deleteAction.run(site.id)}
     />
   );
 }

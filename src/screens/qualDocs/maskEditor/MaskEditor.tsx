@@ -42,8 +42,8 @@ export function MaskEditor({ file, subtitle, initialPageIndex, onReplace, onClos
     createEditorState(initialPageIndex, getPage(file, initialPageIndex)),
   );
   const { boxes, pageIndex } = state;
-  const reviewFile = useReviewFile(file.fileKey, onClose);
-  const task = file.maskStatus === 'needsReview' ? 'review' : 'hideMore';
+  const reviewAction = useReviewFile(file.fileKey, onClose);
+  const mode = file.maskStatus === 'needsReview' ? 'review' : 'hideMore';
 
   function showPage(index: number): void {
     dispatch({ type: 'showPage', pageIndex: index, page: getPage(file, index) });
@@ -58,7 +58,7 @@ export function MaskEditor({ file, subtitle, initialPageIndex, onReplace, onClos
     if (boxes.length === 0 || (await confirmDiscarding())) onClose();
   }
 
-  /** The first box ends the review of the whole file, so a doubtful page without one needs a second look. */
+  /** Any box ends the review of the whole file, so each `needsReview` page without a box needs a confirmation. */
   async function submitBoxes(): Promise<void> {
     for (const [index, page] of file.pages.entries()) {
       if (!page.needsReview || boxes.some((box) => box.pageIndex === index)) continue;
@@ -71,7 +71,7 @@ export function MaskEditor({ file, subtitle, initialPageIndex, onReplace, onClos
       });
       if (!showsNoNumber) return;
     }
-    reviewFile.run(boxes);
+    reviewAction.run(boxes);
   }
 
   async function submitNoNumber(): Promise<void> {
@@ -80,7 +80,7 @@ export function MaskEditor({ file, subtitle, initialPageIndex, onReplace, onClos
       message: t('fleet.mask.noNumberMessage'),
       confirmLabel: t('fleet.mask.noNumberConfirm'),
     });
-    if (isConfirmed) reviewFile.run('noNumber');
+    if (isConfirmed) reviewAction.run('noNumber');
   }
 
   useBackButton(true, () => void closeEditor());
@@ -91,11 +91,11 @@ export function MaskEditor({ file, subtitle, initialPageIndex, onReplace, onClos
       <NavigationHeader
         variant="dark"
         leading="close"
-        title={t(`fleet.mask.${task}.title`)}
+        title={t(`fleet.mask.${mode}.title`)}
         subtitle={subtitle}
         onBack={() => void closeEditor()}
         trailing={
-          task === 'review' &&
+          mode === 'review' &&
           onReplace && (
             <IconButton icon={Upload} color="onInverse" label={t('fleet.document.replace')} onPress={onReplace} />
           )
@@ -104,9 +104,9 @@ export function MaskEditor({ file, subtitle, initialPageIndex, onReplace, onClos
       <View style={styles.instruction}>
         <ScanText size={iconSizes.medium} color={colors.accent} />
         <AppText variant="note" color="onInverse" style={styles.instructionText}>
-          {`${t(`fleet.mask.${task}.situation`)} `}
+          {`${t(`fleet.mask.${mode}.situation`)} `}
           <AppText variant="note" color="onInverse" style={styles.emphasis}>
-            {t(`fleet.mask.${task}.instruction`)}
+            {t(`fleet.mask.${mode}.instruction`)}
           </AppText>
         </AppText>
       </View>
@@ -116,10 +116,10 @@ export function MaskEditor({ file, subtitle, initialPageIndex, onReplace, onClos
       <MaskFooter
         reviewDeadline={file.reviewDeadline}
         primary={{
-          label: t(`fleet.mask.${task}.submit`),
+          label: t(`fleet.mask.${mode}.submit`),
           icon: EyeOff,
           disabled: boxes.length === 0,
-          loading: reviewFile.isPending,
+          loading: reviewAction.isPending,
           onPress: () => void submitBoxes(),
         }}
         secondary={

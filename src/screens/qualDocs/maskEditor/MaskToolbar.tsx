@@ -20,7 +20,7 @@ interface Tool {
   icon: LucideIcon;
   action: EditorAction;
   isEnabled: boolean;
-  isOn?: boolean;
+  isActive?: boolean;
 }
 
 function listTools({ history, selectedIndex, isPanning, viewport }: EditorState): Tool[] {
@@ -29,13 +29,13 @@ function listTools({ history, selectedIndex, isPanning, viewport }: EditorState)
   return [
     { name: 'undo', icon: Undo2, action: { type: 'undo' }, isEnabled: history.length > 0 },
     { name: 'removeBox', icon: Eraser, action: { type: 'removeSelected' }, isEnabled: selectedIndex !== null },
-    { name: 'pan', icon: Hand, action: { type: 'togglePanning' }, isEnabled: isZoomed, isOn: isPanning },
+    { name: 'pan', icon: Hand, action: { type: 'togglePanning' }, isEnabled: isZoomed, isActive: isPanning },
     { name: 'zoomOut', icon: ZoomOut, action: { type: 'zoomBy', scaleChange: 1 / ZOOM_STEP }, isEnabled: isZoomed },
     { name: 'zoomIn', icon: ZoomIn, action: { type: 'zoomBy', scaleChange: ZOOM_STEP }, isEnabled: scale < MAX_SCALE },
   ];
 }
 
-/** Everything that two fingers can do is also here, for one thumb. */
+/** Includes a button for each two-finger gesture, so that the editor works with one hand. */
 export function MaskToolbar({
   state,
   dispatch,
@@ -46,15 +46,15 @@ export function MaskToolbar({
   const { t } = useTranslation();
   return (
     <View style={styles.toolbar}>
-      {listTools(state).map(({ name, icon: Icon, action, isEnabled, isOn }) => {
-        const color = isOn ? 'text' : 'onInverse';
+      {listTools(state).map(({ name, icon: Icon, action, isEnabled, isActive }) => {
+        const color = isActive ? 'text' : 'onInverse';
         return (
           <AppPressable
             key={name}
-            aria-selected={isOn}
+            aria-selected={isActive}
             disabled={!isEnabled}
             onPress={() => dispatch(action)}
-            style={[styles.tool, isOn && styles.activeTool, !isEnabled && styles.disabledTool]}
+            style={[styles.tool, isActive && styles.activeTool, !isEnabled && styles.disabledTool]}
           >
             <Icon size={iconSizes.medium} color={colors[color]} />
             <AppText variant="counter" color={color} numberOfLines={1} adjustsFontSizeToFit>

@@ -31,7 +31,7 @@ function matchRectangle(x: number, y: number, width: number, height: number) {
 }
 
 function getFirstBoxFrame({ viewport, boxes }: EditorState) {
-  return convertToCanvasRectangle(viewport, boxes[0]!);
+  return boxes.map((box) => convertToCanvasRectangle(viewport, box))[0];
 }
 
 const DRAW_BOX = createDrag(116, 166, 216, 216);
@@ -64,7 +64,7 @@ describe('drawing', () => {
     expect(state.boxes).toEqual([]);
   });
 
-  it('keeps the boxes of each page apart', () => {
+  it('records the page of each box', () => {
     const state = applyActions(...DRAW_BOX, { type: 'showPage', pageIndex: 1, page: PAGE }, ...DRAW_BOX);
     expect(state.boxes.map((box) => box.pageIndex)).toEqual([0, 1]);
   });

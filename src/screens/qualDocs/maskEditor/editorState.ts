@@ -14,7 +14,7 @@ import {
 } from './geometry';
 
 const HANDLE_SIZE = 48;
-/** In points. The handle hangs off the box's corner so that the thumb does not cover the digits. */
+/** In points. The handle lies mostly outside the box's corner, so that a finger on it does not cover the digits. */
 const HANDLE_OVERLAP = 12;
 /** In points. A thinner box counts as an accidental touch. */
 const MIN_BOX_SIDE = 6;
@@ -34,7 +34,7 @@ export interface EditorState {
   history: MaskBox[][];
   selectedIndex: number | null;
   drag: Drag | null;
-  /** The box as the current drag has it. It replaces the selected box until the drag ends. */
+  /** The box that is being dragged. It replaces the selected box until the drag ends. */
   draft: MaskBox | null;
 }
 
