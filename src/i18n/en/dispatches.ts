@@ -159,7 +159,8 @@ export const dispatches = {
     cancelledDetail: 'This document is kept for the record.',
     requestApproval: 'Request approval',
     noApproverTitle: 'Your company has no approver',
-    noApproverMessage: 'In Profile, invite an approver or take the role yourself.',
+    noApproverMessage:
+      'Invite one in Profile. If you are the company’s only member, you can approve documents yourself.',
     openProfile: 'Open Profile',
     addDetails: 'Add work details',
     approve: 'Approve',

@@ -159,7 +159,7 @@ export const dispatches: Translation<typeof english> = {
     cancelledDetail: '서류는 기록으로 보관돼요.',
     requestApproval: '결재 요청',
     noApproverTitle: '회사에 결재자가 없어요',
-    noApproverMessage: '내 정보에서 결재자를 초대하거나 직접 결재자를 맡을 수 있어요.',
+    noApproverMessage: '내 정보에서 결재자를 초대해 주세요. 다른 구성원이 없다면 직접 결재할 수도 있어요.',
     openProfile: '내 정보 열기',
     addDetails: '작업 정보 입력',
     approve: '승인',
