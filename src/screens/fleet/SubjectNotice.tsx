@@ -8,7 +8,7 @@ import { NoticeRow } from '@/components/common/NoticeRow';
 import { useFleetSummary } from '@/hooks/useFleet';
 import type { Subject } from '@/services/fleetService';
 
-/** Shows why `subject` gets no offers when no upload can resolve it: a rejection, or a verified unit with no operator. */
+/** Shows what blocks offers and cannot be resolved by an upload: a rejection, or a verified unit with no operator. */
 export function SubjectNotice({ subject }: { subject: Subject }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();

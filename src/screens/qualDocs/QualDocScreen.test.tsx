@@ -76,6 +76,7 @@ it('deletes a saved document after a confirmation', async () => {
   await pressButton('Delete document');
   await pressButton('Delete');
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
+  expect(api.getRequests('DELETE /qual-docs/insurance-1')).toHaveLength(1);
 });
 
 describe('a file that needs review', () => {

@@ -58,8 +58,8 @@ export function getCamera(
 }
 
 /**
- * Positions markers for `areas`, in order of priority, so that none overlap at the camera's `scale`. An area that does not
- * fit is merged into the nearest marker until `scale` grows. The selected `district` is never merged. The result does
+ * Positions markers for `areas`, in order of priority, so that none overlap at the camera's `scale`. An area that does
+ * not fit at this `scale` is merged into the nearest marker. The selected `district` is never merged. The result does
  * not depend on the camera's centre, so panning does not move the markers.
  */
 export function positionMarkers(
