@@ -14,6 +14,10 @@ const BARREL_IMPORTS = {
   allowTypeImports: true,
   message: 'Metro bundles all of a root module. Import lucide-react-native/icons/<name> or date-fns/<name>.',
 };
+const ZOD_4_IMPORTS = {
+  regex: '^zod(?!/v3$)',
+  message: 'Import zod/v3. Metro would bundle all of Zod 4 and its locales, six times as much code.',
+};
 const DEVICE_IMPORTS = {
   regex:
     '^(react-native-(keychain|vision-camera|image-picker|maps|pdf|share|blob-util|localize|background-fetch|modal-datetime-picker)$' +
@@ -37,7 +41,12 @@ function restrictImports(files, ...patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS, BARREL_IMPORTS, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [DEVELOPMENT_IMPORTS, BARREL_IMPORTS, ZOD_4_IMPORTS, ...patterns] },
+      ],
+    },
   };
 }
 

@@ -15,7 +15,7 @@ const DOCUMENT_LINES = [
 
 /** A sample document on a desk, with a resident number for the server to mask. */
 function drawScene(canvas: HTMLCanvasElement | OffscreenCanvas | null): void {
-  const context = canvas?.getContext('2d') as CanvasRenderingContext2D | undefined;
+  const context = canvas?.getContext('2d');
   if (!context) return;
   context.fillStyle = '#55504a';
   context.fillRect(0, 0, PHOTO_WIDTH, PHOTO_HEIGHT);

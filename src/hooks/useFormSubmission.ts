@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { ApiError, hasErrorCode } from '@/services/apiError';
 import { useErrorMessage } from './useErrorMessage';
 
@@ -8,6 +8,10 @@ export interface FormSubmission {
   isSubmitting: boolean;
   /** For the inline error beside the submit button. */
   errorMessage: string | undefined;
+}
+
+function isPathOf<Values extends FieldValues>(values: Values, path: string): path is Path<Values> {
+  return get(values, path) !== undefined;
 }
 
 /**
@@ -30,12 +34,11 @@ export function useFormSubmission<Values extends FieldValues>(
     let message = getErrorMessage(fieldErrors.length > 0 ? 'validationFailed' : error);
     let shouldFocus = true;
     for (const { field, code, limit } of fieldErrors) {
-      const name = field as Path<Values>;
-      if (form.getValues(name) === undefined) {
-        message = getErrorMessage(code, limit);
-      } else {
-        form.setError(name, { type: 'server', message: getErrorMessage(code, limit) }, { shouldFocus });
+      if (isPathOf(form.getValues(), field)) {
+        form.setError(field, { type: 'server', message: getErrorMessage(code, limit) }, { shouldFocus });
         shouldFocus = false;
+      } else {
+        message = getErrorMessage(code, limit);
       }
     }
     setErrorMessage(message);

@@ -1,6 +1,7 @@
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type InfiniteQueryPageParamsOptions,
   type QueryKey,
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
@@ -19,9 +20,9 @@ interface PagedQueryOptions<Item> extends Omit<
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 /** The options of an infinite query that follow `nextCursor`. */
-export const CURSOR_PAGING = {
-  initialPageParam: undefined as Cursor,
-  getNextPageParam: (lastPage: Page<unknown>): string | null => lastPage.nextCursor,
+export const CURSOR_PAGING: InfiniteQueryPageParamsOptions<Page<unknown>, Cursor> = {
+  initialPageParam: undefined,
+  getNextPageParam: (lastPage) => lastPage.nextCursor,
 };
 
 export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {

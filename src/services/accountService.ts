@@ -4,18 +4,18 @@ import { saveLanguagePreference, type LanguagePreference } from '@/stores/useLan
 import { api } from './api';
 import type { RequestBody, Schema } from './apiTypes';
 import { discardQueuedReports } from './reportQueue';
-import { endSession, storeAccount } from './session';
+import { endSession, setCurrentAccount } from './session';
 
 export function fetchAccount(signal?: AbortSignal): Promise<Account> {
-  return api.get('/account', { signal }).then(storeAccount);
+  return api.get('/account', { signal }).then(setCurrentAccount);
 }
 
 export function updateProfile(body: RequestBody<'patch', '/account'>): Promise<Account> {
-  return api.patch('/account', { body }).then(storeAccount);
+  return api.patch('/account', { body }).then(setCurrentAccount);
 }
 
 export function updateContact(body: RequestBody<'put', '/account/contact'>): Promise<Account> {
-  return api.put('/account/contact', { body }).then(storeAccount);
+  return api.put('/account/contact', { body }).then(setCurrentAccount);
 }
 
 export function changePassword(body: RequestBody<'put', '/account/password'>): Promise<void> {
@@ -23,7 +23,7 @@ export function changePassword(body: RequestBody<'put', '/account/password'>): P
 }
 
 export function addRole(role: Role): Promise<Account> {
-  return api.post('/account/roles', { body: { role } }).then(storeAccount);
+  return api.post('/account/roles', { body: { role } }).then(setCurrentAccount);
 }
 
 /** The screens change at once. The server needs the language for e-mail only. */

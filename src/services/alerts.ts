@@ -1,8 +1,10 @@
+import { z } from 'zod/v3';
 import type { LocalNotification } from '@/adapters/notifications/types';
 import { getAdapters } from '@/adapters/registry';
 import { i18n } from '@/i18n/i18n';
 import { useAuthStore } from '@/stores/useAuthStore';
 import { createSerialRunner } from '@/utils/createSerialRunner';
+import { parseJson } from '@/utils/parseJson';
 import { describeTask } from '@/utils/taskDescription';
 import type { Task, TaskList } from './taskService';
 
@@ -29,9 +31,9 @@ async function raiseNewAlerts(userId: string, tasks: Task[], isPermitted: boolea
   const { storage, notifications } = getAdapters();
   const storageKey = `knownTaskIds:${userId}`;
   const currentIds = tasks.map(({ id }) => id);
-  const storedIds = await storage.getItem(storageKey);
+
   // The first list on a device raises nothing: the user is looking at it.
-  const knownIds: string[] = storedIds === null ? currentIds : JSON.parse(storedIds);
+  const knownIds = parseJson(await storage.getItem(storageKey), z.array(z.string())) ?? currentIds;
 
   await notifications.cancelNotifications(knownIds.filter((id) => !currentIds.includes(id)));
   for (const task of tasks) {

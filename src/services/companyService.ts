@@ -1,14 +1,14 @@
 import type { Account } from '@/stores/useAuthStore';
 import { api } from './api';
 import type { RequestBody, Schema } from './apiTypes';
-import { storeAccount } from './session';
+import { setCurrentAccount } from './session';
 
 export function fetchCompanyOverview(signal: AbortSignal): Promise<Schema<'CompanyOverview'>> {
   return api.get('/company', { signal });
 }
 
 export function updateCompany(body: RequestBody<'put', '/company'>): Promise<Account> {
-  return api.put('/company', { body }).then(storeAccount);
+  return api.put('/company', { body }).then(setCurrentAccount);
 }
 
 export function removeMember(id: string): Promise<void> {
@@ -16,7 +16,7 @@ export function removeMember(id: string): Promise<void> {
 }
 
 export function leaveCompany(): Promise<Account> {
-  return api.post('/company/leave').then(storeAccount);
+  return api.post('/company/leave').then(setCurrentAccount);
 }
 
 export function createInvitation(body: RequestBody<'post', '/company/invitations'>): Promise<Schema<'Invitation'>> {
@@ -32,5 +32,5 @@ export function previewInvitation(invitationCode: string): Promise<Schema<'Invit
 }
 
 export function redeemInvitation(invitationCode: string): Promise<Account> {
-  return api.post('/invitations/redeem', { body: { invitationCode } }).then(storeAccount);
+  return api.post('/invitations/redeem', { body: { invitationCode } }).then(setCurrentAccount);
 }

@@ -1,31 +1,32 @@
-import { AxiosError, isAxiosError, isCancel } from 'axios';
-import { ApiError, type FieldError } from './apiError';
+import { AxiosError, isAxiosError, isCancel, type AxiosResponse } from 'axios';
+import { z } from 'zod/v3';
+import { parseJson } from '@/utils/parseJson';
+import { ApiError } from './apiError';
 
-interface Problem {
-  code?: string;
-  detail?: string;
-  errors?: FieldError[];
+const problemSchema = z.object({
+  code: z.string(),
+  detail: z.string().optional(),
+  errors: z.array(z.object({ field: z.string(), code: z.string(), limit: z.number().optional() })).optional(),
+});
+
+/** Problem codes are ASCII, so no UTF-8 decoder is needed. */
+function decodeAscii(bytes: ArrayBuffer): string {
+  return Array.from(new Uint8Array(bytes), (byte) => String.fromCharCode(byte)).join('');
 }
 
-/** A download's error body arrives as bytes. Problem codes are ASCII, so no UTF-8 decoder is needed. */
-function parseProblemBytes(bytes: ArrayBuffer): Problem {
-  return JSON.parse(Array.from(new Uint8Array(bytes), (byte) => String.fromCharCode(byte)).join('')) as Problem;
-}
-
-function readProblem({ config, response }: AxiosError<Problem | ArrayBuffer>): Problem {
-  if (!response || !String(response.headers['content-type']).includes('json')) return {};
-  return config?.responseType === 'arraybuffer'
-    ? parseProblemBytes(response.data as ArrayBuffer)
-    : (response.data as Problem);
+/** A body that is not one of the API's problems, such as a proxy's error page, gives the code `unknown`. */
+function convertErrorResponse({ config, data, status }: AxiosResponse): ApiError {
+  const problem =
+    config.responseType === 'arraybuffer'
+      ? parseJson(decodeAscii(data), problemSchema)
+      : problemSchema.safeParse(data).data;
+  return new ApiError(problem?.code ?? 'unknown', { status, detail: problem?.detail, fieldErrors: problem?.errors });
 }
 
 /** Converts an axios failure to an `ApiError`, and returns any other error unchanged. */
 export function convertHttpError(error: unknown, elapsedMs: number): unknown {
-  if (!isAxiosError<Problem | ArrayBuffer>(error)) return error;
-  if (error.response) {
-    const { code = 'unknown', detail, errors } = readProblem(error);
-    return new ApiError(code, { status: error.response.status, detail, fieldErrors: errors });
-  }
+  if (!isAxiosError(error)) return error;
+  if (error.response) return convertErrorResponse(error.response);
   const isTimeout = error.code === AxiosError.ETIMEDOUT || error.code === AxiosError.ECONNABORTED;
   // React Native on Android reports OkHttp's call timeout as a network error.
   const timeoutMs = error.config?.timeout;

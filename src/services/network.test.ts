@@ -73,3 +73,12 @@ test("a proxy's HTML error page gives the code unknown", async () => {
 
   await expect(downloadFile(DOWNLOAD)).rejects.toMatchObject({ status: 502, code: 'unknown' });
 });
+
+test.each([
+  ['a call', 'null', () => api.get('/company')],
+  ['a download', '', () => downloadFile(DOWNLOAD)],
+])("a proxy's JSON error gives %s the code unknown when its body is '%s'", async (_description, body, sendCall) => {
+  await startServer((_request, response) => response.writeHead(502, { 'Content-Type': 'application/json' }).end(body));
+
+  await expect(sendCall()).rejects.toMatchObject({ status: 502, code: 'unknown' });
+});

@@ -1,4 +1,5 @@
 import { nanoid } from 'nanoid/non-secure';
+import { z } from 'zod/v3';
 import { getAdapters } from '@/adapters/registry';
 import type { LocalFile } from '@/adapters/types';
 import { createSerialRunner } from '@/utils/createSerialRunner';
@@ -20,6 +21,28 @@ export interface QueuedReport extends ReportDraft {
   refusalCode: string | null;
 }
 
+const queueSchema = z.array(
+  z.object({
+    id: z.string(),
+    dispatchId: z.string(),
+    siteName: z.string(),
+    // A field that this schema does not list is still sent.
+    input: z
+      .object({
+        date: z.string(),
+        dayType: z.enum(['full', 'half', 'notWorked']),
+        hours: z.number(),
+        overtime: z.number(),
+        description: z.string(),
+        photoKey: z.string().nullish(),
+        replacesVersion: z.number().optional(),
+      })
+      .passthrough(),
+    photo: z.object({ uri: z.string(), name: z.string(), mimeType: z.string() }).nullable(),
+    refusalCode: z.string().nullable(),
+  }),
+);
+
 /** Serialises the read-modify-write cycles of the form and the replay. */
 const runSerially = createSerialRunner();
 
@@ -32,10 +55,10 @@ export function getQueueQueryKey(userId: string): string[] {
   return ['reportQueue', userId];
 }
 
-/** Returns the reports in the order in which they were written. */
+/** Returns the reports in the order in which they were written. An unreadable queue rejects, so no update overwrites it. */
 export async function readQueue(userId: string): Promise<QueuedReport[]> {
   const { storage, fileSystem } = getAdapters();
-  const reports: QueuedReport[] = JSON.parse((await storage.getItem(getStorageKey(userId))) ?? '[]');
+  const reports = queueSchema.parse(JSON.parse((await storage.getItem(getStorageKey(userId))) ?? '[]'));
   return Promise.all(
     reports.map(async (report) => ({
       ...report,

@@ -8,7 +8,7 @@ import { ApiError } from './apiError';
 import { signOut } from './authService';
 import { queryClient } from './queryClient';
 import { persistOptions } from './queryPersistence';
-import { restoreSession, storeAccount } from './session';
+import { restoreSession, setCurrentAccount } from './session';
 
 const PERSISTED_QUERY = { queryKey: ['units'], queryFn: async () => ['DX140'], meta: { persist: true } };
 
@@ -38,6 +38,24 @@ describe('a cold start', () => {
     await restartApp();
 
     expect(await keychain.getSecret('session')).toBeNull();
+  });
+
+  test.each(['{"id":"user-1"}', '{"id'])('signs out when the stored account is %s', async (storedAccount) => {
+    const { storage } = await startTestServices();
+    await storage.setItem('account', storedAccount);
+
+    await restartApp();
+
+    expect(useAuthStore.getState().account).toBeNull();
+  });
+
+  test('restores an account with an action that this version does not know', async () => {
+    const { storage } = await startTestServices();
+    await storage.setItem('account', JSON.stringify({ ...createAccount(), allowedActions: ['transferCompany'] }));
+
+    await restartApp();
+
+    expect(useAuthStore.getState().account?.id).toBe('user-1');
   });
 
   test('restores only the queries that opted in', async () => {
@@ -88,7 +106,7 @@ test("moving to another company drops the previous company's cached data", async
   await startTestServices();
   await queryClient.fetchQuery(PERSISTED_QUERY);
 
-  await storeAccount(createAccount({ companyId: 'company-2' }));
+  await setCurrentAccount(createAccount({ companyId: 'company-2' }));
 
   expect(queryClient.getQueriesData({})).toEqual([]);
 });

@@ -2,15 +2,14 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { getAdapters } from '@/adapters/registry';
 import { useAuthStore, type Account, type SignOutReason } from '@/stores/useAuthStore';
 import { clearFilter } from '@/stores/useFilterStore';
+import { clearAccount, loadAccount, saveAccount } from './accountStorage';
 import type { Schema } from './apiTypes';
 import { queryClient } from './queryClient';
 import { persistOptions } from './queryPersistence';
 import { clearTokens, getTokens, loadTokens, saveTokens } from './tokenStorage';
 
-const ACCOUNT_STORAGE_KEY = 'account';
-
 /** Updates the signed-in account, and the copy that a cold start without a connection uses. */
-export async function storeAccount(account: Account): Promise<Account> {
+export async function setCurrentAccount(account: Account): Promise<Account> {
   // A response can arrive after its user has signed out.
   if (getTokens()?.userId !== account.id) return account;
   const previousAccount = useAuthStore.getState().account;
@@ -20,20 +19,20 @@ export async function storeAccount(account: Account): Promise<Account> {
   }
   // Keeping the identity of an unchanged account spares every screen a render.
   useAuthStore.setState({ account: replaceEqualDeep(previousAccount, account), signOutReason: null });
-  await getAdapters().storage.setItem(ACCOUNT_STORAGE_KEY, JSON.stringify(account));
+  await saveAccount(account);
   return account;
 }
 
 export async function startSession({ account, accessToken, refreshToken }: Schema<'Session'>): Promise<void> {
   await saveTokens({ userId: account.id, accessToken, refreshToken });
-  await storeAccount(account);
+  await setCurrentAccount(account);
 }
 
 export async function restoreSession(): Promise<void> {
-  const [tokens, storedAccount] = await Promise.all([loadTokens(), getAdapters().storage.getItem(ACCOUNT_STORAGE_KEY)]);
-  if (tokens && storedAccount) {
-    useAuthStore.setState({ account: JSON.parse(storedAccount) as Account });
-  } else if (tokens || storedAccount) {
+  const [tokens, account] = await Promise.all([loadTokens(), loadAccount()]);
+  if (tokens && account) {
+    useAuthStore.setState({ account });
+  } else if (tokens || account) {
     // iOS keeps the keychain across a reinstall, and a restored backup has the storage without the keychain.
     await endSession('requested');
   }
@@ -41,14 +40,14 @@ export async function restoreSession(): Promise<void> {
 
 /** Removes the account's data from the device. Queued work reports stay, stored under their user's id. */
 export async function endSession(signOutReason: SignOutReason): Promise<void> {
-  const { storage, fileSystem, notifications } = getAdapters();
+  const { fileSystem, notifications } = getAdapters();
   const tokenRemoval = clearTokens();
   useAuthStore.setState({ account: null, signOutReason });
   queryClient.clear();
   clearFilter();
   await Promise.all([
     tokenRemoval,
-    storage.removeItem(ACCOUNT_STORAGE_KEY),
+    clearAccount(),
     persistOptions.persister.removeClient(),
     fileSystem.clearCache(),
     notifications.cancelAllNotifications(),

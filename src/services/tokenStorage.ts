@@ -1,12 +1,12 @@
+import { z } from 'zod/v3';
 import { getAdapters } from '@/adapters/registry';
+import { parseJson } from '@/utils/parseJson';
 
 const KEYCHAIN_KEY = 'session';
 
-export interface SessionTokens {
-  userId: string;
-  accessToken: string;
-  refreshToken: string;
-}
+const tokensSchema = z.object({ userId: z.string(), accessToken: z.string(), refreshToken: z.string() });
+
+export type SessionTokens = z.infer<typeof tokensSchema>;
 
 let currentTokens: SessionTokens | null = null;
 
@@ -15,8 +15,7 @@ export function getTokens(): SessionTokens | null {
 }
 
 export async function loadTokens(): Promise<SessionTokens | null> {
-  const secret = await getAdapters().keychain.getSecret(KEYCHAIN_KEY);
-  currentTokens = secret ? (JSON.parse(secret) as SessionTokens) : null;
+  currentTokens = parseJson(await getAdapters().keychain.getSecret(KEYCHAIN_KEY), tokensSchema);
   return currentTokens;
 }
 

@@ -33,7 +33,8 @@ function createCurves(lines: string[]): string {
 /** Natural Earth's coastlines, as an SVG path in Mercator degrees. */
 export async function loadLandPath(): Promise<string> {
   const atlas: Atlas = await (await fetch(atlasUrl)).json();
-  const countries = feature(atlas, atlas.objects.countries!);
+  if (!atlas.objects.countries) throw new Error(`${atlasUrl} has no object named countries`);
+  const countries = feature(atlas, atlas.objects.countries);
   return ('features' in countries ? countries.features : [])
     .filter(({ properties }) => COUNTRY_NAMES.includes(properties?.name))
     .flatMap(({ geometry }) => (geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : []))

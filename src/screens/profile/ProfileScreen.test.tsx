@@ -1,6 +1,7 @@
 import { createAccount } from '@dev/jest/createAccount';
 import { createTestAdapters } from '@dev/jest/createTestAdapters';
 import { renderScreen } from '@dev/jest/renderScreen';
+import { QUEUED_REPORT } from '@dev/jest/reportFixtures';
 import { createProblem, stubApi, TIMEOUT } from '@dev/jest/stubApi';
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { Account } from '@/stores/useAuthStore';
@@ -29,7 +30,7 @@ async function pressButton(name: string | RegExp) {
 
 function createAdaptersWithQueuedReport() {
   const adapters = createTestAdapters();
-  adapters.storage.items.set('reportQueue:user-1', JSON.stringify([{ id: 'report-1', input: { date: '2027-06-14' } }]));
+  adapters.storage.items.set('reportQueue:user-1', JSON.stringify([QUEUED_REPORT]));
   return adapters;
 }
 
