@@ -37,7 +37,7 @@ export type RequestOptions<Method extends HttpMethod, Path extends keyof paths> 
 > &
   BodyOption<RequestBody<Method, Path>> & {
     signal?: AbortSignal;
-    /** Replaces the automatic key, for a submission that is retried after an app restart. */
+    /** Replaces the automatic key, for a call that the app makes in the background. */
     idempotencyKey?: string;
   };
 

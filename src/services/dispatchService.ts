@@ -1,5 +1,6 @@
 import { api } from './api';
 import type { Page, RequestBody, ResponseBody, Schema } from './apiTypes';
+import { createIdempotencyKey } from './idempotency';
 
 export type Dispatch = Schema<'Dispatch'>;
 export type DispatchSummary = Schema<'DispatchSummary'>;
@@ -21,7 +22,7 @@ export function fetchDispatch(id: string, signal: AbortSignal): Promise<Dispatch
 }
 
 export function retryDocuments(id: string): Promise<Dispatch> {
-  return api.post('/dispatches/{id}/retry-documents', { path: { id } });
+  return api.post('/dispatches/{id}/retry-documents', { path: { id }, idempotencyKey: createIdempotencyKey() });
 }
 
 export function cancelDispatch(id: string, reason: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { LocalFile } from '@/adapters/types';
 import { api } from './api';
 import type { RequestBody, Schema } from './apiTypes';
 import { downloadFile } from './download';
+import { createIdempotencyKey } from './idempotency';
 import { uploadFile } from './upload';
 
 export type WorkReport = Schema<'WorkReport'>;
@@ -30,7 +31,11 @@ export function returnWorkReport({ id, version }: WorkReport, reason: string): P
 
 /** Returns the stored photo's key. */
 export async function uploadWorkPhoto(photo: LocalFile): Promise<string> {
-  const { fileKey } = await uploadFile('/files', { file: photo, fields: { purpose: 'workPhoto', name: photo.name } });
+  const { fileKey } = await uploadFile('/files', {
+    file: photo,
+    fields: { purpose: 'workPhoto', name: photo.name },
+    idempotencyKey: createIdempotencyKey(),
+  });
   return fileKey;
 }
 
