@@ -46,6 +46,16 @@ test('returns to Sign in, with the reason, when the server has ended the session
   expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
 });
 
+test('opens Sign in when the keychain is unreadable', async () => {
+  const adapters = await startTestServices({ account: null });
+  jest.spyOn(adapters.keychain, 'getSecret').mockRejectedValue(new Error('The keystore is locked'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+  await renderApp(adapters);
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
 test('refetches stale data when the user returns to a tab', async () => {
   const api = stubApi({ 'GET /account': createAccount(), 'GET /tasks': createTaskList() });
   await renderApp(await startTestServices());

@@ -13,7 +13,9 @@ export function App({ adapters, apiBaseUrl }: ServiceOptions): ReactElement {
   const [isStarted, setIsStarted] = useState(false);
   useEffect(() => {
     // An unreadable keychain leaves the user signed out, which the sign-in screen resolves.
-    void startServices({ adapters, apiBaseUrl }).finally(() => setIsStarted(true));
+    startServices({ adapters, apiBaseUrl })
+      .catch((error: unknown) => console.warn('startServices failed', error))
+      .finally(() => setIsStarted(true));
   }, [adapters, apiBaseUrl]);
 
   if (!isStarted) return <View style={styles.launchBackground} />;

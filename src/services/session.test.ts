@@ -7,7 +7,7 @@ import { selectFilterKind, useFilterStore } from '@/stores/useFilterStore';
 import { signOut } from './authService';
 import { queryClient } from './queryClient';
 import { persistOptions } from './queryPersistence';
-import { restoreSession, setCurrentAccount } from './session';
+import { restoreSession, setCurrentAccount, startSession } from './session';
 
 const PERSISTED_QUERY = { queryKey: ['units'], queryFn: async () => ['DX140'], meta: { persist: true } };
 
@@ -58,6 +58,15 @@ test("moving to another company drops the previous company's cached data", async
   await queryClient.fetchQuery(PERSISTED_QUERY);
 
   await setCurrentAccount(createAccount({ companyId: 'company-2' }));
+
+  expect(queryClient.getQueriesData({})).toEqual([]);
+});
+
+test('signing in drops the cached data of a session that could not be restored', async () => {
+  await startTestServices({ account: null });
+  await queryClient.fetchQuery(PERSISTED_QUERY);
+
+  await startSession({ account: createAccount(), accessToken: 'access-1', refreshToken: 'refresh-1' });
 
   expect(queryClient.getQueriesData({})).toEqual([]);
 });

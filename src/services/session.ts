@@ -13,8 +13,8 @@ export async function setCurrentAccount(account: Account): Promise<Account> {
   // A response can arrive after its user has signed out.
   if (getTokens()?.userId !== account.id) return account;
   const previousAccount = useAuthStore.getState().account;
-  if (previousAccount && previousAccount.companyId !== account.companyId) {
-    // The previous company's work is no longer the user's to see. Active queries refetch by themselves.
+  if (previousAccount?.companyId !== account.companyId) {
+    // The cache holds another company's work, or that of a session which could not be restored. Active queries refetch.
     queryClient.removeQueries({ type: 'inactive' });
   }
   // Keeping the identity of an unchanged account spares every screen a render.
