@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
-  countEquipment,
-  getListedEquipment,
-  listEquipment,
+  fetchEquipmentCounts,
+  fetchListedEquipment,
+  fetchListedEquipmentPage,
   type CatalogFilter,
   type EquipmentCounts,
   type ListedEquipment,
@@ -14,7 +14,7 @@ import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 export function useEquipmentCounts(filter: CatalogFilter): UseQueryResult<EquipmentCounts> {
   return useQuery({
     queryKey: ['catalog', 'counts', filter],
-    queryFn: ({ signal }) => countEquipment(filter, signal),
+    queryFn: ({ signal }) => fetchEquipmentCounts(filter, signal),
     // Chips and markers stay where they are while a changed filter loads.
     placeholderData: keepPreviousData,
     meta: { persist: true },
@@ -24,7 +24,7 @@ export function useEquipmentCounts(filter: CatalogFilter): UseQueryResult<Equipm
 export function useEquipmentList(filter: CatalogFilter & RegionSelection): PagedQuery<ListedEquipment> {
   return usePagedQuery({
     queryKey: ['catalog', 'list', filter],
-    fetchPage: (cursor, signal) => listEquipment({ ...filter, cursor }, signal),
+    fetchPage: (cursor, signal) => fetchListedEquipmentPage({ ...filter, cursor }, signal),
     meta: { persist: true },
   });
 }
@@ -32,6 +32,6 @@ export function useEquipmentList(filter: CatalogFilter & RegionSelection): Paged
 export function useListedEquipment(equipmentId: string): UseQueryResult<ListedEquipmentDetail> {
   return useQuery({
     queryKey: ['catalog', 'detail', equipmentId],
-    queryFn: ({ signal }) => getListedEquipment(equipmentId, signal),
+    queryFn: ({ signal }) => fetchListedEquipment(equipmentId, signal),
   });
 }

@@ -6,6 +6,7 @@ import type { LocalFile } from '@/adapters/types';
 import { useOverlay } from '@/components/overlay/overlayContext';
 import { downloadFile } from '@/services/download';
 import { queryClient } from '@/services/queryClient';
+import { sanitizeFileName } from '@/utils/sanitizeFileName';
 import { useAction, type Action } from './useAction';
 
 export interface RemoteFile {
@@ -16,14 +17,12 @@ export interface RemoteFile {
   format?: 'pdf' | 'xlsx';
 }
 
-const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]/g;
-
 /**
  * The server records each download of a qualification document, so a file is fetched once while a viewer shows it and
  * is never refetched in the background. It is forgotten afterwards, so the next download checks access again.
  */
 function getFileQueryOptions({ path, title, format = 'pdf' }: RemoteFile): EnsureQueryDataOptions<LocalFile> {
-  const fileName = `${title.replace(UNSAFE_FILE_NAME_CHARACTERS, '-')}.${format}`;
+  const fileName = sanitizeFileName(`${title}.${format}`);
   return {
     queryKey: ['files', path, fileName],
     queryFn: ({ signal }) => downloadFile({ path, fileName, signal }),

@@ -13,6 +13,7 @@ import {
   type DateStyle,
   type Instant,
 } from '@/utils/dates';
+import { formatEquipment } from '@/utils/fleet';
 import { formatTonnage, formatWon } from '@/utils/numbers';
 import { formatDistrict, formatProvince, formatRegion } from '@/utils/regions';
 
@@ -20,7 +21,6 @@ export interface Formatters {
   language: Language;
   formatWon: (amount: number) => string;
   formatTonnage: (tonnage: number) => string;
-  /** The kind and its tonnage, such as "Excavator 14 t". */
   formatEquipment: (kind: EquipmentKind, tonnage: number) => string;
   /** The tonnage with the trade's name for the class, such as "14 t (06)". */
   formatCapacityClass: (capacityClass: { tonnage: number; tradeName?: string }) => string;
@@ -44,7 +44,7 @@ function createFormatters(language: Language, t: TFunction): Formatters {
     language,
     formatWon: (amount) => formatWon(amount, language),
     formatTonnage: (tonnage) => formatTonnage(tonnage, language),
-    formatEquipment: (kind, tonnage) => `${t(`common.kinds.${kind}`)} ${formatTonnage(tonnage, language)}`,
+    formatEquipment: (kind, tonnage) => formatEquipment(kind, tonnage, t),
     formatCapacityClass: ({ tonnage, tradeName }) => {
       const name = tradeName === '미니' ? t('common.miniClass') : tradeName;
       return name ? `${formatTonnage(tonnage, language)} (${name})` : formatTonnage(tonnage, language);

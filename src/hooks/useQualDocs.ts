@@ -34,13 +34,13 @@ interface QualDocUpload {
   error: Error | null;
 }
 
-function getFileQueryKey(fileKey: string): string[] {
+function getUploadedFileQueryKey(fileKey: string): string[] {
   return ['uploadedFile', fileKey];
 }
 
 function useCacheUploadedFile(): (file: UploadedFile) => void {
   const queryClient = useQueryClient();
-  return (file) => queryClient.setQueryData(getFileQueryKey(file.fileKey), file);
+  return (file) => queryClient.setQueryData(getUploadedFileQueryKey(file.fileKey), file);
 }
 
 /** The upload is cancelled when the component unmounts. */
@@ -72,7 +72,10 @@ export function useQualDocUpload(docType: QualDocType): QualDocUpload {
 }
 
 export function useUploadedFile(fileKey: string): UseQueryResult<UploadedFile> {
-  return useQuery({ queryKey: getFileQueryKey(fileKey), queryFn: ({ signal }) => fetchUploadedFile(fileKey, signal) });
+  return useQuery({
+    queryKey: getUploadedFileQueryKey(fileKey),
+    queryFn: ({ signal }) => fetchUploadedFile(fileKey, signal),
+  });
 }
 
 export function usePageImage({ path }: FilePage): UseQueryResult<LocalFile> {

@@ -2,8 +2,8 @@ import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } fr
 import {
   createSite,
   deleteSite,
-  getSite,
-  listSites,
+  fetchSite,
+  fetchSites,
   updateSite,
   type Site,
   type SiteInput,
@@ -12,11 +12,11 @@ import { useAction, type Action, type ActionOptions } from './useAction';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export function useSites(): PagedQuery<Site> {
-  return usePagedQuery({ queryKey: ['sites'], fetchPage: listSites, meta: { persist: true } });
+  return usePagedQuery({ queryKey: ['sites'], fetchPage: fetchSites, meta: { persist: true } });
 }
 
 export function useSite(siteId: string): UseQueryResult<Site> {
-  return useQuery({ queryKey: ['site', siteId], queryFn: ({ signal }) => getSite(siteId, signal) });
+  return useQuery({ queryKey: ['site', siteId], queryFn: ({ signal }) => fetchSite(siteId, signal) });
 }
 
 /** Creates a site when `siteId` is undefined. */

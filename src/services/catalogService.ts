@@ -7,14 +7,17 @@ export type EquipmentCounts = Schema<'EquipmentCounts'>;
 export type ListedEquipment = Schema<'ListedEquipment'>;
 export type ListedEquipmentDetail = Schema<'ListedEquipmentDetail'>;
 
-export function countEquipment(filter: CatalogFilter, signal: AbortSignal): Promise<EquipmentCounts> {
+export function fetchEquipmentCounts(filter: CatalogFilter, signal: AbortSignal): Promise<EquipmentCounts> {
   return api.get('/equipment/counts', { query: filter, signal });
 }
 
-export function listEquipment(query: RequestQuery<'/equipment'>, signal: AbortSignal): Promise<Page<ListedEquipment>> {
+export function fetchListedEquipmentPage(
+  query: RequestQuery<'/equipment'>,
+  signal: AbortSignal,
+): Promise<Page<ListedEquipment>> {
   return api.get('/equipment', { query, signal });
 }
 
-export function getListedEquipment(id: string, signal: AbortSignal): Promise<ListedEquipmentDetail> {
+export function fetchListedEquipment(id: string, signal: AbortSignal): Promise<ListedEquipmentDetail> {
   return api.get('/equipment/{id}', { path: { id }, signal });
 }

@@ -7,11 +7,11 @@ export type SiteInput = RequestBody<'post', '/sites'>;
 /** The API's largest page, so that a site picker rarely needs a second one. */
 const PAGE_SIZE = 100;
 
-export function listSites(cursor: string | undefined, signal: AbortSignal): Promise<Page<Site>> {
+export function fetchSites(cursor: string | undefined, signal: AbortSignal): Promise<Page<Site>> {
   return api.get('/sites', { query: { cursor, limit: PAGE_SIZE }, signal });
 }
 
-export function getSite(id: string, signal: AbortSignal): Promise<Site> {
+export function fetchSite(id: string, signal: AbortSignal): Promise<Site> {
   return api.get('/sites/{id}', { path: { id }, signal });
 }
 

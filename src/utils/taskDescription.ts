@@ -3,8 +3,7 @@ import { getLanguage } from '@/i18n/i18n';
 import { DEEP_LINK_PREFIX } from '@/navigation/deepLinks';
 import type { Task } from '@/services/taskService';
 import { formatDate, formatTime } from './dates';
-import { formatPlateNo } from './fleet';
-import { formatTonnage } from './numbers';
+import { formatEquipment, formatPlateNo } from './fleet';
 
 interface TaskDescription {
   title: string;
@@ -58,7 +57,7 @@ function getJobPath(task: JobTask): string {
 }
 
 function describeJobTask(task: JobTask, t: TFunction): TaskDescription {
-  const equipment = `${t(`common.kinds.${task.kind}`)} ${formatTonnage(task.tonnage, getLanguage())}`;
+  const equipment = formatEquipment(task.kind, task.tonnage, t);
   const document = 'docType' in task ? t(`common.generatedDocTypes.${task.docType}`) : '';
   return {
     title: t(`tasks.titles.${task.type}`, { equipment, document }),

@@ -2,8 +2,9 @@ import { copyFile, DocumentDirectoryPath, exists, mkdir, unlink, writeFile } fro
 import { saveDocuments } from '@react-native-documents/picker';
 import { fromByteArray } from 'base64-js';
 import { nanoid } from 'nanoid/non-secure';
+import { sanitizeFileName } from '@/utils/sanitizeFileName';
 import { isCancellation } from '../pickers/isCancellation';
-import { CACHE_DIRECTORY, convertPathToUri, convertUriToPath, createCachePath, sanitizeFileName } from './cacheFiles';
+import { CACHE_DIRECTORY, convertPathToUri, convertUriToPath, createCachePath } from './cacheFiles';
 import type { FileSystemAdapter } from './types';
 
 const PERSISTED_DIRECTORY = `${DocumentDirectoryPath}/files`;

@@ -1,5 +1,6 @@
 import { keepLocalCopy, pick, types } from '@react-native-documents/picker';
-import { moveToCache, sanitizeFileName } from '../fileSystem/cacheFiles';
+import { sanitizeFileName } from '@/utils/sanitizeFileName';
+import { moveToCache } from '../fileSystem/cacheFiles';
 import { isCancellation } from './isCancellation';
 import type { DocumentPickerAdapter } from './types';
 
