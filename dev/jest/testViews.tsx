@@ -19,9 +19,9 @@ export function TestDateTimePicker({ isVisible }: DateTimePickerProps): ReactEle
   return isVisible ? <View testID="date-time-picker" /> : null;
 }
 
-export function TestMapView({ testID = 'map', accessibilityLabel, children }: MapViewProps): ReactElement {
+export function TestMapView({ accessibilityLabel, children }: MapViewProps): ReactElement {
   return (
-    <View testID={testID} accessibilityLabel={accessibilityLabel}>
+    <View testID="map" accessibilityLabel={accessibilityLabel}>
       {children}
     </View>
   );

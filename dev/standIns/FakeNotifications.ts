@@ -2,7 +2,7 @@ import type { LocalNotification, NotificationsAdapter } from '@/adapters/notific
 import type { PermissionStatus } from '@/adapters/types';
 import { Emitter } from './Emitter';
 
-export interface ScheduledNotification extends LocalNotification {
+interface ScheduledNotification extends LocalNotification {
   triggerAt: Date;
 }
 

@@ -22,7 +22,7 @@ function getPixel(event: MouseEvent): Point {
 }
 
 /** Drag to pan, scroll to zoom, click to pick a point. */
-export function FakeMapView({ region, isInteractive = true, testID = 'map', ...props }: MapViewProps): ReactElement {
+export function FakeMapView({ region, ...props }: MapViewProps): ReactElement {
   const [size, setSize] = useState({ width: 0, height: 0 });
   // The user's panning and zooming applies until `region` changes.
   const regionKey = JSON.stringify(region);
@@ -38,7 +38,7 @@ export function FakeMapView({ region, isInteractive = true, testID = 'map', ...p
 
   function continueDrag(event: PointerEvent): void {
     const drag = dragRef.current;
-    if (!drag || !isInteractive) return;
+    if (!drag) return;
     const { x, y } = getPixel(event);
     setMoved({ regionKey, viewport: panViewport(drag.viewport, { x: x - drag.start.x, y: y - drag.start.y }) });
   }
@@ -56,7 +56,6 @@ export function FakeMapView({ region, isInteractive = true, testID = 'map', ...p
   }
 
   function zoomMap(factor: number, pixel: Point): void {
-    if (!isInteractive) return;
     const zoomed = zoomViewport(viewport, factor, pixel);
     setMoved({ regionKey, viewport: zoomed });
     props.onRegionChange?.(getVisibleRegion(zoomed));
@@ -65,7 +64,7 @@ export function FakeMapView({ region, isInteractive = true, testID = 'map', ...p
   return (
     <View
       style={props.style}
-      testID={testID}
+      testID="map"
       accessibilityLabel={props.accessibilityLabel}
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >

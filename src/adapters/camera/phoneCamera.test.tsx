@@ -13,7 +13,7 @@ jest.mock('react-native-vision-camera', () => ({
 
 function renderViewfinder(device, props) {
   jest.mocked(VisionCamera.createDeviceFactory).mockResolvedValue({ getDefaultCamera: () => device });
-  return renderAsync(<phoneCamera.Viewfinder isActive onError={jest.fn()} {...props} />);
+  return renderAsync(<phoneCamera.Viewfinder isTorchOn={false} onError={jest.fn()} {...props} />);
 }
 
 test('reports a refused permission as denied', async () => {

@@ -11,7 +11,7 @@ async function findBackCamera(): Promise<CameraDevice> {
   return device;
 }
 
-function PhoneViewfinder({ ref, isActive, isTorchOn = false, style, onError }: ViewfinderProps): ReactElement {
+function PhoneViewfinder({ ref, isTorchOn, style, onError }: ViewfinderProps): ReactElement {
   const [device, setDevice] = useState<CameraDevice>();
   // The default container is HEIC on iOS.
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
@@ -35,9 +35,9 @@ function PhoneViewfinder({ ref, isActive, isTorchOn = false, style, onError }: V
     <Camera
       style={style}
       device={device}
-      isActive={isActive}
+      isActive
       outputs={[photoOutput]}
-      torchMode={device.hasTorch && isActive ? torchMode : undefined}
+      torchMode={device.hasTorch ? torchMode : undefined}
       enableNativeTapToFocusGesture
       onError={onError}
     />

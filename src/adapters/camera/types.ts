@@ -9,9 +9,7 @@ export interface ViewfinderHandle {
 
 export interface ViewfinderProps {
   ref?: Ref<ViewfinderHandle>;
-  /** False releases the camera, for example while the screen is not focused. */
-  isActive: boolean;
-  isTorchOn?: boolean;
+  isTorchOn: boolean;
   style?: StyleProp<ViewStyle>;
   /** The device has no back camera, or the camera session failed. */
   onError(error: Error): void;

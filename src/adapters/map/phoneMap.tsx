@@ -5,7 +5,7 @@ import type { MapAdapter, MapMarkerProps, MapViewProps } from './types';
 
 const ANIMATION_DURATION_MS = 350;
 
-function PhoneMapView({ region, isInteractive = true, onPress, onRegionChange, ...props }: MapViewProps): ReactElement {
+function PhoneMapView({ region, onPress, onRegionChange, ...props }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
@@ -25,8 +25,6 @@ function PhoneMapView({ region, isInteractive = true, onPress, onRegionChange, .
       {...props}
       ref={mapRef}
       initialRegion={region}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -15,11 +15,8 @@ export interface MapRegion extends Coordinate {
 export interface MapViewProps {
   /** The map moves here whenever these numbers change. The user can pan and zoom in between. */
   region: MapRegion;
-  /** False disables panning and zooming. Default: true. */
-  isInteractive?: boolean;
   style?: StyleProp<ViewStyle>;
   accessibilityLabel?: string;
-  testID?: string;
   /** `Marker` elements. */
   children?: ReactNode;
   /** A press on the map itself, not on a marker. */

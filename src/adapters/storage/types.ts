@@ -1,4 +1,4 @@
-/** Unencrypted key-value storage, in the shape that zustand's and TanStack Query's persisters take. */
+/** Unencrypted key-value storage, in the shape that TanStack Query's persister takes. */
 export interface StorageAdapter {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

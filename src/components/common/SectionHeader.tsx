@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { AppText } from './AppText';
@@ -7,11 +7,10 @@ interface SectionHeaderProps {
   title: string;
   /** Quiet text at the right edge. */
   detail?: string;
-  trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SectionHeader({ title, detail, trailing, style }: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, detail, style }: SectionHeaderProps): ReactElement {
   return (
     <View style={[styles.row, style]}>
       <AppText role="heading" variant="heading" style={styles.title}>
@@ -22,7 +21,6 @@ export function SectionHeader({ title, detail, trailing, style }: SectionHeaderP
           {detail}
         </AppText>
       ) : null}
-      {trailing}
     </View>
   );
 }

@@ -9,13 +9,11 @@ import { useScrollOnFocus } from './useScrollOnFocus';
 interface CheckboxFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   description?: string;
   detail?: string;
-  disabled?: boolean;
 }
 
 export function CheckboxField<Values extends FieldValues>({
   description,
   detail,
-  disabled,
   ...fieldProps
 }: CheckboxFieldProps<Values>): ReactElement {
   const { field, label, errorMessage } = useField(fieldProps);
@@ -27,7 +25,6 @@ export function CheckboxField<Values extends FieldValues>({
         label={label}
         description={description}
         detail={detail}
-        disabled={disabled}
         checked={Boolean(field.value)}
         onPress={() => field.onChange(!field.value)}
       />

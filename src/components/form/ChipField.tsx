@@ -11,15 +11,11 @@ import { useChoices, type ChoicesProps } from './useChoices';
 
 interface ChipFieldProps<Values extends FieldValues> extends ChoicesProps<Values> {
   options: readonly Option<string>[];
-  hint?: string;
-  /** Called after the form's value has changed. */
-  onSelect?: () => void;
 }
 
 export function ChipField<Values extends FieldValues>({
   options,
-  hint,
-  onSelect,
+
   ...choicesProps
 }: ChipFieldProps<Values>): ReactElement {
   const { viewRef, label, errorMessage, isSelected, selectValue } = useChoices(choicesProps);
@@ -34,14 +30,11 @@ export function ChipField<Values extends FieldValues>({
             key={option.value}
             label={option.label}
             selected={isSelected(option.value)}
-            onPress={() => {
-              selectValue(option.value);
-              onSelect?.();
-            }}
+            onPress={() => selectValue(option.value)}
           />
         ))}
       </ChipRow>
-      <FieldMessage errorMessage={errorMessage} hint={hint} />
+      <FieldMessage errorMessage={errorMessage} />
     </View>
   );
 }

@@ -57,7 +57,6 @@ interface FormScreenProps extends FormBodyProps {
   title: string;
   subtitle?: string;
   leading?: 'back' | 'close';
-  onBack?: () => void;
   trailing?: ReactNode;
 }
 

@@ -8,7 +8,6 @@ import { useField, type FieldProps } from './useField';
 
 interface SelectFieldProps<Values extends FieldValues, Value> extends FieldProps<Values> {
   options: readonly Option<Value>[];
-  placeholder?: string;
   hint?: string;
   disabled?: boolean;
   /** Called after the form's value has changed. */
@@ -19,7 +18,6 @@ interface SelectFieldProps<Values extends FieldValues, Value> extends FieldProps
 
 export function SelectField<Values extends FieldValues, Value extends string | number>({
   options,
-  placeholder,
   hint,
   disabled,
   onSelect,
@@ -47,7 +45,6 @@ export function SelectField<Values extends FieldValues, Value extends string | n
         fieldRef={field.ref}
         label={label}
         valueText={selectedOption?.label}
-        placeholder={placeholder}
         icon={ChevronDown}
         disabled={disabled}
         errorMessage={errorMessage}

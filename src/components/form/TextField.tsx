@@ -27,8 +27,6 @@ interface TextFieldProps<Values extends FieldValues>
   extends FieldProps<Values>, Omit<TextInputProps, 'value' | 'onChangeText' | 'onFocus' | 'onBlur' | 'style'> {
   /** Selects the keyboard and autofill. A `won` value is digits with separators, such as "750,000". */
   type?: keyof typeof INPUT_PRESETS;
-  /** A unit after the text. */
-  suffix?: string;
   hint?: string;
 }
 
@@ -39,7 +37,6 @@ export function TextField<Values extends FieldValues>({
   required,
   optional,
   type = 'text',
-  suffix,
   hint,
   ...inputProps
 }: TextFieldProps<Values>): ReactElement {
@@ -52,7 +49,7 @@ export function TextField<Values extends FieldValues>({
   useImperativeHandle(fieldRef, () => ({ focus: () => inputRef.current?.focus() }));
 
   const text: string = value ?? '';
-  const unit = type === 'won' ? t('common.won') : suffix;
+
   return (
     <View>
       <Pressable
@@ -76,7 +73,7 @@ export function TextField<Values extends FieldValues>({
               aria-label={label}
               accessibilityHint={errorMessage ?? hint}
               value={type === 'won' ? formatWonInput(text) : text}
-              onChangeText={(typed) => onChange(type === 'won' ? formatWonInput(typed) : typed)}
+              onChangeText={(typedText) => onChange(type === 'won' ? formatWonInput(typedText) : typedText)}
               onFocus={() => setIsFocused(true)}
               onBlur={() => {
                 setIsFocused(false);
@@ -89,11 +86,11 @@ export function TextField<Values extends FieldValues>({
               {...INPUT_PRESETS[type]}
               {...inputProps}
             />
-            {unit ? (
+            {type === 'won' && (
               <AppText variant="bodySmall" color="textSecondary">
-                {unit}
+                {t('common.won')}
               </AppText>
-            ) : null}
+            )}
           </View>
         </View>
         {type === 'password' && (

@@ -61,7 +61,6 @@ export function CameraModal({ title, hint, onCapture, onChooseFile, onClose }: C
           <View style={styles.viewfinder}>
             <Viewfinder
               ref={viewfinderRef}
-              isActive
               isTorchOn={isTorchOn}
               style={StyleSheet.absoluteFill}
               onError={() => setStatus('unavailable')}

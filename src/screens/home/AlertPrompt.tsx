@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/common/ActionButton';
 import { IconText } from '@/components/common/IconText';
 import { useOverlay } from '@/components/overlay/overlayContext';
 import { colors, spacing } from '@/constants/theme';
-import { useAlertPermission } from '@/hooks/useAlerts';
+import { useAlertPermission } from '@/hooks/useAlertPermission';
 
 /** Says what alerts are for before the system asks, because iOS asks only once. */
 export function AlertPrompt(): ReactElement | null {
