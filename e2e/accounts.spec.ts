@@ -1,14 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-import { callApi, createAccount, listMail } from './support/api';
-import { getButton, launchApp, openScreen, signIn } from './support/app';
+import { callApi, createAccount, findInMail } from './support/api';
+import { fillField, getButton, launchApp, openScreen, signIn } from './support/app';
 import { test } from './support/test';
 
 const PASSWORD = 'excavator-14';
-
-function fillField(page: Page, name: string, value: string): Promise<void> {
-  return page.getByRole('textbox', { name, exact: true }).fill(value);
-}
 
 async function fillProfile(page: Page, identifier: string): Promise<void> {
   await fillField(page, 'Your name', 'Park Sang-cheol');
@@ -16,10 +12,8 @@ async function fillProfile(page: Page, identifier: string): Promise<void> {
   await fillField(page, 'Password', PASSWORD);
 }
 
-async function readMailedCode(recipient: string): Promise<string> {
-  await expect.poll(() => listMail(recipient)).toHaveLength(1);
-  const [message] = await listMail(recipient);
-  return message!.text.match(/^(\d{8}|\w{5}-\w{5})$/m)![0];
+function readMailedCode(recipient: string): Promise<string> {
+  return findInMail(recipient, /^(\d{8}|\w{5}-\w{5})$/m);
 }
 
 async function signOut(page: Page): Promise<void> {

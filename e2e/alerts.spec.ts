@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
-import { callApi, createAccount, createFixture, getServerDate, type TestAccount } from './support/api';
+import { createAccount, createFixture, getItemId, getServerDate, type TestAccount } from './support/api';
 import { launchApp, signIn } from './support/app';
+import { postOffer, postRequest } from './support/requests';
 import { test } from './support/test';
 
 const SITE_NAME = 'Ulleung Harbour';
@@ -12,16 +13,8 @@ async function sendOffer(supplier: TestAccount) {
   const unit = await createFixture(supplier, 'equipment', { baseLat: LATITUDE, baseLng: LONGITUDE });
   await createFixture(supplier, 'operators');
   const date = await getServerDate(3);
-  const request = await callApi(requester, 'POST', '/requests', {
-    siteId: site.id,
-    kind: 'excavator',
-    capacity: '14',
-    startDate: date,
-    endDate: date,
-    hours: '08:00-17:00',
-    offeredRate: 750_000,
-  });
-  await callApi(requester, 'POST', `/requests/${request.id}/offers`, { equipmentId: unit.id });
+  const request = await postRequest(requester, site, { startDate: date, endDate: date });
+  await postOffer(requester, request, unit);
 }
 
 test('an alert from background fetch opens the new offer', async ({ page }) => {
@@ -52,8 +45,8 @@ test("the tab badge counts Home's tasks", async ({ page }) => {
 test('a link that launches the app opens after sign-in', async ({ page }) => {
   const supplier = await createAccount({ roles: ['supplier'] });
   await sendOffer(supplier);
-  const { items } = await callApi<{ items: { id: string }[] }>(supplier, 'GET', '/offers');
-  await launchApp(page, { link: `jangbiro://offers/${items[0]!.id}` });
+  const offerId = await getItemId(supplier, '/offers');
+  await launchApp(page, { link: `jangbiro://offers/${offerId}` });
 
   await page.getByLabel(/^Phone/).fill(supplier.email);
   await page.getByLabel('Password', { exact: true }).fill(supplier.password);

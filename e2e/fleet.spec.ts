@@ -13,17 +13,18 @@ import {
   LAST_DIGITS_REGION,
   uploadImages,
 } from './support/fleet';
+import { postRequest } from './support/requests';
 import { test } from './support/test';
 
 /** Where the ID card shows `900101-1`. */
 const PREFIX_REGION = { left: 70, top: 260, width: 195, height: 38 };
-const OCR_WAIT = { timeout: 30_000 };
+const OCR_TIMEOUT = { timeout: 30_000 };
 
 async function uploadFromCamera(page: Page) {
   await getButton(page, 'Camera').click();
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Upload 1 file').click();
-  await expect(getButton(page, 'Zoom or hide more')).toBeVisible(OCR_WAIT);
+  await expect(getButton(page, 'Zoom or hide more')).toBeVisible(OCR_TIMEOUT);
 }
 
 async function readGreyPixels(image: Buffer | string, region: Region) {
@@ -96,14 +97,9 @@ test('acceptance check 3: insurance dated yesterday makes the unit expired and u
   // No other test has a unit within the radius of this site.
   const equipment = await createFixture(supplier, 'equipment', { baseLat: 34.68, baseLng: 125.42 });
   const site = await createFixture(requester, 'sites', { lat: 34.69, lng: 125.42 });
-  const request = await callApi(requester, 'POST', '/requests', {
-    siteId: site.id,
-    kind: 'excavator',
-    capacity: 14,
+  const request = await postRequest(requester, site, {
     startDate: await getServerDate(1),
     endDate: await getServerDate(2),
-    hours: '08:00-17:00',
-    offeredRate: 750_000,
   });
   const listCandidates = async () =>
     (await callApi<ApiPage<unknown>>(requester, 'GET', `/requests/${request.id}/candidates`)).items;
@@ -114,7 +110,7 @@ test('acceptance check 3: insurance dated yesterday makes the unit expired and u
   await getButton(page, /^Insurance/).click();
   await getButton(page, 'Renew').click();
   await uploadFromCamera(page);
-  await expect(getButton(page, 'Replace')).toBeVisible(OCR_WAIT);
+  await expect(getButton(page, 'Replace')).toBeVisible(OCR_TIMEOUT);
   await pickDateTime(getButton(page, 'Expiry date'), await getServerDate(-1));
   await getButton(page, 'Save').click();
 
@@ -136,7 +132,7 @@ test('acceptance check 4: an uploaded ID card is masked in the preview and in th
   await pickFile(getButton(page, 'Library'), ID_CARD_PATH);
   await getButton(page, 'Upload 1 file').click();
 
-  await expect(page.getByText('ID number hidden')).toBeVisible(OCR_WAIT);
+  await expect(page.getByText('ID number hidden')).toBeVisible(OCR_TIMEOUT);
   const previewBytes = await page
     .getByAltText('ID card, page 1 of 1')
     .evaluate(async (image: HTMLImageElement) => [...new Uint8Array(await (await fetch(image.src)).arrayBuffer())]);

@@ -100,9 +100,9 @@ test('acceptance check 10: after 12 hours the offer is lapsed and another candid
   page,
 }) => {
   const { requester, site } = await createRequesterWithSite(128);
-  const silentUnit = await createUnitNear(site, { companyName: 'Daejin Machinery', distanceKm: 4 });
+  const unansweredUnit = await createUnitNear(site, { companyName: 'Daejin Machinery', distanceKm: 4 });
   await createUnitNear(site, { companyName: 'Hanul Heavy', distanceKm: 8 });
-  await postOffer(requester, await postRequest(requester, site), silentUnit);
+  await postOffer(requester, await postRequest(requester, site), unansweredUnit);
   await advanceClock(12);
   await signIn(page, requester);
 

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { listMail } from './support/api';
+import { findInMail } from './support/api';
 import { openScreen, signIn } from './support/app';
 import { createDispatch } from './support/dispatches';
 import { API_URL } from './support/environment';
@@ -32,10 +32,9 @@ test('acceptance check 11: e-mailing the qualification documents queues a link a
   await expect(page.getByText('E-mail queued')).toBeVisible();
   await expect(page.getByRole('button', { name: `Revoke the link sent to ${recipient}` })).toBeVisible();
 
-  await expect.poll(() => listMail(recipient)).toHaveLength(1);
-  const [message] = await listMail(recipient);
+  const linkPath = await findInMail(recipient, /\/links\/\S+/);
   const linkPage = await context.newPage();
-  await linkPage.goto(API_URL + message!.text.match(/\/links\/\S+/)![0]);
+  await linkPage.goto(API_URL + linkPath);
   const downloadPromise = linkPage.waitForEvent('download');
   await linkPage.getByRole('link', { name: 'PDF 내려받기' }).click();
   expect(await (await downloadPromise).failure()).toBeNull();

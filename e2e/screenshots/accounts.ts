@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { Schema } from '@/services/apiTypes';
 import { callApi, createAccount, type TestAccount } from '../support/api';
-import { openScreen } from '../support/app';
+import { fillField, openScreen } from '../support/app';
 import { stubResponse } from '../support/requestStates';
 import { captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
 
@@ -15,10 +15,6 @@ const INVITATION = {
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).last().click();
-}
-
-function fillField(page: Page, name: string, value: string): Promise<void> {
-  return page.getByRole('textbox', { name, exact: true }).fill(value);
 }
 
 function openProfile({ page }: SceneContext): Promise<void> {

@@ -1,16 +1,14 @@
 import { expect } from '@playwright/test';
 import type { Schema } from '@/services/apiTypes';
 import type { WorkReport } from '@/services/workReportService';
-import { callApi, type TestAccount } from '../support/api';
+import { callApi, getItemId, type TestAccount } from '../support/api';
 import { openScreen, setOffline } from '../support/app';
 import { createHireWithWithheldPhoto } from '../support/dispatches';
+import { EMPTY_PAGE } from '../support/requestStates';
 import { addButtonPress, captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
-
-async function getDispatchId(account: TestAccount, status: Schema<'DispatchStatus'>): Promise<string> {
-  const { items } = await callApi<{ items: { id: string }[] }>(account, 'GET', `/dispatches?status=${status}`);
-  return items[0]!.id;
+function getDispatchId(account: TestAccount, status: Schema<'DispatchStatus'>): Promise<string> {
+  return getItemId(account, `/dispatches?status=${status}`);
 }
 
 async function openReportsTab({ page, account }: SceneContext): Promise<void> {

@@ -1,9 +1,8 @@
-import type { Page, Schema } from '@/services/apiTypes';
-import { callApi, createAccount, createFixture, type TestAccount } from '../support/api';
+import { createAccount, createFixture, getItemId, type TestAccount } from '../support/api';
 import { enableDeviceSetting, launchApp, openScreen, setOffline } from '../support/app';
+import { EMPTY_PAGE } from '../support/requestStates';
 import { captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
 const GYEONGGI = /^(Gyeonggi|경기)/;
 const SUWON = /Suwon|수원시/;
 
@@ -25,8 +24,7 @@ async function scrollToList({ page, t }: SceneContext): Promise<void> {
 }
 
 async function openUnit({ page, account }: SceneContext): Promise<void> {
-  const { items } = await callApi<Page<Schema<'ListedEquipment'>>>(account, 'GET', '/equipment?kind=excavator');
-  await openScreen(page, 'EquipmentDetail', { equipmentId: items[0]!.id });
+  await openScreen(page, 'EquipmentDetail', { equipmentId: await getItemId(account, '/equipment?kind=excavator') });
 }
 
 async function openProvince(context: SceneContext): Promise<void> {
@@ -41,8 +39,7 @@ async function openCluster(context: SceneContext): Promise<void> {
 }
 
 async function openSavedSite({ page, account }: SceneContext): Promise<void> {
-  const { items } = await callApi<Page<Schema<'Site'>>>(account, 'GET', '/sites');
-  await openScreen(page, 'SiteForm', { siteId: items[0]!.id });
+  await openScreen(page, 'SiteForm', { siteId: await getItemId(account, '/sites') });
 }
 
 async function createRequesterWithSite(): Promise<TestAccount> {

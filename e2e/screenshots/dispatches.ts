@@ -1,6 +1,6 @@
 import type { DispatchTab, RevisionKind } from '@/navigation/types';
-import type { Page, Schema } from '@/services/apiTypes';
-import { callApi, createFixture, getServerDate, type TestAccount } from '../support/api';
+import type { Schema } from '@/services/apiTypes';
+import { callApi, createFixture, getItemId, getServerDate, type Role, type TestAccount } from '../support/api';
 import { openScreen } from '../support/app';
 import {
   createApprover,
@@ -9,18 +9,16 @@ import {
   requestContractApproval,
   type TestDispatch,
 } from '../support/dispatches';
-import { stubResponse } from '../support/requestStates';
+import { EMPTY_PAGE, stubResponse } from '../support/requestStates';
 import { addButtonPress, captureScene, captureScreenStates, type Scene } from '../support/scenes';
 
-type Viewer = 'requester' | 'supplier' | 'approver';
 type Fixture = TestDispatch & { approver: TestAccount };
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
 const LONG_COMPANY_NAME = '대한종합건설기계임대산업 주식회사 경기남부지점';
 
-/** Returns a login as `viewer` of a new dispatch that `prepare` has brought to the scene's state. */
+/** Returns a login for the `role` in a new dispatch that `prepare` has brought to the scene's state. */
 function createLogin(
-  viewer: Viewer,
+  role: Role,
   prepare?: (fixture: Fixture) => Promise<unknown>,
   unit?: { companyName: string },
 ): () => Promise<TestAccount> {
@@ -28,13 +26,12 @@ function createLogin(
     const dispatch = await createDispatch({ request: { signalman: true, transportFee: 150_000 }, unit });
     const fixture = { ...dispatch, approver: await createApprover(dispatch.requester) };
     await prepare?.(fixture);
-    return fixture[viewer];
+    return fixture[role];
   };
 }
 
 async function findDispatch(account: TestAccount): Promise<Schema<'Dispatch'>> {
-  const { items } = await callApi<Page<{ id: string }>>(account, 'GET', '/dispatches');
-  return getDispatch(account, items[0]!.id);
+  return getDispatch(account, await getItemId(account, '/dispatches'));
 }
 
 async function proposeRevision({ requester, dispatchId }: Fixture): Promise<void> {
@@ -125,8 +122,8 @@ captureScene('finish-sheet', {
   login: 'requester',
   open: addButtonPress(
     async ({ page, account }) => {
-      const { items } = await callApi<Page<{ id: string }>>(account, 'GET', '/dispatches?status=inProgress');
-      await openScreen(page, 'DispatchDetail', { dispatchId: items[0]!.id });
+      const dispatchId = await getItemId(account, '/dispatches?status=inProgress');
+      await openScreen(page, 'DispatchDetail', { dispatchId });
     },
     (t) => t('dispatches.finish.action'),
   ),

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import type { Locator } from '@playwright/test';
-import type { Page as ApiPage, Schema } from '@/services/apiTypes';
-import { callApi, createAccount, createFixture, getServerDate, type TestAccount } from '../support/api';
-import { enableDeviceSetting, openScreen, pickFile } from '../support/app';
+import type { Schema } from '@/services/apiTypes';
+import { callApi, createAccount, createFixture, getItemId, getServerDate, type TestAccount } from '../support/api';
+import { enableDeviceSetting, getButton, openScreen, pickFile } from '../support/app';
 import { createUnreadableIdCard, drawBoxOverLastDigits, ID_CARD_PATH, uploadImages } from '../support/fleet';
 import { holdRequests, stubResponse } from '../support/requestStates';
 import { captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
@@ -34,16 +33,8 @@ async function createSupplierWithFleet(): Promise<TestAccount> {
   return account;
 }
 
-async function findId(account: TestAccount, path: string, index = 0): Promise<string> {
-  return (await callApi<ApiPage<{ id: string }>>(account, 'GET', path)).items.at(index)!.id;
-}
-
-function getButton({ page }: SceneContext, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 async function openOperator({ page, account }: SceneContext): Promise<void> {
-  await openScreen(page, 'OwnOperator', { operatorId: await findId(account, '/my/operators') });
+  await openScreen(page, 'OwnOperator', { operatorId: await getItemId(account, '/my/operators') });
 }
 
 async function openUploadSheet(context: SceneContext): Promise<void> {
@@ -53,9 +44,9 @@ async function openUploadSheet(context: SceneContext): Promise<void> {
 
 async function pickTwoPhotos(context: SceneContext): Promise<void> {
   await openUploadSheet(context);
-  await pickFile(getButton(context, context.t('fleet.upload.library')), ID_CARD_PATH);
-  await getButton(context, context.t('fleet.upload.camera')).click();
-  await getButton(context, context.t('common.photo.shutter')).click();
+  await pickFile(getButton(context.page, context.t('fleet.upload.library')), ID_CARD_PATH);
+  await getButton(context.page, context.t('fleet.upload.camera')).click();
+  await getButton(context.page, context.t('common.photo.shutter')).click();
 }
 
 async function openUpload({ page, account }: SceneContext, docType: Schema<'QualDocType'>, images: Buffer[]) {
@@ -67,7 +58,7 @@ async function openUpload({ page, account }: SceneContext, docType: Schema<'Qual
 async function openCalendar({ page, account }: SceneContext): Promise<void> {
   await openScreen(page, 'Availability', {
     subjectType: 'equipment',
-    subjectId: await findId(account, '/my/equipment'),
+    subjectId: await getItemId(account, '/my/equipment'),
   });
 }
 
@@ -95,13 +86,13 @@ captureScreenStates('own-equipment', {
   login,
   request: '/my/equipment/*',
   open: async ({ page, account }) =>
-    openScreen(page, 'OwnEquipment', { equipmentId: await findId(account, '/my/equipment', 2) }),
+    openScreen(page, 'OwnEquipment', { equipmentId: await getItemId(account, '/my/equipment', 2) }),
 });
 captureScene('own-equipment-delete', {
   login,
   async open(context) {
-    await openScreen(context.page, 'OwnEquipment', { equipmentId: await findId(context.account, '/my/equipment') });
-    await getButton(context, context.t('fleet.equipment.delete')).click();
+    await openScreen(context.page, 'OwnEquipment', { equipmentId: await getItemId(context.account, '/my/equipment') });
+    await getButton(context.page, context.t('fleet.equipment.delete')).click();
   },
 });
 captureScene('own-operator', { login, open: openOperator });
@@ -110,7 +101,7 @@ captureScene('equipment-form-capacity', {
   login: createSupplier,
   async open(context) {
     await openScreen(context.page, 'EquipmentForm');
-    await getButton(context, context.t('common.capacity')).click();
+    await getButton(context.page, context.t('common.capacity')).click();
   },
 });
 captureScene('equipment-form-no-base', {
@@ -118,18 +109,18 @@ captureScene('equipment-form-no-base', {
   async open(context) {
     const { page, t } = context;
     await openScreen(page, 'EquipmentForm');
-    await getButton(context, t('common.capacity')).click();
+    await getButton(context.page, t('common.capacity')).click();
     await page.getByRole('button', { name: '(06)' }).click();
     await page.getByLabel(t('fleet.equipment.model')).fill('DX140LC-7');
     await page.getByLabel(t('fleet.equipment.plateNo')).fill('경기02가4817');
     await page.getByLabel(t('common.dailyRate')).fill('750000');
-    await getButton(context, t('common.save')).click();
+    await getButton(context.page, t('common.save')).click();
   },
 });
 captureScene('equipment-form-edit', {
   login,
   open: async ({ page, account }) =>
-    openScreen(page, 'EquipmentForm', { equipmentId: await findId(account, '/my/equipment') }),
+    openScreen(page, 'EquipmentForm', { equipmentId: await getItemId(account, '/my/equipment') }),
 });
 captureScene('operator-form', {
   login: createSupplier,
@@ -148,7 +139,7 @@ captureScene('upload-progress', {
   async open(context) {
     await holdRequests(context.page, '/files');
     await pickTwoPhotos(context);
-    await getButton(context, context.t('fleet.upload.submit', { count: 2 })).click();
+    await getButton(context.page, context.t('fleet.upload.submit', { count: 2 })).click();
   },
 });
 captureScene('upload-refused', {
@@ -156,14 +147,14 @@ captureScene('upload-refused', {
   async open(context) {
     await stubResponse(context.page, '/files', { status: 413, code: 'fileTooLarge' }, 413);
     await pickTwoPhotos(context);
-    await getButton(context, context.t('fleet.upload.submit', { count: 2 })).click();
+    await getButton(context.page, context.t('fleet.upload.submit', { count: 2 })).click();
   },
 });
 captureScene('camera', {
   login,
   async open(context) {
     await openUploadSheet(context);
-    await getButton(context, context.t('fleet.upload.camera')).click();
+    await getButton(context.page, context.t('fleet.upload.camera')).click();
   },
 });
 captureScene('camera-denied', {
@@ -171,7 +162,7 @@ captureScene('camera-denied', {
   async open(context) {
     await enableDeviceSetting(context.page, 'isMediaDenied');
     await openUploadSheet(context);
-    await getButton(context, context.t('fleet.upload.camera')).click();
+    await getButton(context.page, context.t('fleet.upload.camera')).click();
   },
 });
 
@@ -184,7 +175,7 @@ captureScene('document-needs-review', {
   async open(context) {
     await openUpload(context, 'license', [await createUnreadableIdCard(), await readFile(ID_CARD_PATH)]);
     await context.page.getByTestId('mask-canvas').waitFor();
-    await getButton(context, context.t('common.close')).click();
+    await getButton(context.page, context.t('common.close')).click();
   },
 });
 captureScene('mask-editor', {
@@ -201,7 +192,7 @@ captureScene('calendar-selection', {
   login,
   async open(context) {
     const { page, account } = context;
-    const subject = { subjectType: 'equipment', subjectId: await findId(account, '/my/equipment') };
+    const subject = { subjectType: 'equipment', subjectId: await getItemId(account, '/my/equipment') };
     const dates = { startDate: await getServerDate(), endDate: await getServerDate(1) };
     await callApi(account, 'POST', '/unavailable-dates', { ...subject, ...dates });
     await openCalendar(context);

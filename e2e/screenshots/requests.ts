@@ -9,10 +9,9 @@ import {
   type TestSite,
   type TestUnit,
 } from '../support/requests';
-import { stubResponse } from '../support/requestStates';
+import { EMPTY_PAGE, stubResponse } from '../support/requestStates';
 import { addButtonPress, captureScene, captureScreenStates, type SceneContext } from '../support/scenes';
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
 /** At sea, so that these scenes' units are not candidates in the demo data's requests. */
 const SITE_LOCATION = { lat: 33.5, lng: 128.5 };
 const TERMS = {
@@ -47,7 +46,7 @@ async function createIncomingOffer(supplier: TestAccount): Promise<string> {
   await createFixture(supplier, 'operators');
   await createFixture(supplier, 'operators', { name: '최병호' });
   const { id } = await createFixture(supplier, 'equipment', { baseLat: site.lat + 0.08, baseLng: site.lng });
-  return postOffer(requester, await postRequest(requester, site, TERMS), { id, supplier });
+  return postOffer(requester, await postRequest(requester, site, TERMS), { id });
 }
 
 /** Scenes share a database, so the real list would also hold the other scenes' units. */

@@ -1,5 +1,5 @@
 import type { Schema } from '@/services/apiTypes';
-import { callApi } from '../support/api';
+import { callApi, getItemId } from '../support/api';
 import { openScreen, signIn } from '../support/app';
 import { createDispatch } from '../support/dispatches';
 import { stubResponse } from '../support/requestStates';
@@ -8,8 +8,7 @@ import { captureScene, captureScreenStates, type SceneContext } from '../support
 // Scenes that write to the share log use a dispatch of their own, because the demo data must not change.
 
 async function openDemoDocuments({ page, account }: SceneContext) {
-  const { items } = await callApi<{ items: { id: string; status: string }[] }>(account, 'GET', '/dispatches');
-  const dispatchId = items.find(({ status }) => status === 'inProgress')!.id;
+  const dispatchId = await getItemId(account, '/dispatches?status=inProgress');
   await openScreen(page, 'DispatchDetail', { dispatchId, tab: 'documents' });
 }
 

@@ -1,12 +1,13 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { addDays } from 'date-fns/addDays';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-import type { Schema } from '@/services/apiTypes';
+
+import { expect } from '@playwright/test';
+import type { Page, Schema } from '@/services/apiTypes';
+import { addCalendarDays } from '@/utils/dates';
 import type { ClockState, InboxMessage, TestLogin } from '@dev/panel/devApi';
 import { API_URL } from './environment';
 
-export type Role = 'requester' | 'supplier' | 'approver';
+export type Role = Schema<'Role'>;
 
 export interface TestAccount {
   id: string;
@@ -20,7 +21,6 @@ export interface TestAccount {
 interface AccountOptions {
   roles: Role[];
   displayName?: string;
-  language?: 'ko' | 'en';
   /** Joins this company instead of creating one. */
   companyId?: string;
   companyName?: string;
@@ -48,6 +48,13 @@ export async function callApi<Body = { id: string }>(
   return JSON.parse(text || 'null');
 }
 
+/** The id of the item at `index` on the first page of the list at `path`. */
+export async function getItemId(account: TestAccount, path: string, index = 0): Promise<string> {
+  const item = (await callApi<Page<{ id: string }>>(account, 'GET', path)).items[index];
+  assert(item, `GET ${path} returned no item at index=${index}`);
+  return item.id;
+}
+
 export function createAccount(options: AccountOptions): Promise<TestAccount> {
   return callApi(null, 'POST', '/dev/accounts', options);
 }
@@ -64,7 +71,9 @@ export function createFixture(
 /** One of the demo data's test logins. Only the screenshots run with demo data. */
 export async function getDemoAccount(role: Role): Promise<TestAccount> {
   const logins = await callApi<TestLogin[]>(null, 'GET', '/dev/logins');
-  const { email, password } = logins.find(({ roles }) => roles.includes(role))!;
+  const login = logins.find(({ roles }) => roles.includes(role));
+  assert(login, `No test login has role=${role}`);
+  const { email, password } = login;
   const { account, accessToken } = await callApi<Schema<'Session'>>(null, 'POST', '/auth/signin', {
     identifier: email,
     password,
@@ -82,7 +91,7 @@ export async function getDemoAccount(role: Role): Promise<TestAccount> {
 /** The server's date, `dayCount` days from now, as YYYY-MM-DD. Earlier tests may have advanced the clock. */
 export async function getServerDate(dayCount = 0): Promise<string> {
   const { today } = await callApi<ClockState>(null, 'GET', '/dev/clock');
-  return lightFormat(addDays(parseISO(today), dayCount), 'yyyy-MM-dd');
+  return addCalendarDays(today, dayCount);
 }
 
 /** Resolves after the jobs that fell due have run. */
@@ -90,7 +99,13 @@ export function advanceClock(hours: number): Promise<ClockState> {
   return callApi(null, 'POST', '/dev/clock/advance', { hours });
 }
 
-/** Newest first. Mail is sent by a job, so read it with `expect.poll`. */
-export async function listMail(recipient: string): Promise<InboxMessage[]> {
-  return (await callApi<InboxMessage[]>(null, 'GET', '/dev/inbox')).filter(({ to }) => to === recipient);
+/** Waits for the one message to `recipient`, which a job sends, and returns the part of it that matches `pattern`. */
+export async function findInMail(recipient: string, pattern: RegExp): Promise<string> {
+  const listMail = async (): Promise<InboxMessage[]> =>
+    (await callApi<InboxMessage[]>(null, 'GET', '/dev/inbox')).filter(({ to }) => to === recipient);
+  await expect.poll(listMail).toHaveLength(1);
+  const [message] = await listMail();
+  const match = message?.text.match(pattern);
+  assert(match, `The message to ${recipient} does not match ${pattern}`);
+  return match[0];
 }

@@ -41,6 +41,10 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function fillField(page: Page, name: string, value: string): Promise<void> {
+  return page.getByRole('textbox', { name, exact: true }).fill(value);
+}
+
 /** Presses `field` and confirms `value` (YYYY-MM-DD or HH:mm) in the system picker. */
 export async function pickDateTime(field: Locator, value: string): Promise<void> {
   await field.click();

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import path from 'node:path';
 import type { Locator } from '@playwright/test';
 import sharp, { type Region } from 'sharp';
@@ -15,7 +16,8 @@ export const LAST_DIGITS_REGION: Region = { left: 278, top: 262, width: 152, hei
 /** Drags a box over the last digits on the mask editor's image of the ID card. */
 export async function drawBoxOverLastDigits(pageImage: Locator): Promise<void> {
   const { mouse } = pageImage.page();
-  const frame = (await pageImage.boundingBox())!;
+  const frame = await pageImage.boundingBox();
+  assert(frame, 'pageImage is not visible');
   const scale = frame.width / ID_CARD_SIZE.width;
   const { left, top, width, height } = LAST_DIGITS_REGION;
   await mouse.move(frame.x + left * scale, frame.y + top * scale);

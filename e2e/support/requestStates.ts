@@ -3,6 +3,8 @@ import type { Page, Route } from '@playwright/test';
 /** An API path without its query. `*` matches one segment: `/dispatches/*`. */
 export type PathPattern = string;
 
+export const EMPTY_PAGE = { items: [], nextCursor: null };
+
 const SHORT_TIMEOUT_MS = 100;
 
 function createUrlPattern(path: PathPattern): RegExp {

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import type { Schema } from '@/services/apiTypes';
 import { callApi, createAccount, createFixture, getServerDate, type TestAccount } from './api';
 
@@ -19,10 +20,7 @@ interface UnitOptions {
   distanceKm: number;
   kind?: Schema<'EquipmentKind'>;
   tonnage?: number;
-  model?: string;
-  dailyRate?: number;
   documentsValidUntil?: string;
-  hasOperator?: boolean;
 }
 
 export async function createSiteAt(requester: TestAccount, location: Omit<TestSite, 'id'>): Promise<TestSite> {
@@ -32,9 +30,9 @@ export async function createSiteAt(requester: TestAccount, location: Omit<TestSi
 
 /** Creates a supplier with one verified unit, based `distanceKm` north of `site`. */
 export async function createUnitNear(site: TestSite, options: UnitOptions): Promise<TestUnit> {
-  const { companyName, distanceKm, hasOperator = true, ...overrides } = options;
+  const { companyName, distanceKm, ...overrides } = options;
   const supplier = await createAccount({ roles: ['supplier'], companyName });
-  if (hasOperator) await createFixture(supplier, 'operators');
+  await createFixture(supplier, 'operators');
   const base = { baseLat: site.lat + distanceKm / KM_PER_LATITUDE_DEGREE, baseLng: site.lng };
   const { id } = await createFixture(supplier, 'equipment', { ...base, ...overrides });
   return { id, supplier };
@@ -43,7 +41,7 @@ export async function createUnitNear(site: TestSite, options: UnitOptions): Prom
 /** By default, a 14 t excavator for five days from a week ahead. */
 export async function postRequest(
   requester: TestAccount,
-  site: TestSite,
+  site: { id: string },
   overrides: object = {},
 ): Promise<Schema<'DispatchRequest'>> {
   return callApi(requester, 'POST', '/requests', {
@@ -59,9 +57,14 @@ export async function postRequest(
 }
 
 /** Returns the offer's id. */
-export async function postOffer(requester: TestAccount, request: { id: string }, unit: TestUnit): Promise<string> {
+export async function postOffer(
+  requester: TestAccount,
+  request: { id: string },
+  unit: { id: string },
+): Promise<string> {
   const { offers } = await callApi<Schema<'DispatchRequest'>>(requester, 'POST', `/requests/${request.id}/offers`, {
     equipmentId: unit.id,
   });
-  return offers[0]!.id;
+  assert(offers[0], `The request with id=${request.id} has no offer`);
+  return offers[0].id;
 }

@@ -1,9 +1,10 @@
+import assert from 'node:assert/strict';
 import path from 'node:path';
 import { expect, type Page, type Request } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { i18n } from '@/i18n/i18n';
 import { getDemoAccount, type Role, type TestAccount } from './api';
-import { launchApp, setOffline, signIn } from './app';
+import { getButton, launchApp, setOffline, signIn } from './app';
 import { PROJECT_ROOT } from './environment';
 import {
   disconnectRequests,
@@ -28,7 +29,7 @@ export interface SceneContext {
   page: Page;
   /** Translates into the scene's language, for finding elements. */
   t: TFunction;
-  /** The signed-in account. Absent in a signed-out scene. */
+  /** The signed-in account. Reading it in a signed-out scene throws. */
   account: TestAccount;
 }
 
@@ -49,7 +50,7 @@ export interface Scene {
   isViewportDependent?: boolean;
 }
 
-export interface ScreenScene extends Scene {
+interface ScreenScene extends Scene {
   /** The request that loads the screen's data. `open` must not wait for that data. */
   request: PathPattern;
   /** The response that gives the empty state, if the screen has one. */
@@ -94,17 +95,24 @@ function scaleText(page: Page, fontScale: number): Promise<void> {
 function defineCapture(name: string, scene: Scene, prepare?: (page: Page) => Promise<void>): void {
   // The preview's font scale does not survive a resize.
   const canResize = !scene.isViewportDependent && !FONT_SCALE;
-  const viewportGroups: ViewportName[][] = canResize ? [['small', 'large']] : [['small'], ['large']];
+  const viewportGroups: [ViewportName, ...ViewportName[]][] = canResize ? [['small', 'large']] : [['small'], ['large']];
   for (const viewportNames of viewportGroups) {
-    test(`${name} (${viewportNames.join(', ')})`, async ({ page }, { project, titlePath }) => {
-      const area = path.basename(titlePath[0]!, '.ts');
+    test(`${name} (${viewportNames.join(', ')})`, async ({ page }, { project, titlePath: [sceneFile = ''] }) => {
+      const area = path.basename(sceneFile, '.ts');
       const pendingRequests = trackRequests(page);
       const account = typeof scene.login === 'string' ? await getDemoAccount(scene.login) : await scene.login?.();
-      await page.setViewportSize(VIEWPORTS[viewportNames[0]!]);
+      await page.setViewportSize(VIEWPORTS[viewportNames[0]]);
       await launchApp(page, { ...scene.launchParameters, fontScale: FONT_SCALE ?? '1' });
       await prepare?.(page);
       if (account) await signIn(page, account);
-      await scene.open?.({ page, t: i18n.getFixedT(project.name), account: account! });
+      await scene.open?.({
+        page,
+        t: i18n.getFixedT(project.name),
+        get account() {
+          assert(account, `The scene ${name} has no login`);
+          return account;
+        },
+      });
       await page.mouse.move(0, 0);
 
       for (const viewportName of viewportNames) {
@@ -143,6 +151,6 @@ export function captureScreenStates(name: string, scene: ScreenScene): void {
 export function addButtonPress(open: NonNullable<Scene['open']>, getName: (t: TFunction) => string): Scene['open'] {
   return async (context) => {
     await open(context);
-    await context.page.getByRole('button', { name: getName(context.t), exact: true }).click();
+    await getButton(context.page, getName(context.t)).click();
   };
 }
