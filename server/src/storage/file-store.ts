@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, opendir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { decryptContent, encryptContent, rewrapDataKey, type MasterKeys } from './encryption.js';
 
@@ -13,14 +13,18 @@ export interface FileStore {
   /** Moves the blob to the highest master key. */
   rewrapBlob(blobId: string): Promise<void>;
   /** Deletes the temporary files and the unreferenced blobs that were last written within `period`. Returns their number. */
-  deleteOrphans(period: Period, listReferencedIds: (blobIds: string[]) => Promise<string[]>): Promise<number>;
+  deleteOrphans(period: Period, listReferencedIds: ReferenceLookup): Promise<number>;
 }
+
+/** Returns those of `blobIds` that are in use. It is called with at most `SCAN_BATCH_SIZE` ids. */
+type ReferenceLookup = (blobIds: string[]) => Promise<string[]>;
 
 interface Period {
   start: Date;
   end: Date;
 }
 
+export const SCAN_BATCH_SIZE = 1000;
 const SHARD_NAME = /^[\da-f]{2}$/;
 const BLOB_NAME = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const TEMPORARY_SUFFIX = '.tmp';
@@ -53,6 +57,31 @@ async function wasWrittenWithin(filePath: string, { start, end }: Period): Promi
   return stats !== undefined && start <= stats.mtime && stats.mtime < end;
 }
 
+/** Streams the directory, so that memory use does not depend on its number of files. */
+async function* readNameBatches(directory: string): AsyncGenerator<string[]> {
+  const names: string[] = [];
+  for await (const { name } of await opendir(directory, { bufferSize: SCAN_BATCH_SIZE })) {
+    names.push(name);
+    if (names.length === SCAN_BATCH_SIZE) yield names.splice(0);
+  }
+  if (names.length > 0) yield names;
+}
+
+async function* findOrphanPaths(directory: string, listReferencedIds: ReferenceLookup): AsyncGenerator<string> {
+  const shardNames = (await readdir(directory)).filter((name) => SHARD_NAME.test(name));
+  for (const shardName of shardNames) {
+    for await (const names of readNameBatches(path.join(directory, shardName))) {
+      const blobIds = names.filter((name) => BLOB_NAME.test(name));
+      const referencedIds = new Set(await listReferencedIds(blobIds));
+      const orphanNames = [
+        ...blobIds.filter((blobId) => !referencedIds.has(blobId)),
+        ...names.filter((name) => name.endsWith(TEMPORARY_SUFFIX)),
+      ];
+      yield* orphanNames.map((name) => path.join(directory, shardName, name));
+    }
+  }
+}
+
 export function createFileStore(directory: string, masterKeys: MasterKeys): FileStore {
   const getBlobPath = (blobId: string): string => path.join(directory, blobId.slice(0, 2), blobId);
 
@@ -74,20 +103,10 @@ export function createFileStore(directory: string, masterKeys: MasterKeys): File
     },
     async deleteOrphans(period, listReferencedIds) {
       let deletedCount = 0;
-      for (const shardName of (await readdir(directory)).filter((name) => SHARD_NAME.test(name))) {
-        const names = await readdir(path.join(directory, shardName));
-        const blobIds = names.filter((name) => BLOB_NAME.test(name));
-        const referencedIds = new Set(await listReferencedIds(blobIds));
-        const orphanNames = [
-          ...blobIds.filter((blobId) => !referencedIds.has(blobId)),
-          ...names.filter((name) => name.endsWith(TEMPORARY_SUFFIX)),
-        ];
-        for (const name of orphanNames) {
-          const filePath = path.join(directory, shardName, name);
-          if (!(await wasWrittenWithin(filePath, period))) continue;
-          await rm(filePath, { force: true });
-          deletedCount++;
-        }
+      for await (const filePath of findOrphanPaths(directory, listReferencedIds)) {
+        if (!(await wasWrittenWithin(filePath, period))) continue;
+        await rm(filePath, { force: true });
+        deletedCount++;
       }
       return deletedCount;
     },

@@ -1,11 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { utimes, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm, utimes, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { subDays } from 'date-fns';
+import { addDays, subDays } from 'date-fns';
 import { sql } from 'kysely';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { createFile } from '../../dev/factories/files.js';
+import { createFileStore, SCAN_BATCH_SIZE } from '../../src/storage/file-store.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 const DATABASE_AGE_DAYS = 30;
@@ -61,4 +64,32 @@ test('the temporary file of an interrupted write is deleted after a day', async 
   await writeFile(temporaryPath, 'partial');
 
   expect(await existsAfterDailyJob(temporaryPath, 2)).toBe(false);
+});
+
+describe('a directory with more files than one batch', () => {
+  const FILE_COUNT = 2 * SCAN_BATCH_SIZE + 1;
+
+  async function scanDirectory() {
+    const directory = await mkdtemp(path.join(tmpdir(), 'jangbiro-orphans-'));
+    onTestFinished(() => rm(directory, { recursive: true }));
+    const shardPath = path.join(directory, '00');
+    await mkdir(shardPath);
+    for (let index = 0; index < FILE_COUNT; index++) await writeFile(path.join(shardPath, randomUUID()), '');
+
+    const batchSizes: number[] = [];
+    const period = { start: new Date(0), end: addDays(new Date(), 1) };
+    await createFileStore(directory, server.context.config.MASTER_KEYS).deleteOrphans(period, async (blobIds) => {
+      batchSizes.push(blobIds.length);
+      return [];
+    });
+    return { batchSizes, remainingNames: await readdir(shardPath) };
+  }
+
+  test('is looked up one batch at a time', async () => {
+    expect((await scanDirectory()).batchSizes).toEqual([SCAN_BATCH_SIZE, SCAN_BATCH_SIZE, 1]);
+  });
+
+  test('loses the orphans of every batch', async () => {
+    expect((await scanDirectory()).remainingNames).toEqual([]);
+  });
 });
