@@ -1,7 +1,7 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
+import { getListeningPort } from './listening-port.js';
 
 export interface InboxMessage {
   messageId: string;
@@ -50,7 +50,7 @@ export async function startMailInbox(): Promise<MailInbox> {
   await once(listener, 'listening');
 
   const inbox: MailInbox = {
-    smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://127.0.0.1:${getListeningPort(listener)}`,
     messages: [],
     close: () => new Promise((resolve) => server.close(resolve)),
   };

@@ -1,4 +1,3 @@
-import type { AddressInfo } from 'node:net';
 import { z } from 'zod';
 import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
@@ -8,6 +7,7 @@ import { startJobRunner } from '../../src/jobs/runner.js';
 import { createLogger } from '../../src/logger.js';
 import { apiRoutes } from '../../src/modules/routes.js';
 import { waitForShutdownSignal } from '../../src/process.js';
+import { getListeningPort } from '../listening-port.js';
 import { SharedClock } from './shared-clock.js';
 
 // One API process or one worker of the development cluster. It sends a message to its parent when it is ready.
@@ -19,7 +19,7 @@ const context = await createContext(config, new SharedClock(offsetPath), createL
 if (role === 'api') {
   await context.maskingPool.preloadModels();
   const server = await startHttpServer(createApp(context, apiRoutes), config.HOST, 0);
-  process.send?.((server.address() as AddressInfo).port);
+  process.send?.(getListeningPort(server));
   await waitForShutdownSignal();
   await stopHttpServer(server);
 } else {

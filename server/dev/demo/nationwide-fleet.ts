@@ -3,6 +3,7 @@ import type { Equipment } from '../../src/db/generated/schema.js';
 import { qualDocTypeSchema, type QualDocType } from '../../src/domain/equipment.js';
 import { computeSha256 } from '../../src/domain/hash.js';
 import { REGION_DATA } from '../../src/domain/regions.js';
+import { isExpiryDateRequired } from '../../src/modules/qual-docs/verification.js';
 import { createAccount, type Account } from '../factories/accounts.js';
 import { createFile } from '../factories/files.js';
 import { createDocumentedOperator, createDocumentedUnit, type DemoDocument } from './documented-fleet.js';
@@ -46,7 +47,9 @@ function getFraction(seed: string): number {
 }
 
 function pickItem<Item>(items: Item[], seed: string): Item {
-  return items[Math.floor(getFraction(seed) * items.length)] as Item;
+  const item = items[Math.floor(getFraction(seed) * items.length)];
+  if (item === undefined) throw new Error(`items is empty for seed ${seed}`);
+  return item;
 }
 
 async function createSupplier(
@@ -61,8 +64,9 @@ async function createSupplier(
 
   const documents: DemoDocument[] = [];
   for (const [docType, content] of images) {
-    const hasExpiry = docType === 'inspection' || docType === 'insurance';
-    const expiresOn = hasExpiry ? timeline.getDate(60 + Math.floor(300 * getFraction(seed + docType))) : null;
+    const expiresOn = isExpiryDateRequired(docType)
+      ? timeline.getDate(60 + Math.floor(300 * getFraction(seed + docType)))
+      : null;
     documents.push({ docType, expiresOn, fileKey: await createFile(context, account, { content }) });
   }
   const [unitDocuments, operatorDocuments] = [documents.slice(0, 3), documents.slice(3)];

@@ -1,6 +1,11 @@
 import type { Selectable } from 'kysely';
 import type { Equipment } from '../../src/db/generated/schema.js';
-import { KOREAN_KIND_NAMES, type EquipmentKind, type QualDocType } from '../../src/domain/equipment.js';
+import {
+  KOREAN_KIND_NAMES,
+  qualDocTypeSchema,
+  type EquipmentKind,
+  type QualDocType,
+} from '../../src/domain/equipment.js';
 import type { Account } from '../factories/accounts.js';
 import { createFile } from '../factories/files.js';
 import { createDocumentedOperator, createDocumentedUnit, type DemoDocument } from './documented-fleet.js';
@@ -64,7 +69,9 @@ async function createDocuments(
   expiryOffsets: ExpiryOffsets,
 ): Promise<DemoDocument[]> {
   const documents: DemoDocument[] = [];
-  for (const [docType, dayOffset] of Object.entries(expiryOffsets) as [QualDocType, number | null][]) {
+  for (const docType of qualDocTypeSchema.options) {
+    const dayOffset = expiryOffsets[docType];
+    if (dayOffset === undefined) continue;
     const expiresOn = dayOffset === null ? null : timeline.getDate(dayOffset);
     const content = await drawSampleDocument(docType, expiresOn ? { ...fields, 유효기간: `${expiresOn}까지` } : fields);
     const fileKey = await createFile(timeline.getContextOnDay(REGISTRATION_DAY), owner, { content });
@@ -87,6 +94,22 @@ async function createOperatorUnderReview(timeline: Timeline, owner: Account): Pr
   ]);
 }
 
+async function createUnit(
+  timeline: Timeline,
+  owner: Account,
+  { fields, expiryOffsets }: DemoUnit,
+  dayOffset: number,
+): Promise<Selectable<Equipment>> {
+  const printedFields = {
+    건설기계명: KOREAN_KIND_NAMES[fields.kind],
+    등록번호: fields.plateNo,
+    형식: fields.model,
+    소유자: '한울중기',
+  };
+  const documents = await createDocuments(timeline, owner, printedFields, expiryOffsets);
+  return createDocumentedUnit(timeline.getContextOnDay(dayOffset), owner, { ...BASE, ...fields }, documents);
+}
+
 /** Creates the fleet of the supplier's test login. */
 export async function createSupplierFleet(timeline: Timeline, owner: Account): Promise<SupplierUnits> {
   for (const [index, { birthDigits, ...operator }] of OPERATORS.entries()) {
@@ -100,17 +123,12 @@ export async function createSupplierFleet(timeline: Timeline, owner: Account): P
   }
   await createOperatorUnderReview(timeline, owner);
 
-  const unitEntries = [];
-  for (const [index, [name, { fields, expiryOffsets }]] of Object.entries(UNITS).entries()) {
-    const printedFields = {
-      건설기계명: KOREAN_KIND_NAMES[fields.kind],
-      등록번호: fields.plateNo,
-      형식: fields.model,
-      소유자: '한울중기',
-    };
-    const documents = await createDocuments(timeline, owner, printedFields, expiryOffsets);
-    const context = timeline.getContextOnDay(REGISTRATION_DAY + index);
-    unitEntries.push([name, await createDocumentedUnit(context, owner, { ...BASE, ...fields }, documents)]);
-  }
-  return Object.fromEntries(unitEntries) as SupplierUnits;
+  return {
+    dump: await createUnit(timeline, owner, UNITS.dump, REGISTRATION_DAY),
+    crane: await createUnit(timeline, owner, UNITS.crane, REGISTRATION_DAY + 1),
+    smallExcavator: await createUnit(timeline, owner, UNITS.smallExcavator, REGISTRATION_DAY + 2),
+    aerial: await createUnit(timeline, owner, UNITS.aerial, REGISTRATION_DAY + 3),
+    forklift: await createUnit(timeline, owner, UNITS.forklift, REGISTRATION_DAY + 4),
+    excavator: await createUnit(timeline, owner, UNITS.excavator, REGISTRATION_DAY + 5),
+  };
 }

@@ -5,6 +5,7 @@ import type { AppContext } from '../../src/context.js';
 import type { Equipment, Operators, SubjectType } from '../../src/db/generated/schema.js';
 import { addCalendarDays } from '../../src/domain/calendar.js';
 import { equipmentKindSchema, type QualDocType } from '../../src/domain/equipment.js';
+import { REQUIRED_DOC_TYPES } from '../../src/modules/qual-docs/verification.js';
 import { createFile } from './files.js';
 import { DEFAULT_LOCATION } from './sites.js';
 
@@ -21,7 +22,8 @@ async function insertQualDocs(
   subject: { subjectType: SubjectType; subjectId: string },
   expiryDates: Partial<Record<QualDocType, string | null>>,
 ): Promise<void> {
-  for (const [docType, expiresOn] of Object.entries(expiryDates) as [QualDocType, string | null][]) {
+  for (const docType of REQUIRED_DOC_TYPES[subject.subjectType]) {
+    const expiresOn = expiryDates[docType] ?? null;
     const fileKey = await createFile(context, owner);
     await context.db
       .insertInto('qualDocs')
@@ -61,7 +63,7 @@ export async function createEquipment(
     context,
     owner,
     { subjectType: 'equipment', subjectId: equipment.id },
-    { registration: null, inspection: equipment.documentsValidUntil, insurance: equipment.documentsValidUntil },
+    { inspection: equipment.documentsValidUntil, insurance: equipment.documentsValidUntil },
   );
   return equipment;
 }
@@ -90,7 +92,7 @@ export async function createOperator(
     context,
     owner,
     { subjectType: 'operator', subjectId: operator.id },
-    { license: operator.documentsValidUntil, safetyTraining: null, idCard: null },
+    { license: operator.documentsValidUntil },
   );
   return operator;
 }

@@ -3,7 +3,11 @@ import { ERROR_STATUSES } from './error-codes.js';
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
-export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]).meta({ id: 'ErrorCode' });
+function isErrorCode(text: string): text is ErrorCode {
+  return Object.hasOwn(ERROR_STATUSES, text);
+}
+
+export const errorCodeSchema = z.enum(Object.keys(ERROR_STATUSES).filter(isErrorCode)).meta({ id: 'ErrorCode' });
 
 const fieldErrorSchema = z
   .object({

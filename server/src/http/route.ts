@@ -20,8 +20,6 @@ interface RouteDeclaration<Params = unknown, Query = unknown, Body = unknown, Re
   params?: z.ZodType<Params> & z.ZodObject;
   query?: z.ZodType<Query> & z.ZodObject;
   body?: z.ZodType<Body>;
-  /** Reads a `multipart/form-data` body after authentication, and describes that body for OpenAPI. */
-  multipart?: { parser: RequestHandler; schema: z.ZodType };
   /** Properties that the schema does not list are removed from the result. Without a schema the status is 204. */
   response?: z.ZodType<unknown, Result>;
   status?: 201;
@@ -41,23 +39,42 @@ interface PublicRouteDefinition<Params, Query, Body, Result> extends RouteDeclar
   handler(input: HandlerInput<Params, Query, Body>): Promise<NoInfer<Result>>;
 }
 
-interface RouteDefinition<Params, Query, Body, Result, Prepared> extends RouteDeclaration<Params, Query, Body, Result> {
+interface AccessRules {
   /** The caller needs one of these roles. Operations check access to the row itself. */
   access: 'signedIn' | Role[];
   /** The calls that one user may make in 15 minutes. It is checked before a multipart body is read. */
   rateLimit?: number;
+}
+
+interface RouteDefinition<Params, Query, Body, Result, Input = HandlerInput<Params, Query, Body>>
+  extends RouteDeclaration<Params, Query, Body, Result>, AccessRules {
   /** Honours `Idempotency-Key`. With that header, the handler's `context.db` is a transaction. */
   idempotency?: KeyRetention;
-  /** Slow work that writes nothing. It runs before that transaction begins, and for a repetition too. */
-  prepare?(input: HandlerInput<Params, Query, Body>): Promise<Prepared>;
-  handler(
-    input: HandlerInput<Params, Query, Body> & { user: CurrentUser; prepared: Prepared },
-  ): Promise<NoInfer<Result>>;
+  handler(input: Input & { user: CurrentUser }): Promise<NoInfer<Result>>;
+}
+
+/** Reads a `multipart/form-data` body, and describes that body for OpenAPI. */
+interface MultipartBody {
+  parser: RequestHandler;
+  schema: z.ZodType;
+}
+
+interface UploadRouteDefinition<Params, Query, Body, Result, Upload> extends RouteDefinition<
+  Params,
+  Query,
+  Body,
+  Result,
+  HandlerInput<Params, Query, Body> & { upload: Upload }
+> {
+  multipart: MultipartBody;
+  /** Slow work that writes nothing. It runs before the handler's transaction begins, and for a repetition too. */
+  prepareUpload(input: HandlerInput<Params, Query, Body>): Promise<Upload>;
 }
 
 export interface Route extends RouteDeclaration {
   access: 'public' | 'signedIn' | Role[];
   idempotency?: KeyRetention;
+  multipart?: MultipartBody;
   /** Returns the response body. */
   execute(context: AppContext, request: Request, response: Response): Promise<unknown>;
 }
@@ -88,27 +105,53 @@ export function definePublicRoute<Params, Query, Body, Result = void>(
   };
 }
 
-export function defineRoute<Params, Query, Body, Result = void, Prepared = undefined>(
-  definition: RouteDefinition<Params, Query, Body, Result, Prepared>,
+async function authorizeRequest(
+  { operationId, access, rateLimit }: AccessRules & { operationId: string },
+  context: AppContext,
+  request: Request,
+): Promise<CurrentUser> {
+  const user = await authenticateRequest(context, request);
+  if (access !== 'signedIn') requireAnyRole(user, access);
+  if (rateLimit) await createRateCounter(context, `${operationId}:${user.id}`, rateLimit).increment();
+  return user;
+}
+
+function runHandler<Input extends { context: AppContext; request: Request; user: CurrentUser }>(
+  definition: Pick<Route, 'response' | 'idempotency'> & { handler(input: NoInfer<Input>): Promise<unknown> },
+  input: Input,
+): Promise<unknown> {
+  const createResponseBody = async (context: AppContext): Promise<unknown> => {
+    const result = await definition.handler({ ...input, context });
+    return definition.response?.parse(result);
+  };
+  const { context, request, user } = input;
+  if (!definition.idempotency) return createResponseBody(context);
+  return runIdempotently(context, { request, userId: user.id, retention: definition.idempotency }, createResponseBody);
+}
+
+export function defineRoute<Params, Query, Body, Result = void>(
+  definition: RouteDefinition<Params, Query, Body, Result>,
+): Route {
+  return {
+    ...definition,
+    async execute(context, request) {
+      const user = await authorizeRequest(definition, context, request);
+      return runHandler(definition, { ...parseRequest(definition, request), context, user });
+    },
+  };
+}
+
+/** The body is read only after the caller is authorised. */
+export function defineUploadRoute<Params, Query, Body, Result, Upload>(
+  definition: UploadRouteDefinition<Params, Query, Body, Result, Upload>,
 ): Route {
   return {
     ...definition,
     async execute(context, request, response) {
-      const user = await authenticateRequest(context, request);
-      if (definition.access !== 'signedIn') requireAnyRole(user, definition.access);
-      if (definition.rateLimit) {
-        await createRateCounter(context, `${definition.operationId}:${user.id}`, definition.rateLimit).increment();
-      }
-      if (definition.multipart) await promisify(definition.multipart.parser)(request, response);
-      const input = parseRequest(definition, request);
-      const prepared = (await definition.prepare?.({ ...input, context })) as Prepared;
-
-      const runHandler = async (handlerContext: AppContext): Promise<unknown> => {
-        const result = await definition.handler({ ...input, context: handlerContext, user, prepared });
-        return definition.response?.parse(result);
-      };
-      if (!definition.idempotency) return runHandler(context);
-      return runIdempotently(context, { request, userId: user.id, retention: definition.idempotency }, runHandler);
+      const user = await authorizeRequest(definition, context, request);
+      await promisify(definition.multipart.parser)(request, response);
+      const input = { ...parseRequest(definition, request), context };
+      return runHandler(definition, { ...input, user, upload: await definition.prepareUpload(input) });
     },
   };
 }

@@ -1,9 +1,10 @@
 import { exec } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo, type Socket } from 'node:net';
+import { createServer, type Socket } from 'node:net';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
+import { getListeningPort } from '../../dev/listening-port.js';
 import { JOB_CONCURRENCY } from '../../src/jobs/runner.js';
 import { enqueueSystemMail } from '../../src/mail/outbox.js';
 import { createDeployment } from './deployment.js';
@@ -82,7 +83,7 @@ test('a worker that cannot record the results of its jobs, one after another, ex
   await once(silentMailServer, 'listening');
   onTestFinished(() => void silentMailServer.close());
   const worker = await startWorker({
-    SMTP_URL: `smtp://127.0.0.1:${(silentMailServer.address() as AddressInfo).port}`,
+    SMTP_URL: `smtp://127.0.0.1:${getListeningPort(silentMailServer)}`,
   });
   const mail = { template: 'test', recipient: 'site@sejin.example', content: { subject: '제목', paragraphs: [] } };
   for (let index = 0; index < JOB_CONCURRENCY; index++) await enqueueSystemMail(context, context.db, mail);

@@ -1,5 +1,5 @@
 import { rawResponseSchema } from '../../http/raw-response.js';
-import { defineRoute, type Route } from '../../http/route.js';
+import { defineRoute, defineUploadRoute, type Route } from '../../http/route.js';
 import { getUploadedContents, parseUpload } from './multipart.js';
 import { getFileMetadata, getPageImage } from './read-file.js';
 import { addMasks, confirmNoNumber } from './review-file.js';
@@ -17,7 +17,7 @@ import { maskUpload, storeUpload } from './upload-file.js';
 export const UPLOAD_RATE_LIMIT = 120;
 
 export const fileRoutes: Route[] = [
-  defineRoute({
+  defineUploadRoute({
     operationId: 'uploadFile',
     summary: 'Upload a document or a work photo, and mask its resident numbers',
     method: 'post',
@@ -29,8 +29,8 @@ export const fileRoutes: Route[] = [
     response: uploadResultSchema,
     status: 201,
     idempotency: 'expiring',
-    prepare: ({ context, body, request }) => maskUpload(context, body, getUploadedContents(request)),
-    handler: ({ context, user, body, prepared }) => storeUpload(context, user, body, prepared),
+    prepareUpload: ({ context, body, request }) => maskUpload(context, body, getUploadedContents(request)),
+    handler: ({ context, user, body, upload }) => storeUpload(context, user, body, upload),
   }),
   defineRoute({
     operationId: 'getFileMetadata',

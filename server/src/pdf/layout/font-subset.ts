@@ -29,7 +29,15 @@ function readTable(fontData: Buffer, tag: string): Buffer {
 }
 
 export function readFontTables(fontData: Buffer): FontTables {
-  const tables = Object.fromEntries(TABLE_TAGS.map((tag) => [tag, readTable(fontData, tag)])) as FontTables;
+  const tables = {
+    glyf: readTable(fontData, 'glyf'),
+    head: readTable(fontData, 'head'),
+    hhea: readTable(fontData, 'hhea'),
+    hmtx: readTable(fontData, 'hmtx'),
+    loca: readTable(fontData, 'loca'),
+    maxp: readTable(fontData, 'maxp'),
+    prep: readTable(fontData, 'prep'),
+  };
   const hasAllMetrics = tables.hhea.readUInt16BE(HHEA_METRIC_COUNT) === tables.maxp.readUInt16BE(MAXP_GLYPH_COUNT);
   if (!hasAllMetrics || tables.head.readUInt16BE(HEAD_LOCA_FORMAT) !== 1) {
     throw new Error('Expected a font with a long loca table and an hmtx entry for every glyph');
