@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns';
 import { getToday } from '../../src/clock.js';
 import type { AppContext } from '../../src/context.js';
-import { addCalendarDays } from '../../src/domain/calendar.js';
+import { addCalendarDays, getSeoulInstant } from '../../src/domain/calendar.js';
 
 /** Gives real operations a clock in the past, relative to the day on which the demo data is loaded. */
 export interface Timeline {
@@ -17,7 +17,7 @@ export function createTimeline(context: AppContext): Timeline {
   const getContextAt = (instant: Date): AppContext => ({ ...context, clock: { getNow: () => instant } });
   return {
     getDate,
-    getContextOnDay: (dayOffset, time = '09:20') => getContextAt(new Date(`${getDate(dayOffset)}T${time}+09:00`)),
+    getContextOnDay: (dayOffset, time = '09:20') => getContextAt(getSeoulInstant(getDate(dayOffset), time)),
     getContextHoursAgo: (hourCount) => getContextAt(addHours(context.clock.getNow(), -hourCount)),
   };
 }

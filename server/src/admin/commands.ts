@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import type { AppContext } from '../context.js';
-import { compactText, reasonSchema } from '../http/input-schemas.js';
+import { removeSeparators, reasonSchema } from '../http/input-schemas.js';
 import { parseInput } from '../http/validation.js';
 import { setRejection } from '../modules/qual-docs/set-rejection.js';
 import { subjectSchema } from '../modules/qual-docs/subjects.js';
@@ -19,7 +19,7 @@ async function runFindCommand({ db }: AppContext, args: string[]): Promise<strin
     .selectFrom('equipment')
     .innerJoin('users', 'users.id', 'equipment.ownerUserId')
     .select(['equipment.id', 'equipment.verification', 'users.authId'])
-    .where('equipment.plateNo', '=', compactText(searchText))
+    .where('equipment.plateNo', '=', removeSeparators(searchText))
     .where('equipment.deletedAt', 'is', null)
     .execute();
   const operators = await db

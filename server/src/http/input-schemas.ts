@@ -24,6 +24,11 @@ export function compactText(text: string): string {
   return text.normalize('NFKC').replaceAll(/[\s\p{C}]/gu, '');
 }
 
+/** For a number or a code that people group with spaces or dashes. */
+export function removeSeparators(text: string): string {
+  return compactText(text).replaceAll(/\p{Pd}/gu, '');
+}
+
 /** One line of text, such as a name. It may be empty unless the caller adds `.min(1)`. */
 export function createLineSchema(maxLength: number): z.ZodString {
   return z
@@ -63,7 +68,7 @@ export const emailSchema = z
 
 export const bizRegNoSchema = z
   .string()
-  .overwrite((text) => compactText(text).replaceAll(/\p{Pd}/gu, ''))
+  .overwrite(removeSeparators)
   .regex(/^\d{10}$/, 'invalidBizRegNo');
 
 /** A JSON number, or typed text from which `ignoredPattern` is removed. */

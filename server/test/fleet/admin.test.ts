@@ -64,3 +64,9 @@ test('rewraps files and queued mail so that the old master key can be dropped', 
   expect(String(await createFileStore(config.FILE_DIRECTORY, newKeys).readBlob(file.blobId))).toBe('policy');
   expect(JSON.parse(String(decryptContent(newKeys, message.encryptedContent!)))).toEqual(content);
 });
+
+test('finds a unit by a plate that is typed with a dash', async () => {
+  const { id } = await (await createSupplierClient(server)).addEquipment({ plateNo: '003나1052' });
+
+  expect(await runAdminCommand(server.context, ['find', '003나-1052'])).toContain(id);
+});

@@ -10,6 +10,7 @@ import { createDisposableWorkspace, type Workspace } from '../../dev/workspace.j
 import { createApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
 import { createContext, type AppContext } from '../../src/context.js';
+import { getSeoulInstant } from '../../src/domain/calendar.js';
 import { startHttpServer, stopHttpServer } from '../../src/http/server.js';
 import { createLogger } from '../../src/logger.js';
 import { createMaskingPool } from '../../src/masking/masking-pool.js';
@@ -57,7 +58,7 @@ export class TestServer {
 
   /** Moves the clock to `time` in Seoul on `date`, without running any job. */
   setSeoulTime(date: string, time = '09:00') {
-    this.clock.setNow(new Date(`${date}T${time}:00+09:00`));
+    this.clock.setNow(getSeoulInstant(date, time));
   }
 
   /** Moves the clock forward and runs the jobs that fell due. */

@@ -3,10 +3,10 @@ import { roleSchema } from '../../domain/roles.js';
 import {
   allowBlank,
   bizRegNoSchema,
-  compactText,
   createLineSchema,
   emailSchema,
   phoneSchema,
+  removeSeparators,
 } from '../../http/input-schemas.js';
 
 export const companySchema = z
@@ -36,11 +36,7 @@ export type InvitedRole = z.infer<typeof invitedRoleSchema>;
 
 /** Crockford's Base32, which reads O as 0, and I and L as 1. */
 function normalizeInvitationCode(text: string): string {
-  return compactText(text)
-    .toUpperCase()
-    .replaceAll(/\p{Pd}/gu, '')
-    .replaceAll('O', '0')
-    .replaceAll(/[IL]/g, '1');
+  return removeSeparators(text).toUpperCase().replaceAll('O', '0').replaceAll(/[IL]/g, '1');
 }
 
 export const invitationCodeSchema = z

@@ -9,7 +9,7 @@ import { lockOverlappingRequests, withdrawClashingOffers } from '../offers/clash
 import { getOppositeSide } from './access.js';
 import { getCurrentTerms } from './agreed-terms.js';
 import { notifySide } from './mail.js';
-import { REVISION_AGREED_NOTICE } from './notices.js';
+import { createNotice } from './notices.js';
 import { pinCurrentQualDocs, unpinQualDocs } from './pinned-qual-docs.js';
 import { beginRevisionAction, getRevisionForUser } from './revision-access.js';
 import { findDateError, getEffectiveDate, requireAvailability, requireBillableTransport } from './revision-rules.js';
@@ -60,6 +60,7 @@ export function agreeToRevision(context: AppContext, user: CurrentUser, revision
     const authorName = snapshot.lessee.contactName;
     await issueChangedDocuments(context, transaction, { dispatchId, termsId, snapshot, workDetails, authorName });
     const revisedDispatch = { ...dispatch, ...changes };
-    await notifySide(context, transaction, { dispatch: revisedDispatch, side: proposedBy }, REVISION_AGREED_NOTICE);
+    const notice = createNotice('revisionAgreed');
+    await notifySide(context, transaction, { dispatch: revisedDispatch, side: proposedBy }, notice);
   });
 }

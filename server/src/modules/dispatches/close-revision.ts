@@ -3,7 +3,7 @@ import { runInTransaction, type Database } from '../../db/database.js';
 import type { CurrentUser } from '../../http/authentication.js';
 import { voidProposedContract } from '../documents/issue-documents.js';
 import { notifySide } from './mail.js';
-import { REVISION_DECLINED_NOTICE } from './notices.js';
+import { createNotice } from './notices.js';
 import { beginRevisionAction } from './revision-access.js';
 import { REVISION_MACHINE } from './status.js';
 
@@ -23,7 +23,7 @@ export function closeRevision(
       .execute();
     await voidProposedContract(transaction, dispatch.id);
     if (action === 'withdraw') return;
-    const notice = { ...REVISION_DECLINED_NOTICE, reason };
+    const notice = createNotice('revisionDeclined', reason);
     await notifySide(context, transaction, { dispatch, side: revision.proposedBy }, notice);
   });
 }

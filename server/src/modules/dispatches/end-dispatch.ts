@@ -18,7 +18,7 @@ import {
 } from './access.js';
 import { lapseRevisions } from './close-revision.js';
 import { notifySide, type DispatchNotice } from './mail.js';
-import { CANCELLED_NOTICE, FINISHED_EARLY_NOTICE } from './notices.js';
+import { createNotice } from './notices.js';
 import { DISPATCH_MACHINE } from './status.js';
 
 /** Stores the `status` and `endDate` of `dispatch` with who ended it and why, and tells the other side. */
@@ -55,7 +55,7 @@ export function cancelDispatch(
       throw new ApiError('dispatchAlreadyStarted', `Cancellation is possible only before ${dispatch.startDate}.`);
     }
 
-    await recordEnding(context, transaction, { ...dispatch, status }, { ...CANCELLED_NOTICE, reason });
+    await recordEnding(context, transaction, { ...dispatch, status }, createNotice('dispatchCancelled', reason));
     await releaseBookings(transaction, dispatchId);
     await recallApprovalRequests(transaction, { dispatchId });
     if (getActingSide(dispatch) === 'supplier') await reopenRequest(context, transaction, dispatch);
@@ -79,7 +79,7 @@ export function finishDispatchEarly(
     }
 
     const finishedDispatch = { ...dispatch, status, endDate: getEarlierDate(today, dispatch.endDate) };
-    await recordEnding(context, transaction, finishedDispatch, { ...FINISHED_EARLY_NOTICE, reason });
+    await recordEnding(context, transaction, finishedDispatch, createNotice('dispatchFinishedEarly', reason));
     await trimBookings(transaction, dispatchId, finishedDispatch);
   });
 }

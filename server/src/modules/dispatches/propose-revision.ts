@@ -16,7 +16,7 @@ import {
 } from './access.js';
 import { getCurrentTerms } from './agreed-terms.js';
 import { notifySide } from './mail.js';
-import { REVISION_PROPOSED_NOTICE } from './notices.js';
+import { createNotice } from './notices.js';
 import {
   findDateError,
   getEffectiveDate,
@@ -125,7 +125,7 @@ export function proposeRevision(
       standing: 'proposed',
       authorName: user.displayName,
     });
-    const notice = { ...REVISION_PROPOSED_NOTICE, reason: input.reason };
+    const notice = createNotice('revisionProposed', input.reason);
     await notifySide(context, transaction, { dispatch, side: getOppositeSide(proposedBy) }, notice);
   });
 }

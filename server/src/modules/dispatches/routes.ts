@@ -21,6 +21,13 @@ import {
 } from './schemas.js';
 import { updateWorkDetails } from './update-work-details.js';
 
+/** A change that either side may make to the dispatch or the revision that `{id}` names. */
+const EITHER_SIDE_ACTION = {
+  method: 'post',
+  access: ['requester', 'supplier'],
+  params: idParamsSchema,
+} satisfies Partial<Route>;
+
 export const dispatchRoutes: Route[] = [
   defineRoute({
     operationId: 'listDispatches',
@@ -57,22 +64,18 @@ export const dispatchRoutes: Route[] = [
     },
   }),
   defineRoute({
+    ...EITHER_SIDE_ACTION,
     operationId: 'cancelDispatch',
     summary: 'Cancel a dispatch before its start date',
-    method: 'post',
     path: '/dispatches/{id}/cancel',
-    access: ['requester', 'supplier'],
-    params: idParamsSchema,
     body: requiredReasonSchema,
     handler: ({ context, user, params, body }) => cancelDispatch(context, user, params.id, body.reason),
   }),
   defineRoute({
+    ...EITHER_SIDE_ACTION,
     operationId: 'finishDispatchEarly',
     summary: 'Finish a dispatch as of today',
-    method: 'post',
     path: '/dispatches/{id}/finish',
-    access: ['requester', 'supplier'],
-    params: idParamsSchema,
     body: optionalReasonSchema,
     handler: ({ context, user, params, body }) => finishDispatchEarly(context, user, params.id, body.reason),
   }),
@@ -101,13 +104,11 @@ export const dispatchRoutes: Route[] = [
     handler: async ({ context, user, params }) => ({ items: await listReplacementOperators(context, user, params.id) }),
   }),
   defineRoute({
+    ...EITHER_SIDE_ACTION,
     operationId: 'proposeRevision',
     summary: 'Propose changed terms, an extension or another operator',
-    method: 'post',
     path: '/dispatches/{id}/revisions',
-    access: ['requester', 'supplier'],
     idempotency: 'expiring',
-    params: idParamsSchema,
     body: revisionInputSchema,
     response: dispatchSchema,
     status: 201,
@@ -117,32 +118,26 @@ export const dispatchRoutes: Route[] = [
     },
   }),
   defineRoute({
+    ...EITHER_SIDE_ACTION,
     operationId: 'agreeToRevision',
     summary: "Sign the other side's revision and apply it",
-    method: 'post',
     path: '/revisions/{id}/agree',
-    access: ['requester', 'supplier'],
-    params: idParamsSchema,
     handler: ({ context, user, params }) => agreeToRevision(context, user, params.id),
   }),
   defineRoute({
+    ...EITHER_SIDE_ACTION,
     operationId: 'declineRevision',
     summary: "Decline the other side's revision",
-    method: 'post',
     path: '/revisions/{id}/decline',
-    access: ['requester', 'supplier'],
-    params: idParamsSchema,
     body: optionalReasonSchema,
     handler: ({ context, user, params, body }) =>
       closeRevision(context, user, params.id, { action: 'decline', ...body }),
   }),
   defineRoute({
+    ...EITHER_SIDE_ACTION,
     operationId: 'withdrawRevision',
     summary: "Withdraw the revision of the caller's side",
-    method: 'post',
     path: '/revisions/{id}/withdraw',
-    access: ['requester', 'supplier'],
-    params: idParamsSchema,
     handler: ({ context, user, params }) => closeRevision(context, user, params.id, { action: 'withdraw' }),
   }),
 ];

@@ -2,19 +2,19 @@ import { z } from 'zod';
 import { equipmentKindSchema } from '../../domain/equipment.js';
 import {
   capacitySchema,
-  compactText,
   createLineSchema,
   dailyRateSchema,
   districtCodeSchema,
   latitudeSchema,
   longitudeSchema,
+  removeSeparators,
 } from '../../http/input-schemas.js';
 import { qualificationSchema } from '../qual-docs/schemas.js';
 
 /** `경기 02 가 6817` and `002가6817` are stored without spaces or dashes. */
 const plateNoSchema = z
   .string()
-  .overwrite((text) => compactText(text).replaceAll(/\p{Pd}/gu, ''))
+  .overwrite(removeSeparators)
   .regex(/^[가-힣]{0,4}\d{2,3}[가-힣]\d{4}$/, 'invalidPlateNo');
 
 export const equipmentInputSchema = z.object({

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 import { sql } from 'kysely';
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
-import { runInTransaction } from '../../db/database.js';
+import { runInBatches } from '../../jobs/batches.js';
 import { UPLOAD_RETENTION_DAYS } from '../files/read-file.js';
 import { getEarliestAccessibleEndDate } from '../sharing/access.js';
 
@@ -32,13 +32,13 @@ async function listInaccessibleDocumentIds({ db, clock }: AppContext): Promise<s
  * Deletes the renewed and deleted documents that no counterparty may still download. The clean-up of unattached uploads
  * then deletes their files.
  */
-export async function deleteRetiredDocuments(context: AppContext): Promise<void> {
-  let documentIds = await listInaccessibleDocumentIds(context);
-  while (documentIds.length > 0) {
-    await runInTransaction(context.db, async (transaction) => {
+export function deleteRetiredDocuments(context: AppContext): Promise<void> {
+  return runInBatches(
+    context.db,
+    (transaction) => listInaccessibleDocumentIds({ ...context, db: transaction }),
+    async (transaction, documentIds) => {
       await transaction.deleteFrom('pinnedQualDocs').where('qualDocId', 'in', documentIds).execute();
       await transaction.deleteFrom('qualDocs').where('id', 'in', documentIds).execute();
-    });
-    documentIds = await listInaccessibleDocumentIds(context);
-  }
+    },
+  );
 }
