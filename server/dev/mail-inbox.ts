@@ -3,7 +3,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { getListeningPort } from './listening-port.js';
 
-export interface InboxMessage {
+interface InboxMessage {
   messageId: string;
   to: string;
   subject: string;

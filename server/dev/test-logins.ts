@@ -2,7 +2,7 @@ import type { Role } from '../src/domain/roles.js';
 
 export const TEST_PASSWORD = 'jangbiro-demo';
 
-export interface TestLogin {
+interface TestLogin {
   displayName: string;
   companyName: string;
   phone: string;

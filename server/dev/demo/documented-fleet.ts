@@ -11,8 +11,8 @@ export interface DemoDocument {
   expiresOn: string | null;
 }
 
-export type UnitFields = Omit<Insertable<Equipment>, 'ownerUserId' | 'companyId' | 'createdAt'>;
-export type OperatorFields = Pick<Insertable<Operators>, 'name' | 'phone' | 'licenseKinds'>;
+type UnitFields = Omit<Insertable<Equipment>, 'ownerUserId' | 'companyId' | 'createdAt'>;
+type OperatorFields = Pick<Insertable<Operators>, 'name' | 'phone' | 'licenseKinds'>;
 
 async function attachDocuments(
   context: AppContext,

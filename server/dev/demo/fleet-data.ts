@@ -1,6 +1,6 @@
 import type { EquipmentKind } from '../../src/domain/equipment.js';
 
-export interface UnitModel {
+interface UnitModel {
   kind: EquipmentKind;
   model: string;
   tonnage: number;

@@ -15,7 +15,7 @@ import { submitWorkReport } from '../../src/modules/work-reports/submit-report.j
 import type { Account } from '../factories/accounts.js';
 import type { Timeline } from './timeline.js';
 
-export interface DemoHire {
+interface DemoHire {
   site: { id: string };
   unit: Selectable<Equipment>;
   /** The first and last day, as offsets from today. */

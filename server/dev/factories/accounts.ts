@@ -14,7 +14,7 @@ export interface Account extends CurrentUser {
   accessToken: string;
 }
 
-export interface AccountOptions {
+interface AccountOptions {
   roles: Role[];
   displayName?: string;
   phone?: string;

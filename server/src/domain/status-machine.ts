@@ -1,6 +1,6 @@
 import { ApiError } from '../http/api-error.js';
 
-export interface Transition<Status extends string, Actor extends string> {
+interface Transition<Status extends string, Actor extends string> {
   from: Status[];
   to: Status;
   by: Actor[];

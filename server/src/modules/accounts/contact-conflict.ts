@@ -1,10 +1,6 @@
 import { isConstraintViolation } from '../../db/database.js';
 import { createFieldError } from '../../http/api-error.js';
 
-export function isEmailIdentifier(identifier: string): boolean {
-  return identifier.includes('@');
-}
-
 /** Converts a violated uniqueness of `users.phone` or `users.email` to a field error; rethrows anything else. */
 export function throwContactConflict(error: unknown, fields: { phone: string; email: string }): never {
   if (isConstraintViolation(error, 'users_phone_key')) {

@@ -2,13 +2,13 @@ import type { AppContext } from '../../context.js';
 import { runInTransaction, type Database } from '../../db/database.js';
 import { ApiError } from '../../http/api-error.js';
 import type { CurrentUser } from '../../http/authentication.js';
+import { closeCompany, renameUnregisteredCompany } from '../companies/close-company.js';
 import { lockCompany } from '../companies/company.js';
 import { releaseMembership } from '../companies/membership.js';
 import { hasColleagues } from '../companies/read-members.js';
 import { ACTIVE_STATUSES } from '../dispatches/status.js';
 import { deleteFleetOfUser } from '../equipment/delete-fleet.js';
 import { closeOpenWorkOfUser } from '../requests/cancel-requests.js';
-import { closeSitesOfCompany } from '../sites/delete-site.js';
 import { listUnpaidStatements } from '../statements/list-unpaid-statements.js';
 import { requirePassword } from './credentials.js';
 import type { DeletionPreview } from './schemas.js';
@@ -66,16 +66,6 @@ export async function previewDeletion(context: AppContext, user: CurrentUser): P
   return { activeDispatchCount, unconfirmedReportCount, unpaidStatements: [...receivables.items, ...payablesToOthers] };
 }
 
-/** The name and business number remain for the other parties' records. */
-async function closeCompany(context: AppContext, transaction: Database, companyId: string): Promise<void> {
-  await closeSitesOfCompany(context, transaction, companyId);
-  await transaction
-    .updateTable('companies')
-    .set({ representativeName: null, address: null, phone: null })
-    .where('id', '=', companyId)
-    .execute();
-}
-
 /** The row remains, because contracts, signatures and download records refer to it. */
 async function anonymizeUser({ clock }: AppContext, transaction: Database, userId: string): Promise<void> {
   await transaction
@@ -91,12 +81,7 @@ async function anonymizeUser({ clock }: AppContext, transaction: Database, userI
     })
     .where('id', '=', userId)
     .execute();
-  // The company that a departing member receives has their name until they enter a business.
-  await transaction
-    .updateTable('companies')
-    .set({ name: ANONYMOUS_NAME })
-    .where((builder) => builder.and({ ownerUserId: userId, bizRegNo: '' }))
-    .execute();
+  await renameUnregisteredCompany(transaction, userId, ANONYMOUS_NAME);
   // Stored responses repeat names and phone numbers.
   await transaction.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute();
 }

@@ -1,10 +1,11 @@
 import type { AppContext } from '../../context.js';
 import type { ModuleJobs } from '../../jobs/job.js';
+import { deleteExpiredInvitations } from '../companies/invitations.js';
 import { deleteExpiredSessions } from './sessions.js';
 
-async function deleteExpiredCodes({ db, clock }: AppContext): Promise<void> {
-  await db.deleteFrom('passwordResets').where('expiresAt', '<', clock.getNow()).execute();
-  await db.deleteFrom('invitations').where('expiresAt', '<', clock.getNow()).execute();
+async function deleteExpiredCodes(context: AppContext): Promise<void> {
+  await context.db.deleteFrom('passwordResets').where('expiresAt', '<', context.clock.getNow()).execute();
+  await deleteExpiredInvitations(context);
 }
 
 async function deleteExpiredAttemptCounters({ db }: AppContext): Promise<void> {

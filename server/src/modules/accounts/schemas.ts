@@ -23,6 +23,10 @@ function parseIdentifier(text: string): string | undefined {
   return parsePhone(text) ?? emailSchema.safeParse(text).data;
 }
 
+export function isEmailIdentifier(identifier: string): boolean {
+  return identifier.includes('@');
+}
+
 /** A phone number or an e-mail address, normalised. */
 const identifierSchema = z
   .string()

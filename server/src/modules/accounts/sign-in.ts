@@ -2,9 +2,8 @@ import type { AppContext } from '../../context.js';
 import { runInTransaction } from '../../db/database.js';
 import { ApiError } from '../../http/api-error.js';
 import { limitFailedAttempts } from './attempt-limit.js';
-import { isEmailIdentifier } from './contact-conflict.js';
 import { verifyPassword } from './credentials.js';
-import type { Session, SignInInput } from './schemas.js';
+import { isEmailIdentifier, type Session, type SignInInput } from './schemas.js';
 import { createSession } from './sessions.js';
 
 function createWrongCredentialsError(): ApiError {

@@ -8,9 +8,9 @@ import { getKeyExpiry } from '../../http/idempotency.js';
 import { createCompany } from '../companies/company.js';
 import { consumeInvitation } from '../companies/invitation-code.js';
 import { limitFailedAttempts } from './attempt-limit.js';
-import { isEmailIdentifier, throwContactConflict } from './contact-conflict.js';
+import { throwContactConflict } from './contact-conflict.js';
 import { hashPassword } from './credentials.js';
-import type { Session, SignUpInput } from './schemas.js';
+import { isEmailIdentifier, type Session, type SignUpInput } from './schemas.js';
 import { createSession } from './sessions.js';
 import { signIn } from './sign-in.js';
 

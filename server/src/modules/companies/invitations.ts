@@ -59,3 +59,7 @@ export async function revokeInvitation({ db }: AppContext, user: CurrentUser, in
     .returning('invitations.id')
     .executeTakeFirstOrThrow(() => createNotFoundError('Invitation', invitationId));
 }
+
+export async function deleteExpiredInvitations({ db, clock }: AppContext): Promise<void> {
+  await db.deleteFrom('invitations').where('expiresAt', '<', clock.getNow()).execute();
+}

@@ -8,7 +8,7 @@ export type DispatchRow = Selectable<Dispatches>;
 export type DispatchActor = DispatchSide | 'approver';
 type DispatchUser = Pick<CurrentUser, 'id' | 'companyId' | 'roles'>;
 
-export interface DispatchAccess {
+interface DispatchAccess {
   /** Whose view the caller has. Every member of the requester's company has that side, and one account can have both. */
   sides: DispatchSide[];
   /** What the caller may act as: the requester's side acts only through its roles. */

@@ -5,7 +5,7 @@ import { listApproverIds } from '../companies/read-members.js';
 import { getOppositeSide } from '../dispatches/access.js';
 import { isDispatchActive } from '../dispatches/status.js';
 import { getDocumentForUser, type AccessibleDocument } from './access.js';
-import { listMissingDetails } from './printed-content.js';
+import { listMissingDetails } from './required-details.js';
 import type { DocumentAction, GeneratedDoc } from './schemas.js';
 import { APPROVAL_MACHINE } from './status.js';
 

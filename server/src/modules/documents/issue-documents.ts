@@ -6,7 +6,7 @@ import type { GeneratedDocs } from '../../db/generated/schema.js';
 import type { TermsSnapshot, WorkDetails } from '../../domain/terms.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { getTermsOfReport, listAgreedTerms } from '../dispatches/agreed-terms.js';
-import { deleteBlobJob } from '../files/delete-files.js';
+import { deleteFile } from '../files/delete-files.js';
 import { loadDocuments } from './load-documents.js';
 import { getPrintedWorkDetails, JOB_DOC_TYPES, listPrintedValues } from './printed-content.js';
 import { renderDocumentsJob } from './render-documents.js';
@@ -102,12 +102,7 @@ export async function adoptProposedContract(transaction: Database, dispatchId: s
   if (!unsignedFileKey) return;
 
   await transaction.updateTable('generatedDocs').set({ fileKey: null }).where('id', '=', id).execute();
-  const { blobId } = await transaction
-    .deleteFrom('files')
-    .where('key', '=', unsignedFileKey)
-    .returning('blobId')
-    .executeTakeFirstOrThrow();
-  await enqueueJob(transaction, deleteBlobJob, blobId);
+  await deleteFile(transaction, unsignedFileKey);
 }
 
 export async function voidProposedContract(transaction: Database, dispatchId: string): Promise<void> {

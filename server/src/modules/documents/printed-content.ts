@@ -1,6 +1,4 @@
-import type { GeneratedDocType } from '../../db/generated/schema.js';
 import type { TermsSnapshot, WorkDetails } from '../../domain/terms.js';
-import { WORK_PLAN_VARIANTS } from '../../pdf/forms/hazards.js';
 
 /** The documents that a dispatch has one of. Work reports are issued per day instead. */
 export const JOB_DOC_TYPES = ['rentalContract', 'workPlan', 'realNameCard', 'signalmanForm'] as const;
@@ -46,20 +44,4 @@ export function listPrintedValues(docType: JobDocType, snapshot: TermsSnapshot, 
     case 'signalmanForm':
       return [commonValues, site.address, lessee.companyName, signalmanCompany, signalMethods];
   }
-}
-
-/** Lists the work details that `docType` needs before it can go to an approver. */
-export function listRequiredDetails(docType: GeneratedDocType, snapshot: TermsSnapshot): (keyof WorkDetails)[] {
-  if (docType === 'signalmanForm') return snapshot.hire.signalman ? ['signalmanName', 'signalMethods'] : [];
-  if (docType !== 'workPlan') return [];
-  const fields: (keyof WorkDetails)[] = ['workDescription', 'groundCondition', 'travelRoute', 'workMethod'];
-  return WORK_PLAN_VARIANTS[snapshot.equipment.kind].requiresSupervisor ? [...fields, 'supervisorName'] : fields;
-}
-
-export function listMissingDetails(
-  docType: GeneratedDocType,
-  snapshot: TermsSnapshot,
-  details: WorkDetails,
-): (keyof WorkDetails)[] {
-  return listRequiredDetails(docType, snapshot).filter((field) => !details[field]?.length);
 }

@@ -1,9 +1,9 @@
 import type { AppContext } from '../../context.js';
 import { runInTransaction } from '../../db/database.js';
-import { computeSha256 } from '../../domain/hash.js';
-import { enqueueJob, type QueuedJob } from '../../jobs/job.js';
+import type { QueuedJob } from '../../jobs/job.js';
 import type { Approval } from '../../pdf/inputs.js';
-import { deleteBlobJob } from '../files/delete-files.js';
+import { deleteFileContent } from '../files/delete-files.js';
+import { replaceFileContent } from '../files/store-file.js';
 import { buildDocumentInput } from './document-input.js';
 import { loadDocuments, type LoadedDocument } from './load-documents.js';
 import { renderDocumentsJob } from './render-documents.js';
@@ -16,31 +16,16 @@ async function discardReviewedFile(context: AppContext, document: LoadedDocument
   if (!reviewedFileKey || !approverName || !approvedAt) return null;
 
   const photoMaskedAt = context.clock.getNow();
-  const { blobId, sha256 } = await context.db
-    .updateTable('files')
-    .set({ contentDeletedAt: photoMaskedAt })
-    .where('key', '=', reviewedFileKey)
-    .returning(['blobId', 'sha256'])
-    .executeTakeFirstOrThrow();
-  await enqueueJob(context.db, deleteBlobJob, blobId);
+  const reviewedSha256 = await deleteFileContent(context.db, reviewedFileKey, photoMaskedAt);
   const approverCompanyName = document.snapshot.lessee.companyName;
-  return { approverName, approverCompanyName, approvedAt, reviewedSha256: sha256, isSelfApproval, photoMaskedAt };
+  return { approverName, approverCompanyName, approvedAt, reviewedSha256, isSelfApproval, photoMaskedAt };
 }
 
 async function replaceDocumentFile(context: AppContext, document: LoadedDocument): Promise<void> {
+  if (!document.includesPhoto || !document.fileKey) return;
   const approval = await discardReviewedFile(context, document);
   const content = await context.pdfPool.renderDocument(await buildDocumentInput(context, document, approval));
-  const previousFile = await context.db
-    .selectFrom('files')
-    .select('blobId')
-    .where('key', '=', document.fileKey)
-    .executeTakeFirstOrThrow();
-  await context.db
-    .updateTable('files')
-    .set({ blobId: await context.fileStore.writeBlob(content), sha256: computeSha256(content) })
-    .where('key', '=', document.fileKey)
-    .execute();
-  await enqueueJob(context.db, deleteBlobJob, previousFile.blobId);
+  await replaceFileContent(context, document.fileKey, content);
 }
 
 /** Renders every version of the reports that carry the photo again, under the same file keys. */
@@ -56,8 +41,7 @@ async function replaceReportPhoto(context: AppContext, photoKey: string): Promis
     await runInTransaction(context.db, async (transaction) => {
       await transaction.selectFrom('dispatches').select('id').where('id', '=', dispatchId).forNoKeyUpdate().execute();
       for (const document of await loadDocuments(transaction, { dispatchId, workReportId: id })) {
-        if (document.includesPhoto && document.fileKey)
-          await replaceDocumentFile({ ...context, db: transaction }, document);
+        await replaceDocumentFile({ ...context, db: transaction }, document);
       }
     });
   }

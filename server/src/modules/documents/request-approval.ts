@@ -7,7 +7,7 @@ import { listApproverIds } from '../companies/read-members.js';
 import { sendDispatchNotice } from '../dispatches/mail.js';
 import { lockDocumentForUser, requireDocumentInForce } from './access.js';
 import { createApprovalRequestNotice } from './notices.js';
-import { listMissingDetails } from './printed-content.js';
+import { listMissingDetails } from './required-details.js';
 import { APPROVAL_MACHINE } from './status.js';
 
 /** Puts a draft in the inbox of every approver of the requester's company. */

@@ -15,6 +15,28 @@ export const deleteBlobJob: QueuedJob = {
   run: (context, blobId) => context.fileStore.deleteBlob(blobId),
 };
 
+/** The caller has removed every reference to the file. */
+export async function deleteFile(transaction: Database, key: string): Promise<void> {
+  const { blobId } = await transaction
+    .deleteFrom('files')
+    .where('key', '=', key)
+    .returning('blobId')
+    .executeTakeFirstOrThrow();
+  await enqueueJob(transaction, deleteBlobJob, blobId);
+}
+
+/** Keeps the file's row, and returns the hash of the deleted content. */
+export async function deleteFileContent(transaction: Database, key: string, deletedAt: Date): Promise<string> {
+  const { blobId, sha256 } = await transaction
+    .updateTable('files')
+    .set({ contentDeletedAt: deletedAt })
+    .where('key', '=', key)
+    .returning(['blobId', 'sha256'])
+    .executeTakeFirstOrThrow();
+  await enqueueJob(transaction, deleteBlobJob, blobId);
+  return sha256;
+}
+
 function getRetentionCutoff({ clock }: AppContext): Date {
   return subDays(clock.getNow(), UPLOAD_RETENTION_DAYS);
 }

@@ -32,7 +32,7 @@ export async function getOwnUpload({ db }: AppContext, user: CurrentUser, key: s
 }
 
 export function requireContentExists({ key, contentDeletedAt }: Pick<FileRow, 'key' | 'contentDeletedAt'>): void {
-  if (contentDeletedAt) throw new ApiError('fileContentDeleted', `File ${key} was deleted at its review deadline.`);
+  if (contentDeletedAt) throw new ApiError('fileContentDeleted', `The content of file ${key} was deleted.`);
 }
 
 export async function readPages({ fileStore }: AppContext, file: FileRow): Promise<PageImage[]> {

@@ -1,6 +1,8 @@
 import type { AppContext } from '../../context.js';
 import type { FilePurpose, MaskStatus } from '../../db/generated/schema.js';
 import { computeSha256 } from '../../domain/hash.js';
+import { enqueueJob } from '../../jobs/job.js';
+import { deleteBlobJob } from './delete-files.js';
 
 export interface NewFile {
   ownerUserId: string | null;
@@ -22,4 +24,19 @@ export async function storeFile(context: AppContext, { content, ...metadata }: N
     .returning('key')
     .executeTakeFirstOrThrow();
   return key;
+}
+
+/** Keeps the file's key and deletes its previous content. `context.db` is a transaction. */
+export async function replaceFileContent(
+  { db, fileStore }: AppContext,
+  key: string,
+  content: Uint8Array,
+): Promise<void> {
+  const previousFile = await db.selectFrom('files').select('blobId').where('key', '=', key).executeTakeFirstOrThrow();
+  await db
+    .updateTable('files')
+    .set({ blobId: await fileStore.writeBlob(content), sha256: computeSha256(content) })
+    .where('key', '=', key)
+    .execute();
+  await enqueueJob(db, deleteBlobJob, previousFile.blobId);
 }

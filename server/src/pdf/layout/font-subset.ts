@@ -17,7 +17,7 @@ const TABLE_TAGS = ['glyf', 'head', 'hhea', 'hmtx', 'loca', 'maxp', 'prep'] as c
 /** TrueType 1.0 with seven tables, then searchRange, entrySelector and rangeShift for that count. */
 const SUBSET_HEADER = Buffer.from([0, 1, 0, 0, 0, 7, 0, 64, 0, 2, 0, 48]);
 
-export type FontTables = Record<(typeof TABLE_TAGS)[number], Buffer>;
+type FontTables = Record<(typeof TABLE_TAGS)[number], Buffer>;
 
 function readTable(fontData: Buffer, tag: string): Buffer {
   for (let tableIndex = 0; tableIndex < fontData.readUInt16BE(HEADER_TABLE_COUNT); tableIndex++) {
