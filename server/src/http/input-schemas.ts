@@ -9,11 +9,14 @@ import { maskResidentNumbers } from '../masking/mask-text.js';
 const MAX_TONNAGE = 2000;
 const MAX_WON = 100_000_000;
 
-/** Composes Hangul, narrows full-width digits, drops control characters other than line feeds, and masks resident numbers. */
+/** Format characters are invisible, so one inside a resident number would defeat its mask. U+200D joins emoji. */
+const INVISIBLE_CHARACTERS = /(?![\n\u200d])[\p{Cc}\p{Cf}\p{Cs}]/gu;
+
+/** Composes Hangul, narrows full-width digits, drops invisible characters, and masks resident numbers. */
 function normalizeText(text: string): string {
   const printableText = text
     .replaceAll('\t', ' ')
-    .replaceAll(/(?!\n)[\p{Cc}\p{Cs}]/gu, '')
+    .replaceAll(INVISIBLE_CHARACTERS, '')
     .replaceAll(/[０-９]/g, (digit) => digit.normalize('NFKC'))
     .normalize('NFC');
   return maskResidentNumbers(printableText).trim();

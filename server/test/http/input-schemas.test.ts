@@ -46,6 +46,18 @@ test('a resident number in a note is masked', () => {
   expect(createParagraphSchema(100).parse('기사 900101-1234567\n확인')).toBe('기사 900101-1******\n확인');
 });
 
+test.each([
+  ['zero-width space', '\u200b'],
+  ['soft hyphen', '\u00ad'],
+  ['direction mark', '\u202d'],
+])('a resident number that was pasted with a %s is masked', (_name, character) => {
+  expect(createParagraphSchema(100).parse(`900101-${character}1234567`)).toBe('900101-1******');
+});
+
+test('a joined emoji stays joined', () => {
+  expect(createLineSchema(20).parse('👷‍♀️')).toBe('👷‍♀️');
+});
+
 test.each([undefined, null, '', '  '])('optional value %j gives null', (value) => {
   expect(z.object({ phone: allowBlank(phoneSchema) }).parse({ phone: value })).toEqual({ phone: null });
 });
