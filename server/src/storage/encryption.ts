@@ -14,16 +14,19 @@ const HEADER_LENGTH = VERSION_LENGTH + NONCE_LENGTH + TAG_LENGTH + KEY_LENGTH;
 /** Master keys by version. The highest version encrypts; every version decrypts. */
 export type MasterKeys = Map<number, Buffer>;
 
+function parseMasterKeys(text: string): MasterKeys {
+  const pairs = text.split(',').map((pair) => pair.split(':'));
+  return new Map(pairs.map(([version, key = '']) => [Number(version), Buffer.from(key, 'base64')]));
+}
+
 export const masterKeysSchema = z
   .string()
   .regex(
     /^\d{1,9}:[\w+/]{43}=(,\d{1,9}:[\w+/]{43}=)*$/,
     'Expected comma-separated version:key pairs of 32 base64 bytes',
   )
-  .transform((text): MasterKeys => {
-    const pairs = text.split(',').map((pair) => pair.split(':'));
-    return new Map(pairs.map(([version, key = '']) => [Number(version), Buffer.from(key, 'base64')]));
-  });
+  .refine((text) => parseMasterKeys(text).size === text.split(',').length, 'Expected each version once')
+  .transform(parseMasterKeys);
 
 function sealBytes(key: Buffer, plaintext: Uint8Array): Buffer {
   const nonce = randomBytes(NONCE_LENGTH);

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { decryptContent, encryptContent, rewrapDataKey } from '../../src/storage/encryption.js';
+import { decryptContent, encryptContent, masterKeysSchema, rewrapDataKey } from '../../src/storage/encryption.js';
 
 const content = Buffer.from('900101-1******');
 const oldKeys = new Map([[1, randomBytes(32)]]);
@@ -28,4 +28,10 @@ test('a rewrapped envelope no longer needs the old master key', () => {
   const envelope = rewrapDataKey(new Map([...oldKeys, ...newKeys]), encryptContent(oldKeys, content));
 
   expect(decryptContent(newKeys, envelope)).toEqual(content);
+});
+
+test('MASTER_KEYS cannot give one version to two keys', () => {
+  const text = [randomBytes(32), randomBytes(32)].map((key) => `1:${key.toString('base64')}`).join(',');
+
+  expect(() => masterKeysSchema.parse(text)).toThrow('each version once');
 });
