@@ -4,6 +4,7 @@ import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createOperator } from '../../dev/factories/fleet.js';
 import { createOpenOffer } from '../../dev/factories/requests.js';
 import { addCalendarDays } from '../../src/domain/calendar.js';
+import { MAX_TASKS_PER_SOURCE } from '../../src/modules/tasks/task-source.js';
 import { setUpTestServer, TODAY } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -125,6 +126,17 @@ describe('dispatches', () => {
     const { dispatch, supplier } = await createScheduledDispatch(server.context);
 
     expect(await listTasks(supplier, 'fileGuarantee')).toMatchObject([{ dispatchId: dispatch.id, daysLeft: 15 }]);
+  });
+
+  test('the guarantee tasks are limited like the other kinds', async () => {
+    const { requester, supplier, site, equipment, operator, dispatch } = await createScheduledDispatch(server.context);
+    for (let dayCount = 1; dayCount <= MAX_TASKS_PER_SOURCE; dayCount++) {
+      const date = addCalendarDays(dispatch.endDate, dayCount);
+      const request = { startDate: date, endDate: date };
+      await createScheduledDispatch(server.context, { requester, supplier, site, equipment, operator, request });
+    }
+
+    expect(await listTasks(supplier, 'fileGuarantee')).toHaveLength(MAX_TASKS_PER_SOURCE);
   });
 
   test('a cancelled dispatch leaves no task', async () => {

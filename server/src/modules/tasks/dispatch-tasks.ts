@@ -4,7 +4,7 @@ import { ACTIVE_STATUSES } from '../dispatches/status.js';
 import { listOpenFilingDeadlines } from '../guarantees/filing-deadline.js';
 import { selectDispatches } from './dispatch-query.js';
 import type { Task } from './schemas.js';
-import type { TaskQuery } from './task-source.js';
+import { MAX_TASKS_PER_SOURCE, type TaskQuery } from './task-source.js';
 
 export async function listRevisionTasks({ db, user }: TaskQuery): Promise<Task[]> {
   const rows = await selectDispatches(db)
@@ -64,5 +64,7 @@ export async function listRejectionTasks({ db, user }: TaskQuery): Promise<Task[
 
 export async function listGuaranteeTasks({ db, user, today }: TaskQuery): Promise<Task[]> {
   const filings = await listOpenFilingDeadlines(db, user.id, today);
-  return filings.map((filing) => ({ ...filing, type: 'fileGuarantee', id: `fileGuarantee:${filing.dispatchId}` }));
+  return filings
+    .slice(0, MAX_TASKS_PER_SOURCE)
+    .map((filing) => ({ ...filing, type: 'fileGuarantee', id: `fileGuarantee:${filing.dispatchId}` }));
 }
