@@ -76,6 +76,24 @@ describe('a reset code', () => {
     expect(server.inbox.messages).toEqual([]);
   });
 
+  test('is refused alike for an unknown address and a wrong code', async () => {
+    const account = await createRequester();
+    await requestResetCode(account);
+
+    const wrongCode = await resetPassword(account, '1').expect(422);
+    const unknownAddress = await resetPassword({ ...account, email: createEmail() }, '1').expect(422);
+
+    expect(unknownAddress.body).toEqual(wrongCode.body);
+  });
+
+  test('is replaced by a different one at the next request', async () => {
+    const account = await createRequester();
+    const firstCode = await requestResetCode(account);
+    await requestResetCode(account);
+
+    await resetPassword(account, firstCode).expect(422);
+  });
+
   test('works once', async () => {
     const account = await createRequester();
     const code = await requestResetCode(account);

@@ -1,12 +1,9 @@
 import { addMinutes } from 'date-fns';
 import { decodeJwt, SignJWT } from 'jose';
-import supertest from 'supertest';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
-import { createApp } from '../../src/app.js';
-import { MAX_FAILURES_PER_SUBJECT } from '../../src/modules/accounts/attempt-limit.js';
-import { accountRoutes } from '../../src/modules/accounts/routes.js';
 import { computeSha256 } from '../../src/domain/hash.js';
+import { MAX_FAILURES_PER_SUBJECT } from '../../src/modules/accounts/attempt-limit.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createEmail, PASSWORD, refreshSession, signIn, signUp } from './account-requests.js';
 
@@ -38,15 +35,24 @@ describe('sign-in', () => {
     expect(unknownAccount.body).toEqual(wrongPassword.body);
   });
 
-  test('is refused by every API process after repeated failures', async () => {
+  async function createLockedAccount() {
     const { account } = await createSession();
     await Promise.all(Array.from({ length: MAX_FAILURES_PER_SUBJECT }, () => signIn(server, account.email, 'wrong')));
+    return account;
+  }
 
-    await supertest(createApp({ ...server.context }, accountRoutes))
-      .post('/auth/signin')
-      .send({ identifier: account.email, password: PASSWORD })
-      .expect(429)
-      .expect('Retry-After', /^\d+$/);
+  test('is refused after repeated failures, even with the right password', async () => {
+    const { email } = await createLockedAccount();
+
+    await signIn(server, email).expect(429).expect('Retry-After', /^\d+$/);
+  });
+
+  test('counts failures only in the database, which every API process shares', async () => {
+    const { email } = await createLockedAccount();
+
+    await server.context.db.deleteFrom('attemptCounters').execute();
+
+    await signIn(server, email).expect(200);
   });
 
   test('limits concurrent guesses, also for an unknown account', async () => {
@@ -103,6 +109,18 @@ describe('an access token', () => {
     await server.requestAs(session).get('/account').expect(401);
   });
 
+  test("with another session's claims under its signature is refused", async () => {
+    const [session, otherSession] = [await createSession(), await createSession()];
+    await server.requestAs(session).get('/account').expect(200);
+    const [header, , signature] = session.accessToken.split('.');
+    const [, otherClaims] = otherSession.accessToken.split('.');
+
+    await server
+      .requestAs({ accessToken: `${header}.${otherClaims}.${signature}` })
+      .get('/account')
+      .expect(401);
+  });
+
   test('is not accepted as a refresh token', async () => {
     await refreshSession(server, { refreshToken: (await createSession()).accessToken }).expect(401);
   });
@@ -124,6 +142,13 @@ describe('a refresh token', () => {
 
     expect(tokens.refreshToken).not.toBe(session.refreshToken);
     await server.requestAs(tokens).get('/account').expect(200);
+  });
+
+  test('is not accepted as an access token', async () => {
+    await server
+      .requestAs({ accessToken: (await createSession()).refreshToken })
+      .get('/account')
+      .expect(401);
   });
 
   test('works again when its response was lost', async () => {

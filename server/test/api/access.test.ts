@@ -7,10 +7,10 @@ import { ALL_ROLES } from './operation-table.js';
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 const api = setUpApiHarness();
-let stranger: Account;
+let unrelatedAccount: Account;
 
 beforeAll(async () => {
-  stranger = await createAccount(api.server.context, { roles: ALL_ROLES });
+  unrelatedAccount = await createAccount(api.server.context, { roles: ALL_ROLES });
 });
 
 function listIds(value: unknown): string[] {
@@ -55,7 +55,7 @@ describe.each(operations)('$operationId', (operation) => {
     const { params, query, body, isOpenToAnyCompany } = api.getEntry(operation);
     const namesRow = listIds([params, query, body]).length > 0;
 
-    const response = await api.runAndRollBack(() => api.sendRequest(operation, stranger));
+    const response = await api.runAndRollBack(() => api.sendRequest(operation, unrelatedAccount));
 
     if (isOpenToAnyCompany) expect(response.status).toBe(200);
     else if (namesRow)

@@ -2,10 +2,12 @@ import { expect, test } from 'vitest';
 import type { Account } from '../../dev/factories/accounts.js';
 import { createScheduledDispatch, type DispatchFixture } from '../../dev/factories/dispatches.js';
 import { createFile } from '../../dev/factories/files.js';
+import { createOpenOffer } from '../../dev/factories/requests.js';
 import { computeSha256 } from '../../src/domain/hash.js';
 import { createWorkReportDocument } from '../../src/modules/documents/issue-documents.js';
 import { createDispatchHelpers } from '../dispatches/dispatch-helpers.js';
 import { readPdfPages, readPdfText } from '../pdf/read-pdf.js';
+import { rejectInserts } from '../support/reject-inserts.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -71,6 +73,26 @@ test("a confirmed report's PDF holds its description and its photo", async () =>
   const [firstPage] = await readPdfPages(await renderLatestDocument(fixture, 'workReport'));
 
   expect(firstPage).toMatchObject({ text: expect.stringContaining('터파기'), imageCount: 1 });
+});
+
+test('an acceptance whose signatures cannot be stored creates no dispatch', async () => {
+  const { supplier, offer } = await createOpenOffer(server.context);
+  await rejectInserts(server.context.db, 'dispatch_signatures');
+
+  await server.requestAs(supplier).post(`/offers/${offer.id}/accept`).expect(500);
+
+  const { body } = await server.requestAs(supplier).get(`/offers/${offer.id}`);
+  expect(body).toMatchObject({ status: 'sent', dispatchId: null });
+});
+
+test('an agreement whose signature cannot be stored leaves the revision proposed', async () => {
+  const fixture = await createScheduledDispatch(server.context);
+  const revision = await helpers.proposeRevision(fixture, { dailyRate: 700_000 });
+  await rejectInserts(server.context.db, 'dispatch_signatures');
+
+  await server.requestAs(fixture.supplier).post(`/revisions/${revision.id}/agree`).expect(500);
+
+  expect(await helpers.getDispatch(fixture)).toMatchObject({ revision: 1, latestProposal: { status: 'proposed' } });
 });
 
 test('the database refuses to change an approved document', async () => {

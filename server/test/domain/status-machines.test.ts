@@ -48,7 +48,15 @@ describe.each(MACHINES)('in any sequence of actions on a(n) %s', (_name, machine
     fc.assert(property, PARAMETERS);
   });
 
-  test('a status has no way out only if it is final', () => {
+  test('an undeclared transition gives 409 to an actor of the action', () => {
+    for (const [action, { from, by }] of Object.entries(machine)) {
+      for (const status of [initialStatus, ...finalStatuses].filter((candidate) => !from.includes(candidate))) {
+        expect(() => applyTransition(machine, action, status, by)).toThrow(expect.objectContaining({ status: 409 }));
+      }
+    }
+  });
+
+  test('a status has no transition only if it is final', () => {
     const property = fc.property(attempts, (sequence) => {
       for (const { status } of listSteps(sequence)) {
         expect(listAllowedActions(machine, status, allActors).length === 0).toBe(finalStatuses.includes(status));

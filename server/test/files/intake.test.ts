@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createMaskingPool } from '../../src/masking/masking-pool.js';
 import { UploadRefusal } from '../../src/masking/upload-refusal.js';
 import { MAX_HELD_UPLOAD_BYTES } from '../../src/modules/files/multipart.js';
@@ -33,7 +33,7 @@ function createBlankPdf(pageCount: number) {
 }
 
 describe('a file name', () => {
-  it.each([
+  test.each([
     ['raw', '보험증권.pdf'],
     ['percent-encoded', encodeURIComponent('보험증권.pdf')],
     ['decomposed', '보험증권.pdf'.normalize('NFD')],
@@ -41,12 +41,12 @@ describe('a file name', () => {
     expect((await uploadFiles([await createBlankPdf(1)], { name })).body.name).toBe('보험증권.pdf');
   });
 
-  it('loses its directories and gets the extension of the stored type', async () => {
+  test('loses its directories and gets the extension of the stored type', async () => {
     expect((await uploadFiles([blankPng], { name: '../100%.heic' })).body.name).toBe('100%.jpg');
   });
 });
 
-it('keeps each page of a TIFF', async () => {
+test('keeps each page of a TIFF', async () => {
   const tiff = await sharp([blankPng, blankPng], { join: { animated: true } })
     .tiff()
     .toBuffer();
@@ -54,7 +54,7 @@ it('keeps each page of a TIFF', async () => {
 });
 
 describe('an upload is refused', () => {
-  it.each([
+  test.each([
     ['over 25 MB', async () => [Buffer.alloc(25 * 1024 * 1024 + 1)], 'fileTooLarge', '25 MB'],
     ['over 50 MB in total', async () => Array(3).fill(Buffer.alloc(17 * 1024 * 1024)), 'fileTooLarge', '50 MB'],
     ['with 11 files', async () => Array(11).fill(blankPng), 'tooManyPages', '10 pages'],
@@ -87,12 +87,12 @@ describe('an upload is refused', () => {
     expect(body).toMatchObject({ code, detail: expect.stringContaining(detail) });
   });
 
-  it('as a work photo with two pages', async () => {
+  test('as a work photo with two pages', async () => {
     expect((await uploadFiles([blankPng, blankPng], { purpose: 'workPhoto' })).body.code).toBe('tooManyPages');
   });
 });
 
-it('refuses an Idempotency-Key that was used with other content', async () => {
+test('refuses an Idempotency-Key that was used with other content', async () => {
   const uploader = await createUploader(server);
   await uploader.uploadFiles([blankPng]).set('Idempotency-Key', 'upload-key').expect(201);
 
@@ -101,7 +101,7 @@ it('refuses an Idempotency-Key that was used with other content', async () => {
   expect(body.code).toBe('idempotencyKeyReused');
 });
 
-it('returns 503 while open uploads fill the memory limit, and accepts uploads after them', async () => {
+test('returns 503 while open uploads fill the memory limit, and accepts uploads after them', async () => {
   const content = Buffer.alloc(25 * 1024 * 1024);
   const scans = new EventEmitter();
   const scanEnd = once(scans, 'end');
@@ -128,7 +128,7 @@ describe('a saturated pool', () => {
     onTestFinished(() => pool.close());
   }
 
-  it('returns 503 with Retry-After when its queue is full', async () => {
+  test('returns 503 with Retry-After when its queue is full', async () => {
     replacePool({ scanTimeoutMs: 0 });
     const responses = await Promise.all([uploadFiles([blankPng]), uploadFiles([blankPng])]);
     expect(responses.map(({ status, headers }) => [status, headers['retry-after']]).sort()).toEqual([
@@ -137,7 +137,7 @@ describe('a saturated pool', () => {
     ]);
   });
 
-  it('returns needsReview when the scan times out', async () => {
+  test('returns needsReview when the scan times out', async () => {
     replacePool({ scanTimeoutMs: 0 });
     const { body } = await uploadFiles([await readFixture('id-card.png')], { purpose: 'workPhoto' });
     expect(body).toMatchObject({ maskStatus: 'needsReview', pages: [{ needsReview: true }] });

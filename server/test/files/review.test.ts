@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createFile } from '../../dev/factories/files.js';
 import { createEquipment } from '../../dev/factories/fleet.js';
 import { setUpTestServer } from '../support/test-server.js';
@@ -24,33 +24,33 @@ async function createUnreviewedFile() {
 }
 
 describe('an unreadable document', () => {
-  it('needs review within 7 days', async () => {
+  test('needs review within 7 days', async () => {
     const { body } = await (await createUploader(server)).uploadFiles([blankPage]);
     const minutesToDeadline = (Date.parse(body.reviewDeadline) - addDays(server.clock.getNow(), 7).getTime()) / 60_000;
     expect(body.maskStatus).toBe('needsReview');
     expect(Math.abs(minutesToDeadline)).toBeLessThan(2);
   });
 
-  it('is refused to others with 403', async () => {
+  test('is refused to others with 403', async () => {
     const { key } = await createUnreviewedFile();
     await (await createUploader(server)).http.get(`/files/${key}`).expect(403);
   });
 
-  it('hides its metadata and pages from others', async () => {
+  test('hides its metadata and pages from others', async () => {
     const { key } = await createUnreviewedFile();
     const { http } = await createUploader(server);
     await http.get(`/files/${key}/metadata`).expect(404);
     await http.get(`/files/${key}/pages/0`).expect(404);
   });
 
-  it("is released by its uploader's statement that it shows no number", async () => {
+  test("is released by its uploader's statement that it shows no number", async () => {
     const { http, uploadFiles } = await createUploader(server);
     const { fileKey } = (await uploadFiles([blankPage])).body;
     const { body } = await http.post(`/files/${fileKey}/no-number-statement`).expect(200);
     expect(body).toMatchObject({ maskStatus: 'notApplicable', reviewDeadline: null, allowedActions: ['addMasks'] });
   });
 
-  it('cannot be released by that statement when it is an ID card', async () => {
+  test('cannot be released by that statement when it is an ID card', async () => {
     const { http, uploadFiles } = await createUploader(server);
     const { fileKey } = (await uploadFiles([blankPage], { purpose: 'idCard' })).body;
     await http.post(`/files/${fileKey}/no-number-statement`).expect(409);
@@ -58,7 +58,7 @@ describe('an unreadable document', () => {
 });
 
 describe('manual masking', () => {
-  it('marks the file as masked', async () => {
+  test('marks the file as masked', async () => {
     const { http, key } = await createUnreviewedFile();
     await http
       .post(`/files/${key}/masks`)
@@ -70,7 +70,7 @@ describe('manual masking', () => {
     });
   });
 
-  it('deletes the previous copy', async () => {
+  test('deletes the previous copy', async () => {
     const { http, key, blobId } = await createUnreviewedFile();
     await http
       .post(`/files/${key}/masks`)
@@ -80,7 +80,7 @@ describe('manual masking', () => {
     await expect(server.context.fileStore.readBlob(blobId)).rejects.toThrow('ENOENT');
   });
 
-  it('keeps the earlier masks of every page', async () => {
+  test('keeps the earlier masks of every page', async () => {
     const { http, uploadFiles, downloadContent } = await createUploader(server);
     const { fileKey } = (await uploadFiles([blankPage, blankPage, blankPage])).body;
     await http.post(`/files/${fileKey}/masks`).send({ boxes: [BOX] });
@@ -90,7 +90,7 @@ describe('manual masking', () => {
     expect(darkShares.map(Math.round)).toEqual([1, 0, 1]);
   });
 
-  it.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     'covers what was under the box on a photo with EXIF orientation %i',
     async (orientation) => {
       const marker = {
@@ -127,7 +127,7 @@ describe('manual masking', () => {
     },
   );
 
-  it('clips a box that extends past the page', async () => {
+  test('clips a box that extends past the page', async () => {
     const { http, key } = await createUnreviewedFile();
     await http
       .post(`/files/${key}/masks`)
@@ -135,7 +135,7 @@ describe('manual masking', () => {
       .expect(200);
   });
 
-  it('refuses a box on a page that does not exist', async () => {
+  test('refuses a box on a page that does not exist', async () => {
     const { http, key } = await createUnreviewedFile();
     await http
       .post(`/files/${key}/masks`)
@@ -143,7 +143,7 @@ describe('manual masking', () => {
       .expect(422);
   });
 
-  it("refuses another user's file", async () => {
+  test("refuses another user's file", async () => {
     const { key } = await createUnreviewedFile();
     await (
       await createUploader(server)
@@ -165,20 +165,20 @@ describe('clean-up', () => {
     return { ...uploader, ...(await files.returning(['key', 'blobId']).executeTakeFirstOrThrow()) };
   }
 
-  it('keeps an unreviewed file until its deadline', async () => {
+  test('keeps an unreviewed file until its deadline', async () => {
     const { http, key } = await createUnreviewedFile();
     await server.advanceClock(7 * 24 - 1);
     await http.get(`/files/${key}/pages/0`).expect(200);
   });
 
-  it('deletes the content of an attached file that is unreviewed after 7 days', async () => {
+  test('deletes the content of an attached file that is unreviewed after 7 days', async () => {
     const { http, key, blobId } = await createAttachedFile('needsReview');
     await server.advanceClock(7 * 24 + 1);
     await http.get(`/files/${key}/pages/0`).expect(410);
     await expect(server.context.fileStore.readBlob(blobId)).rejects.toThrow('ENOENT');
   });
 
-  it('deletes an upload that was never attached', async () => {
+  test('deletes an upload that was never attached', async () => {
     const { http, key, blobId } = await createUnreviewedFile();
     await server.context.db.updateTable('files').set({ maskStatus: 'masked' }).where('key', '=', key).execute();
     await server.advanceClock(8 * 24);
@@ -186,7 +186,7 @@ describe('clean-up', () => {
     await expect(server.context.fileStore.readBlob(blobId)).rejects.toThrow('ENOENT');
   });
 
-  it('deletes a file that is detached after its first check', async () => {
+  test('deletes a file that is detached after its first check', async () => {
     const { http, key } = await createAttachedFile('masked');
     await server.advanceClock(8 * 24);
     const documents = server.context.db.selectFrom('qualDocs').select('id').where('fileKey', '=', key);
@@ -195,7 +195,7 @@ describe('clean-up', () => {
     await http.get(`/files/${key}/metadata`).expect(404);
   });
 
-  it('keeps an attached, masked file', async () => {
+  test('keeps an attached, masked file', async () => {
     const { http, key } = await createAttachedFile('masked');
     await server.advanceClock(8 * 24);
     await http.get(`/files/${key}/pages/0`).expect(200);

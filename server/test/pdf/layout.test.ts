@@ -13,6 +13,8 @@ import {
   WORK_REPORT,
 } from './sample-inputs.js';
 
+const RARE_NAME = '南宮똠쀍 Nguyễn';
+
 function renderContractWithNotes(notes: string) {
   return renderDocument(overrideTerms(CONTRACT, { hire: { notes } }));
 }
@@ -51,10 +53,21 @@ describe('characters', () => {
   test.each([CONTRACT, WORK_PLAN, REAL_NAME_CARD, WORK_REPORT, SIGNALMAN_FORM])(
     'prints Hanja and rare syllables in $docType',
     async (input) => {
-      const name = '南宮똠쀍 Nguyễn';
-      expect(await readPdfText(await renderDocument(overrideTerms(input, { site: { name } })))).toContain(name);
+      expect(await readPdfText(await renderDocument(overrideTerms(input, { site: { name: RARE_NAME } })))).toContain(
+        RARE_NAME,
+      );
     },
   );
+
+  test('prints Hanja and rare syllables in the statement', async () => {
+    expect(await readPdfText(await renderDocument({ ...STATEMENT, siteName: RARE_NAME }))).toContain(RARE_NAME);
+  });
+
+  test('prints PDF operators and markup as text', async () => {
+    const notes = ') Tj ET \\051 <b>{{title}}</b> endstream %%EOF';
+
+    expect(await readPdfText(await renderContractWithNotes(notes))).toContain(notes);
+  });
 
   test('composes decomposed Hangul', async () => {
     expect(await readPdfText(await renderContractWithNotes('살수차 대기'.normalize('NFD')))).toContain('살수차 대기');
@@ -81,9 +94,9 @@ describe('merging', () => {
     ]);
   });
 
-  test('prints the Hangul watermark on every page', async () => {
-    const pages = await mergeCardAndJpeg({ companyName: '똠방건설', siteName: '판교 현장', date: '2027-06-10' });
-    const expectedPage = { text: expect.stringContaining('똠방건설 제출용 판교 현장 · 2027. 6. 10.') };
+  test('prints the watermark, with Hanja and rare syllables, on every page', async () => {
+    const pages = await mergeCardAndJpeg({ companyName: '南宮똠방건설', siteName: '판교 현장', date: '2027-06-10' });
+    const expectedPage = { text: expect.stringContaining('南宮똠방건설 제출용 판교 현장 · 2027. 6. 10.') };
     expect(pages).toMatchObject([expectedPage, expectedPage]);
   });
 });

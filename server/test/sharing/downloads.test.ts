@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { createAccount } from '../../dev/factories/accounts.js';
 import { createFile } from '../../dev/factories/files.js';
+import { createSite } from '../../dev/factories/sites.js';
 import { renderPendingDocuments } from '../../src/modules/documents/render-documents.js';
 import { readPdfPages, readPdfText } from '../pdf/read-pdf.js';
+import { rejectInserts } from '../support/reject-inserts.js';
 import { setUpTestServer, TODAY } from '../support/test-server.js';
 import { createSharedDispatch } from './shared-dispatch.js';
 
@@ -12,7 +14,7 @@ function getFile(account: { accessToken: string }, fileKey: string | null) {
   return server.requestAs(account).get(`/files/${fileKey}`);
 }
 
-function createStranger() {
+function createUnrelatedAccount() {
   return createAccount(server.context, { roles: ['requester', 'supplier'] });
 }
 
@@ -42,7 +44,7 @@ describe('a qualification document', () => {
 
   test('is hidden from an unrelated company', async () => {
     const { idCard } = await createSharedDispatch(server);
-    await getFile(await createStranger(), idCard.fileKey).expect(404);
+    await getFile(await createUnrelatedAccount(), idCard.fileKey).expect(404);
   });
 
   test('is hidden from the counterparty unless the dispatch pinned it', async () => {
@@ -91,7 +93,7 @@ describe('a file that needs review', () => {
     await markForReview(idCard.fileKey);
     await getFile(supplier, idCard.fileKey).expect(200);
     await getFile(requester, idCard.fileKey).expect(403);
-    await getFile(await createStranger(), idCard.fileKey).expect(403);
+    await getFile(await createUnrelatedAccount(), idCard.fileKey).expect(403);
   });
 
   test('cannot be bundled or shared, even by its owner', async () => {
@@ -113,7 +115,7 @@ describe('generated documents and report photos', () => {
       .executeTakeFirstOrThrow();
     await getFile(requester, fileKey).expect(200).expect('Content-Type', 'application/pdf');
     await getFile(supplier, fileKey).expect(200);
-    await getFile(await createStranger(), fileKey).expect(404);
+    await getFile(await createUnrelatedAccount(), fileKey).expect(404);
   });
 
   test('gives a photo to the requester once a report carries it', async () => {
@@ -159,6 +161,17 @@ describe('a bundle', () => {
     expect(await readPdfPages((await getBundle(requester, [registration.id, inspection.id])).body)).toHaveLength(1);
   });
 
+  test("keeps the site's name inside the file name of its header", async () => {
+    const requester = await createAccount(server.context, { roles: ['requester'] });
+    const site = await createSite(server.context, requester, { name: 'A"; B\r\nX-Site: C' });
+    const { getBundle } = await createSharedDispatch(server, { requester, site });
+
+    const { headers } = await getBundle(requester).expect(200);
+
+    expect(headers['content-disposition']).toContain(`filename*=UTF-8''A%22%3B%20B%0D%0AX-Site%3A%20C`);
+    expect(headers).not.toHaveProperty('x-site');
+  });
+
   test('refuses a document of another dispatch', async () => {
     const { requester, getBundle } = await createSharedDispatch(server);
     const { qualDocIds } = await createSharedDispatch(server);
@@ -202,6 +215,24 @@ describe('download records', () => {
     await server.requestAs(requester).delete('/account').send({ password: requester.password }).expect(204);
 
     expect(await listDownloads()).toMatchObject([{ userName: requester.displayName }]);
+  });
+
+  test('are a condition of the download', async () => {
+    const { requester, getBundle } = await createSharedDispatch(server);
+    await rejectInserts(server.context.db, 'qual_doc_downloads');
+
+    await getBundle(requester)
+      .expect(500)
+      .expect('Content-Type', /problem\+json/);
+  });
+
+  test('cannot be edited', async () => {
+    const { requester, getBundle } = await createSharedDispatch(server);
+    await getBundle(requester).expect(200);
+
+    const update = server.context.db.updateTable('qualDocDownloads').set({ userName: '위조' });
+
+    await expect(update.execute()).rejects.toThrow('append-only');
   });
 
   test('cannot be deleted', async () => {

@@ -59,6 +59,13 @@ describe('an e-mailed link', () => {
     await downloadBundle().expect(410);
   });
 
+  test('has a new 256-bit token for each share of the same documents', async () => {
+    const { linkPath, sendLink } = await createLink();
+
+    expect(linkPath).toMatch(/^\/links\/[\w-]{43}$/);
+    expect((await sendLink()).linkPath).not.toBe(linkPath);
+  });
+
   test('keeps its token out of the database and the logs', async () => {
     const { linkPath, openPage } = await createLink();
     await openPage();

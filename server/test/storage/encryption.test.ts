@@ -1,10 +1,30 @@
-import { randomBytes } from 'node:crypto';
+import { createDecipheriv, randomBytes } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { decryptContent, encryptContent, masterKeysSchema, rewrapDataKey } from '../../src/storage/encryption.js';
 
 const content = Buffer.from('900101-1******');
 const oldKeys = new Map([[1, randomBytes(32)]]);
 const newKeys = new Map([[2, randomBytes(32)]]);
+
+/** Decrypts a nonce, a tag and a ciphertext without the module under test. */
+function decryptAesGcm(key: Buffer, sealed: Buffer) {
+  const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12)).setAuthTag(sealed.subarray(12, 28));
+  return Buffer.concat([decipher.update(sealed.subarray(28)), decipher.final()]);
+}
+
+function readDataKey(envelope: Buffer) {
+  return decryptAesGcm(oldKeys.get(1)!, envelope.subarray(4, 64));
+}
+
+test('an envelope is AES-256-GCM under a data key that the master key seals', () => {
+  const envelope = encryptContent(oldKeys, content);
+
+  expect(decryptAesGcm(readDataKey(envelope), envelope.subarray(64))).toEqual(content);
+});
+
+test('each envelope has its own data key', () => {
+  expect(readDataKey(encryptContent(oldKeys, content))).not.toEqual(readDataKey(encryptContent(oldKeys, content)));
+});
 
 test('an envelope decrypts to its content', () => {
   expect(decryptContent(oldKeys, encryptContent(oldKeys, content))).toEqual(content);

@@ -87,10 +87,8 @@ export function commitAcceptance(
   offerId: string,
   input: AcceptanceInput,
 ): Promise<string> {
-  return limitAcceptances(() =>
-    runInTransaction(context.db, (transaction) =>
-      recordAcceptance({ ...context, db: transaction }, user, offerId, input),
-    ),
+  return runInTransaction(context.db, (transaction) =>
+    recordAcceptance({ ...context, db: transaction }, user, offerId, input),
   );
 }
 
@@ -101,7 +99,7 @@ export async function acceptOffer(
   offerId: string,
   input: AcceptanceInput,
 ): Promise<Acceptance> {
-  const dispatchId = await commitAcceptance(context, user, offerId, input);
+  const dispatchId = await limitAcceptances(() => commitAcceptance(context, user, offerId, input));
   const deadline = setTimeout(MAX_RENDERING_WAIT_MS, undefined, { ref: false });
   await Promise.race([renderPendingDocuments(context, dispatchId), deadline]);
   return { dispatchId };
