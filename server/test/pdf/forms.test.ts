@@ -44,6 +44,13 @@ describe('rental contract', () => {
     expect(await renderText(CONTRACT)).toContain('총 금액 (예상) 일금 삼백칠십오만원정 (₩3,750,000)');
   });
 
+  test.each([
+    [110_000, '일십일만'],
+    [1_151_000, '일백일십오만일천'],
+  ])('spells a rate of %i with 일 before each unit, so that no digit can be inserted', async (dailyRate, words) => {
+    expect(await renderText(overrideTerms(CONTRACT, { hire: { dailyRate } }))).toContain(`일금 ${words}원정`);
+  });
+
   test('prints each signature with its Seoul time', async () => {
     const signatures = ['박성호 (전자서명) 2027. 6. 8. 09:38', '김민준 (전자서명) 2027. 6. 8. 08:10'];
     expect(await listMissingTexts(CONTRACT, signatures)).toEqual([]);

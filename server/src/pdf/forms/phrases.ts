@@ -27,9 +27,9 @@ export const LICENSE_NAMES: Record<EquipmentKind, string | null> = {
 
 const SIGNAL_METHOD_NAMES = { hand: '수신호', radio: '무전', whistle: '호각' };
 
-/** The Hangul amount guards the digits against alteration, so it spells out a leading 일 as banks do. */
+/** The Hangul amount guards the digits against alteration, so it spells out each 일 before a unit, as banks do. */
 export function describeAmount(amount: number): string {
-  const words = numberToHangul(amount).replace(/^(?=[십백천만])/, '일');
+  const words = numberToHangul(amount).replaceAll(/(?<![일이삼사오육칠팔구])(?=[십백천])/g, '일');
   return `일금 ${words}원정 (₩${formatNumber(amount)})`;
 }
 

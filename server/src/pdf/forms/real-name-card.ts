@@ -31,7 +31,7 @@ export function buildRealNameCard(input: RealNameCardInput): Form {
     blocks: [
       {
         type: 'table',
-        columnWeights: [27, 73],
+        columnWeights: [30, 70],
         rows: fields.map(([label, value]) => [createLabel(label), value]),
         fontSize: 19,
         minRowHeight: 32,

@@ -19,7 +19,8 @@ interface WrappedCell {
 
 export type WrappedRow = WrappedCell[];
 
-const PADDING = { horizontal: 5, vertical: 3.5 };
+const MIN_HORIZONTAL_PADDING = 5;
+const VERTICAL_PADDING = 3.5;
 const RULE_WIDTH = 0.5;
 const MAX_FILL_LINE_WIDTH = 150;
 
@@ -34,6 +35,10 @@ export function sumLengths(lengths: number[]): number {
   return lengths.reduce((total, length) => total + length, 0);
 }
 
+function getHorizontalPadding({ size }: TextStyle): number {
+  return Math.max(MIN_HORIZONTAL_PADDING, size / 2);
+}
+
 export function wrapRow(cells: Cell[], grid: Grid): WrappedRow {
   let columnIndex = 0;
   return cells.map((cell) => {
@@ -42,18 +47,19 @@ export function wrapRow(cells: Cell[], grid: Grid): WrappedRow {
     const width = sumLengths(grid.columnWidths.slice(columnIndex, endIndex));
     const textStyle = { ...CELL_TEXT_STYLES[cell.style], size: grid.fontSize };
     columnIndex = endIndex;
-    return { cell, x, width, textStyle, lines: wrapText(cell.text, textStyle, width - 2 * PADDING.horizontal) };
+    const lines = wrapText(cell.text, textStyle, width - 2 * getHorizontalPadding(textStyle));
+    return { cell, x, width, textStyle, lines };
   });
 }
 
 export function measureRow(row: WrappedRow, grid: Grid): number {
   const lineCount = Math.max(...row.map(({ lines }) => lines.length));
-  return Math.max(grid.minRowHeight, lineCount * getLineHeight({ size: grid.fontSize }) + 2 * PADDING.vertical);
+  return Math.max(grid.minRowHeight, lineCount * getLineHeight({ size: grid.fontSize }) + 2 * VERTICAL_PADDING);
 }
 
 /** Splits `row` into the lines that fit in `height` and the remainder. */
 export function splitRow(row: WrappedRow, grid: Grid, height: number): [WrappedRow, WrappedRow] {
-  const lineCount = Math.floor((height - 2 * PADDING.vertical) / getLineHeight({ size: grid.fontSize }));
+  const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / getLineHeight({ size: grid.fontSize }));
   return [
     row.map((wrappedCell) => ({ ...wrappedCell, lines: wrappedCell.lines.slice(0, lineCount) })),
     row.map((wrappedCell) => ({ ...wrappedCell, lines: wrappedCell.lines.slice(lineCount) })),
@@ -67,9 +73,9 @@ function drawCell(pdf: Pdf, { cell, x, width, textStyle, lines }: WrappedCell, y
   else pdf.stroke();
 
   const box = {
-    x: x + PADDING.horizontal,
+    x: x + getHorizontalPadding(textStyle),
     y: y + (height - lines.length * getLineHeight(textStyle)) / 2,
-    width: width - 2 * PADDING.horizontal,
+    width: width - 2 * getHorizontalPadding(textStyle),
     alignment: cell.alignment ?? (isLabel ? 'center' : 'left'),
   };
   const textBottom = drawLines(pdf, lines, textStyle, box);
