@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { createAccount } from '../../dev/factories/accounts.js';
 import type { TestServer } from '../support/test-server.js';
 
 export const PASSWORD = 'excavator-14';
 
 export function createEmail() {
   return `${randomUUID()}@sejin.example`;
+}
+
+export function createRequester(server: TestServer) {
+  return createAccount(server.context, { roles: ['requester'] });
 }
 
 export function signUp(server: TestServer, overrides: object = {}) {

@@ -10,13 +10,9 @@ import {
   createRunningHire,
   submitReport,
 } from '../work-reports/report-requests.js';
-import { getAccount, signIn, signUp } from './account-requests.js';
+import { createRequester, getAccount, signIn, signUp } from './account-requests.js';
 
 const server = setUpTestServer();
-
-function createRequester() {
-  return createAccount(server.context, { roles: ['requester'] });
-}
 
 function deleteAccount(account: Account, password = account.password) {
   return server.requestAs(account).delete('/account').send({ password });
@@ -32,7 +28,7 @@ async function getStatus(table: 'offers' | 'dispatchRequests', id: string) {
 }
 
 test('deletion needs the password', async () => {
-  const account = await createRequester();
+  const account = await createRequester(server);
 
   await deleteAccount(account, 'wrong').expect(422);
 
@@ -40,7 +36,7 @@ test('deletion needs the password', async () => {
 });
 
 test('deletion ends access at once', async () => {
-  const account = await createRequester();
+  const account = await createRequester(server);
 
   await deleteAccount(account).expect(204);
 
@@ -49,7 +45,7 @@ test('deletion ends access at once', async () => {
 });
 
 test('deletion leaves no name, phone number or e-mail address in the profile', async () => {
-  const account = await createRequester();
+  const account = await createRequester(server);
 
   await deleteAccount(account).expect(204);
 
@@ -81,7 +77,7 @@ test("deletion erases the names of the supplier's operators", async () => {
 });
 
 test('the phone number can sign up again', async () => {
-  const account = await createRequester();
+  const account = await createRequester(server);
   await deleteAccount(account).expect(204);
 
   await signUp(server, { identifier: account.phone }).expect(201);
@@ -97,7 +93,7 @@ test.each(['requester', 'supplier'] as const)('an active dispatch blocks its %s'
 });
 
 test("a company's last member is blocked by a former colleague's dispatch", async () => {
-  const owner = await createRequester();
+  const owner = await createRequester(server);
   const requester = await createAccount(server.context, { roles: ['requester'], companyId: owner.companyId });
   await createScheduledDispatch(server.context, { requester });
   await server.requestAs(requester).post('/company/leave').expect(200);
@@ -177,7 +173,7 @@ test('the other party keeps the signed contract', async () => {
 });
 
 test('a colleague becomes the owner', async () => {
-  const owner = await createRequester();
+  const owner = await createRequester(server);
   const colleague = await createAccount(server.context, { roles: ['requester'], companyId: owner.companyId });
 
   await deleteAccount(owner).expect(204);
@@ -195,7 +191,7 @@ test.each(['requester', 'supplier'] as const)("the preview names the %s's unpaid
 });
 
 test('the mail log loses the address within two days', async () => {
-  const account = await createRequester();
+  const account = await createRequester(server);
   await server.requestAnonymously().post('/auth/reset-code').send({ email: account.email }).expect(204);
   await server.runQueuedJobs();
   await deleteAccount(account).expect(204);

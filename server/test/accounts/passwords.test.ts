@@ -1,15 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { createAccount, type Account } from '../../dev/factories/accounts.js';
+import type { Account } from '../../dev/factories/accounts.js';
 import { MAX_FAILURES_PER_SUBJECT } from '../../src/modules/accounts/attempt-limit.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createEmail, readMailedCode, signIn } from './account-requests.js';
+import { createEmail, createRequester, readMailedCode, signIn } from './account-requests.js';
 
 const server = setUpTestServer();
 const NEW_PASSWORD = 'crawler-crane-50';
-
-function createRequester() {
-  return createAccount(server.context, { roles: ['requester'] });
-}
 
 function changePassword(account: Account, password = account.password) {
   return server.requestAs(account).put('/account/password').send({ password, newPassword: NEW_PASSWORD });
@@ -26,7 +22,7 @@ function resetPassword({ email }: Account, code: string) {
 
 describe('a password change', () => {
   test('replaces the password', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
 
     await changePassword(account).expect(204);
 
@@ -35,7 +31,7 @@ describe('a password change', () => {
   });
 
   test('ends every session except the current one', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
     const otherSession = (await signIn(server, account.email, account.password)).body;
 
     await changePassword(account).expect(204);
@@ -45,7 +41,7 @@ describe('a password change', () => {
   });
 
   test('needs the current password', async () => {
-    const { body } = await changePassword(await createRequester(), 'wrong').expect(422);
+    const { body } = await changePassword(await createRequester(server), 'wrong').expect(422);
 
     expect(body.errors).toEqual([{ field: 'password', code: 'wrongPassword' }]);
   });
@@ -53,7 +49,7 @@ describe('a password change', () => {
 
 describe('a reset code', () => {
   test('sets the password and signs in', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
 
     const { body } = await resetPassword(account, await requestResetCode(account)).expect(200);
 
@@ -62,7 +58,7 @@ describe('a reset code', () => {
   });
 
   test('ends the earlier sessions', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
 
     await resetPassword(account, await requestResetCode(account)).expect(200);
 
@@ -77,7 +73,7 @@ describe('a reset code', () => {
   });
 
   test('is refused alike for an unknown address and a wrong code', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
     await requestResetCode(account);
 
     const wrongCode = await resetPassword(account, '1').expect(422);
@@ -87,7 +83,7 @@ describe('a reset code', () => {
   });
 
   test('is replaced by a different one at the next request', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
     const firstCode = await requestResetCode(account);
     await requestResetCode(account);
 
@@ -95,7 +91,7 @@ describe('a reset code', () => {
   });
 
   test('works once', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
     const code = await requestResetCode(account);
     await resetPassword(account, code).expect(200);
 
@@ -105,7 +101,7 @@ describe('a reset code', () => {
   });
 
   test('expires after 30 minutes', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
     const code = await requestResetCode(account);
 
     server.setSeoulTime('2027-05-20', '09:31');
@@ -114,14 +110,14 @@ describe('a reset code', () => {
   });
 
   test('does not work for another account', async () => {
-    const [account, otherAccount] = [await createRequester(), await createRequester()];
+    const [account, otherAccount] = [await createRequester(server), await createRequester(server)];
     await requestResetCode(otherAccount);
 
     await resetPassword(otherAccount, await requestResetCode(account)).expect(422);
   });
 
   test('is void once the e-mail address has changed', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
     const code = await requestResetCode(account);
     const email = createEmail();
 
@@ -131,7 +127,7 @@ describe('a reset code', () => {
   });
 
   test('is stored as a hash', async () => {
-    const code = await requestResetCode(await createRequester());
+    const code = await requestResetCode(await createRequester(server));
 
     expect(JSON.stringify(await server.context.db.selectFrom('passwordResets').selectAll().execute())).not.toContain(
       code,
@@ -139,7 +135,7 @@ describe('a reset code', () => {
   });
 
   test('is refused after repeated wrong guesses', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
     const code = await requestResetCode(account);
     await Promise.all(Array.from({ length: MAX_FAILURES_PER_SUBJECT }, () => resetPassword(account, '1')));
 

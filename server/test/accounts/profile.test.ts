@@ -1,13 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { createAccount, type Account } from '../../dev/factories/accounts.js';
 import { setUpTestServer } from '../support/test-server.js';
-import { createEmail, getAccount, PASSWORD, signIn, signUp } from './account-requests.js';
+import { createEmail, createRequester, getAccount, PASSWORD, signIn, signUp } from './account-requests.js';
 
 const server = setUpTestServer();
-
-function createRequester() {
-  return createAccount(server.context, { roles: ['requester'] });
-}
 
 function addRole(account: Account, role: string) {
   return server.requestAs(account).post('/account/roles').send({ role });
@@ -22,7 +18,7 @@ function updateContact(account: Account, contact: object) {
 
 describe('the profile', () => {
   test('takes a new name and language', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
 
     await server.requestAs(account).patch('/account').send({ displayName: 'Min-jun', language: 'en' }).expect(200);
 
@@ -30,7 +26,7 @@ describe('the profile', () => {
   });
 
   test('ignores roles and a company in the request', async () => {
-    const [account, { companyId }] = [await createRequester(), await createRequester()];
+    const [account, { companyId }] = [await createRequester(server), await createRequester(server)];
 
     const { body } = await server
       .requestAs(account)
@@ -53,7 +49,7 @@ describe('contact details', () => {
   });
 
   test('free the previous phone number for a new account', async () => {
-    const account = await createRequester();
+    const account = await createRequester(server);
 
     await updateContact(account, { phone: '', email: account.email }).expect(200);
 
@@ -68,13 +64,13 @@ describe('contact details', () => {
     ],
     ['keep one way to sign in', { phone: '', email: '' }, { field: 'email', code: 'contactRequired' }],
   ])('%s', async (_title, contact, expectedError) => {
-    const { body } = await updateContact(await createRequester(), contact).expect(422);
+    const { body } = await updateContact(await createRequester(server), contact).expect(422);
 
     expect(body.errors).toEqual([expectedError]);
   });
 
   test("refuse another account's phone number", async () => {
-    const [account, { phone }] = [await createRequester(), await createRequester()];
+    const [account, { phone }] = [await createRequester(server), await createRequester(server)];
 
     const { body } = await updateContact(account, { phone }).expect(409);
 
@@ -93,7 +89,7 @@ describe('roles', () => {
   });
 
   test('the owner of a one-person firm becomes an approver, recorded as self-approval', async () => {
-    const owner = await createRequester();
+    const owner = await createRequester(server);
 
     await addRole(owner, 'approver').expect(200);
 
@@ -102,7 +98,7 @@ describe('roles', () => {
   });
 
   test('neither the owner nor a member of a larger company can take the approver role', async () => {
-    const owner = await createRequester();
+    const owner = await createRequester(server);
     const member = await createAccount(server.context, { roles: ['requester'], companyId: owner.companyId });
 
     await addRole(owner, 'approver').expect(403);
@@ -110,7 +106,7 @@ describe('roles', () => {
   });
 
   test.each(['requester', 'supplier'])('an invited approver cannot take the role %s', async (role) => {
-    const { companyId } = await createRequester();
+    const { companyId } = await createRequester(server);
 
     await addRole(await createAccount(server.context, { roles: ['approver'], companyId }), role).expect(403);
   });

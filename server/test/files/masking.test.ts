@@ -54,7 +54,7 @@ describe('acceptance check 4: an ID image containing 900101-1234567', () => {
   it('reads as an already masked number when it is scanned again', async () => {
     const contents = [upload.storedContent];
     const { pages } = await server.context.maskingPool.maskUpload({ contents, purpose: 'idCard', today: '2027-05-20' });
-    expect(pages[0].scan.numbers).toMatchObject([{ mask: null }]);
+    expect(pages[0]?.scan?.numbers).toMatchObject([{ mask: null }]);
   });
 
   it('loses its EXIF data', () => {
@@ -123,7 +123,7 @@ describe('a PDF', () => {
     });
     const { storedContent } = await uploadAndDownload(scan, 'idCard');
     const images = await extractPages({ content: storedContent, contentType: 'application/pdf' });
-    const pageImage = await sharp(images[0].jpeg).resize(1012).toBuffer();
+    const pageImage = await sharp(images[0]!.jpeg).resize(1012).toBuffer();
     expect(await extractText(storedContent)).toEqual([]);
     expect(images).toHaveLength(1);
     expect(await measureDarkShare(pageImage, LAST_SIX_DIGITS)).toBeGreaterThan(MIN_MASK_DARK_SHARE);

@@ -85,7 +85,7 @@ describe('manual masking', () => {
     const { fileKey } = (await uploadFiles([blankPage, blankPage, blankPage])).body;
     await http.post(`/files/${fileKey}/masks`).send({ boxes: [BOX] });
     const { body } = await http.post(`/files/${fileKey}/masks`).send({ boxes: [{ ...BOX, pageIndex: 2 }] });
-    const pages = await Promise.all(body.pages.map(({ path }) => downloadContent(path)));
+    const pages = await Promise.all(body.pages.map(({ path }: { path: string }) => downloadContent(path)));
     const darkShares = await Promise.all(pages.map((page) => measureDarkShare(page, BOX_REGION)));
     expect(darkShares.map(Math.round)).toEqual([1, 0, 1]);
   });
@@ -106,8 +106,8 @@ describe('manual masking', () => {
       const { width, height } = displayed.info;
       const box = {
         pageIndex: 0,
-        x: -info.trimOffsetLeft / width,
-        y: -info.trimOffsetTop / height,
+        x: -info.trimOffsetLeft! / width,
+        y: -info.trimOffsetTop! / height,
         width: info.width / width,
         height: info.height / height,
       };
@@ -122,7 +122,7 @@ describe('manual masking', () => {
       const pixels = await sharp(await downloadContent(`/files/${fileKey}`))
         .raw()
         .toBuffer();
-      const redPixels = pixels.filter((value, index) => index % 3 === 0 && value - pixels[index + 1] > 100);
+      const redPixels = pixels.filter((value, index) => index % 3 === 0 && value - pixels[index + 1]! > 100);
       expect(redPixels).toHaveLength(0);
     },
   );

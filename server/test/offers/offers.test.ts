@@ -4,6 +4,7 @@ import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createOperator } from '../../dev/factories/fleet.js';
 import { runInTransaction } from '../../src/db/database.js';
 import { withdrawOpenOffers } from '../../src/modules/offers/withdraw-offers.js';
+import { markDispatchCompleted } from '../fleet/support.js';
 import { createScenario, type Scenario } from '../requests/scenario.js';
 import { setUpTestServer, TODAY } from '../support/test-server.js';
 
@@ -171,11 +172,7 @@ test('open offers are paged with the first to lapse first', async () => {
 
 test("the supplier sees the full terms and the requester's completed dispatches", async () => {
   const { dispatch } = await createScheduledDispatch(server.context, { requester: scenario.requester });
-  await server.context.db
-    .updateTable('dispatches')
-    .set({ status: 'completed' })
-    .where('id', '=', dispatch.id)
-    .execute();
+  await markDispatchCompleted(server, dispatch.id);
   const offer = await createDefaultOffer({ paymentDays: 45, notes: 'Gate 2' });
 
   const response = await scenario.asSupplier.get(`/offers/${offer.id}`).expect(200);

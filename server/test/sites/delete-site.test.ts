@@ -3,6 +3,7 @@ import { createAccount } from '../../dev/factories/accounts.js';
 import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
 import { createRequest } from '../../dev/factories/requests.js';
 import { createSite } from '../../dev/factories/sites.js';
+import { markDispatchCompleted } from '../fleet/support.js';
 import { setUpTestServer } from '../support/test-server.js';
 
 const server = setUpTestServer();
@@ -48,11 +49,7 @@ describe('DELETE /sites/{id}', () => {
 
   test('keeps a completed dispatch readable', async () => {
     const { requester, site, dispatch } = await createScheduledDispatch(server.context, {});
-    await server.context.db
-      .updateTable('dispatches')
-      .set({ status: 'completed' })
-      .where('id', '=', dispatch.id)
-      .execute();
+    await markDispatchCompleted(server, dispatch.id);
 
     await server.requestAs(requester).delete(`/sites/${site.id}`).expect(204);
 

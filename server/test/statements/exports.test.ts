@@ -29,7 +29,10 @@ const requestArbitrary = fc.record({
 const dayArbitrary = fc.record({ halfDayCount: fc.integer({ min: 0, max: 2 }), halfHourCount: fc.nat(9) });
 
 /** An independent statement of the arithmetic, in integers only. */
-function computeExpectedTotal(request, days) {
+function computeExpectedTotal(
+  request: { offeredRate: number; overtimeRate: number; transportFee: number },
+  days: { halfDayCount: number; halfHourCount: number }[],
+) {
   const amounts = days.flatMap(({ halfDayCount, halfHourCount }) => [
     (BigInt(request.offeredRate) * BigInt(halfDayCount)) / 2n,
     halfDayCount === 0 ? 0n : (BigInt(request.overtimeRate) * BigInt(halfHourCount)) / 2n,

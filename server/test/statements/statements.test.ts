@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import type { DispatchFixture } from '../../dev/factories/dispatches.js';
+import type { StatementSummary } from '../../src/modules/statements/schemas.js';
 import { createDispatchHelpers } from '../dispatches/dispatch-helpers.js';
 import { setUpTestServer } from '../support/test-server.js';
 import { createConfirmedReport, createRunningHire, submitReport } from '../work-reports/report-requests.js';
@@ -130,7 +131,7 @@ test('a month has one statement per supplier and site, and their sum', async () 
 
   const { body } = await server.requestAs(requester).get('/statements').query({ side: 'requester', month: '2027-05' });
 
-  expect(body.items.map((item) => item.totals.total).sort()).toEqual([1_650_000, 825_000]);
+  expect(body.items.map((item: StatementSummary) => item.totals.total).sort()).toEqual([1_650_000, 825_000]);
   expect(body.totals).toEqual({ amount: 2_250_000, vat: 225_000, total: 2_475_000 });
 });
 
@@ -163,7 +164,7 @@ describe("a month's list", () => {
   ])('grouped by %s starts with the largest group', async (groupBy, expectedTotals) => {
     const { items } = await listMonth(await createThreeStatements(), { groupBy });
 
-    expect(items.map((item) => item.groupTotal)).toEqual(expectedTotals);
+    expect(items.map((item: { groupTotal: number }) => item.groupTotal)).toEqual(expectedTotals);
   });
 
   test('continues a group on the next page', async () => {

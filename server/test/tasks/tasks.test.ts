@@ -1,23 +1,26 @@
 import { describe, expect, test } from 'vitest';
-import { createAccount } from '../../dev/factories/accounts.js';
-import { createScheduledDispatch } from '../../dev/factories/dispatches.js';
+import { createAccount, type Account } from '../../dev/factories/accounts.js';
+import { createScheduledDispatch, type DispatchFixture } from '../../dev/factories/dispatches.js';
 import { createOperator } from '../../dev/factories/fleet.js';
 import { createOpenOffer } from '../../dev/factories/requests.js';
+import type { ApprovalStatus, WorkReportStatus } from '../../src/db/generated/schema.js';
 import { addCalendarDays } from '../../src/domain/calendar.js';
+import type { Task, TaskList } from '../../src/modules/tasks/schemas.js';
 import { MAX_TASKS_PER_SOURCE } from '../../src/modules/tasks/task-source.js';
+import { createDispatchHelpers } from '../dispatches/dispatch-helpers.js';
 import { setUpTestServer, TODAY } from '../support/test-server.js';
 
 const server = setUpTestServer();
 
-async function getTaskList(account) {
+async function getTaskList(account: Account): Promise<TaskList> {
   return (await server.requestAs(account).get('/tasks').expect(200)).body;
 }
 
-async function listTasks(account, type) {
+async function listTasks(account: Account, type: Task['type']) {
   return (await getTaskList(account)).items.filter((task) => task.type === type);
 }
 
-function updateRow(table, id, values) {
+function updateRow(table: 'offers' | 'dispatches' | 'operators', id: string, values: object) {
   return server.context.db.updateTable(table).set(values).where('id', '=', id).execute();
 }
 
@@ -71,7 +74,7 @@ describe('offers', () => {
 });
 
 describe('dispatches', () => {
-  async function setContractApproval({ dispatch, requester }, approval) {
+  async function setContractApproval({ dispatch, requester }: DispatchFixture, approval: ApprovalStatus) {
     await server.context.db
       .updateTable('generatedDocs')
       .set({ approval, approvalCompanyId: requester.companyId, requestedBy: requester.id })
@@ -103,20 +106,10 @@ describe('dispatches', () => {
   });
 
   test('a proposed revision is a task of the other side', async () => {
-    const { dispatch, requester, supplier } = await createScheduledDispatch(server.context);
+    const fixture = await createScheduledDispatch(server.context);
+    const { dispatch, requester, supplier } = fixture;
 
-    await server.context.db
-      .insertInto('dispatchTerms')
-      .values({
-        dispatchId: dispatch.id,
-        revision: 2,
-        status: 'proposed',
-        proposedBy: 'requester',
-        effectiveFrom: dispatch.startDate,
-        snapshot: '{}',
-        createdAt: server.clock.getNow(),
-      })
-      .execute();
+    await createDispatchHelpers(server).proposeRevision(fixture, { dailyRate: 700_000 }, requester);
 
     expect(await listTasks(supplier, 'answerRevision')).toMatchObject([{ dispatchId: dispatch.id }]);
     expect(await listTasks(requester, 'answerRevision')).toEqual([]);
@@ -150,7 +143,7 @@ describe('dispatches', () => {
 
 describe('work reports', () => {
   /** A hire from 21 to 25 May, on 23 May, with a report in `status` for its first day. */
-  async function insertFirstDayReport(status) {
+  async function insertFirstDayReport(status: WorkReportStatus) {
     const fixture = await createScheduledDispatch(server.context);
     server.setSeoulTime('2027-05-23');
     await server.context.db
@@ -198,7 +191,7 @@ describe('work reports', () => {
 });
 
 describe('qualification documents', () => {
-  async function createLicensedOperator(daysLeft) {
+  async function createLicensedOperator(daysLeft: number) {
     const supplier = await createAccount(server.context, { roles: ['supplier'] });
     const documentsValidUntil = addCalendarDays(TODAY, daysLeft);
     return { supplier, operator: await createOperator(server.context, supplier, { documentsValidUntil }) };
