@@ -39,6 +39,14 @@ describe('layout', () => {
     expect(pages[1]?.text).toMatch(/^작업일 기종 등록번호/);
   });
 
+  test.each([18, 19, 20, 21])("keeps a statement's totals with the last of its %i rows", async (rowCount) => {
+    const pages = await readPdfPages(
+      await renderDocument({ ...STATEMENT, rows: Array(rowCount).fill(STATEMENT.rows[0]) }),
+    );
+
+    expect(pages.filter(({ text }) => /75,000 소계.*합계 \(부가세/.test(text))).toHaveLength(1);
+  });
+
   test('numbers every page', async () => {
     const pages = await readPdfPages(await renderDocument(CONTRACT));
     expect(pages.map((page) => page.text.slice(-5))).toEqual(['1 / 2', '2 / 2']);

@@ -51,6 +51,8 @@ function createAmountTable({ rows, totals }: StatementInput): Table {
         { ...createStrongValue(formatNumber(totals.total), 'right'), columnSpan: 2 },
       ],
     ],
+    // The two totals stay with the last item.
+    closingRowCount: 3,
     ...ROW_STYLE,
   };
 }

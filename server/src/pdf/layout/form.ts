@@ -25,6 +25,8 @@ export interface Table {
   maxHeight?: number;
   /** Starts on a new page rather than breaking between rows. */
   keepTogether?: boolean;
+  /** This many rows at the end move to the next page together. */
+  closingRowCount?: number;
 }
 
 export type Block =

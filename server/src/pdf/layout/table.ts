@@ -12,6 +12,7 @@ interface TableLayout {
   grid: Grid;
   headerRow: WrappedRow | null;
   rows: WrappedRow[];
+  closingRowCount: number;
   /** The height that must be free on a page for the table to start there. */
   leadingHeight: number;
 }
@@ -32,16 +33,26 @@ export function layOutTable(table: Table, fontSize = table.fontSize ?? DEFAULT_F
   if (height > (table.maxHeight ?? Infinity) && fontSize > MIN_FONT_SIZE) return layOutTable(table, fontSize - 1);
 
   const firstRowHeight = Math.min(rowHeights[0] ?? 0, MAX_UNSPLIT_ROW_HEIGHT);
-  return { grid, headerRow, rows, leadingHeight: table.keepTogether ? height : headerHeight + firstRowHeight };
+  const leadingHeight = table.keepTogether ? height : headerHeight + firstRowHeight;
+  return { grid, headerRow, rows, closingRowCount: table.closingRowCount ?? 0, leadingHeight };
 }
 
-export function drawTable(cursor: PageCursor, { grid, headerRow, rows }: TableLayout): void {
+export function drawTable(cursor: PageCursor, { grid, headerRow, rows, closingRowCount }: TableLayout): void {
   function appendRow(row: WrappedRow): void {
     cursor.y = drawRow(cursor.pdf, row, grid, cursor.y);
   }
 
+  function continueOnNextPage(): void {
+    cursor.addPage();
+    if (headerRow) appendRow(headerRow);
+  }
+
+  const closingIndex = rows.length - closingRowCount;
+  const closingHeight = sumLengths(rows.slice(closingIndex).map((row) => measureRow(row, grid)));
+
   if (headerRow) appendRow(headerRow);
-  for (const row of rows) {
+  for (const [rowIndex, row] of rows.entries()) {
+    if (rowIndex === closingIndex && closingHeight > cursor.remainingHeight) continueOnNextPage();
     let remainder = row;
     while (measureRow(remainder, grid) > cursor.remainingHeight) {
       if (cursor.remainingHeight >= MAX_UNSPLIT_ROW_HEIGHT) {
@@ -49,8 +60,7 @@ export function drawTable(cursor: PageCursor, { grid, headerRow, rows }: TableLa
         appendRow(fittingPart);
         remainder = overflow;
       }
-      cursor.addPage();
-      if (headerRow) appendRow(headerRow);
+      continueOnNextPage();
     }
     appendRow(remainder);
   }
