@@ -6,7 +6,7 @@ import { startTestServices } from '@dev/jest/startTestServices';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import { App } from './App';
-import type { Role } from './stores/useAuthStore';
+import type { Role } from './stores/useSessionStore';
 
 function renderApp(adapters: TestAdapters) {
   return renderAsync(<App adapters={adapters} apiBaseUrl="https://api.test" />);

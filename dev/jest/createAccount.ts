@@ -1,4 +1,4 @@
-import type { Account } from '@/stores/useAuthStore';
+import type { Account } from '@/stores/useSessionStore';
 
 export function createAccount(overrides: Partial<Account> = {}): Account {
   return {

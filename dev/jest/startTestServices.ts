@@ -2,7 +2,7 @@ import { queryClient } from '@/services/queryClient';
 import { startSession } from '@/services/session';
 import { startServices } from '@/services/startServices';
 import { clearTokens } from '@/services/tokenStorage';
-import { useAuthStore, type Account } from '@/stores/useAuthStore';
+import { useSessionStore, type Account } from '@/stores/useSessionStore';
 import { useServerTimeStore } from '@/stores/useServerTimeStore';
 import { createAccount } from './createAccount';
 import { createTestAdapters, type TestAdapters } from './createTestAdapters';
@@ -37,7 +37,7 @@ export async function startTestServices({
   if (!isOnline) adapters.connectivity.setOnline(false);
   await startServices({ adapters, apiBaseUrl });
   await clearTokens();
-  useAuthStore.setState(useAuthStore.getInitialState());
+  useSessionStore.setState(useSessionStore.getInitialState());
   if (account)
     await startSession({ account: createAccount(account), accessToken: 'access-1', refreshToken: 'refresh-1' });
   return adapters;

@@ -10,12 +10,12 @@ import {
   updateProfile,
 } from '@/services/accountService';
 import type { RequestBody, Schema } from '@/services/apiTypes';
-import type { Account, Role } from '@/stores/useAuthStore';
+import type { Account, Role } from '@/stores/useSessionStore';
 import type { LanguagePreference } from '@/stores/useLanguageStore';
 import { useAction, type Action } from './useAction';
 import { useCurrentUser } from './useCurrentUser';
 
-/** Keeps the auth store current with changes made by others, such as a removal from the company. */
+/** Keeps the session store current with changes made by others, such as a removal from the company. */
 export function useAccountQuery(): UseQueryResult<Account> {
   return useQuery({ queryKey: ['account'], queryFn: ({ signal }) => fetchAccount(signal) });
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOverlay, type ConfirmOptions } from '@/components/overlay/overlayContext';
+import { useFeedback, type ConfirmOptions } from '@/components/overlay/feedbackContext';
 import { hasErrorCode, isTransientError } from '@/services/apiError';
 import { useErrorMessage } from './useErrorMessage';
 
@@ -27,7 +27,7 @@ export function useAction<Result, Variables = void>(
   { onSuccess, successMessage, confirmation, invalidates }: ActionOptions<Result, Variables> = {},
 ): Action<Variables> {
   const { t } = useTranslation();
-  const { showSnackbar, confirm } = useOverlay();
+  const { showSnackbar, confirm } = useFeedback();
   const getErrorMessage = useErrorMessage();
   const isLocked = useRef(false);
   const mutation = useMutation({ mutationFn: (variables: Variables) => mutationFn(variables), meta: { invalidates } });

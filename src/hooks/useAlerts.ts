@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters/registry';
 import { updateAlerts } from '@/services/alerts';
 import { runBackgroundSync } from '@/services/backgroundSync';
-import { useAuthStore } from '@/stores/useAuthStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { useAlertPermission } from './useAlertPermission';
 import { useCurrentUser } from './useCurrentUser';
 import { useTasks } from './useTasks';
@@ -33,7 +33,7 @@ export function useAlerts(): void {
     backgroundFetch.start(runBackgroundSync).catch(logAlertFailure);
     return () => {
       // Android also unmounts the app when it is closed, which is when background fetch is needed.
-      if (!useAuthStore.getState().account) backgroundFetch.stop().catch(logAlertFailure);
+      if (!useSessionStore.getState().account) backgroundFetch.stop().catch(logAlertFailure);
     };
   }, [backgroundFetch]);
 }

@@ -10,7 +10,7 @@ import {
   revokeInvitation,
   updateCompany,
 } from '@/services/companyService';
-import type { Account } from '@/stores/useAuthStore';
+import type { Account } from '@/stores/useSessionStore';
 import { useAction, type Action, type ActionOptions } from './useAction';
 
 export type CompanyOverview = Schema<'CompanyOverview'>;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useAuthStore, type Account } from '@/stores/useAuthStore';
+import { useSessionStore, type Account } from '@/stores/useSessionStore';
 
 /** The signed-in account, for screens that exist only while signed in. */
 export function useCurrentUser(): Account {
-  const account = useAuthStore((state) => state.account);
+  const account = useSessionStore((state) => state.account);
   // A sheet can render once more between sign-out and its removal.
   const [accountAtMount] = useState(account);
   const currentAccount = account ?? accountAtMount;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getAdapters } from '@/adapters/registry';
 import type { ShareResult } from '@/adapters/share/types';
 import type { LocalFile } from '@/adapters/types';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { downloadFile } from '@/services/download';
 import { queryClient } from '@/services/queryClient';
 import { sanitizeFileName } from '@/utils/sanitizeFileName';
@@ -55,7 +55,7 @@ export function useShareFile(): Action<RemoteFile> {
 
 export function useSaveFile(): Action<RemoteFile> {
   const { t } = useTranslation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   return useAction(saveFile, {
     invalidates: false,
     onSuccess: (result, { title }) => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import type { RootStackParams } from '@/navigation/types';
 import { useIsOnline } from './useIsOnline';
 
@@ -8,7 +8,7 @@ import { useIsOnline } from './useIsOnline';
 export function useNewRequest(): (params?: RootStackParams['NewRequest']) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const isOnline = useIsOnline();
   return (params) => {
     if (isOnline) navigation.navigate('NewRequest', params);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAuthStore } from '@/stores/useAuthStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { accountScreens, authScreens } from './groups/account';
 import { billingScreens } from './groups/billing';
 import { browseScreens } from './groups/browse';
@@ -11,7 +11,7 @@ import { Stack } from './stack';
 import { useDeepLinks } from './useDeepLinks';
 
 export function RootNavigator(): ReactElement {
-  const userId = useAuthStore((state) => state.account?.id);
+  const userId = useSessionStore((state) => state.account?.id);
   useDeepLinks();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useAuthStore } from '@/stores/useAuthStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 
 /** Reopens the invitation for which the user has just signed in. */
 export function usePendingInvitation(): void {
   const navigation = useNavigation();
-  const code = useAuthStore((state) => state.pendingInvitationCode);
+  const code = useSessionStore((state) => state.pendingInvitationCode);
   useEffect(() => {
     if (!code) return;
-    useAuthStore.setState({ pendingInvitationCode: null });
+    useSessionStore.setState({ pendingInvitationCode: null });
     navigation.navigate('JoinCompany', { code });
   }, [code, navigation]);
 }

@@ -1,5 +1,5 @@
 import { getLanguage } from '@/i18n/i18n';
-import type { Account, Role } from '@/stores/useAuthStore';
+import type { Account, Role } from '@/stores/useSessionStore';
 import { saveLanguagePreference, type LanguagePreference } from '@/stores/useLanguageStore';
 import { api } from './api';
 import type { RequestBody, Schema } from './apiTypes';

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { getAdapters } from '@/adapters/registry';
-import type { Account } from '@/stores/useAuthStore';
+import type { Account } from '@/stores/useSessionStore';
 import { parseJson } from '@/utils/parseJson';
 
 const STORAGE_KEY = 'account';

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import type { LocalNotification } from '@/adapters/notifications/types';
 import { getAdapters } from '@/adapters/registry';
 import { i18n } from '@/i18n/i18n';
-import { useAuthStore } from '@/stores/useAuthStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { createSerialRunner } from '@/utils/createSerialRunner';
 import { parseJson } from '@/utils/parseJson';
 import { describeTask } from '@/utils/taskDescription';
@@ -62,7 +62,7 @@ async function scheduleReminders(reminders: TaskList['reminders']): Promise<void
 
 async function applyTaskList(userId: string, { items, reminders }: TaskList): Promise<void> {
   const isPermitted = (await getAdapters().notifications.getPermission()) === 'granted';
-  if (useAuthStore.getState().account?.id !== userId) return;
+  if (useSessionStore.getState().account?.id !== userId) return;
   await raiseNewAlerts(
     userId,
     items.filter(({ type }) => ALERTING_TYPES.includes(type)),

@@ -1,4 +1,4 @@
-import { useAuthStore } from '@/stores/useAuthStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { api } from './api';
 import { ApiError } from './apiError';
 import type { RequestBody } from './apiTypes';
@@ -10,7 +10,7 @@ export async function signIn(body: RequestBody<'post', '/auth/signin'>): Promise
 
 export async function signUp(body: RequestBody<'post', '/auth/signup'>): Promise<void> {
   const session = await api.post('/auth/signup', { body });
-  if (body.invitationCode) useAuthStore.setState({ pendingInvitationCode: null });
+  if (body.invitationCode) useSessionStore.setState({ pendingInvitationCode: null });
   await startSession(session);
 }
 

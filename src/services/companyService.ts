@@ -1,4 +1,4 @@
-import type { Account } from '@/stores/useAuthStore';
+import type { Account } from '@/stores/useSessionStore';
 import { api } from './api';
 import type { RequestBody, Schema } from './apiTypes';
 import { setCurrentAccount } from './session';

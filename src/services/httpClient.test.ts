@@ -1,7 +1,7 @@
 import { createAccount } from '@dev/jest/createAccount';
 import { startTestServices } from '@dev/jest/startTestServices';
 import { createProblem, stubApi, TIMEOUT, type RecordedRequest } from '@dev/jest/stubApi';
-import { useAuthStore } from '@/stores/useAuthStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { api } from './api';
 import { downloadFile } from './download';
 import { endSession, startSession } from './session';
@@ -93,7 +93,7 @@ describe('token refresh', () => {
 
     await expect(api.get('/company')).rejects.toMatchObject({ status: 401 });
 
-    expect(useAuthStore.getState()).toMatchObject({ account: null, signOutReason: 'expired' });
+    expect(useSessionStore.getState()).toMatchObject({ account: null, signOutReason: 'expired' });
   });
 
   test("does not repeat one account's request as another's", async () => {

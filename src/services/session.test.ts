@@ -2,7 +2,7 @@ import { createAccount } from '@dev/jest/createAccount';
 import { startTestServices } from '@dev/jest/startTestServices';
 import { stubApi } from '@dev/jest/stubApi';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import { useAuthStore } from '@/stores/useAuthStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { selectFilterKind, useFilterStore } from '@/stores/useFilterStore';
 import { signOut } from './authService';
 import { queryClient } from './queryClient';
@@ -12,7 +12,7 @@ import { restoreSession, setCurrentAccount, startSession } from './session';
 const PERSISTED_QUERY = { queryKey: ['units'], queryFn: async () => ['DX140'], meta: { persist: true } };
 
 function restartApp() {
-  useAuthStore.setState({ account: null });
+  useSessionStore.setState({ account: null });
   return restoreSession();
 }
 
@@ -22,7 +22,7 @@ describe('a cold start', () => {
 
     await restartApp();
 
-    expect(useAuthStore.getState().account?.id).toBe('user-1');
+    expect(useSessionStore.getState().account?.id).toBe('user-1');
   });
 
   test('discards tokens that outlived a reinstall', async () => {
@@ -40,7 +40,7 @@ describe('a cold start', () => {
 
     await restartApp();
 
-    expect(useAuthStore.getState().account).toBeNull();
+    expect(useSessionStore.getState().account).toBeNull();
   });
 
   test('restores an account with an action that this version does not know', async () => {
@@ -49,7 +49,7 @@ describe('a cold start', () => {
 
     await restartApp();
 
-    expect(useAuthStore.getState().account?.id).toBe('user-1');
+    expect(useSessionStore.getState().account?.id).toBe('user-1');
   });
 });
 

@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { getAdapters } from '@/adapters/registry';
-import { useAuthStore, type Account, type SignOutReason } from '@/stores/useAuthStore';
+import { useSessionStore, type Account, type SignOutReason } from '@/stores/useSessionStore';
 import { clearFilter } from '@/stores/useFilterStore';
 import { clearAccount, loadAccount, saveAccount } from './accountStorage';
 import type { Schema } from './apiTypes';
@@ -12,13 +12,13 @@ import { clearTokens, getTokens, loadTokens, saveTokens } from './tokenStorage';
 export async function setCurrentAccount(account: Account): Promise<Account> {
   // A response can arrive after its user has signed out.
   if (getTokens()?.userId !== account.id) return account;
-  const previousAccount = useAuthStore.getState().account;
+  const previousAccount = useSessionStore.getState().account;
   if (previousAccount?.companyId !== account.companyId) {
     // The cache holds another company's work, or that of a session which could not be restored. Active queries refetch.
     queryClient.removeQueries({ type: 'inactive' });
   }
   // Keeping the identity of an unchanged account spares every screen a render.
-  useAuthStore.setState({ account: replaceEqualDeep(previousAccount, account), signOutReason: null });
+  useSessionStore.setState({ account: replaceEqualDeep(previousAccount, account), signOutReason: null });
   await saveAccount(account);
   return account;
 }
@@ -31,7 +31,7 @@ export async function startSession({ account, accessToken, refreshToken }: Schem
 export async function restoreSession(): Promise<void> {
   const [tokens, account] = await Promise.all([loadTokens(), loadAccount()]);
   if (tokens && account) {
-    useAuthStore.setState({ account });
+    useSessionStore.setState({ account });
   } else if (tokens || account) {
     // iOS keeps the keychain across a reinstall, and a restored backup has the storage without the keychain.
     await endSession('requested');
@@ -42,7 +42,7 @@ export async function restoreSession(): Promise<void> {
 export async function endSession(signOutReason: SignOutReason): Promise<void> {
   const { fileSystem, notifications } = getAdapters();
   const tokenRemoval = clearTokens();
-  useAuthStore.setState({ account: null, signOutReason });
+  useSessionStore.setState({ account: null, signOutReason });
   queryClient.clear();
   clearFilter();
   await Promise.all([

@@ -1,13 +1,13 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { hasWrongCheckDigit } from '@/utils/bizRegNo';
 import { extractDigits, formatBizRegNo } from '@/utils/numbers';
 
 /** Returns a function that resolves to false if the user chooses to correct a number whose check digit fails. */
 export function useBizRegNoConfirmation(savedBizRegNo = ''): (bizRegNo: string) => Promise<boolean> {
   const { t } = useTranslation();
-  const { confirm } = useOverlay();
+  const { confirm } = useFeedback();
   const confirmedDigits = useRef(savedBizRegNo);
 
   return async (bizRegNo) => {

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 
 interface DiscardGuard {
   /** Leaves without asking, after a save or a deletion. `navigate` defaults to going back. */
@@ -12,7 +12,7 @@ interface DiscardGuard {
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useOverlay();
+  const { confirm } = useFeedback();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {

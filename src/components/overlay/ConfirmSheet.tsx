@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { ModalSheet } from './ModalSheet';
-import type { ConfirmOptions } from './overlayContext';
+import type { ConfirmOptions } from './feedbackContext';
 
 interface ConfirmSheetProps extends ConfirmOptions {
   visible: boolean;

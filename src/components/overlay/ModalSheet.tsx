@@ -24,7 +24,7 @@ interface ModalSheetProps {
 }
 
 /**
- * Renders into OverlayProvider, not a native modal, because iOS presents one modal at a time and a sheet may open
+ * Renders into FeedbackProvider, not a native modal, because iOS presents one modal at a time and a sheet may open
  * another sheet or a system picker. The content therefore does not see contexts that its screen provides.
  */
 export function ModalSheet({

@@ -5,7 +5,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { colors, durations, radii, shadows, spacing } from '@/constants/theme';
-import { useSheetStack } from './overlayContext';
+import { useSheetStack } from './feedbackContext';
 import { useBackButton } from './useBackButton';
 
 interface SheetFrameProps {

@@ -10,7 +10,7 @@ import { AppPressable } from '@/components/common/AppPressable';
 import { AppText } from '@/components/common/AppText';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { colors, durations, iconSizes, radii, shadows, sizes, spacing } from '@/constants/theme';
-import type { SnackbarOptions } from './overlayContext';
+import type { SnackbarOptions } from './feedbackContext';
 
 const ICONS = { success: CircleCheck, error: OctagonX, offline: CloudOff };
 /** Clears a tab bar or an action footer. */

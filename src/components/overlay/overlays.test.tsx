@@ -7,7 +7,7 @@ import { renderScreen } from '@dev/jest/renderScreen';
 import { ApiError } from '@/services/apiError';
 import { ModalSheet } from './ModalSheet';
 import { ReasonSheet } from './ReasonSheet';
-import { useOverlay } from './overlayContext';
+import { useFeedback } from './feedbackContext';
 
 function StackedSheets() {
   const [isInnerOpen, setIsInnerOpen] = useState(false);
@@ -58,7 +58,7 @@ it('hides a sheet while another screen is above its own', async () => {
 it('declines an open confirmation when the session ends', async () => {
   const onAnswer = jest.fn();
   function Question() {
-    const { confirm } = useOverlay();
+    const { confirm } = useFeedback();
     return <Text onPress={() => confirm({ title: 'Delete?', confirmLabel: 'Delete' }).then(onAnswer)}>Ask</Text>;
   }
   await renderScreen(Question);

@@ -7,7 +7,7 @@ import { useAdapters } from '@/adapters/registry';
 import type { LocalFile } from '@/adapters/types';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ModalSheet } from '@/components/overlay/ModalSheet';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { CameraModal } from './CameraModal';
 
 interface PhotoSourceOptions {
@@ -32,7 +32,7 @@ interface PhotoSource {
 export function usePhotoSource({ title, hint, accept, onPick }: PhotoSourceOptions): PhotoSource {
   const { t } = useTranslation();
   const { camera, imagePicker, documentPicker, linking } = useAdapters();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const [openOverlay, setOpenOverlay] = useState<'camera' | 'permission' | null>(null);
   const [deniedSource, setDeniedSource] = useState<'camera' | 'library'>('camera');
   const closeOverlay = (): void => setOpenOverlay(null);

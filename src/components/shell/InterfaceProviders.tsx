@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { OverlayProvider } from '@/components/overlay/OverlayProvider';
+import { FeedbackProvider } from '@/components/overlay/FeedbackProvider';
 import { colors } from '@/constants/theme';
 import { navigationRef } from '@/navigation/navigationRef';
 import { refetchStaleQueries } from '@/services/queryClient';
@@ -30,7 +30,7 @@ export function InterfaceProviders({ children, initialState }: InterfaceProvider
             initialState={initialState}
             onStateChange={refetchStaleQueries}
           >
-            <OverlayProvider>{children}</OverlayProvider>
+            <FeedbackProvider>{children}</FeedbackProvider>
           </NavigationContainer>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -3,21 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/common/ActionFooter';
 import { InlineError } from '@/components/common/InlineError';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useRedeemInvitation } from '@/hooks/useCompany';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useAuthStore, type Account } from '@/stores/useAuthStore';
+import { useSessionStore, type Account } from '@/stores/useSessionStore';
 
 export function InvitationFooter({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const getErrorMessage = useErrorMessage();
-  const isSignedIn = useAuthStore((state) => state.account !== null);
+  const isSignedIn = useSessionStore((state) => state.account !== null);
   const redemption = useRedeemInvitation();
 
   function openSignIn(): void {
-    useAuthStore.setState({ pendingInvitationCode: code });
+    useSessionStore.setState({ pendingInvitationCode: code });
     navigation.dispatch(StackActions.popToTop());
   }
 

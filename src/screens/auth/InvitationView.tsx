@@ -17,7 +17,7 @@ import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { spacing } from '@/constants/theme';
 import { useInvitationPreview } from '@/hooks/useCompany';
 import { hasErrorCode } from '@/services/apiError';
-import { useAuthStore } from '@/stores/useAuthStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { InvitationFooter } from './InvitationFooter';
 
 interface InvitationViewProps {
@@ -27,7 +27,7 @@ interface InvitationViewProps {
 
 export function InvitationView({ code, onChangeCode }: InvitationViewProps): ReactElement {
   const { t } = useTranslation();
-  const ownCompany = useAuthStore((state) => state.account?.company.name);
+  const ownCompany = useSessionStore((state) => state.account?.company.name);
   const query = useInvitationPreview(code);
 
   if (hasErrorCode(query.error, 'invalidInvitation', 'validationFailed')) {

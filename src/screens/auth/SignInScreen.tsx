@@ -16,7 +16,7 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useSignIn } from '@/hooks/useAuth';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { ScreenProps } from '@/navigation/types';
-import { useAuthStore } from '@/stores/useAuthStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { IdentifierField } from './IdentifierField';
 import { SignInHero } from './SignInHero';
 
@@ -27,7 +27,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { scrollProps, backdrop } = useStatusBarBackdrop();
-  const signOutReason = useAuthStore((state) => state.signOutReason);
+  const signOutReason = useSessionStore((state) => state.signOutReason);
   const form = useForm({ defaultValues: { identifier: '', password: '' } });
   const { mutateAsync: signIn } = useSignIn();
   const { submit, isSubmitting, errorMessage } = useFormSubmission(form, signIn);

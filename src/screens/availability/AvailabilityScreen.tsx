@@ -11,7 +11,7 @@ import { Screen } from '@/components/common/Screen';
 import { ScrollContent } from '@/components/common/ScrollContent';
 import { SkeletonList } from '@/components/common/SkeletonList';
 import { StaleDataBanner } from '@/components/common/StaleDataBanner';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useAddUnavailableDates, useCalendarEntries, useDeleteUnavailableDates } from '@/hooks/useAvailability';
 import { useSubject } from '@/hooks/useFleet';
@@ -28,7 +28,7 @@ import { MonthGrid } from './MonthGrid';
 export function AvailabilityScreen({ navigation, route }: ScreenProps<'Availability'>): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const { confirm } = useOverlay();
+  const { confirm } = useFeedback();
   const today = useServerToday();
   const [month, setMonth] = useState(getMonth(today));
   const [selection, setSelection] = useState<DateRange | null>(null);

@@ -14,7 +14,7 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { FormBody } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useProposeRevision, useReplacementOperators } from '@/hooks/useDispatches';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { RevisionKind, ScreenProps } from '@/navigation/types';
@@ -37,7 +37,7 @@ function RevisionForm({
   children,
 }: RevisionFormProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const form = useForm<RevisionFormValues>({
     values: buildFormValues(dispatch, kind),
     resetOptions: { keepDirtyValues: true },

@@ -9,7 +9,7 @@ import { FormBody } from '@/components/form/FormScreen';
 import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useUpdateWorkDetails } from '@/hooks/useDispatches';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { ScreenProps } from '@/navigation/types';
@@ -47,7 +47,7 @@ function WorkDetailsForm({
   onSaved: (dispatch: Dispatch) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const form = useForm<FormValues>({
     values: buildFormValues(dispatch.workDetails),
     resetOptions: { keepDirtyValues: true },

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, type ListRowProps } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { ReasonSheet } from '@/components/overlay/ReasonSheet';
 import { useCancelDispatch, useFinishDispatchEarly } from '@/hooks/useDispatches';
 import type { RevisionKind } from '@/navigation/types';
@@ -23,7 +23,7 @@ interface ActionRow extends ListRowProps {
 export function DispatchActions({ dispatch }: { dispatch: Dispatch }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const dispatchId = dispatch.id;
   const [openSheet, setOpenSheet] = useState<'cancel' | 'finish'>();
   const { mutateAsync: cancelDispatch } = useCancelDispatch(dispatchId);

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, type ActionButtonProps } from '@/components/common/ActionButton';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { NoticeRow } from '@/components/common/NoticeRow';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useReissueDocument, useRequestApproval } from '@/hooks/useDocuments';
 import type { RootStackParams } from '@/navigation/types';
 import type { GeneratedDoc } from '@/services/documentService';
@@ -41,7 +41,7 @@ function useEditButton({ dispatchId, docType, allowedActions }: GeneratedDoc): A
 function DraftButtons({ document }: { document: GeneratedDoc }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
-  const { confirm } = useOverlay();
+  const { confirm } = useFeedback();
   const editButton = useEditButton(document);
   const requestAction = useRequestApproval();
 

@@ -9,7 +9,7 @@ import { QueryView } from '@/components/common/QueryView';
 import { Screen } from '@/components/common/Screen';
 import { SkeletonPage } from '@/components/common/SkeletonPage';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useOwnEquipment, useSetEquipmentActive } from '@/hooks/useFleet';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ScreenProps } from '@/navigation/types';
@@ -18,7 +18,7 @@ import { SubjectDetail } from './SubjectDetail';
 
 function ReceiveOffersRow({ equipment }: { equipment: OwnEquipment }): ReactElement {
   const { t } = useTranslation();
-  const { confirm } = useOverlay();
+  const { confirm } = useFeedback();
   const setActiveAction = useSetEquipmentActive(equipment.id);
 
   async function confirmPause(): Promise<void> {

@@ -1,7 +1,7 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useFormSubmission, type FormSubmission } from '@/hooks/useFormSubmission';
 import type { Subject } from '@/services/fleetService';
 import { getSubjectKey } from '@/utils/fleet';
@@ -21,7 +21,7 @@ export function useSubjectSubmission<Values extends FieldValues>(
   { subject, changesIdentity, saveSubject, onSaved }: SubjectSubmissionOptions<Values>,
 ): FormSubmission {
   const { t } = useTranslation();
-  const { confirm, showSnackbar } = useOverlay();
+  const { confirm, showSnackbar } = useFeedback();
   const { leaveScreen } = useDiscardGuard(form.formState.isDirty);
 
   async function confirmValues(values: Values): Promise<boolean> {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '@/adapters/registry';
 import { ActionButton } from '@/components/common/ActionButton';
 import { IconText } from '@/components/common/IconText';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { colors, spacing } from '@/constants/theme';
 import { useAlertPermission } from '@/hooks/useAlertPermission';
 
@@ -13,7 +13,7 @@ import { useAlertPermission } from '@/hooks/useAlertPermission';
 export function AlertPrompt(): ReactElement | null {
   const { t } = useTranslation();
   const { linking } = useAdapters();
-  const { showSnackbar, confirm } = useOverlay();
+  const { showSnackbar, confirm } = useFeedback();
   const { shouldPrompt, requestPermission, dismissPrompt } = useAlertPermission();
   if (!shouldPrompt) return null;
 

@@ -5,7 +5,7 @@ import { BizRegNoField } from '@/components/account/BizRegNoField';
 import { useBizRegNoConfirmation } from '@/components/account/useBizRegNoConfirmation';
 import { TextField } from '@/components/form/TextField';
 import { useUpdateCompany } from '@/hooks/useCompany';
-import type { Account } from '@/stores/useAuthStore';
+import type { Account } from '@/stores/useSessionStore';
 import { formatBizRegNo, formatPhoneNumber } from '@/utils/numbers';
 import { SettingsForm } from './SettingsForm';
 

@@ -8,7 +8,7 @@ import { InlineError } from '@/components/common/InlineError';
 import { ChoiceRow } from '@/components/form/ChoiceRow';
 import { TextField } from '@/components/form/TextField';
 import { ModalSheet } from '@/components/overlay/ModalSheet';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useCreateInvitation, type InvitationInput } from '@/hooks/useCompany';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
@@ -17,7 +17,7 @@ const INVITED_ROLES = ['approver', 'requester'] as const;
 
 export function InviteSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const { allowedActions } = useCurrentUser();
   const form = useForm<InvitationInput>({ defaultValues: { email: '', role: 'approver' } });
   const { field: roleField } = useController({ control: form.control, name: 'role' });

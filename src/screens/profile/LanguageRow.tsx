@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useChangeLanguage } from '@/hooks/useAccount';
 import { i18n, LANGUAGES } from '@/i18n/i18n';
 import { useLanguageStore, type LanguagePreference } from '@/stores/useLanguageStore';
@@ -12,7 +12,7 @@ const PREFERENCES: LanguagePreference[] = ['system', ...LANGUAGES];
 
 export function LanguageRow(): ReactElement {
   const { t } = useTranslation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const preference = useLanguageStore((state) => state.preference);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { mutate: changeLanguage } = useChangeLanguage();

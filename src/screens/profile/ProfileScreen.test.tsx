@@ -4,7 +4,7 @@ import { renderScreen } from '@dev/jest/renderScreen';
 import { QUEUED_REPORT } from '@dev/jest/reportFixtures';
 import { createProblem, stubApi, TIMEOUT } from '@dev/jest/stubApi';
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import type { Account } from '@/stores/useAuthStore';
+import type { Account } from '@/stores/useSessionStore';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { ProfileScreen } from './ProfileScreen';
 

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ROLE_ICONS } from '@/components/account/roleIcons';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useAddRole } from '@/hooks/useAccount';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { LanguageRow } from './LanguageRow';
@@ -21,7 +21,7 @@ const ADDABLE_ROLES = [
 export function SettingsCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useOverlay();
+  const { confirm } = useFeedback();
   const { allowedActions } = useCurrentUser();
   const addRoleAction = useAddRole(t('account.profile.roleAdded'));
 

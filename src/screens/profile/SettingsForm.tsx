@@ -5,7 +5,7 @@ import { FormIntroduction } from '@/components/form/FormIntroduction';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 
 interface SettingsFormProps<Values extends FieldValues> {
@@ -30,7 +30,7 @@ export function SettingsForm<Values extends FieldValues>({
   children,
 }: SettingsFormProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const { isDirty } = useFormState({ control: form.control });
   const { leaveScreen } = useDiscardGuard(isDirty);
   const submission = useFormSubmission(form, async (values) => {

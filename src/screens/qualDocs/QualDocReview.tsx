@@ -6,7 +6,7 @@ import { ActionFooter } from '@/components/common/ActionFooter';
 import { InlineError } from '@/components/common/InlineError';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useAttachQualDoc } from '@/hooks/useQualDocs';
 import type { Subject } from '@/services/fleetService';
@@ -29,7 +29,7 @@ interface QualDocReviewProps {
 export function QualDocReview(props: QualDocReviewProps): ReactElement {
   const { subject, docType, file, suggestedExpiresOn, onReplace } = props;
   const { t } = useTranslation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const documentName = t(`common.qualDocTypes.${docType}`);
   const currentDocument = findDocument(subject, docType);
   const savedDocument = currentDocument?.fileKey === file.fileKey ? currentDocument : undefined;

@@ -14,7 +14,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconText } from '@/components/common/IconText';
 import { InlineError } from '@/components/common/InlineError';
 import { ModalSheet } from '@/components/overlay/ModalSheet';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { usePhotoSource } from '@/components/photo/usePhotoSource';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -35,7 +35,7 @@ interface UploadSheetProps {
 export function UploadSheet({ visible, docType, onClose, onUploaded }: UploadSheetProps): ReactElement {
   const { t } = useTranslation();
   const { fileSystem } = useAdapters();
-  const { confirm } = useOverlay();
+  const { confirm } = useFeedback();
   const getErrorMessage = useErrorMessage();
   const [files, setFiles] = useState<LocalFile[]>([]);
   const upload = useQualDocUpload(docType);

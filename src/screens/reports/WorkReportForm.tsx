@@ -13,7 +13,7 @@ import { NumberStepper } from '@/components/form/NumberStepper';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { DAY_TYPES, DEFAULT_HOURS, type DayType } from '@/constants/workReports';
 import { LIMITS } from '@/generated/limits';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
@@ -45,7 +45,7 @@ function isNightShift(hours: string): boolean {
 
 export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: WorkReportFormProps): ReactElement {
   const { t } = useTranslation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const isOnline = useIsOnline();
   const enqueueReport = useEnqueueReport();
   const [editedDate] = useState(initialDate);

@@ -15,7 +15,7 @@ import { CheckboxField } from '@/components/form/CheckboxField';
 import { TextField } from '@/components/form/TextField';
 import { OfferTerms } from '@/components/offers/OfferTerms';
 import { ModalSheet } from '@/components/overlay/ModalSheet';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
@@ -34,7 +34,7 @@ export function SendOfferSheet({ visible, onClose, request, candidate }: SendOff
   const { t } = useTranslation();
   const { formatWon, formatTonnage } = useFormatters();
   const navigation = useNavigation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const form = useForm({
     defaultValues: { dailyRate: formatWonInput(String(request.offeredRate)), areLabelsConfirmed: false },
   });

@@ -1,7 +1,7 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ShareResult } from '@/adapters/share/types';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { getBundlePath, shareFile } from '@/hooks/useFiles';
 import { useFormSubmission, type FormSubmission } from '@/hooks/useFormSubmission';
 import { useRecordShare, useSendLink } from '@/hooks/useSharing';
@@ -25,7 +25,7 @@ export function useShareSubmission(
   { dispatchId, docIds, onShared }: ShareSubmissionOptions,
 ): FormSubmission {
   const { t } = useTranslation();
-  const { confirm, showSnackbar } = useOverlay();
+  const { confirm, showSnackbar } = useFeedback();
   const bundleTitle = useBundleTitle(dispatchId);
   const sendLink = useSendLink(dispatchId);
   const recordShareAction = useRecordShare(dispatchId);

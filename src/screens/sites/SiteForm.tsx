@@ -10,7 +10,7 @@ import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { LocationPicker } from '@/components/map/LocationPicker';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useSaveSite } from '@/hooks/useSites';
@@ -22,7 +22,7 @@ const GUARANTEE_TYPES: Site['guaranteeType'][] = ['perSite', 'perContract', 'dir
 
 export function SiteForm({ site }: { site?: Site }): ReactElement {
   const { t } = useTranslation();
-  const { showSnackbar } = useOverlay();
+  const { showSnackbar } = useFeedback();
   const saveSite = useSaveSite(site?.id);
   // `values` brings in a colleague's edit when a cached site is refetched, without touching what has been typed.
   const form = useForm({ values: getSiteFormValues(site, useCurrentUser()), resetOptions: { keepDirtyValues: true } });

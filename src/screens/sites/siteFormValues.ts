@@ -1,5 +1,5 @@
 import type { Site } from '@/services/siteService';
-import type { Account } from '@/stores/useAuthStore';
+import type { Account } from '@/stores/useSessionStore';
 import { formatPhoneNumber } from '@/utils/numbers';
 
 interface SiteFormValues {

@@ -8,7 +8,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { Screen } from '@/components/common/Screen';
-import { useOverlay } from '@/components/overlay/overlayContext';
+import { useFeedback } from '@/components/overlay/feedbackContext';
 import { useBackButton } from '@/components/overlay/useBackButton';
 import { colors, fonts, iconSizes, radii, spacing } from '@/constants/theme';
 import { useReviewFile } from '@/hooks/useQualDocs';
@@ -36,7 +36,7 @@ function getPage({ pages, fileKey }: UploadedFile, pageIndex: number): FilePage 
 
 export function MaskEditor({ file, subtitle, initialPageIndex, onReplace, onClose }: MaskEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { confirm } = useOverlay();
+  const { confirm } = useFeedback();
   const [state, dispatch] = useReducer(
     reduceEditorState,
     createEditorState(initialPageIndex, getPage(file, initialPageIndex)),

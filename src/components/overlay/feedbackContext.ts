@@ -18,7 +18,7 @@ export interface ConfirmOptions {
   destructive?: boolean;
 }
 
-export interface Overlay {
+export interface Feedback {
   showSnackbar: (options: SnackbarOptions) => void;
   /** Resolves to false when the user cancels or dismisses the sheet. */
   confirm: (options: ConfirmOptions) => Promise<boolean>;
@@ -30,17 +30,17 @@ interface SheetStack {
   pushSheet: (sheetId: string) => () => void;
 }
 
-export const OverlayContext = createContext<Overlay | null>(null);
+export const FeedbackContext = createContext<Feedback | null>(null);
 export const SheetStackContext = createContext<SheetStack | null>(null);
 
-export function useOverlay(): Overlay {
-  const overlay = useContext(OverlayContext);
-  if (!overlay) throw new Error('useOverlay requires an OverlayProvider ancestor');
-  return overlay;
+export function useFeedback(): Feedback {
+  const feedback = useContext(FeedbackContext);
+  if (!feedback) throw new Error('useFeedback requires a FeedbackProvider ancestor');
+  return feedback;
 }
 
 export function useSheetStack(): SheetStack {
   const sheetStack = useContext(SheetStackContext);
-  if (!sheetStack) throw new Error('useSheetStack requires an OverlayProvider ancestor');
+  if (!sheetStack) throw new Error('useSheetStack requires a FeedbackProvider ancestor');
   return sheetStack;
 }

@@ -1,15 +1,15 @@
 import { PortalProvider } from '@gorhom/portal';
 import { useCallback, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAuthStore } from '@/stores/useAuthStore';
+import { useSessionStore } from '@/stores/useSessionStore';
 import { ConfirmSheet } from './ConfirmSheet';
 import {
-  OverlayContext,
+  FeedbackContext,
   SheetStackContext,
   type ConfirmOptions,
-  type Overlay,
+  type Feedback,
   type SnackbarOptions,
-} from './overlayContext';
+} from './feedbackContext';
 import { Snackbar } from './Snackbar';
 
 interface Confirmation {
@@ -19,12 +19,12 @@ interface Confirmation {
 }
 
 /** Hosts every sheet and the snackbar above the navigator. */
-export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
   const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const [sheetIds, setSheetIds] = useState<string[]>([]);
 
-  const overlay = useMemo<Overlay>(
+  const feedback = useMemo<Feedback>(
     () => ({
       showSnackbar: (options) => setSnackbar({ ...options }),
       confirm: (options) => new Promise((resolve) => setConfirmation({ options, resolve, isOpen: true })),
@@ -43,7 +43,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   // A question belongs to the account that was asked, whose session can expire while it is open.
   useEffect(
     () =>
-      useAuthStore.subscribe((state, previousState) => {
+      useSessionStore.subscribe((state, previousState) => {
         if (state.account?.id === previousState.account?.id) return;
         confirmation?.resolve(false);
         setConfirmation(null);
@@ -52,7 +52,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   );
 
   return (
-    <OverlayContext value={overlay}>
+    <FeedbackContext value={feedback}>
       <SheetStackContext value={sheetStack}>
         <PortalProvider>
           <View aria-hidden={topSheetId !== undefined} collapsable={false} style={styles.content}>
@@ -71,7 +71,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
         </PortalProvider>
         {snackbar && <Snackbar options={snackbar} onHide={hideSnackbar} />}
       </SheetStackContext>
-    </OverlayContext>
+    </FeedbackContext>
   );
 }
 

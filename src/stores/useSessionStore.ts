@@ -5,7 +5,7 @@ export type Account = Schema<'Account'>;
 export type Role = Account['roles'][number];
 export type SignOutReason = 'requested' | 'expired' | 'deleted';
 
-interface AuthState {
+interface SessionState {
   /** Null while signed out. */
   account: Account | null;
   signOutReason: SignOutReason | null;
@@ -14,7 +14,7 @@ interface AuthState {
 }
 
 /** The account is written by `services/session.ts`, which also keeps the keychain and the device storage in step. */
-export const useAuthStore = create<AuthState>(() => ({
+export const useSessionStore = create<SessionState>(() => ({
   account: null,
   signOutReason: null,
   pendingInvitationCode: null,
