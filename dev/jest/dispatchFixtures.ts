@@ -50,7 +50,7 @@ const DISPATCH_BASE = {
   createdAt: CREATED_AT,
 } as const;
 
-export function buildDocumentSummary(overrides: Partial<GeneratedDocSummary> = {}): GeneratedDocSummary {
+export function createDocumentSummary(overrides: Partial<GeneratedDocSummary> = {}): GeneratedDocSummary {
   return {
     id: 'document-1',
     dispatchId: DISPATCH_BASE.id,
@@ -65,9 +65,9 @@ export function buildDocumentSummary(overrides: Partial<GeneratedDocSummary> = {
   };
 }
 
-export function buildDocument(overrides: Partial<GeneratedDoc> = {}): GeneratedDoc {
+export function createDocument(overrides: Partial<GeneratedDoc> = {}): GeneratedDoc {
   return {
-    ...buildDocumentSummary(),
+    ...createDocumentSummary(),
     siteName: TERMS.site.name,
     sha256: 'a'.repeat(64),
     requestedByName: null,
@@ -82,14 +82,14 @@ export function buildDocument(overrides: Partial<GeneratedDoc> = {}): GeneratedD
     hasApprover: true,
     awaitedSide: null,
     missingDetails: [],
-    versions: [buildDocumentSummary()],
+    versions: [createDocumentSummary()],
     allowedActions: [],
     ...overrides,
   };
 }
 
 /** The supplier's proposal to raise the daily rate to 800,000 won. */
-export function buildRevision(overrides: Partial<Revision> = {}): Revision {
+export function createRevision(overrides: Partial<Revision> = {}): Revision {
   return {
     id: 'revision-2',
     status: 'proposed',
@@ -105,7 +105,7 @@ export function buildRevision(overrides: Partial<Revision> = {}): Revision {
   };
 }
 
-export function buildDispatch(overrides: Partial<Dispatch> = {}): Dispatch {
+export function createDispatch(overrides: Partial<Dispatch> = {}): Dispatch {
   return {
     ...DISPATCH_BASE,
     sides: ['requester'],
@@ -133,7 +133,7 @@ export function buildDispatch(overrides: Partial<Dispatch> = {}): Dispatch {
       signalMethods: [],
     },
     requiredDetails: ['workDescription', 'groundCondition', 'travelRoute', 'workMethod'],
-    documents: [buildDocumentSummary()],
+    documents: [createDocumentSummary()],
     expiringQualDocs: [],
     endedBy: null,
     endedAt: null,
@@ -143,7 +143,7 @@ export function buildDispatch(overrides: Partial<Dispatch> = {}): Dispatch {
   };
 }
 
-export function buildDispatchSummary(overrides: Partial<DispatchSummary> = {}): DispatchSummary {
+export function createDispatchSummary(overrides: Partial<DispatchSummary> = {}): DispatchSummary {
   return {
     ...DISPATCH_BASE,
     sides: ['requester'],

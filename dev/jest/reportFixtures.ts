@@ -2,7 +2,7 @@ import type { QueuedReport } from '@/services/reportQueue';
 import type { WorkReport } from '@/services/workReportService';
 
 export const REPORTS_PATH = '/dispatches/dispatch-1/work-reports';
-/** The third day of buildDispatch's hire. */
+/** The third day of createDispatch's hire. */
 export const SERVER_TIME = '2027-06-16T03:00:00Z';
 
 export const QUEUED_REPORT: QueuedReport = {

@@ -1,5 +1,5 @@
 import { createTaskList, JOB } from '@dev/jest/createTasks';
-import { buildDispatch, buildDispatchSummary } from '@dev/jest/dispatchFixtures';
+import { createDispatch, createDispatchSummary } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
 import { waitFor } from '@testing-library/react-native';
@@ -19,13 +19,13 @@ function Prefetcher() {
 }
 
 test.each([
-  ["a supplier's active dispatch", [buildDispatchSummary({ sides: ['supplier'] })], []],
+  ["a supplier's active dispatch", [createDispatchSummary({ sides: ['supplier'] })], []],
   ['a dispatch with a report to write', [], [REPORT_TASK]],
 ])('caches %s for offline reports', async (_description, items, tasks) => {
   const api = stubApi({
     'GET /dispatches': { items, nextCursor: null },
     'GET /tasks': createTaskList(tasks),
-    'GET /dispatches/dispatch-1': buildDispatch(),
+    'GET /dispatches/dispatch-1': createDispatch(),
   });
 
   await renderScreen(Prefetcher);

@@ -1,5 +1,5 @@
 import { createOfferTask, createTaskList } from '@dev/jest/createTasks';
-import { buildDispatchSummary } from '@dev/jest/dispatchFixtures';
+import { createDispatchSummary } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
 import { act, screen } from '@testing-library/react-native';
@@ -17,7 +17,7 @@ test('a mounted list refetches when polling finds a new task', async () => {
   const api = stubApi({ 'GET /tasks': createTaskList(), 'GET /dispatches': { items: [], nextCursor: null } });
   await renderScreen(RefetchingList);
   await screen.findByText('No dispatches yet');
-  api.setStub('GET /dispatches', { items: [buildDispatchSummary()], nextCursor: null });
+  api.setStub('GET /dispatches', { items: [createDispatchSummary()], nextCursor: null });
   api.setStub('GET /tasks', createTaskList([createOfferTask()]));
 
   await act(() => jest.advanceTimersByTimeAsync(TASK_POLL_INTERVAL_MS));

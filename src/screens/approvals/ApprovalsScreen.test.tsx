@@ -1,4 +1,4 @@
-import { buildDocumentSummary, TERMS } from '@dev/jest/dispatchFixtures';
+import { createDocumentSummary, TERMS } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi, type RecordedRequest } from '@dev/jest/stubApi';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -6,7 +6,7 @@ import type { ApprovalRequest } from '@/services/documentService';
 import { ApprovalsScreen } from './ApprovalsScreen';
 
 const PENDING_REQUEST: ApprovalRequest = {
-  ...buildDocumentSummary({ approval: 'pending' }),
+  ...createDocumentSummary({ approval: 'pending' }),
   siteName: TERMS.site.name,
   kind: 'excavator',
   tonnage: 14,

@@ -1,4 +1,4 @@
-import { buildDispatch } from '@dev/jest/dispatchFixtures';
+import { createDispatch } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -10,9 +10,9 @@ const DETAILS_ROUTE = 'PUT /dispatches/dispatch-1/work-details';
 
 async function renderRevisionForm(kind: string, operators: object[] = []) {
   const api = stubApi({
-    'GET /dispatches/dispatch-1': buildDispatch(),
+    'GET /dispatches/dispatch-1': createDispatch(),
     'GET /dispatches/dispatch-1/replacement-operators': { items: operators },
-    [REVISION_ROUTE]: buildDispatch(),
+    [REVISION_ROUTE]: createDispatch(),
   });
   await renderScreen(RevisionFormScreen, { params: { dispatchId: 'dispatch-1', kind } });
   return api;
@@ -71,7 +71,7 @@ describe('the revision form', () => {
 
 describe('the work details form', () => {
   async function saveTravelRoute(editedDocType?: string) {
-    const api = stubApi({ 'GET /dispatches/dispatch-1': buildDispatch(), [DETAILS_ROUTE]: buildDispatch() });
+    const api = stubApi({ 'GET /dispatches/dispatch-1': createDispatch(), [DETAILS_ROUTE]: createDispatch() });
     const rendered = await renderScreen(WorkDetailsFormScreen, {
       params: { dispatchId: 'dispatch-1', editedDocType },
       destinations: ['DocumentViewer'],

@@ -1,4 +1,4 @@
-import { buildDispatch, buildDocumentSummary, buildRevision, TERMS } from '@dev/jest/dispatchFixtures';
+import { createDispatch, createDocumentSummary, createRevision, TERMS } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -8,7 +8,7 @@ import { DispatchDetailScreen } from './DispatchDetailScreen';
 const DISPATCH_ROUTE = 'GET /dispatches/dispatch-1';
 
 async function renderDetail(overrides: Partial<Dispatch>, tab = 'overview') {
-  const api = stubApi({ [DISPATCH_ROUTE]: buildDispatch(overrides) });
+  const api = stubApi({ [DISPATCH_ROUTE]: createDispatch(overrides) });
   const rendered = await renderScreen(DispatchDetailScreen, {
     params: { dispatchId: 'dispatch-1', tab },
     destinations: ['DocumentViewer', 'NewRequest', 'RevisionForm'],
@@ -70,18 +70,18 @@ test('warns about a qualification document that expired during the job', async (
 
 describe('a pending revision', () => {
   test('shows each change as before and after', async () => {
-    await renderDetail({ latestProposal: buildRevision() });
+    await renderDetail({ latestProposal: createRevision() });
     expect(screen.getByLabelText('Daily rate: from ₩750,000 to ₩800,000')).toBeVisible();
   });
 
   test('shows only the part of the site that changed', async () => {
     const terms = { ...TERMS, site: { ...TERMS.site, address: '50 Dongtan Mullyu-ro' } };
-    await renderDetail({ latestProposal: buildRevision({ terms, changedFields: ['site'] }) });
+    await renderDetail({ latestProposal: createRevision({ terms, changedFields: ['site'] }) });
     expect(screen.getByLabelText('Site details: from 48 Dongtan Mullyu-ro to 50 Dongtan Mullyu-ro')).toBeVisible();
   });
 
   test('is signed only after a confirmation', async () => {
-    const { api } = await renderDetail({ latestProposal: buildRevision() });
+    const { api } = await renderDetail({ latestProposal: createRevision() });
     api.setStub('POST /revisions/revision-2/agree', undefined);
     await pressButton('Agree');
     expect(api.getRequests('POST /revisions/revision-2/agree')).toHaveLength(0);
@@ -90,14 +90,14 @@ describe('a pending revision', () => {
   });
 
   test('can only be withdrawn by the side that proposed it', async () => {
-    await renderDetail({ latestProposal: buildRevision({ proposedBy: 'requester', allowedActions: ['withdraw'] }) });
+    await renderDetail({ latestProposal: createRevision({ proposedBy: 'requester', allowedActions: ['withdraw'] }) });
     expect(screen.getByRole('button', { name: 'Withdraw' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Agree' })).toBeNull();
   });
 });
 
 describe('the Documents tab', () => {
-  const pendingDocuments = { documentsPending: true, documents: [buildDocumentSummary({ fileKey: null })] };
+  const pendingDocuments = { documentsPending: true, documents: [createDocumentSummary({ fileKey: null })] };
 
   test('opens a document', async () => {
     const { getCurrentRoute } = await renderDetail({}, 'documents');
@@ -108,7 +108,7 @@ describe('the Documents tab', () => {
   test('polls until pending documents are ready', async () => {
     const { api } = await renderDetail(pendingDocuments, 'documents');
     expect(screen.getByText('Documents pending')).toBeVisible();
-    api.setStub(DISPATCH_ROUTE, buildDispatch());
+    api.setStub(DISPATCH_ROUTE, createDispatch());
     await waitFor(() => expect(screen.queryByText('Documents pending')).not.toBeOnTheScreen(), { timeout: 10_000 });
   });
 });

@@ -1,4 +1,4 @@
-import { buildDispatchSummary } from '@dev/jest/dispatchFixtures';
+import { createDispatchSummary } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -18,18 +18,18 @@ test('explains where dispatches come from when there are none', async () => {
 });
 
 test('opens a dispatch', async () => {
-  const { getCurrentRoute } = await renderList([buildDispatchSummary()]);
+  const { getCurrentRoute } = await renderList([createDispatchSummary()]);
   await fireEventAsync.press(await screen.findByText('Dongtan Logistics Center · Hanul Heavy'));
   expect(getCurrentRoute()).toMatchObject({ name: 'DispatchDetail', params: { dispatchId: 'dispatch-1' } });
 });
 
 test("flags the other side's revision", async () => {
-  await renderList([buildDispatchSummary({ proposedBy: 'supplier' })]);
+  await renderList([createDispatchSummary({ proposedBy: 'supplier' })]);
   expect(await screen.findByText('A contract change needs your answer')).toBeVisible();
 });
 
 test('asks the server for the chosen status', async () => {
-  const { api } = await renderList([buildDispatchSummary()]);
+  const { api } = await renderList([createDispatchSummary()]);
   await fireEventAsync.press(screen.getByRole('button', { name: 'Completed' }));
   await waitFor(() => expect(api.getRequests('GET /dispatches').at(-1)?.query).toMatchObject({ status: 'completed' }));
 });

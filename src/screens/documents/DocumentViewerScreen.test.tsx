@@ -1,4 +1,4 @@
-import { buildDocument, buildDocumentSummary } from '@dev/jest/dispatchFixtures';
+import { createDocument, createDocumentSummary } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -15,7 +15,7 @@ const PENDING: Partial<GeneratedDoc> = {
 const DRAFT: Partial<GeneratedDoc> = { allowedActions: ['requestApproval', 'edit'] };
 
 async function renderViewer(overrides: Partial<GeneratedDoc>, fileResponse: string | object = 'pdf') {
-  const api = stubApi({ 'GET /documents/document-1': buildDocument(overrides), 'GET /files/file-1': fileResponse });
+  const api = stubApi({ 'GET /documents/document-1': createDocument(overrides), 'GET /files/file-1': fileResponse });
   const rendered = await renderScreen(DocumentViewerScreen, {
     params: { documentId: 'document-1' },
     destinations: ['RevisionForm', 'WorkDetailsForm'],
@@ -98,9 +98,9 @@ test('points to Profile when the company has no approver', async () => {
 });
 
 test('opens an earlier version from the history', async () => {
-  const earlierVersion = buildDocumentSummary({ id: 'document-0', standing: 'superseded' });
-  const { api } = await renderViewer({ version: 2, versions: [buildDocumentSummary({ version: 2 }), earlierVersion] });
-  api.setStub('GET /documents/document-0', buildDocument(earlierVersion));
+  const earlierVersion = createDocumentSummary({ id: 'document-0', standing: 'superseded' });
+  const { api } = await renderViewer({ version: 2, versions: [createDocumentSummary({ version: 2 }), earlierVersion] });
+  api.setStub('GET /documents/document-0', createDocument(earlierVersion));
   await pressButton('Version history');
   await pressButton(/Version 1/);
   expect(await screen.findByText('No longer in force')).toBeVisible();
@@ -110,7 +110,7 @@ test('retries a PDF that is still pending', async () => {
   const { api } = await renderViewer({ fileKey: null, sha256: null });
   await screen.findByText('Preparing the PDF');
   api.setStub('POST /dispatches/dispatch-1/retry-documents', () =>
-    api.setStub('GET /documents/document-1', buildDocument()),
+    api.setStub('GET /documents/document-1', createDocument()),
   );
   await pressButton('Try again');
   expect(await screen.findByTestId('pdf-view')).toBeVisible();

@@ -1,4 +1,4 @@
-import { buildDispatch } from '@dev/jest/dispatchFixtures';
+import { createDispatch } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createReport, REPORTS_PATH, SERVER_TIME } from '@dev/jest/reportFixtures';
 import { stubApi } from '@dev/jest/stubApi';
@@ -8,7 +8,7 @@ import { ReportsTab } from './ReportsTab';
 
 async function renderTab(side: 'requester' | 'supplier', reports: WorkReport[]) {
   const api = stubApi({ [`GET ${REPORTS_PATH}`]: { items: reports }, [`POST ${REPORTS_PATH}/confirm`]: undefined });
-  const dispatch = buildDispatch({ status: 'inProgress', sides: [side] });
+  const dispatch = createDispatch({ status: 'inProgress', sides: [side] });
   const view = await renderScreen(() => <ReportsTab dispatch={dispatch} />, {
     serverTime: SERVER_TIME,
     destinations: ['WorkPhoto'],

@@ -1,4 +1,4 @@
-import { buildDispatch } from '@dev/jest/dispatchFixtures';
+import { createDispatch } from '@dev/jest/dispatchFixtures';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createReport, REPORTS_PATH, SERVER_TIME } from '@dev/jest/reportFixtures';
 import { stubApi } from '@dev/jest/stubApi';
@@ -9,7 +9,7 @@ import type { WorkReport } from '@/services/workReportService';
 import { WorkReportFormScreen } from './WorkReportFormScreen';
 
 async function renderForm(reports: WorkReport[], date?: string) {
-  const api = stubApi({ 'GET /dispatches/dispatch-1': buildDispatch(), [`GET ${REPORTS_PATH}`]: { items: reports } });
+  const api = stubApi({ 'GET /dispatches/dispatch-1': createDispatch(), [`GET ${REPORTS_PATH}`]: { items: reports } });
   await renderScreen(WorkReportFormScreen, { params: { dispatchId: 'dispatch-1', date }, serverTime: SERVER_TIME });
   await screen.findByLabelText('Work done');
   return api;
