@@ -1,3 +1,4 @@
+import type { SKRSContext2D } from '@napi-rs/canvas';
 import sharp, { type Sharp } from 'sharp';
 
 /** Uncompressed pixels: interleaved RGB, or one channel. */
@@ -15,8 +16,18 @@ export function openRawImage({ pixels, width, height, channels }: ColorImage | G
   return sharp(pixels, { raw: { width, height, channels } });
 }
 
+/**
+ * Copies the pixels of an opaque canvas. `canvas.data()` would be a view of native memory that is freed with the
+ * canvas, and sharp reading it after that crashes the process.
+ */
+export function openCanvas(context: SKRSContext2D): Sharp {
+  const { data, width, height } = context.getImageData(0, 0, context.canvas.width, context.canvas.height);
+  return sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();
+}
+
+/** `pipeline` must have no alpha channel. */
 export async function toColorImage(pipeline: Sharp): Promise<ColorImage> {
-  const { data, info } = await pipeline.flatten({ background: 'white' }).raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height, channels: 3 };
 }
 

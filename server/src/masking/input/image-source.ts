@@ -12,7 +12,8 @@ async function readHeader(content: Uint8Array, pageIndex: number): Promise<Metad
 }
 
 function limitPageSize(pipeline: Sharp): Promise<ColorImage> {
-  return toColorImage(pipeline.resize(MAX_PAGE_SIDE, MAX_PAGE_SIDE, { fit: 'inside', withoutEnlargement: true }));
+  const opaquePage = pipeline.flatten({ background: 'white' });
+  return toColorImage(opaquePage.resize(MAX_PAGE_SIDE, MAX_PAGE_SIDE, { fit: 'inside', withoutEnlargement: true }));
 }
 
 export async function openImageSource(content: Uint8Array): Promise<PageSource> {

@@ -1,8 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { createCanvas, GlobalFonts } from '@napi-rs/canvas';
 import { getDocument, VerbosityLevel, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import sharp from 'sharp';
-import { toColorImage, type ColorImage } from '../image.js';
+import { openCanvas, toColorImage, type ColorImage } from '../image.js';
 import { MAX_PAGE_SIDE } from '../limits.js';
 import { FALLBACK_FONT_PATH } from '../ocr-data.js';
 import { UploadRefusal } from '../upload-refusal.js';
@@ -51,7 +50,7 @@ async function renderPage(document: PDFDocumentProxy, pageIndex: number): Promis
   const renderTask = page.render({ canvas, viewport });
   const timeout = setTimeout(() => renderTask.cancel(), RENDER_TIMEOUT_MS);
   await renderTask.promise.finally(() => clearTimeout(timeout));
-  return toColorImage(sharp(canvas.data(), { raw: { width: canvas.width, height: canvas.height, channels: 4 } }));
+  return toColorImage(openCanvas(canvas.getContext('2d')));
 }
 
 export async function openPdfSource(content: Uint8Array): Promise<PageSource> {
