@@ -20,8 +20,11 @@ export function toPagePoint(box: OrientedBox, offset: Point): Point {
 
 /** The inverse of `toPagePoint`. */
 export function toBoxOffset(box: OrientedBox, point: Point): Point {
-  const unrotated = { ...box, center: { x: 0, y: 0 }, angle: -box.angle };
-  return toPagePoint(unrotated, { x: point.x - box.center.x, y: point.y - box.center.y });
+  const cos = Math.cos(box.angle);
+  const sin = Math.sin(box.angle);
+  const x = point.x - box.center.x;
+  const y = point.y - box.center.y;
+  return { x: x * cos + y * sin, y: y * cos - x * sin };
 }
 
 export function containsPoint(box: OrientedBox, point: Point): boolean {

@@ -7,12 +7,20 @@ export const CROP_HEIGHT = 48;
 const GLYPH_MARGIN = CROP_HEIGHT / 8;
 const MIN_CONTRAST = 8;
 
+/** Keeps a coordinate before the last pixel's centre, so that it has a pixel on both sides. */
+function clampCoordinate(coordinate: number, length: number): number {
+  if (coordinate < 0) return 0;
+  return coordinate < length - 1 ? coordinate : length - 1.001;
+}
+
 function sampleBilinear({ pixels, width, height }: GreyImage, pageX: number, pageY: number): number {
-  const x = Math.min(Math.max(pageX - 0.5, 0), width - 1);
-  const y = Math.min(Math.max(pageY - 0.5, 0), height - 1);
-  const index = Math.floor(y) * width + Math.floor(x);
-  const rightWeight = x - Math.floor(x);
-  const bottomWeight = y - Math.floor(y);
+  const x = clampCoordinate(pageX - 0.5, width);
+  const y = clampCoordinate(pageY - 0.5, height);
+  const column = x | 0;
+  const row = y | 0;
+  const index = row * width + column;
+  const rightWeight = x - column;
+  const bottomWeight = y - row;
   const top = (pixels[index] ?? 0) * (1 - rightWeight) + (pixels[index + 1] ?? 0) * rightWeight;
   const bottom = (pixels[index + width] ?? 0) * (1 - rightWeight) + (pixels[index + width + 1] ?? 0) * rightWeight;
   return top * (1 - bottomWeight) + bottom * bottomWeight;

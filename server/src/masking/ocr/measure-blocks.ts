@@ -15,11 +15,14 @@ export function measureBlocks(page: GreyImage): BlockExtremes {
   const brightest = new Uint8Array(width * height);
   const darkest = new Uint8Array(width * height).fill(255);
   for (let y = 0; y < page.height; y++) {
-    for (let x = 0; x < page.width; x++) {
-      const blockIndex = Math.floor(y / BLOCK_SIDE) * width + Math.floor(x / BLOCK_SIDE);
-      const value = page.pixels[y * page.width + x] ?? 0;
-      brightest[blockIndex] = Math.max(brightest[blockIndex] ?? 0, value);
-      darkest[blockIndex] = Math.min(darkest[blockIndex] ?? 0, value);
+    for (let column = 0; column < width; column++) {
+      const blockIndex = Math.floor(y / BLOCK_SIDE) * width + column;
+      const endIndex = y * page.width + Math.min((column + 1) * BLOCK_SIDE, page.width);
+      for (let index = y * page.width + column * BLOCK_SIDE; index < endIndex; index++) {
+        const value = page.pixels[index] ?? 0;
+        if (value > (brightest[blockIndex] ?? 0)) brightest[blockIndex] = value;
+        if (value < (darkest[blockIndex] ?? 0)) darkest[blockIndex] = value;
+      }
     }
   }
   return {

@@ -4,7 +4,9 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import type { GreyImage } from '../image.js';
 import { OCR_DATA_PATHS } from '../ocr-data.js';
-import { simplifyModel } from './simplify-model.js';
+import { editModel, type GraphEdit } from './edit-model.js';
+import { simplifyGraph } from './simplify-graph.js';
+import { appendStepSummary } from './step-summary.js';
 
 export interface OcrModels {
   detection: InferenceSession;
@@ -24,8 +26,8 @@ const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   enableMemPattern: false,
 };
 
-async function loadPaddleModel(path: string): Promise<InferenceSession> {
-  return InferenceSession.create(simplifyModel(await readFile(path)), SESSION_OPTIONS);
+async function loadPaddleModel(path: string, edits: GraphEdit[]): Promise<InferenceSession> {
+  return InferenceSession.create(editModel(await readFile(path), edits), SESSION_OPTIONS);
 }
 
 async function loadKoreanModel(): Promise<Worker> {
@@ -36,14 +38,16 @@ async function loadKoreanModel(): Promise<Worker> {
 }
 
 export async function loadModels(): Promise<Omit<OcrModels, 'deadline'>> {
-  const [korean, detection, direction, recognition, characters] = await Promise.all([
+  const characters = await readFile(OCR_DATA_PATHS.alphabet, 'utf8');
+  const alphabet = ['', ...characters.trimEnd().split('\n'), ' '];
+  const summarizeSteps: GraphEdit = (graph) => appendStepSummary(graph, alphabet.indexOf('-'));
+  const [korean, detection, direction, recognition] = await Promise.all([
     loadKoreanModel(),
-    loadPaddleModel(OCR_DATA_PATHS.detectionModel),
-    InferenceSession.create(OCR_DATA_PATHS.directionModel, SESSION_OPTIONS),
-    loadPaddleModel(OCR_DATA_PATHS.recognitionModel),
-    readFile(OCR_DATA_PATHS.alphabet, 'utf8'),
+    loadPaddleModel(OCR_DATA_PATHS.detectionModel, [simplifyGraph]),
+    loadPaddleModel(OCR_DATA_PATHS.directionModel, []),
+    loadPaddleModel(OCR_DATA_PATHS.recognitionModel, [simplifyGraph, summarizeSteps]),
   ]);
-  return { detection, direction, recognition, korean, alphabet: ['', ...characters.trimEnd().split('\n'), ' '] };
+  return { detection, direction, recognition, korean, alphabet };
 }
 
 export function assertBeforeDeadline({ deadline }: OcrModels): void {

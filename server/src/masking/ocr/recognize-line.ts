@@ -3,6 +3,7 @@ import type { GreyImage } from '../image.js';
 import { createTextLine, type Glyph, type TextLine } from './text-line.js';
 import { CROP_HEIGHT, cropLine, getNaturalCropWidth } from './crop-line.js';
 import { runModel, type OcrModels } from './models.js';
+import { parseStepSummaries, type StepSummary } from './step-summary.js';
 
 /** A crop 32 pixels high, which takes less than half the time. The model was also trained at that height. */
 export const REDUCED_SCALE = 0.66;
@@ -13,32 +14,15 @@ const MAX_CROP_WIDTH = 2400;
 /** A thin dash often loses narrowly to the blank class, which would join the groups of a phone number. */
 const MIN_DASH_PROBABILITY = 0.2;
 
-function findMaxIndex(values: Float32Array): number {
-  let maxIndex = 0;
-  let maxValue = 0;
-  for (let index = 0; index < values.length; index++) {
-    const value = values[index] ?? 0;
-    if (value > maxValue) {
-      maxIndex = index;
-      maxValue = value;
-    }
-  }
-  return maxIndex;
-}
-
 /** Greedy CTC decoding that keeps each glyph's position. */
-function decodeGlyphs(probabilities: Float32Array, alphabet: string[], lineWidth: number): Glyph[] {
-  const stepCount = probabilities.length / alphabet.length;
-  const stepWidth = lineWidth / stepCount;
-  const dashIndex = alphabet.indexOf('-');
+function decodeGlyphs(steps: StepSummary[], alphabet: string[], lineWidth: number): Glyph[] {
+  const stepWidth = lineWidth / steps.length;
   const glyphs: Glyph[] = [];
   let previousClassIndex = BLANK_INDEX;
-  for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
-    const step = probabilities.subarray(stepIndex * alphabet.length, (stepIndex + 1) * alphabet.length);
-    const maxIndex = findMaxIndex(step);
-    const classIndex =
-      maxIndex === BLANK_INDEX && (step[dashIndex] ?? 0) >= MIN_DASH_PROBABILITY ? dashIndex : maxIndex;
-    const confidence = step[classIndex] ?? 0;
+  for (const [stepIndex, { bestClassIndex, bestProbability, dashProbability }] of steps.entries()) {
+    const isThinDash = bestClassIndex === BLANK_INDEX && dashProbability >= MIN_DASH_PROBABILITY;
+    const classIndex = isThinDash ? alphabet.indexOf('-') : bestClassIndex;
+    const confidence = isThinDash ? dashProbability : bestProbability;
     const lastGlyph = glyphs.at(-1);
     if (classIndex !== BLANK_INDEX && classIndex === previousClassIndex && lastGlyph) {
       // CTC repeats a class for each time step that one glyph spans.
@@ -65,6 +49,6 @@ export async function recognizeLine(
 ): Promise<TextLine> {
   const stepCount = Math.ceil(Math.min(scale * getNaturalCropWidth(box), MAX_CROP_WIDTH) / PIXELS_PER_TIME_STEP);
   const crop = cropLine(page, box, stepCount * PIXELS_PER_TIME_STEP, Math.round(scale * CROP_HEIGHT));
-  const probabilities = await runModel(models, 'recognition', crop);
-  return createTextLine(box, decodeGlyphs(probabilities, models.alphabet, box.width));
+  const steps = parseStepSummaries(await runModel(models, 'recognition', crop));
+  return createTextLine(box, decodeGlyphs(steps, models.alphabet, box.width));
 }

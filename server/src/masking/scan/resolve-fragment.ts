@@ -12,6 +12,8 @@ import { snapMask } from './snap-mask.js';
 export interface Page {
   color: ColorImage;
   grey: GreyImage;
+  /** The angle of the page's widest line, in radians. */
+  textAngle: number;
 }
 
 // These are measured in line heights.
@@ -44,7 +46,7 @@ async function findNumbersAround(models: OcrModels, image: GreyImage, box: Orien
  */
 export async function resolveFragment(
   models: OcrModels,
-  { color, grey }: Page,
+  { color, grey, textAngle }: Page,
   { box, digitCount }: Fragment,
 ): Promise<ResidentNumber[] | null> {
   const narrowBox = widenBox(box, NARROW_MARGIN);
@@ -61,6 +63,8 @@ export async function resolveFragment(
     () => findNumbersAround(models, grey, box),
     // A red seal is invisible in the red channel.
     () => findNumbersAround(models, mixChannels(color, RED_ONLY), box),
+    // The digits beside a seal make a short line, along whose own angle a wide crop can miss the rest.
+    () => findNumbersAround(models, mixChannels(color, RED_ONLY), { ...box, angle: textAngle }),
   ];
   for (const attempt of attempts) {
     const foundNumbers = await attempt();

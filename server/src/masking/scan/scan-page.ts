@@ -60,7 +60,8 @@ export async function scanPage(models: OcrModels, color: ColorImage): Promise<Pa
     ...shortLines.flatMap((line) => findFragments({ line, korean: null })),
     ...[...lines, ...shortLines].flatMap((line) => findObscuredDigits(grey, line)),
   ];
-  const { numbers, openFragments } = await resolveFragments(models, { color, grey }, fragments);
+  const textAngle = lines.toSorted((a, b) => b.box.width - a.box.width)[0]?.box.angle ?? 0;
+  const { numbers, openFragments } = await resolveFragments(models, { color, grey, textAngle }, fragments);
   const labels = readings.flatMap(({ korean }) => (korean && isNumberLabel(korean.text) ? korean.box : []));
   const openLabels = findLabelsWithoutNumber(labels, numbers, lines);
   const openCellCount = findNumbersBesideUnreadCell(numbers, labels, readings).length;

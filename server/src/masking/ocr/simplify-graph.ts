@@ -1,5 +1,5 @@
-import { create, fromBinary, toBinary } from '@bufbuild/protobuf';
-import { ModelProtoSchema, NodeProtoSchema, type GraphProto, type NodeProto } from 'onnx-buf';
+import { create } from '@bufbuild/protobuf';
+import { NodeProtoSchema, type GraphProto, type NodeProto } from 'onnx-buf';
 import { GRAPH_REWRITES, type GraphContext, type NodeInit } from './graph-rewrites.js';
 
 const HEIGHT_AXIS = 2;
@@ -39,13 +39,10 @@ function allowAnyInputHeight(graph: GraphProto): void {
 }
 
 /**
- * Returns a PP-OCRv4 model with the same outputs for a third less CPU time, which also takes lower crops. The exported
- * models follow each convolution with eight element-wise operations that ONNX Runtime does not fuse.
+ * Makes a PP-OCRv4 graph compute the same outputs in a third less CPU time, and take lower crops. The exported models
+ * follow each convolution with eight element-wise operations that ONNX Runtime does not fuse.
  */
-export function simplifyModel(content: Uint8Array): Uint8Array {
-  const model = fromBinary(ModelProtoSchema, content);
-  if (!model.graph) throw new Error('The ONNX model has no graph.');
-  model.graph.node = rewriteNodes(model.graph.node);
-  allowAnyInputHeight(model.graph);
-  return toBinary(ModelProtoSchema, model);
+export function simplifyGraph(graph: GraphProto): void {
+  graph.node = rewriteNodes(graph.node);
+  allowAnyInputHeight(graph);
 }
