@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/components/overlay/feedbackContext';
+import { useNavigateIfFocused } from '@/hooks/useNavigateIfFocused';
 
 interface DiscardGuard {
   /** Leaves without asking, after a save or a deletion. `navigate` defaults to going back. */
@@ -12,6 +13,7 @@ interface DiscardGuard {
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const navigateIfFocused = useNavigateIfFocused();
   const { confirm } = useFeedback();
   const isLeavingAllowed = useRef(false);
 
@@ -33,8 +35,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
 
   function leaveScreen(navigate: () => void = navigation.goBack): void {
     isLeavingAllowed.current = true;
-    // If the user left while the request was pending, `navigate` would remove the screen that they are on now.
-    if (navigation.isFocused()) navigate();
+    navigateIfFocused(navigate);
   }
 
   return { leaveScreen };
