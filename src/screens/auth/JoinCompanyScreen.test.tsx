@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -26,7 +27,7 @@ test('explains why an account with its own work cannot move', async () => {
   stubApi({ 'POST /invitations/preview': PREVIEW, 'POST /invitations/redeem': createProblem(409, 'companyNotEmpty') });
   await renderScreen(JoinCompanyScreen, { params });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Join' }));
+  await pressButton('Join');
 
   expect(await screen.findByText(/Your own company has members/)).toBeOnTheScreen();
 });
@@ -35,7 +36,7 @@ test('offers another code when the linked one has expired', async () => {
   stubApi({ 'POST /invitations/preview': createProblem(422, 'invalidInvitation') });
   await renderScreen(JoinCompanyScreen, { params });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Enter another code' }));
+  await pressButton('Enter another code');
 
   expect(screen.getByLabelText('Invitation code')).toBeOnTheScreen();
 });
@@ -48,7 +49,7 @@ test('leads a signed-out user to sign-up with the code', async () => {
     destinations: ['SignUp'],
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Create an account' }));
+  await pressButton('Create an account');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'SignUp', params: { invitationCode: 'ABCDE12345' } });
 });

@@ -1,4 +1,5 @@
 import { createAccount } from '@dev/jest/createAccount';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -13,23 +14,19 @@ function fillProfile() {
   fireEvent.changeText(screen.getByLabelText('Password'), PROFILE.password);
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function submitWithCompany(bizRegNo = '123-45-67891') {
+async function submitWithCompany(bizRegNo = '123-45-67891') {
   fillProfile();
   fireEvent.press(screen.getByRole('checkbox', { name: /Supplier/ }));
   fireEvent.changeText(screen.getByLabelText('Company name'), 'Hanul');
   fireEvent.changeText(screen.getByLabelText('Business registration number'), bizRegNo);
-  pressButton('Create account');
+  await pressButton('Create account');
 }
 
 test('sends the profile, the roles and the company', async () => {
   const api = stubApi({ 'POST /auth/signup': SESSION });
   await renderScreen(SignUpScreen, { account: null });
 
-  submitWithCompany();
+  await submitWithCompany();
 
   await waitFor(() =>
     expect(api.requests[0]?.body).toEqual({
@@ -44,7 +41,7 @@ test('marks every empty field and sends nothing', async () => {
   const api = stubApi();
   await renderScreen(SignUpScreen, { account: null });
 
-  pressButton('Create account');
+  await pressButton('Create account');
 
   expect(await screen.findAllByText('This is required.')).toHaveLength(6);
   expect(api.requests).toEqual([]);
@@ -53,7 +50,7 @@ test('marks every empty field and sends nothing', async () => {
 test('shows a validation summary beside the submit button', async () => {
   await renderScreen(SignUpScreen, { account: null });
 
-  pressButton('Create account');
+  await pressButton('Create account');
 
   expect(await screen.findByText('Check the marked entries.')).toBeOnTheScreen();
 });
@@ -61,11 +58,11 @@ test('shows a validation summary beside the submit button', async () => {
 test('asks about a wrong check digit before sending the number', async () => {
   const api = stubApi({ 'POST /auth/signup': SESSION });
   await renderScreen(SignUpScreen, { account: null });
-  submitWithCompany('123-45-67890');
+  await submitWithCompany('123-45-67890');
   await screen.findByText('Is this number right?');
   expect(api.requests).toEqual([]);
 
-  pressButton('It is right');
+  await pressButton('It is right');
 
   await waitFor(() => expect(api.requests).toHaveLength(1));
 });
@@ -76,7 +73,7 @@ test("shows the server's field error with its limit", async () => {
   });
   await renderScreen(SignUpScreen, { account: null });
 
-  submitWithCompany();
+  await submitWithCompany();
 
   expect(await screen.findByText('Use at least 8 characters.')).toBeOnTheScreen();
 });
@@ -85,10 +82,10 @@ test('sends an invitation code instead of roles and company', async () => {
   const api = stubApi({ 'POST /auth/signup': SESSION });
   await renderScreen(SignUpScreen, { account: null });
   fillProfile();
-  pressButton('I have an invitation code');
+  await pressButton('I have an invitation code');
   fireEvent.changeText(screen.getByLabelText('Invitation code'), 'ABCDE-12345');
 
-  pressButton('Create account');
+  await pressButton('Create account');
 
   await waitFor(() => expect(api.requests[0]?.body).toEqual({ ...PROFILE, invitationCode: 'ABCDE-12345' }));
 });

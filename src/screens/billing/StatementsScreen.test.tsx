@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi, type RecordedRequest } from '@dev/jest/stubApi';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
@@ -46,7 +47,7 @@ async function renderMonth(firstPage: (typeof STATEMENT)[], secondPage?: (typeof
 test("grouping by supplier puts that supplier's sites under one heading", async () => {
   await renderMonth([STATEMENT, { ...STATEMENT, siteId: 'site-2', siteName: 'Pangyo' }]);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'By supplier' }));
+  await pressButton('By supplier');
 
   expect(await screen.findAllByRole('heading', { name: 'Hanul Heavy' })).toHaveLength(1);
 });
@@ -89,7 +90,7 @@ test('marking a statement paid sends the total that was shown', async () => {
   });
   await renderScreen(StatementDetailScreen, { params: KEY });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Mark as paid' }));
+  await pressButton('Mark as paid');
   const dialog = await screen.findByLabelText('Did you receive ₩825,000?');
   fireEvent.press(within(dialog).getByRole('button', { name: 'Mark as paid' }));
 

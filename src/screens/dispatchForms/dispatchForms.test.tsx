@@ -1,4 +1,5 @@
 import { createDispatch } from '@dev/jest/dispatchFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -19,7 +20,7 @@ async function renderRevisionForm(kind: string, operators: object[] = []) {
 }
 
 async function sendRevision() {
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Send for agreement' }));
+  await pressButton('Send for agreement');
 }
 
 describe('the revision form', () => {
@@ -56,7 +57,7 @@ describe('the revision form', () => {
     const api = await renderRevisionForm('operator', [
       { id: 'operator-2', name: 'Oh Tae-sik', documentsValidUntil: null },
     ]);
-    await fireEventAsync.press(await screen.findByRole('button', { name: /New operator/ }));
+    await pressButton(/New operator/);
     await fireEventAsync.press(await screen.findByRole('radio', { name: 'Oh Tae-sik' }));
     await sendRevision();
     await screen.findByText('Sent for agreement');

@@ -1,4 +1,5 @@
 import { createDispatch, createDocumentSummary, createRevision, TERMS } from '@dev/jest/dispatchFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -16,10 +17,6 @@ async function renderDetail(overrides: Partial<Dispatch>, tab = 'overview') {
   await screen.findByText('Excavator 14 t');
   await waitFor(() => expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen());
   return { api, ...rendered };
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 test('calls the operator', async () => {

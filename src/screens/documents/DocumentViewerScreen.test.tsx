@@ -1,4 +1,5 @@
 import { createDocument, createDocumentSummary } from '@dev/jest/dispatchFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -23,10 +24,6 @@ async function renderViewer(overrides: Partial<GeneratedDoc>, fileResponse: stri
   await screen.findByText(/^Version \d · /);
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   return { api, ...rendered };
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test('approves the version and the hash that are on screen', async () => {

@@ -1,4 +1,5 @@
 import { createOwnEquipment } from '@dev/jest/fleetFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -34,7 +35,7 @@ it('keeps the typed plate when the server refuses it', async () => {
   const { api } = await renderEditForm();
   api.setStub(UPDATE_ROUTE, createProblem(422, 'validationFailed', [{ field: 'plateNo', code: 'invalidPlateNo' }]));
   await saveField('Plate number', '6817');
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Change' }));
+  await pressButton('Change');
   expect(await screen.findByText(/Enter it as on the plate/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('6817')).toBeOnTheScreen();
 });

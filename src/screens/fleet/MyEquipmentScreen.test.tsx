@@ -1,4 +1,5 @@
 import { createOwnEquipment, createOwnOperator, createRequiredDocument } from '@dev/jest/fleetFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -36,7 +37,7 @@ describe('a document that expires soon', () => {
   it('can be renewed from the card', async () => {
     await renderList(equipment);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Renew' }));
+    await pressButton('Renew');
 
     expect(await screen.findByText('Upload insurance')).toBeOnTheScreen();
   });

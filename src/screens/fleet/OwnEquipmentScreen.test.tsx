@@ -1,4 +1,5 @@
 import { createOwnEquipment } from '@dev/jest/fleetFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -20,8 +21,8 @@ async function renderEquipment(overrides: Partial<OwnEquipment> = {}) {
 
 it('deletes the unit after a confirmation', async () => {
   const { api, getCurrentRoute } = await renderEquipment();
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Delete equipment' }));
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Delete equipment');
+  await pressButton('Delete');
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
   expect(api.getRequests('DELETE /my/equipment/equipment-1')).toHaveLength(1);
 });
@@ -31,9 +32,9 @@ it('does not close another screen that was opened before the deletion completes'
   let finishRequest: (response: undefined) => void = () => {};
   api.setStub('DELETE /my/equipment/equipment-1', () => new Promise((resolve) => (finishRequest = resolve)));
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Delete equipment' }));
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Delete' }));
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Back' }));
+  await pressButton('Delete equipment');
+  await pressButton('Delete');
+  await pressButton('Back');
   act(() => navigationRef.navigate('About'));
   finishRequest(undefined);
 
@@ -51,7 +52,7 @@ it('pauses the unit after a confirmation', async () => {
   const { api } = await renderEquipment();
   await fireEventAsync.press(await screen.findByRole('switch', { name: 'Receive offers' }));
   api.setStub('GET /my/equipment/equipment-1', createOwnEquipment({ active: false }));
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Pause' }));
+  await pressButton('Pause');
   expect(await screen.findByText('Paused')).toBeOnTheScreen();
   expect(api.getRequests('PUT /my/equipment/equipment-1/active')[0]?.body).toEqual({ active: false });
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CATALOG_STUBS, EXCAVATOR } from '@dev/jest/catalogFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi, TIMEOUT, type StubbedApi } from '@dev/jest/stubApi';
 import { clearFilter } from '@/stores/useFilterStore';
@@ -11,10 +12,6 @@ beforeEach(() => {
   clearFilter();
   api = stubApi({ ...CATALOG_STUBS, 'GET /tasks': { today: '2027-05-20', items: [] } });
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function expectListQuery(expected: object) {
   return waitFor(() => expect(api.getRequests('GET /equipment').at(-1)?.query).toEqual(expected));

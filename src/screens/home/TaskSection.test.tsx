@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { createOfferTask, createTaskList, JOB, ROW_ID } from '@dev/jest/createTasks';
 import { createTestAdapters } from '@dev/jest/createTestAdapters';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi, TIMEOUT } from '@dev/jest/stubApi';
 import { enqueueReport } from '@/services/reportQueue';
@@ -55,7 +56,7 @@ test('a report that waits in the queue resolves its task', async () => {
 test('a task opens its first day that is not in the queue', async () => {
   const { getCurrentRoute } = await renderWithQueuedReport(['2027-06-14', '2027-06-15']);
 
-  await userEvent.press(await screen.findByRole('button', { name: /15 Jun/ }));
+  await pressButton(/15 Jun/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'WorkReportForm', params: { date: '2027-06-15' } });
 });
@@ -84,7 +85,7 @@ test('a refused permission leads to the settings', async () => {
   const { linking } = await renderAlertPrompt('denied');
 
   await userEvent.press(screen.getByRole('button', { name: 'Turn on' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressButton('Open settings');
 
   expect(linking.openSettings).toHaveBeenCalledTimes(1);
 });

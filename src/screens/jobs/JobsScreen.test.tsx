@@ -1,4 +1,5 @@
 import { createOfferTask, createTaskList } from '@dev/jest/createTasks';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createOffer, createRequest, SERVER_TIME } from '@dev/jest/requestFixtures';
 import { stubApi, TIMEOUT, type RecordedRequest } from '@dev/jest/stubApi';
@@ -40,7 +41,7 @@ test("counts down to an offer's lapse on the server's clock", async () => {
 test('Accept on a card opens the full terms before anything is signed', async () => {
   const { getCurrentRoute } = await renderJobs('supplier');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Accept' }));
+  await pressButton('Accept');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'OfferDetail', params: { offerId: 'offer-1' } });
 });
@@ -48,7 +49,7 @@ test('Accept on a card opens the full terms before anything is signed', async ()
 test('declines an offer after a confirmation', async () => {
   const { api } = await renderJobs('supplier');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Decline' }));
+  await pressButton('Decline');
   fireEvent.press(within(await screen.findByLabelText('Decline this offer?')).getByRole('button', { name: 'Decline' }));
 
   await screen.findByText('Offer declined');

@@ -1,9 +1,10 @@
 import { createAccount } from '@dev/jest/createAccount';
 import { createTestAdapters } from '@dev/jest/createTestAdapters';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { QUEUED_REPORT } from '@dev/jest/reportFixtures';
 import { createProblem, stubApi, TIMEOUT } from '@dev/jest/stubApi';
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Account } from '@/stores/useSessionStore';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { ProfileScreen } from './ProfileScreen';
@@ -23,10 +24,6 @@ const INVITATION = {
   allowedActions: ['revoke'],
 };
 const OVERVIEW = { siteCount: 3, members: [APPROVER], invitations: [] };
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 function createAdaptersWithQueuedReport() {
   const adapters = createTestAdapters();

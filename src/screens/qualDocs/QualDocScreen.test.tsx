@@ -1,4 +1,5 @@
 import { createOwnEquipment, createUploadResult } from '@dev/jest/fleetFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -13,10 +14,6 @@ const UNREADABLE_FILE: Partial<UploadResult> = {
   pages: [UNREADABLE_PAGE],
   reviewDeadline: '2027-05-27T00:00:00Z',
 };
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function renderDocument(docType: QualDocType, overrides: Partial<UploadResult> = {}) {
   const file = createUploadResult(overrides);

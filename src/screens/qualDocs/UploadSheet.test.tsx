@@ -1,4 +1,5 @@
 import { createUploadResult } from '@dev/jest/fleetFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import { TEST_PHOTO } from '@dev/jest/testViews';
@@ -6,10 +7,6 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { UploadSheet } from './UploadSheet';
 
 const LIBRARY_PHOTO = { ...TEST_PHOTO, uri: 'file:///cache/back.jpg' };
-
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function renderSheet() {
   const onUploaded = jest.fn();

@@ -1,4 +1,5 @@
 import { createDispatch } from '@dev/jest/dispatchFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createReport, REPORTS_PATH, SERVER_TIME } from '@dev/jest/reportFixtures';
 import { stubApi } from '@dev/jest/stubApi';
@@ -37,7 +38,7 @@ test("a withheld photo leads the supplier to the photo's mask editor", async () 
     createReport('2027-06-15', { photoKey: 'photo-1', isPhotoWithheld: true, allowedActions: ['reviewPhoto'] }),
   ]);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Check' }));
+  await pressButton('Check');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'WorkPhoto', params: { fileKey: 'photo-1' } });
 });

@@ -1,7 +1,8 @@
 import { createUploadResult } from '@dev/jest/fleetFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { stubApi } from '@dev/jest/stubApi';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { queryClient } from '@/services/queryClient';
 import { WorkPhotoScreen } from './WorkPhotoScreen';
@@ -22,8 +23,8 @@ async function submitReview() {
     params: { fileKey: 'upload-1' },
     destinations: ['About'],
   });
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'No number' }));
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'It shows none' }));
+  await pressButton('No number');
+  await pressButton('It shows none');
 
   async function finishRequest() {
     resolveResponse(createUploadResult({ maskStatus: 'notApplicable' }));
@@ -43,7 +44,7 @@ test('closes when the review is saved', async () => {
 test('does not close another screen that was opened before the review is saved', async () => {
   const { getCurrentRoute, finishRequest } = await submitReview();
 
-  await fireEventAsync.press(await screen.findByRole('button', { name: 'Close' }));
+  await pressButton('Close');
   act(() => navigationRef.navigate('About'));
   await finishRequest();
 

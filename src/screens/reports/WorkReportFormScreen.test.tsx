@@ -1,4 +1,5 @@
 import { createDispatch } from '@dev/jest/dispatchFixtures';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createReport, REPORTS_PATH, SERVER_TIME } from '@dev/jest/reportFixtures';
 import { stubApi } from '@dev/jest/stubApi';
@@ -20,7 +21,7 @@ function enterDescription(text: string) {
 }
 
 async function submitForm() {
-  fireEvent.press(await screen.findByRole('button', { name: /^Submit report/ }));
+  await pressButton(/^Submit report/);
   await screen.findByText('Sending your report');
   return (await readQueue('user-1'))[0]?.input;
 }

@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createDraft, createRequest, SERVER_TIME } from '@dev/jest/requestFixtures';
 import { createProblem, stubApi, type RecordedRequest } from '@dev/jest/stubApi';
@@ -26,7 +27,7 @@ async function renderForm(stubs: Parameters<typeof stubApi>[0] = {}) {
 }
 
 async function submitForm() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Find units' }));
+  await pressButton('Find units');
 }
 
 test('asks for a first site when there is none', async () => {
@@ -57,7 +58,7 @@ test("takes another site's remembered terms when that site is chosen", async () 
     'GET /request-draft': ({ query }: RecordedRequest) => createDraft({ paymentDays: query.siteId ? 60 : 30 }),
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Site/ }));
+  await pressButton(/^Site/);
   fireEvent.press(await screen.findByRole('radio', { name: /Suwon Station Tower/ }));
 
   expect(await screen.findByText(/Within 60 days/)).toBeOnTheScreen();
@@ -110,8 +111,8 @@ test('names the requested unit in the saved request', async () => {
 
 test('selects a site that was added from the form', async () => {
   const { api } = await renderForm();
-  fireEvent.press(await screen.findByRole('button', { name: /^Site/ }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Add site' }));
+  await pressButton(/^Site/);
+  await pressButton('Add site');
 
   api.setStub('GET /sites', { items: [...SITES, { id: 'site-3', name: 'Osan Depot' }], nextCursor: null });
   await act(() => queryClient.invalidateQueries());

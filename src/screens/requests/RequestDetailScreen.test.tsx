@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createCandidate, createRequest, createSentOffer, SERVER_TIME } from '@dev/jest/requestFixtures';
 import { createProblem, stubApi, TIMEOUT } from '@dev/jest/stubApi';
@@ -23,10 +24,6 @@ async function renderRequest(request = createRequest(), candidates = [createCand
   });
   await renderScreen(RequestDetailScreen, { params: { requestId: request.id }, serverTime: SERVER_TIME });
   return api;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function confirmInDialog(title: string, buttonName: string) {

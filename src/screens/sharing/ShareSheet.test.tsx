@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createDispatchFiles, createShareLog, DISPATCH_PATH, QUAL_DOC_IDS } from '@dev/jest/sharingFixtures';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
@@ -111,7 +112,7 @@ test.each([
   ['No', 0],
 ])('asks when the system gives no result, and after "%s" has %i records', async (answer, expectedCount) => {
   const { listSharedBodies } = await shareThroughSystemSheet({ status: 'unconfirmed' });
-  fireEvent.press(await screen.findByRole('button', { name: answer }));
+  await pressButton(answer);
   await waitFor(() => expect(screen.getByRole('button', { name: /^Share 3/ })).toBeEnabled());
   expect(listSharedBodies()).toHaveLength(expectedCount);
 });

@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { pressButton } from '@dev/jest/pressButton';
 import { renderScreen } from '@dev/jest/renderScreen';
 import { createProblem, stubApi } from '@dev/jest/stubApi';
 import type { Site } from '@/services/siteService';
@@ -27,10 +28,6 @@ const SITE: Site = {
   openRequestCount: 0,
   allowedActions: ['edit', 'delete'],
 };
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderSavedSite(changes: Partial<Site> = {}) {
   const api = stubApi({ 'GET /sites/site-1': { ...SITE, ...changes }, 'DELETE /sites/site-1': undefined });
