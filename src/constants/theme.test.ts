@@ -28,7 +28,7 @@ function listPairs(foregrounds: ColorName[], backgrounds: ColorName[]): [ColorNa
 
 const OPAQUE_TONES = Object.entries(tones).filter(([, { background }]) => background.startsWith('#'));
 
-it.each([
+test.each([
   ...listPairs(
     ['text', 'textSecondary', 'textTertiary', 'brand', 'success', 'info', 'warning', 'error'],
     LIGHT_SURFACES,
@@ -40,14 +40,14 @@ it.each([
   expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(AA_TEXT_RATIO);
 });
 
-it.each(OPAQUE_TONES)('the %s tone has AA contrast', (_name, { foreground, background }) => {
+test.each(OPAQUE_TONES)('the %s tone has AA contrast', (_name, { foreground, background }) => {
   expect(getContrastRatio(foreground, background)).toBeGreaterThanOrEqual(AA_TEXT_RATIO);
 });
 
-it.each(OPAQUE_TONES)('secondary text on the %s tint has AA contrast', (_name, { background }) => {
+test.each(OPAQUE_TONES)('secondary text on the %s tint has AA contrast', (_name, { background }) => {
   expect(getContrastRatio(colors.textSecondary, background)).toBeGreaterThanOrEqual(AA_TEXT_RATIO);
 });
 
-it("a field's outline has AA contrast", () => {
+test("a field's outline has AA contrast", () => {
   expect(getContrastRatio(colors.outline, colors.surface)).toBeGreaterThanOrEqual(AA_GRAPHIC_RATIO);
 });

@@ -1,10 +1,10 @@
 import { addCalendarDays, clampDate, countDays, formatDate, formatDateRange, formatDateTime } from './dates';
 
-it('shows an instant in Seoul time, past midnight there', () => {
+test('shows an instant in Seoul time, past midnight there', () => {
   expect(formatDateTime('2027-06-07T15:30:00Z', 'en')).toBe('8 Jun 00:30');
 });
 
-it.each([
+test.each([
   ['weekday', 'Mon 14 Jun', '6월 14일 (월)'],
   ['long', '14 Jun 2027', '2027년 6월 14일'],
   ['month', 'June 2027', '2027년 6월'],
@@ -13,7 +13,7 @@ it.each([
   expect(formatDate('2027-06-14', 'ko', style)).toBe(korean);
 });
 
-it.each([
+test.each([
   ['2027-06-14', '14 Jun', '6월 14일'],
   ['2027-06-18', '14–18 Jun', '6월 14일~18일'],
   ['2027-07-02', '14 Jun – 2 Jul', '6월 14일~7월 2일'],
@@ -23,15 +23,15 @@ it.each([
   expect(formatDateRange('2027-06-14', endDate, 'ko')).toBe(korean);
 });
 
-it('counts both ends of a range', () => {
+test('counts both ends of a range', () => {
   expect(countDays('2027-06-14', '2027-06-18')).toBe(5);
 });
 
-it('adds days across a leap day', () => {
+test('adds days across a leap day', () => {
   expect(addCalendarDays('2028-02-28', 2)).toBe('2028-03-01');
 });
 
-it.each([
+test.each([
   ['2027-05-31', '2027-06-01'],
   ['2027-06-15', '2027-06-15'],
   ['2027-07-01', '2027-06-30'],

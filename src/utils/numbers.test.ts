@@ -1,6 +1,6 @@
 import { formatBizRegNo, formatPhoneNumber, formatWon, formatWonInput, parseTonnage, parseWon } from './numbers';
 
-it.each([
+test.each([
   [1_400_000, '₩1,400,000', '1,400,000원'],
   [-30_000, '-₩30,000', '-30,000원'],
 ])('formats %d won in both languages', (amount, english, korean) => {
@@ -8,7 +8,7 @@ it.each([
   expect(formatWon(amount, 'ko')).toBe(korean);
 });
 
-it.each([
+test.each([
   ['750000', '750,000'],
   ['７５００００', '750,000'],
   ['075,00', '7,500'],
@@ -17,11 +17,11 @@ it.each([
   expect(formatWonInput(text)).toBe(expected);
 });
 
-it('reads no amount from empty text', () => {
+test('reads no amount from empty text', () => {
   expect(parseWon('')).toBeUndefined();
 });
 
-it.each([
+test.each([
   ['01055500142', '010-5550-0142'],
   ['+82 10 5550 0142', '010-5550-0142'],
   ['025551234', '02-555-1234'],
@@ -32,11 +32,11 @@ it.each([
   expect(formatPhoneNumber(phoneNumber)).toBe(expected);
 });
 
-it('formats a business registration number', () => {
+test('formats a business registration number', () => {
   expect(formatBizRegNo('1234567890')).toBe('123-45-67890');
 });
 
-it.each([
+test.each([
   ['4.5', 4.5],
   ['4,5 t', 4.5],
   ['25톤', 25],

@@ -4,7 +4,7 @@ import { FieldRow } from './FieldRow';
 
 afterEach(() => jest.restoreAllMocks());
 
-it.each([
+test.each([
   { fontScale: 1, direction: 'row' },
   { fontScale: 1.3, direction: undefined },
 ])('at fontScale $fontScale, flexDirection is $direction', ({ fontScale, direction }) => {

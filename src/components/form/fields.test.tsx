@@ -30,7 +30,7 @@ function getValue(): unknown {
   return JSON.parse(screen.getByTestId('value', { includeHiddenElements: true }).props.children);
 }
 
-it('groups the digits of an amount as it is typed', async () => {
+test('groups the digits of an amount as it is typed', async () => {
   await renderField('', (props) => <TextField {...props} type="won" />);
 
   fireEvent.changeText(screen.getByLabelText('Field'), '750000');
@@ -38,7 +38,7 @@ it('groups the digits of an amount as it is typed', async () => {
   expect(getValue()).toBe('750,000');
 });
 
-it('leaves Hangul untouched while it is being composed', async () => {
+test('leaves Hangul untouched while it is being composed', async () => {
   await renderField('', (props) => <TextField {...props} />);
 
   fireEvent.changeText(screen.getByLabelText('Field'), ' 세진 거ㄴ ');
@@ -47,7 +47,7 @@ it('leaves Hangul untouched while it is being composed', async () => {
   expect(screen.getByLabelText('Field')).not.toHaveProp('maxLength');
 });
 
-it('reveals a password on request', async () => {
+test('reveals a password on request', async () => {
   await renderField('secret', (props) => <TextField {...props} type="password" />);
 
   fireEvent.press(screen.getByLabelText('Show password'));
@@ -55,7 +55,7 @@ it('reveals a password on request', async () => {
   expect(screen.getByLabelText('Field')).toHaveProp('secureTextEntry', false);
 });
 
-it('takes a typed tonnage that is not one of the classes', async () => {
+test('takes a typed tonnage that is not one of the classes', async () => {
   await renderField(null, (props) => <CapacityField {...props} kind="crane" />);
 
   fireEvent.press(screen.getByLabelText('Field'));
@@ -65,7 +65,7 @@ it('takes a typed tonnage that is not one of the classes', async () => {
   expect(getValue()).toBe(7.5);
 });
 
-it('clears an optional date', async () => {
+test('clears an optional date', async () => {
   await renderField('2027-06-14', (props) => <DateField {...props} optional />);
 
   fireEvent.press(screen.getByLabelText(/^Clear/));
@@ -73,7 +73,7 @@ it('clears an optional date', async () => {
   expect(getValue()).toBe('');
 });
 
-it('changes one end of a time range', async () => {
+test('changes one end of a time range', async () => {
   await renderField('08:00-17:00', (props) => <TimeRangeField {...props} />);
 
   fireEvent.press(screen.getByLabelText('Field'));
@@ -83,7 +83,7 @@ it('changes one end of a time range', async () => {
   expect(getValue()).toBe('08:00-19:30');
 });
 
-it('stops a stepper at its maximum', async () => {
+test('stops a stepper at its maximum', async () => {
   await renderField(11.5, (props) => <NumberStepper {...props} min={0} max={12} unit="h" />);
 
   fireEvent.press(screen.getByLabelText('Increase Field'));
@@ -91,7 +91,7 @@ it('stops a stepper at its maximum', async () => {
   expect(getValue()).toBe(12);
 });
 
-it('adds and removes kinds in a multiple choice', async () => {
+test('adds and removes kinds in a multiple choice', async () => {
   await renderField(['crane'], (props) => <KindSelector {...props} multiple />);
 
   fireEvent.press(screen.getByText('Forklift'));

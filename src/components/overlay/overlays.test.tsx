@@ -24,7 +24,7 @@ function StackedSheets() {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('exposes only the top sheet to screen readers', async () => {
+test('exposes only the top sheet to screen readers', async () => {
   await renderScreen(StackedSheets);
 
   fireEvent.press(screen.getByText('Open inner'));
@@ -34,7 +34,7 @@ it('exposes only the top sheet to screen readers', async () => {
   expect(screen.queryByText('Screen content')).toBeNull();
 });
 
-it("closes only the top sheet on Android's back button", async () => {
+test("closes only the top sheet on Android's back button", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderScreen(StackedSheets);
@@ -47,7 +47,7 @@ it("closes only the top sheet on Android's back button", async () => {
   expect(screen.getByText('Outer')).toBeOnTheScreen();
 });
 
-it('hides a sheet while another screen is above its own', async () => {
+test('hides a sheet while another screen is above its own', async () => {
   await renderScreen(StackedSheets, { destinations: ['Sites'] });
 
   act(() => navigationRef.navigate('Sites'));
@@ -55,7 +55,7 @@ it('hides a sheet while another screen is above its own', async () => {
   expect(screen.queryByText('Outer')).not.toBeOnTheScreen();
 });
 
-it('declines an open confirmation when the session ends', async () => {
+test('declines an open confirmation when the session ends', async () => {
   const onAnswer = jest.fn();
   function Question() {
     const { confirm } = useFeedback();
@@ -80,7 +80,7 @@ describe('ReasonSheet', () => {
     return onClose;
   }
 
-  it('submits the reason and closes', async () => {
+  test('submits the reason and closes', async () => {
     const onSubmit = jest.fn().mockResolvedValue(undefined);
 
     const onClose = await submitReason(onSubmit);
@@ -89,7 +89,7 @@ describe('ReasonSheet', () => {
     expect(onSubmit).toHaveBeenCalledWith('Wrong end date');
   });
 
-  it('keeps the reason when submission fails', async () => {
+  test('keeps the reason when submission fails', async () => {
     await submitReason(() => Promise.reject(new ApiError('offline')));
 
     expect(await screen.findByText('Needs connection')).toBeOnTheScreen();

@@ -24,7 +24,7 @@ async function renderCalendar() {
   return { api, getCurrentRoute };
 }
 
-it('marks the range between two tapped days, in either order', async () => {
+test('marks the range between two tapped days, in either order', async () => {
   const { api } = await renderCalendar();
   await fireEventAsync.press(screen.getByLabelText('Fri 28 May'));
   await fireEventAsync.press(screen.getByLabelText('Wed 26 May'));
@@ -37,18 +37,18 @@ it('marks the range between two tapped days, in either order', async () => {
   });
 });
 
-it('does not let a past day be selected', async () => {
+test('does not let a past day be selected', async () => {
   await renderCalendar();
   expect(screen.getByLabelText('Wed 19 May')).toBeDisabled();
 });
 
-it('opens the dispatch of a booked day', async () => {
+test('opens the dispatch of a booked day', async () => {
   const { getCurrentRoute } = await renderCalendar();
   await fireEventAsync.press(screen.getByLabelText('Sat 22 May, Dispatch'));
   expect(getCurrentRoute()).toMatchObject({ name: 'DispatchDetail', params: { dispatchId: 'dispatch-1' } });
 });
 
-it('frees unavailable dates after a confirmation', async () => {
+test('frees unavailable dates after a confirmation', async () => {
   const { api } = await renderCalendar();
   await fireEventAsync.press(screen.getByLabelText('Make 24 May available'));
   await fireEventAsync.press(await screen.findByLabelText('Make available'));

@@ -19,7 +19,7 @@ function renderDetail(response: object) {
   return renderScreen(EquipmentDetailScreen, { params: { equipmentId: DETAIL.id }, destinations: ['NewRequest'] });
 }
 
-it("shows the unit's owner, documents, operator and rate", async () => {
+test("shows the unit's owner, documents, operator and rate", async () => {
   await renderDetail(DETAIL);
 
   for (const text of ['Hanul Heavy · Hwaseong, Gyeonggi', 'Until 21 Mar 2028', 'Operator 박', '₩750,000']) {
@@ -27,7 +27,7 @@ it("shows the unit's owner, documents, operator and rate", async () => {
   }
 });
 
-it('starts a request for the unit', async () => {
+test('starts a request for the unit', async () => {
   const { getCurrentRoute } = await renderDetail(DETAIL);
 
   fireEvent.press(await screen.findByText('Request this unit'));
@@ -35,20 +35,20 @@ it('starts a request for the unit', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'NewRequest', params: { equipmentId: DETAIL.id } });
 });
 
-it('shows the rate without the button to someone who cannot request', async () => {
+test('shows the rate without the button to someone who cannot request', async () => {
   await renderDetail({ ...DETAIL, allowedActions: [] });
 
   expect(await screen.findByText('₩750,000')).toBeOnTheScreen();
   expect(screen.queryByText('Request this unit')).toBeNull();
 });
 
-it('warns when the owner has no operator for the kind', async () => {
+test('warns when the owner has no operator for the kind', async () => {
   await renderDetail({ ...DETAIL, operators: [] });
 
   expect(await screen.findByText('No verified operator for this kind yet')).toBeOnTheScreen();
 });
 
-it('explains a unit that is no longer listed', async () => {
+test('explains a unit that is no longer listed', async () => {
   await renderDetail(createProblem(404, 'notFound'));
 
   expect(await screen.findByText('This unit is no longer listed')).toBeOnTheScreen();

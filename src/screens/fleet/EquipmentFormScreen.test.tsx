@@ -17,21 +17,21 @@ async function saveField(label: string, text: string) {
   await fireEventAsync.press(screen.getByRole('button', { name: 'Save' }));
 }
 
-it('saves a new rate without a confirmation', async () => {
+test('saves a new rate without a confirmation', async () => {
   const { api, getCurrentRoute } = await renderEditForm();
   await saveField('Daily rate', '800000');
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
   expect(api.getRequests(UPDATE_ROUTE)[0]?.body).toMatchObject({ dailyRate: '800,000', plateNo: '경기02가4817' });
 });
 
-it('warns that another plate needs new documents', async () => {
+test('warns that another plate needs new documents', async () => {
   const { api } = await renderEditForm();
   await saveField('Plate number', '002가6817');
   expect(await screen.findByText(/then needs a new registration/)).toBeOnTheScreen();
   expect(api.getRequests(UPDATE_ROUTE)).toEqual([]);
 });
 
-it('keeps the typed plate when the server refuses it', async () => {
+test('keeps the typed plate when the server refuses it', async () => {
   const { api } = await renderEditForm();
   api.setStub(UPDATE_ROUTE, createProblem(422, 'validationFailed', [{ field: 'plateNo', code: 'invalidPlateNo' }]));
   await saveField('Plate number', '6817');

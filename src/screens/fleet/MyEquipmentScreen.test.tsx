@@ -15,7 +15,7 @@ function renderList(...units: OwnEquipment[]) {
   return renderScreen(MyEquipmentScreen, { serverTime: '2027-05-20T00:00:00Z', destinations: ['EquipmentForm'] });
 }
 
-it('leads from the empty state to the form', async () => {
+test('leads from the empty state to the form', async () => {
   const { getCurrentRoute } = await renderList();
   await screen.findByText('Register equipment to receive offers.');
   fireEvent.press(screen.getByRole('button', { name: 'Add equipment' }));
@@ -28,13 +28,13 @@ describe('a document that expires soon', () => {
     requiredDocuments: [createRequiredDocument('insurance', { expiresOn: '2027-06-07' })],
   });
 
-  it('shows the number of days left', async () => {
+  test('shows the number of days left', async () => {
     await renderList(equipment);
 
     expect(await screen.findByText('Insurance ends in 18 days')).toBeOnTheScreen();
   });
 
-  it('can be renewed from the card', async () => {
+  test('can be renewed from the card', async () => {
     await renderList(equipment);
 
     await pressButton('Renew');
@@ -43,17 +43,17 @@ describe('a document that expires soon', () => {
   });
 });
 
-it('flags a verified unit that has no operator', async () => {
+test('flags a verified unit that has no operator', async () => {
   await renderList(createOwnEquipment({ hasOperator: false }));
   expect(await screen.findByText('No verified operator for this kind')).toBeOnTheScreen();
 });
 
-it('shows the reason for a rejection', async () => {
+test('shows the reason for a rejection', async () => {
   await renderList(createOwnEquipment({ verification: 'rejected', rejectReason: 'Forged policy' }));
   expect(await screen.findByText('Forged policy')).toBeOnTheScreen();
 });
 
-it('lists operators in the second segment', async () => {
+test('lists operators in the second segment', async () => {
   await renderList();
   fireEvent.press(await screen.findByRole('tab', { name: /Operators/ }));
   expect(await screen.findByText('박상철')).toBeOnTheScreen();

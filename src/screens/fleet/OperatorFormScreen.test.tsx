@@ -4,7 +4,7 @@ import { stubApi } from '@dev/jest/stubApi';
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { OperatorFormScreen } from './OperatorFormScreen';
 
-it('adds the signed-in user as the operator', async () => {
+test('adds the signed-in user as the operator', async () => {
   const api = stubApi({ 'POST /my/operators': createOwnOperator() });
   const { getCurrentRoute } = await renderScreen(OperatorFormScreen, {
     account: { displayName: '이도현', phone: '01055500217' },
@@ -24,7 +24,7 @@ it('adds the signed-in user as the operator', async () => {
   });
 });
 
-it("does not count the user's own consent for another operator", async () => {
+test("does not count the user's own consent for another operator", async () => {
   await renderScreen(OperatorFormScreen);
 
   await fireEventAsync.press(screen.getByRole('switch', { name: 'I operate it myself' }));
@@ -34,13 +34,13 @@ it("does not count the user's own consent for another operator", async () => {
   expect(screen.getByRole('checkbox', { name: /The operator agreed/ })).not.toBeChecked();
 });
 
-it('names the license of a chosen kind', async () => {
+test('names the license of a chosen kind', async () => {
   await renderScreen(OperatorFormScreen);
   fireEvent.press(screen.getByRole('checkbox', { name: 'Dump truck' }));
   expect(await screen.findByText('Class 1 large vehicle license')).toBeOnTheScreen();
 });
 
-it('warns that another name needs new documents', async () => {
+test('warns that another name needs new documents', async () => {
   const api = stubApi({ 'GET /my/operators/operator-1': createOwnOperator() });
   await renderScreen(OperatorFormScreen, { params: { operatorId: 'operator-1' } });
   fireEvent.changeText(await screen.findByLabelText('Name'), '이도현');

@@ -19,7 +19,7 @@ async function renderEquipment(overrides: Partial<OwnEquipment> = {}) {
   };
 }
 
-it('deletes the unit after a confirmation', async () => {
+test('deletes the unit after a confirmation', async () => {
   const { api, getCurrentRoute } = await renderEquipment();
   await pressButton('Delete equipment');
   await pressButton('Delete');
@@ -27,7 +27,7 @@ it('deletes the unit after a confirmation', async () => {
   expect(api.getRequests('DELETE /my/equipment/equipment-1')).toHaveLength(1);
 });
 
-it('does not close another screen that was opened before the deletion completes', async () => {
+test('does not close another screen that was opened before the deletion completes', async () => {
   const { api, getCurrentRoute } = await renderEquipment();
   let finishRequest: (response: undefined) => void = () => {};
   api.setStub('DELETE /my/equipment/equipment-1', () => new Promise((resolve) => (finishRequest = resolve)));
@@ -42,13 +42,13 @@ it('does not close another screen that was opened before the deletion completes'
   expect(getCurrentRoute()?.name).toBe('About');
 });
 
-it('says why a dispatched unit cannot be deleted', async () => {
+test('says why a dispatched unit cannot be deleted', async () => {
   await renderEquipment({ allowedActions: [] });
   expect(await screen.findByText(/Not possible while a dispatch/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Delete equipment/ })).toBeNull();
 });
 
-it('pauses the unit after a confirmation', async () => {
+test('pauses the unit after a confirmation', async () => {
   const { api } = await renderEquipment();
   await fireEventAsync.press(await screen.findByRole('switch', { name: 'Receive offers' }));
   api.setStub('GET /my/equipment/equipment-1', createOwnEquipment({ active: false }));

@@ -17,7 +17,7 @@ function expectListQuery(expected: object) {
   return waitFor(() => expect(api.getRequests('GET /equipment').at(-1)?.query).toEqual(expected));
 }
 
-it('opens a listed unit', async () => {
+test('opens a listed unit', async () => {
   const { getCurrentRoute } = await renderScreen(HomeScreen, { destinations: ['EquipmentDetail'] });
 
   fireEvent.press(await screen.findByText('Excavator 14 t'));
@@ -25,7 +25,7 @@ it('opens a listed unit', async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'EquipmentDetail', params: { equipmentId: EXCAVATOR.id } });
 });
 
-it('narrows the list by province, then by district', async () => {
+test('narrows the list by province, then by district', async () => {
   await renderScreen(HomeScreen);
 
   await pressButton(/^Gyeonggi/);
@@ -35,7 +35,7 @@ it('narrows the list by province, then by district', async () => {
   expect(screen.getByText('64 in Hwaseong')).toBeOnTheScreen();
 });
 
-it("filters by a kind card and one of that kind's classes", async () => {
+test("filters by a kind card and one of that kind's classes", async () => {
   await renderScreen(HomeScreen);
 
   fireEvent.press(await screen.findByText('148'));
@@ -45,7 +45,7 @@ it("filters by a kind card and one of that kind's classes", async () => {
   await expectListQuery({ kind: 'crane', minTonnage: 50, maxTonnage: 50 });
 });
 
-it('filters by a picked date', async () => {
+test('filters by a picked date', async () => {
   await renderScreen(HomeScreen);
 
   await pressButton('Dates');
@@ -56,7 +56,7 @@ it('filters by a picked date', async () => {
   await expectListQuery({ startDate: '2099-06-14', endDate: '2099-06-14' });
 });
 
-it('offers to clear filters that match nothing', async () => {
+test('offers to clear filters that match nothing', async () => {
   api.setStub('GET /equipment', ({ query }) => ({ items: query.region ? [] : [EXCAVATOR], nextCursor: null }));
   await renderScreen(HomeScreen);
 
@@ -66,7 +66,7 @@ it('offers to clear filters that match nothing', async () => {
   expect(await screen.findByText('Excavator 14 t')).toBeOnTheScreen();
 });
 
-it('loads the next page at the end of the list', async () => {
+test('loads the next page at the end of the list', async () => {
   const crane = { ...EXCAVATOR, id: 'equipment-2', kind: 'crane', tonnage: 50 };
   api.setStub('GET /equipment', ({ query }) =>
     query.cursor ? { items: [crane], nextCursor: null } : { items: [EXCAVATOR], nextCursor: 'page2' },
@@ -79,7 +79,7 @@ it('loads the next page at the end of the list', async () => {
   expect(await screen.findByText('Crane 50 t')).toBeOnTheScreen();
 });
 
-it('retries after a timeout', async () => {
+test('retries after a timeout', async () => {
   api.setStub('GET /equipment', TIMEOUT);
   await renderScreen(HomeScreen);
   await screen.findByText('This is taking too long');
@@ -90,7 +90,7 @@ it('retries after a timeout', async () => {
   expect(await screen.findByText('Excavator 14 t')).toBeOnTheScreen();
 });
 
-it('keeps the list under a banner when the connection drops', async () => {
+test('keeps the list under a banner when the connection drops', async () => {
   const { adapters } = await renderScreen(HomeScreen);
   await screen.findByText('Excavator 14 t');
 
@@ -100,7 +100,7 @@ it('keeps the list under a banner when the connection drops', async () => {
   expect(screen.getByText('Excavator 14 t')).toBeOnTheScreen();
 });
 
-it("shows a supplier Add a unit instead of the requester's actions", async () => {
+test("shows a supplier Add a unit instead of the requester's actions", async () => {
   await renderScreen(HomeScreen, { account: { roles: ['supplier'] } });
   await screen.findByText('Excavator 14 t');
 

@@ -16,7 +16,7 @@ function renderCard(unitVerifications: string[], operatorVerifications: string[]
   return renderScreen(SetupCard, { destinations: ['EquipmentForm', 'OwnOperator'] });
 }
 
-it('leads a new supplier to the unit form', async () => {
+test('leads a new supplier to the unit form', async () => {
   const { getCurrentRoute } = await renderCard([], []);
 
   fireEvent.press(await screen.findByText('Register your first unit'));
@@ -24,7 +24,7 @@ it('leads a new supplier to the unit form', async () => {
   expect(getCurrentRoute()?.name).toBe('EquipmentForm');
 });
 
-it("leads to the operator's documents once the unit is verified", async () => {
+test("leads to the operator's documents once the unit is verified", async () => {
   const { getCurrentRoute } = await renderCard(['verified'], ['pending']);
 
   fireEvent.press(await screen.findByText('Upload the documents'));
@@ -32,7 +32,7 @@ it("leads to the operator's documents once the unit is verified", async () => {
   expect(getCurrentRoute()).toMatchObject({ name: 'OwnOperator', params: { operatorId: 'operator-1' } });
 });
 
-it('disappears when a unit and an operator are verified', async () => {
+test('disappears when a unit and an operator are verified', async () => {
   await renderCard(['pending'], ['verified']);
   await screen.findByText('2 of 3 done');
   stubApi({ 'GET /my/equipment': { items: [{ id: 'equipment-1', verification: 'verified' }], nextCursor: null } });

@@ -43,7 +43,7 @@ async function drawBox() {
 }
 
 describe('a new upload', () => {
-  it('is saved with the expiry date that was read from it', async () => {
+  test('is saved with the expiry date that was read from it', async () => {
     const { api, getCurrentRoute } = await renderDocument('insurance', { suggestedExpiresOn: '2028-05-01' });
     await screen.findByText('Read from the document. Please check it.');
     await pressButton('Save');
@@ -51,7 +51,7 @@ describe('a new upload', () => {
     expect(api.getRequests('POST /qual-docs')[0]?.body).toMatchObject({ fileKey: 'upload-1', expiresOn: '2028-05-01' });
   });
 
-  it('can be saved as both registration and inspection', async () => {
+  test('can be saved as both registration and inspection', async () => {
     const { api, getCurrentRoute } = await renderDocument('inspection', { suggestedExpiresOn: '2028-05-01' });
     await fireEventAsync.press(await screen.findByRole('checkbox', { name: /It is also the registration/ }));
     await pressButton('Save');
@@ -59,7 +59,7 @@ describe('a new upload', () => {
     expect(api.getRequests('POST /qual-docs')[0]?.body).toMatchObject({ isRegistrationAndInspection: true });
   });
 
-  it('asks for confirmation before it is discarded', async () => {
+  test('asks for confirmation before it is discarded', async () => {
     await renderDocument('registration');
     await screen.findByText('ID number hidden');
     await pressButton('Close');
@@ -67,7 +67,7 @@ describe('a new upload', () => {
   });
 });
 
-it('deletes a saved document after a confirmation', async () => {
+test('deletes a saved document after a confirmation', async () => {
   const { api, getCurrentRoute } = await renderDocument('insurance', { fileKey: 'insurance-file' });
   api.setStub('DELETE /qual-docs/insurance-1', undefined);
   await pressButton('Delete document');
@@ -77,14 +77,14 @@ it('deletes a saved document after a confirmation', async () => {
 });
 
 describe('a file that needs review', () => {
-  it('opens in the editor with its deadline', async () => {
+  test('opens in the editor with its deadline', async () => {
     await renderDocument('insurance', UNREADABLE_FILE);
     expect(await screen.findByText(/Hide the number by 27 May 09:00/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Hide number' })).toBeDisabled();
     expect(screen.queryByRole('button', { name: 'No number' })).toBeNull();
   });
 
-  it('shows the masked result after the drawn box is applied', async () => {
+  test('shows the masked result after the drawn box is applied', async () => {
     const { api } = await renderDocument('insurance', UNREADABLE_FILE);
     api.setStub('POST /files/upload-1/masks', createUploadResult());
     await drawBox();
@@ -97,7 +97,7 @@ describe('a file that needs review', () => {
     });
   });
 
-  it('asks about an unreadable page that has no box', async () => {
+  test('asks about an unreadable page that has no box', async () => {
     const { api } = await renderDocument('insurance', {
       ...UNREADABLE_FILE,
       pages: [UNREADABLE_PAGE, UNREADABLE_PAGE],
@@ -109,7 +109,7 @@ describe('a file that needs review', () => {
     expect(api.getRequests('POST /files/upload-1/masks')).toEqual([]);
   });
 
-  it('accepts the statement that it shows no number when the server allows it', async () => {
+  test('accepts the statement that it shows no number when the server allows it', async () => {
     const allowedActions: UploadResult['allowedActions'] = ['addMasks', 'confirmNoNumber'];
     const { api } = await renderDocument('insurance', { ...UNREADABLE_FILE, allowedActions });
     const reviewedFile = createUploadResult({ maskStatus: 'notApplicable' });

@@ -17,7 +17,7 @@ async function renderSheet() {
   return { adapters, onUploaded };
 }
 
-it('sends a camera photo and a library photo as one document', async () => {
+test('sends a camera photo and a library photo as one document', async () => {
   const api = stubApi({ 'POST /files': createUploadResult() });
   const { adapters, onUploaded } = await renderSheet();
   await pressButton('Camera');
@@ -35,7 +35,7 @@ it('sends a camera photo and a library photo as one document', async () => {
   ]);
 });
 
-it('deletes the unmasked photo from the cache after the upload', async () => {
+test('deletes the unmasked photo from the cache after the upload', async () => {
   stubApi({ 'POST /files': createUploadResult() });
   const { adapters } = await renderSheet();
   await pressButton('Library');
@@ -43,7 +43,7 @@ it('deletes the unmasked photo from the cache after the upload', async () => {
   await waitFor(() => expect(adapters.fileSystem.deleteFile).toHaveBeenCalledWith(LIBRARY_PHOTO));
 });
 
-it('explains a refusal and keeps the page', async () => {
+test('explains a refusal and keeps the page', async () => {
   stubApi({ 'POST /files': createProblem(422, 'passwordProtectedPdf') });
   await renderSheet();
   await pressButton('File');
@@ -52,7 +52,7 @@ it('explains a refusal and keeps the page', async () => {
   expect(screen.getByRole('button', { name: 'Remove page 1' })).toBeOnTheScreen();
 });
 
-it('returns to the chosen pages when the upload is cancelled', async () => {
+test('returns to the chosen pages when the upload is cancelled', async () => {
   let finishRequest: (result: unknown) => void = () => {};
   stubApi({ 'POST /files': () => new Promise((resolve) => (finishRequest = resolve)) });
   const { onUploaded } = await renderSheet();
@@ -64,7 +64,7 @@ it('returns to the chosen pages when the upload is cancelled', async () => {
   expect(onUploaded).not.toHaveBeenCalled();
 });
 
-it('offers the file picker when the camera is denied', async () => {
+test('offers the file picker when the camera is denied', async () => {
   const { adapters } = await renderSheet();
   jest.mocked(adapters.camera.requestPermission).mockResolvedValue('denied');
   await pressButton('Camera');
@@ -72,7 +72,7 @@ it('offers the file picker when the camera is denied', async () => {
   expect(await screen.findByRole('button', { name: 'Upload 1 file' })).toBeOnTheScreen();
 });
 
-it('offers the settings when the photo library is denied', async () => {
+test('offers the settings when the photo library is denied', async () => {
   const { adapters } = await renderSheet();
   jest.mocked(adapters.imagePicker.pickImage).mockResolvedValue({ status: 'denied' });
   await pressButton('Library');

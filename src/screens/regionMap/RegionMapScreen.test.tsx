@@ -18,13 +18,13 @@ async function renderMap({ isAvailable = true, countOverrides = {} } = {}) {
   return api;
 }
 
-it('marks all 16 provinces, including those without units', async () => {
+test('marks all 16 provinces, including those without units', async () => {
   await renderMap();
 
   expect(screen.getAllByLabelText(/, [\d,]+ units$/)).toHaveLength(16);
 });
 
-it("lists a district's units after its province and its marker are pressed", async () => {
+test("lists a district's units after its province and its marker are pressed", async () => {
   const api = await renderMap();
 
   fireEvent.press(screen.getByLabelText('Gyeonggi, 312 units'));
@@ -34,7 +34,7 @@ it("lists a district's units after its province and its marker are pressed", asy
   expect(api.getRequests('GET /equipment')[0]?.query).toEqual({ region: '41', district: '41590' });
 });
 
-it('reaches a crowded district through the marker that it shares', async () => {
+test('reaches a crowded district through the marker that it shares', async () => {
   const api = await renderMap({ countOverrides: { byDistrict: CROWDED_DISTRICT_COUNTS } });
   fireEvent.press(screen.getByLabelText('Gyeonggi, 312 units'));
 
@@ -45,7 +45,7 @@ it('reaches a crowded district through the marker that it shares', async () => {
   expect(api.getRequests('GET /equipment')[0]?.query).toEqual({ region: '41', district: '41430' });
 });
 
-it('goes back from a province to the country', async () => {
+test('goes back from a province to the country', async () => {
   await renderMap();
   fireEvent.press(screen.getByLabelText('Gyeonggi, 312 units'));
 
@@ -54,7 +54,7 @@ it('goes back from a province to the country', async () => {
   expect(screen.getByLabelText('Seoul, 972 units')).toBeOnTheScreen();
 });
 
-it('keeps the filters reachable when the counts cannot be loaded', async () => {
+test('keeps the filters reachable when the counts cannot be loaded', async () => {
   stubApi({ 'GET /equipment/counts': TIMEOUT });
 
   await renderScreen(RegionMapScreen);
@@ -63,7 +63,7 @@ it('keeps the filters reachable when the counts cannot be loaded', async () => {
   expect(screen.getByLabelText('Dates')).toBeOnTheScreen();
 });
 
-it('lists the regions when the phone has no map', async () => {
+test('lists the regions when the phone has no map', async () => {
   await renderMap({ isAvailable: false });
 
   fireEvent.press(screen.getByText('Gyeonggi'));

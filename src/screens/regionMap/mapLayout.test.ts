@@ -56,7 +56,7 @@ function listOverlappingNames(markers: PositionedMarker[]) {
     .map(({ name }) => name);
 }
 
-it.each([
+test.each([
   { size: SMALL_MAP, language: 'ko', count: 100 },
   { size: SMALL_MAP, language: 'en', count: 100 },
   { size: SMALL_MAP, language: 'en', count: 34_000 },
@@ -68,33 +68,33 @@ it.each([
   expect(listOverlappingNames(markers)).toEqual([]);
 });
 
-it('separates the districts of every province', () => {
+test('separates the districts of every province', () => {
   expect(PROVINCES.flatMap(({ code }) => listOverlappingNames(layOutRegion(code, { size: SMALL_MAP })))).toEqual([]);
 });
 
-it.each(PROVINCES)('puts each district of $nameEn in exactly one marker', ({ code, districts }) => {
+test.each(PROVINCES)('puts each district of $nameEn in exactly one marker', ({ code, districts }) => {
   const markedCodes = layOutRegion(code, { size: SMALL_MAP }).flatMap(({ areas }) => areas.map((area) => area.code));
 
   expect(markedCodes.sort()).toEqual(districts.map((district) => district.code).sort());
 });
 
-it('counts the units of all of the districts in a marker', () => {
+test('counts the units of all of the districts in a marker', () => {
   const markers = layOutRegion(GYEONGGI, { size: SMALL_MAP, count: 10 });
 
   expect(markers.map(({ count }) => count)).toEqual(markers.map(({ areas }) => areas.length * 10));
 });
 
-it('does not merge the selected district', () => {
+test('does not merge the selected district', () => {
   expect(layOutRegion(GYEONGGI, { size: SMALL_MAP, district: SUWON })[0]).toMatchObject({ name: 'Suwon', count: 100 });
 });
 
-it('keeps each marker near its province on a small phone', () => {
+test('keeps each marker near its province on a small phone', () => {
   const shifts = layOutRegion(undefined, { size: SMALL_MAP, language: 'ko' }).map(getShiftKm);
 
   expect(Math.max(...shifts)).toBeLessThan(MAX_PROVINCE_SHIFT_KM);
 });
 
-it('positions the provinces regardless of their order', () => {
+test('positions the provinces regardless of their order', () => {
   const reversedAreas = listAreas(undefined, 'en', 100).reverse();
 
   const markers = positionMarkers(reversedAreas, {}, SMALL_MAP, getCamera(undefined, SMALL_MAP).scale);
@@ -102,7 +102,7 @@ it('positions the provinces regardless of their order', () => {
   expect(markers).toEqual(layOutRegion(undefined, { size: SMALL_MAP }));
 });
 
-it('keeps Incheon west of Seoul', () => {
+test('keeps Incheon west of Seoul', () => {
   const westToEast = layOutRegion(undefined).sort(
     (first, second) => first.coordinate.longitude - second.coordinate.longitude,
   );
@@ -113,15 +113,15 @@ it('keeps Incheon west of Seoul', () => {
   ]);
 });
 
-it('gives every district its own marker when zoomed in', () => {
+test('gives every district its own marker when zoomed in', () => {
   expect(layOutRegion(GYEONGGI).length).toBeLessThan(31);
   expect(layOutRegion(GYEONGGI, { zoom: 5 })).toHaveLength(31);
 });
 
-it('zooms to mainland Incheon, not to its remote islands', () => {
+test('zooms to mainland Incheon, not to its remote islands', () => {
   expect(layOutRegion('28').length).toBeGreaterThanOrEqual(8);
 });
 
-it('positions the only district of Sejong', () => {
+test('positions the only district of Sejong', () => {
   expect(layOutRegion('36')).toHaveLength(1);
 });

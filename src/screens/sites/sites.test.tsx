@@ -37,14 +37,14 @@ async function renderSavedSite(changes: Partial<Site> = {}) {
 }
 
 describe('Sites', () => {
-  it('prompts for the first site when there is none', async () => {
+  test('prompts for the first site when there is none', async () => {
     stubApi({ 'GET /sites': { items: [], nextCursor: null } });
     await renderScreen(SitesScreen);
 
     expect(await screen.findByText('Add your first site to request equipment.')).toBeOnTheScreen();
   });
 
-  it('reloads the list on pull to refresh', async () => {
+  test('reloads the list on pull to refresh', async () => {
     stubApi({ 'GET /sites': { items: [SITE], nextCursor: null } });
     await renderScreen(SitesScreen);
     await screen.findByText(SITE.name);
@@ -55,7 +55,7 @@ describe('Sites', () => {
     expect(await screen.findByText('Osan Depot')).toBeOnTheScreen();
   });
 
-  it("calls a site's manager", async () => {
+  test("calls a site's manager", async () => {
     stubApi({ 'GET /sites': { items: [SITE], nextCursor: null } });
     const { adapters } = await renderScreen(SitesScreen);
 
@@ -66,7 +66,7 @@ describe('Sites', () => {
 });
 
 describe('Site form', () => {
-  it('saves a site with the point and the district that were picked on the map', async () => {
+  test('saves a site with the point and the district that were picked on the map', async () => {
     const api = stubApi({ 'POST /sites': SITE });
     const { getCurrentRoute } = await renderScreen(SiteFormScreen);
     fireEvent.changeText(screen.getByLabelText('Site name'), 'Jeju Airport');
@@ -83,7 +83,7 @@ describe('Site form', () => {
     });
   });
 
-  it('moves the pin to a chosen district', async () => {
+  test('moves the pin to a chosen district', async () => {
     await renderSavedSite();
 
     await pressButton('District');
@@ -92,7 +92,7 @@ describe('Site form', () => {
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('37.28230');
   });
 
-  it("shows the server's field error and keeps what was typed", async () => {
+  test("shows the server's field error and keeps what was typed", async () => {
     const { api } = await renderSavedSite();
     api.setStub('PUT /sites/site-1', createProblem(422, 'validationFailed', [{ field: 'lat', code: 'outsideKorea' }]));
     fireEvent.changeText(screen.getByLabelText('Latitude'), '51.5');
@@ -103,7 +103,7 @@ describe('Site form', () => {
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('51.5');
   });
 
-  it('stays open when the user keeps editing', async () => {
+  test('stays open when the user keeps editing', async () => {
     await renderSavedSite();
     fireEvent.changeText(screen.getByLabelText('Site name'), 'Renamed');
 
@@ -113,7 +113,7 @@ describe('Site form', () => {
     expect(await screen.findByLabelText('Site name')).toHaveDisplayValue('Renamed');
   });
 
-  it('closes when the user discards the changes', async () => {
+  test('closes when the user discards the changes', async () => {
     const { getCurrentRoute } = await renderSavedSite();
     fireEvent.changeText(screen.getByLabelText('Site name'), 'Renamed');
 
@@ -123,7 +123,7 @@ describe('Site form', () => {
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Previous'));
   });
 
-  it('deletes after a confirmation that names the requests it cancels', async () => {
+  test('deletes after a confirmation that names the requests it cancels', async () => {
     const { api } = await renderSavedSite({ openRequestCount: 2 });
 
     await pressButton('Delete site');
@@ -134,7 +134,7 @@ describe('Site form', () => {
     expect(api.getRequests('DELETE /sites/site-1')).toHaveLength(1);
   });
 
-  it('says why a site with active dispatches has no delete button', async () => {
+  test('says why a site with active dispatches has no delete button', async () => {
     await renderSavedSite({ activeDispatchCount: 1, allowedActions: ['edit'] });
 
     expect(screen.getByText('A site with active dispatches cannot be deleted.')).toBeOnTheScreen();

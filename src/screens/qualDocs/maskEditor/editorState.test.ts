@@ -37,63 +37,63 @@ function getFirstBoxFrame({ viewport, boxes }: EditorState) {
 const DRAW_BOX = createDrag(116, 166, 216, 216);
 
 describe('drawing', () => {
-  it('gives a box in fractions of the page', () => {
+  test('gives a box in fractions of the page', () => {
     expect(applyActions(...DRAW_BOX).boxes).toMatchObject([matchRectangle(0.25, 0.25, 0.25, 0.25)]);
   });
 
-  it('gives the same box from the opposite corner', () => {
+  test('gives the same box from the opposite corner', () => {
     expect(applyActions(...createDrag(216, 216, 116, 166)).boxes).toEqual(applyActions(...DRAW_BOX).boxes);
   });
 
-  it("stops at the page's edges", () => {
+  test("stops at the page's edges", () => {
     expect(applyActions(...createDrag(0, 0, 432, 432)).boxes).toMatchObject([matchRectangle(0, 0, 1, 1)]);
   });
 
-  it('ignores a drag thinner than the minimum box side', () => {
+  test('ignores a drag thinner than the minimum box side', () => {
     expect(applyActions(...createDrag(116, 166, 216, 169)).boxes).toEqual([]);
   });
 
-  it.each([1.5, 3, MAX_SCALE])('puts the box under the finger at scale %d', (scale) => {
+  test.each([1.5, 3, MAX_SCALE])('puts the box under the finger at scale %d', (scale) => {
     const state = applyActions(...createPinch(300, 180, scale), ...DRAW_BOX);
     expect(getFirstBoxFrame(state)).toEqual(matchRectangle(116, 166, 100, 50));
     expect(state.boxes[0]?.width).toBeCloseTo(0.25 / scale);
   });
 
-  it('leaves no box when a second finger turns it into a pinch', () => {
+  test('leaves no box when a second finger turns it into a pinch', () => {
     const state = applyActions(...DRAW_BOX.slice(0, 2), ...createPinch(216, 216, 2), ...DRAW_BOX.slice(1));
     expect(state.boxes).toEqual([]);
   });
 
-  it('records the page of each box', () => {
+  test('records the page of each box', () => {
     const state = applyActions(...DRAW_BOX, { type: 'showPage', pageIndex: 1, page: PAGE }, ...DRAW_BOX);
     expect(state.boxes.map((box) => box.pageIndex)).toEqual([0, 1]);
   });
 });
 
 describe('adjusting a box', () => {
-  it("moves it as far as the page's edge", () => {
+  test("moves it as far as the page's edge", () => {
     const state = applyActions(...DRAW_BOX, ...createDrag(150, 190, 430, 190));
     expect(state.boxes).toMatchObject([matchRectangle(0.75, 0.25, 0.25, 0.25)]);
   });
 
-  it('resizes it by the distance that its handle moved', () => {
+  test('resizes it by the distance that its handle moved', () => {
     const state = applyActions(...DRAW_BOX, ...createDrag(240, 240, 280, 250));
     expect(getFirstBoxFrame(state)).toEqual(matchRectangle(116, 166, 140, 60));
   });
 
-  it('undoes one change at a time', () => {
+  test('undoes one change at a time', () => {
     const state = applyActions(...DRAW_BOX, ...createDrag(150, 190, 170, 190), { type: 'undo' });
     expect(state.boxes).toEqual(applyActions(...DRAW_BOX).boxes);
   });
 
-  it('removes only the selected box', () => {
+  test('removes only the selected box', () => {
     const state = applyActions(...DRAW_BOX, ...createDrag(20, 120, 60, 150), { type: 'removeSelected' });
     expect(state.boxes).toEqual(applyActions(...DRAW_BOX).boxes);
   });
 });
 
 describe('zooming', () => {
-  it('keeps the page point between the fingers in position', () => {
+  test('keeps the page point between the fingers in position', () => {
     const { viewport } = applyActions(...createPinch(116, 226, 4));
     expect(convertToPagePoint(viewport, { x: 116, y: 226 })).toEqual({
       x: expect.closeTo(0.25),
@@ -101,18 +101,18 @@ describe('zooming', () => {
     });
   });
 
-  it('does not go below the whole page', () => {
+  test('does not go below the whole page', () => {
     expect(getPageFrame(applyActions(...createPinch(50, 150, 0.2)).viewport)).toEqual(
       matchRectangle(16, 116, 400, 200),
     );
   });
 
-  it('centres on the selected box when the button is used', () => {
+  test('centres on the selected box when the button is used', () => {
     const state = applyActions(...DRAW_BOX, { type: 'zoomBy', scaleChange: 4 });
     expect(getFirstBoxFrame(state)).toEqual(matchRectangle(16, 116, 400, 200));
   });
 
-  it('lets one finger move the page as far as its corner', () => {
+  test('lets one finger move the page as far as its corner', () => {
     const state = applyActions(...createPinch(216, 216, 4), { type: 'togglePanning' }, ...createDrag(0, 0, 2000, 2000));
     expect(getPageFrame(state.viewport)).toEqual(matchRectangle(16, 16, 1600, 800));
   });
