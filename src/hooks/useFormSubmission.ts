@@ -8,6 +8,8 @@ export interface FormSubmission {
   isSubmitting: boolean;
   /** For the inline error beside the submit button. */
   errorMessage: string | undefined;
+  /** Restores the form's default values and clears every error. */
+  resetForm: () => void;
 }
 
 function isPathOf<Values extends FieldValues>(values: Values, path: string): path is Path<Values> {
@@ -61,5 +63,10 @@ export function useFormSubmission<Values extends FieldValues>(
     }
   }
 
-  return { submit: () => void submitOnce(), isSubmitting, errorMessage };
+  function resetForm(): void {
+    form.reset();
+    setErrorMessage(undefined);
+  }
+
+  return { submit: () => void submitOnce(), isSubmitting, errorMessage, resetForm };
 }

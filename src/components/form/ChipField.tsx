@@ -15,7 +15,6 @@ interface ChipFieldProps<Values extends FieldValues> extends ChoicesProps<Values
 
 export function ChipField<Values extends FieldValues>({
   options,
-
   ...choicesProps
 }: ChipFieldProps<Values>): ReactElement {
   const { viewRef, label, errorMessage, isSelected, selectValue } = useChoices(choicesProps);

@@ -12,9 +12,10 @@ export function DeleteAccountSheet({ visible, onClose }: { visible: boolean; onC
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { password: '' } });
   const { mutateAsync: deleteAccount } = useDeleteAccount();
-  const { submit, isSubmitting, errorMessage } = useFormSubmission(form, deleteAccount);
+  const { submit, isSubmitting, errorMessage, resetForm } = useFormSubmission(form, deleteAccount);
+
   function closeSheet(): void {
-    form.reset();
+    resetForm();
     onClose();
   }
 

@@ -103,6 +103,7 @@ describe('Profile', () => {
 
 describe('Delete account', () => {
   const EMPTY_PREVIEW = { activeDispatchCount: 0, unconfirmedReportCount: 0, unpaidStatements: [] };
+  const WRONG_PASSWORD_PROBLEM = createProblem(422, 'wrongPassword', [{ field: 'password', code: 'wrongPassword' }]);
 
   async function submitPassword() {
     await pressButton('Delete account');
@@ -143,8 +144,7 @@ describe('Delete account', () => {
   });
 
   test('keeps the session after a wrong password', async () => {
-    const refusal = createProblem(422, 'wrongPassword', [{ field: 'password', code: 'wrongPassword' }]);
-    stubApi({ 'GET /account/deletion': EMPTY_PREVIEW, 'DELETE /account': refusal });
+    stubApi({ 'GET /account/deletion': EMPTY_PREVIEW, 'DELETE /account': WRONG_PASSWORD_PROBLEM });
     const { adapters } = await renderScreen(DeleteAccountScreen);
 
     await submitPassword();
@@ -163,6 +163,19 @@ describe('Delete account', () => {
     await pressButton('Delete account');
 
     expect(await screen.findByLabelText('Password')).toHaveDisplayValue('');
+  });
+
+  test('clears the error summary when the confirmation is cancelled', async () => {
+    stubApi({ 'GET /account/deletion': EMPTY_PREVIEW, 'DELETE /account': WRONG_PASSWORD_PROBLEM });
+    await renderScreen(DeleteAccountScreen);
+    await submitPassword();
+    await screen.findByText('Check the marked entries.');
+
+    await pressButton('Cancel');
+    await pressButton('Delete account');
+
+    await screen.findByLabelText('Password');
+    expect(screen.queryByText('Check the marked entries.')).not.toBeOnTheScreen();
   });
 
   test('discards the queued reports with the account', async () => {
