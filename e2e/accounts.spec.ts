@@ -38,6 +38,16 @@ test('a supplier signs up with a phone number, and is still signed in after a re
   await expect(page.getByRole('tab', { name: 'Equipment' })).toBeVisible();
 });
 
+test('a name that the server would refuse as too long is marked on blur', async ({ page }) => {
+  await launchApp(page);
+  await getButton(page, 'Create an account').click();
+
+  await fillField(page, 'Your name', '박'.repeat(41));
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByText('Use at most 40 characters.')).toBeVisible();
+});
+
 test('an approver invited by e-mail signs up with the code', async ({ page }) => {
   const email = `${randomUUID()}@sejin.example`;
   await signIn(page, await createAccount({ roles: ['requester'] }));

@@ -4,6 +4,7 @@ import { LIMITS } from '../src/domain/limits.js';
 import { REGION_DATA } from '../src/domain/regions.js';
 import { createOpenApiDocument } from '../src/http/openapi.js';
 import { apiRoutes } from '../src/modules/routes.js';
+import { extractMaxLengths } from './max-lengths.js';
 
 const APP_OUTPUT_DIRECTORY = new URL('../../src/generated/', import.meta.url);
 
@@ -16,11 +17,13 @@ async function writeAppModule(fileName: string, declaration: string, value: unkn
   await writeFile(new URL(fileName, APP_OUTPUT_DIRECTORY), source);
 }
 
-await writeFile(new URL('../openapi.json', import.meta.url), `${formatJson(createOpenApiDocument(apiRoutes))}\n`);
+const openApiDocument = createOpenApiDocument(apiRoutes);
+await writeFile(new URL('../openapi.json', import.meta.url), `${formatJson(openApiDocument)}\n`);
 
 await mkdir(APP_OUTPUT_DIRECTORY, { recursive: true });
 await writeAppModule('regions.ts', 'REGION_DATA', REGION_DATA);
 await writeAppModule('limits.ts', 'LIMITS', LIMITS);
+await writeAppModule('maxLengths.ts', 'MAX_LENGTHS', extractMaxLengths(openApiDocument));
 await writeAppModule(
   'capacityClasses.ts',
   "CAPACITY_CLASSES: Record<import('./api').components['schemas']['EquipmentKind'], { tonnage: number; tradeName?: string }[]>",

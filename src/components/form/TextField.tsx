@@ -7,7 +7,9 @@ import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'rea
 import { AppText, MAX_FONT_SCALE } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { colors, fonts, spacing, typography } from '@/constants/theme';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { formatWonInput } from '@/utils/numbers';
+import { countCharacters } from '@/utils/textLength';
 import { FieldMessage } from './FieldMessage';
 import { fieldStyles } from './fieldStyles';
 import { useField, type FieldProps } from './useField';
@@ -28,6 +30,8 @@ interface TextFieldProps<Values extends FieldValues>
   /** Selects the keyboard and autofill. A `won` value is digits with separators, such as "750,000". */
   type?: keyof typeof INPUT_PRESETS;
   hint?: string;
+  /** The server's limit, checked on blur. `TextInput` never gets it, because its own limit breaks Hangul composition. */
+  maxLength?: number;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -38,17 +42,36 @@ export function TextField<Values extends FieldValues>({
   optional,
   type = 'text',
   hint,
+  maxLength,
   ...inputProps
 }: TextFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
-  const { field, label, errorMessage } = useField({ control, name, label: baseLabel, required, optional });
+  const getErrorMessage = useErrorMessage();
+  const {
+    field,
+    label,
+    errorMessage: formErrorMessage,
+  } = useField({ control, name, label: baseLabel, required, optional });
   const { ref: fieldRef, value, onChange, onBlur } = field;
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  const [wasTooLongOnBlur, setWasTooLongOnBlur] = useState(false);
   useImperativeHandle(fieldRef, () => ({ focus: () => inputRef.current?.focus() }));
 
   const text: string = value ?? '';
+  const isTooLong =
+    maxLength !== undefined && countCharacters(text, { isMultiline: Boolean(inputProps.multiline) }) > maxLength;
+  const errorMessage = wasTooLongOnBlur && isTooLong ? getErrorMessage('tooLong', maxLength) : formErrorMessage;
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    setWasTooLongOnBlur(isTooLong);
+    // Any change clears the server's error, which trimming does not correct.
+    const canTrim = type !== 'password' && formErrorMessage === undefined;
+    if (canTrim && text !== text.trim()) onChange(text.trim());
+    onBlur();
+  }
 
   return (
     <View>
@@ -75,10 +98,7 @@ export function TextField<Values extends FieldValues>({
               value={type === 'won' ? formatWonInput(text) : text}
               onChangeText={(typedText) => onChange(type === 'won' ? formatWonInput(typedText) : typedText)}
               onFocus={() => setIsFocused(true)}
-              onBlur={() => {
-                setIsFocused(false);
-                onBlur();
-              }}
+              onBlur={handleBlur}
               secureTextEntry={type === 'password' && !isPasswordVisible}
               placeholderTextColor={colors.textTertiary}
               maxFontSizeMultiplier={MAX_FONT_SCALE}

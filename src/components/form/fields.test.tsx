@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { Text } from 'react-native';
@@ -30,6 +30,11 @@ function getValue(): unknown {
   return JSON.parse(screen.getByTestId('value', { includeHiddenElements: true }).props.children);
 }
 
+async function enterTextAndBlur(text: string) {
+  await fireEventAsync.changeText(screen.getByLabelText('Field'), text);
+  await fireEventAsync(screen.getByLabelText('Field'), 'blur');
+}
+
 test('groups the digits of an amount as it is typed', async () => {
   await renderField('', (props) => <TextField {...props} type="won" />);
 
@@ -39,12 +44,60 @@ test('groups the digits of an amount as it is typed', async () => {
 });
 
 test('leaves Hangul untouched while it is being composed', async () => {
-  await renderField('', (props) => <TextField {...props} />);
+  await renderField('', (props) => <TextField {...props} maxLength={3} />);
 
   fireEvent.changeText(screen.getByLabelText('Field'), ' 세진 거ㄴ ');
 
   expect(screen.getByLabelText('Field')).toHaveDisplayValue(' 세진 거ㄴ ', { normalizer: (text) => text });
   expect(screen.getByLabelText('Field')).not.toHaveProp('maxLength');
+});
+
+test('trims text on blur', async () => {
+  await renderField('', (props) => <TextField {...props} />);
+
+  await enterTextAndBlur(' 세진 건설 ');
+
+  expect(getValue()).toBe('세진 건설');
+});
+
+test('does not trim a password', async () => {
+  await renderField('', (props) => <TextField {...props} type="password" />);
+
+  await enterTextAndBlur(' secret ');
+
+  expect(getValue()).toBe(' secret ');
+});
+
+describe('a text field with a maxLength', () => {
+  const TOO_LONG_MESSAGE = 'Use at most 4 characters.';
+
+  beforeEach(() => renderField('', (props) => <TextField {...props} maxLength={4} />));
+
+  test('shows no error before blur', () => {
+    fireEvent.changeText(screen.getByLabelText('Field'), '세진건설ㄱ');
+
+    expect(screen.queryByText(TOO_LONG_MESSAGE)).not.toBeOnTheScreen();
+  });
+
+  test('shows no error for text at the limit', async () => {
+    await enterTextAndBlur('세진건설 ');
+
+    expect(screen.queryByText(TOO_LONG_MESSAGE)).not.toBeOnTheScreen();
+  });
+
+  test('shows the error beside the whole text on blur', async () => {
+    await enterTextAndBlur('세진건설기계');
+
+    expect(screen.getByHintText(TOO_LONG_MESSAGE)).toHaveDisplayValue('세진건설기계');
+  });
+
+  test('clears the error as soon as the text fits', async () => {
+    await enterTextAndBlur('세진건설기계');
+
+    fireEvent.changeText(screen.getByLabelText('Field'), '세진건설');
+
+    expect(screen.queryByText(TOO_LONG_MESSAGE)).not.toBeOnTheScreen();
+  });
 });
 
 test('reveals a password on request', async () => {

@@ -5,8 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { InlineError } from '@/components/common/InlineError';
 import { TextField } from '@/components/form/TextField';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { ModalSheet } from './ModalSheet';
+
+/** The server has one schema for the `reason` of every operation. */
+const MAX_REASON_LENGTH = MAX_LENGTHS.cancelDispatch.reason;
 
 interface ReasonSheetProps {
   visible: boolean;
@@ -46,6 +50,7 @@ export function ReasonSheet({
         control={form.control}
         name="reason"
         label={t('common.reason')}
+        maxLength={MAX_REASON_LENGTH}
         required={required}
         optional={!required}
         multiline

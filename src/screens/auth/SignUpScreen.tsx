@@ -12,6 +12,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useSignUp } from '@/hooks/useAuth';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { getLanguage } from '@/i18n/i18n';
@@ -63,6 +64,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
         control={control}
         name="displayName"
         label={t('account.fields.displayName')}
+        maxLength={MAX_LENGTHS.signUp.displayName}
         required
         autoComplete="name"
         returnKeyType="next"
@@ -95,6 +97,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactElement {
             control={control}
             name="company.name"
             label={t('account.fields.companyName')}
+            maxLength={MAX_LENGTHS.signUp.company.name}
             required
             returnKeyType="next"
             submitBehavior="submit"

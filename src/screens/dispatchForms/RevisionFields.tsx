@@ -10,6 +10,7 @@ import { TimeRangeField } from '@/components/form/TimeRangeField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { HireDateFields } from '@/components/offers/HireDateFields';
 import { TermsSection } from '@/components/offers/TermsSection';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Dispatch, ReplacementOperator } from '@/services/dispatchService';
 import { addCalendarDays, countDays } from '@/utils/dates';
@@ -79,7 +80,14 @@ export function TermsFields({ dispatch }: { dispatch: Dispatch }): ReactElement 
       <TimeRangeField control={control} name="hours" label={t('requests.terms.hours')} />
       <TextField control={control} name="dailyRate" type="won" label={t('common.dailyRate')} required />
       <SwitchField control={control} name="signalman" icon={Flag} label={t('requests.form.signalman')} />
-      <TextField control={control} name="notes" label={t('requests.form.notes')} multiline optional />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('requests.form.notes')}
+        maxLength={MAX_LENGTHS.proposeRevision.notes}
+        multiline
+        optional
+      />
       <TermsSection />
     </>
   );

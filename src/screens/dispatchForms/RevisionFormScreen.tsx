@@ -15,6 +15,7 @@ import { FormBody } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useFeedback } from '@/components/overlay/feedbackContext';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useProposeRevision, useReplacementOperators } from '@/hooks/useDispatches';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { RevisionKind, ScreenProps } from '@/navigation/types';
@@ -67,7 +68,14 @@ function RevisionForm({
         detail={kind === 'terms' ? t('dispatches.revision.includesDetails') : undefined}
       />
       <FormProvider {...form}>{children}</FormProvider>
-      <TextField control={form.control} name="reason" label={t('common.reason')} multiline optional />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('common.reason')}
+        maxLength={MAX_LENGTHS.proposeRevision.reason}
+        multiline
+        optional
+      />
     </FormBody>
   );
 }

@@ -10,6 +10,7 @@ import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { useFeedback } from '@/components/overlay/feedbackContext';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useUpdateWorkDetails } from '@/hooks/useDispatches';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import type { ScreenProps } from '@/navigation/types';
@@ -67,6 +68,7 @@ function WorkDetailsForm({
     optional: !dispatch.requiredDetails.includes(name),
   });
   const { control } = form;
+  const maxLengths = MAX_LENGTHS.updateWorkDetails;
 
   return (
     <FormBody footer={<SubmitFooter label={t('common.save')} submission={submission} />}>
@@ -76,16 +78,17 @@ function WorkDetailsForm({
           key={name}
           control={control}
           {...getFieldProps(name)}
+          maxLength={maxLengths[name]}
           placeholder={t(`dispatches.workDetails.examples.${name}`)}
           multiline
         />
       ))}
-      <TextField control={control} {...getFieldProps('supervisorName')} />
+      <TextField control={control} {...getFieldProps('supervisorName')} maxLength={maxLengths.supervisorName} />
       {dispatch.terms.hire.signalman && (
         <>
           <SectionHeader title={t('dispatches.workDetails.signalman')} />
-          <TextField control={control} {...getFieldProps('signalmanName')} />
-          <TextField control={control} {...getFieldProps('signalmanCompany')} />
+          <TextField control={control} {...getFieldProps('signalmanName')} maxLength={maxLengths.signalmanName} />
+          <TextField control={control} {...getFieldProps('signalmanCompany')} maxLength={maxLengths.signalmanCompany} />
           <TextField control={control} {...getFieldProps('signalmanPhone')} type="phone" autoComplete="off" />
           <ChipField
             control={control}

@@ -12,6 +12,7 @@ import { KindSelector } from '@/components/form/KindSelector';
 import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { LocationPicker } from '@/components/map/LocationPicker';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useSaveEquipment } from '@/hooks/useFleet';
 import type { EquipmentInput, OwnEquipment } from '@/services/fleetService';
 import { formatNumber } from '@/utils/numbers';
@@ -76,6 +77,7 @@ export function EquipmentForm({ equipment, defaultBase, onSaved }: EquipmentForm
           control={control}
           name="model"
           label={t('fleet.equipment.model')}
+          maxLength={MAX_LENGTHS.createEquipment.model}
           autoCapitalize="characters"
           autoCorrect={false}
           required

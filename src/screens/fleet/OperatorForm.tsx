@@ -14,6 +14,7 @@ import { KindSelector } from '@/components/form/KindSelector';
 import { SubmitFooter } from '@/components/form/SubmitFooter';
 import { TextField } from '@/components/form/TextField';
 import { SwitchRow } from '@/components/form/SwitchRow';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useSaveOperator } from '@/hooks/useFleet';
 import type { OperatorInput, OwnOperator } from '@/services/fleetService';
@@ -70,6 +71,7 @@ export function OperatorForm({ operator, onSaved }: OperatorFormProps): ReactEle
         control={control}
         name="name"
         label={t('fleet.operator.name')}
+        maxLength={MAX_LENGTHS.createOperator.name}
         autoCorrect={false}
         readOnly={isNameLocked}
         required

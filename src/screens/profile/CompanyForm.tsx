@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BizRegNoField } from '@/components/account/BizRegNoField';
 import { useBizRegNoConfirmation } from '@/components/account/useBizRegNoConfirmation';
 import { TextField } from '@/components/form/TextField';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useUpdateCompany } from '@/hooks/useCompany';
 import type { Account } from '@/stores/useSessionStore';
 import { formatBizRegNo, formatPhoneNumber } from '@/utils/numbers';
@@ -31,12 +32,19 @@ export function CompanyForm({ company }: { company: Account['company'] }): React
       confirmValues={({ bizRegNo }) => confirmBizRegNo(bizRegNo)}
       onSave={updateCompany}
     >
-      <TextField control={control} name="name" label={t('account.fields.companyName')} required />
+      <TextField
+        control={control}
+        name="name"
+        label={t('account.fields.companyName')}
+        maxLength={MAX_LENGTHS.updateCompany.name}
+        required
+      />
       <BizRegNoField control={control} name="bizRegNo" />
       <TextField
         control={control}
         name="representativeName"
         label={t('account.fields.representativeName')}
+        maxLength={MAX_LENGTHS.updateCompany.representativeName}
         optional
         autoComplete="name"
       />
@@ -44,6 +52,7 @@ export function CompanyForm({ company }: { company: Account['company'] }): React
         control={control}
         name="address"
         label={t('account.fields.address')}
+        maxLength={MAX_LENGTHS.updateCompany.address}
         optional
         autoComplete="street-address"
       />

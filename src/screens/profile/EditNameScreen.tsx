@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/form/TextField';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useUpdateProfile } from '@/hooks/useAccount';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { SettingsForm } from './SettingsForm';
@@ -22,6 +23,7 @@ export function EditNameScreen(): ReactElement {
         control={form.control}
         name="displayName"
         label={t('account.fields.displayName')}
+        maxLength={MAX_LENGTHS.updateProfile.displayName}
         required
         autoComplete="name"
       />

@@ -21,6 +21,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useEnqueueReport } from '@/hooks/useReportQueue';
 import { ApiError, type FieldError } from '@/services/apiError';
 import type { Schema } from '@/services/apiTypes';
+import { countCharacters } from '@/utils/textLength';
 import { DiscardReportButton } from './DiscardReportButton';
 import { HireSummary } from './HireSummary';
 import { PhotoField } from './PhotoField';
@@ -66,7 +67,9 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
       errors.push({ field: 'date', code: 'reportExists' });
     }
     if (values.description.trim() === '') errors.push({ field: 'description', code: 'required' });
-    if (values.description.length > limit) errors.push({ field: 'description', code: 'tooLong', limit });
+    if (countCharacters(values.description, { isMultiline: true }) > limit) {
+      errors.push({ field: 'description', code: 'tooLong', limit });
+    }
     return errors;
   }
 
@@ -146,6 +149,7 @@ export function WorkReportForm({ dispatch, initialDate, maximumDate, getDay }: W
         control={control}
         name="description"
         label={t(isWorked ? 'reports.description' : 'reports.notWorkedReason')}
+        maxLength={LIMITS.maxReportDescriptionLength}
         multiline
         readOnly={isLocked}
       />

@@ -18,6 +18,7 @@ import { SwitchField } from '@/components/form/SwitchField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { HireDateFields } from '@/components/offers/HireDateFields';
 import { TermsSection } from '@/components/offers/TermsSection';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -113,7 +114,14 @@ export function RequestForm({ draft, draftParameters, onCreated }: RequestFormPr
           label={t('requests.form.signalman')}
           description={t('requests.form.signalmanHint')}
         />
-        <TextField control={control} name="notes" label={t('requests.form.notes')} multiline optional />
+        <TextField
+          control={control}
+          name="notes"
+          label={t('requests.form.notes')}
+          maxLength={MAX_LENGTHS.createRequest.notes}
+          multiline
+          optional
+        />
         <TermsSection />
       </FormBody>
     </FormProvider>

@@ -11,6 +11,7 @@ import { TextField } from '@/components/form/TextField';
 import { useDiscardGuard } from '@/components/form/useDiscardGuard';
 import { LocationPicker } from '@/components/map/LocationPicker';
 import { useFeedback } from '@/components/overlay/feedbackContext';
+import { MAX_LENGTHS } from '@/generated/maxLengths';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { useSaveSite } from '@/hooks/useSites';
@@ -38,8 +39,21 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
 
   return (
     <FormBody footer={<SubmitFooter label={t('common.save')} submission={submission} />}>
-      <TextField control={control} name="name" label={t('sites.name')} required />
-      <TextField control={control} name="address" label={t('sites.address')} autoComplete="street-address" required />
+      <TextField
+        control={control}
+        name="name"
+        label={t('sites.name')}
+        maxLength={MAX_LENGTHS.createSite.name}
+        required
+      />
+      <TextField
+        control={control}
+        name="address"
+        label={t('sites.address')}
+        maxLength={MAX_LENGTHS.createSite.address}
+        autoComplete="street-address"
+        required
+      />
 
       <View>
         <SectionHeader title={t('sites.location')} />
@@ -53,11 +67,24 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
       />
 
       <SectionHeader title={t('sites.manager')} />
-      <TextField control={control} name="managerName" label={t('sites.managerName')} autoComplete="name" required />
+      <TextField
+        control={control}
+        name="managerName"
+        label={t('sites.managerName')}
+        maxLength={MAX_LENGTHS.createSite.managerName}
+        autoComplete="name"
+        required
+      />
       <TextField control={control} name="managerPhone" label={t('sites.managerPhone')} type="phone" required />
 
       <SectionHeader title={t('sites.contract')} />
-      <TextField control={control} name="clientName" label={t('sites.clientName')} optional />
+      <TextField
+        control={control}
+        name="clientName"
+        label={t('sites.clientName')}
+        maxLength={MAX_LENGTHS.createSite.clientName}
+        optional
+      />
       <SelectField
         control={control}
         name="guaranteeType"
@@ -67,11 +94,18 @@ export function SiteForm({ site }: { site?: Site }): ReactElement {
       />
       {(guaranteeType === 'perSite' || guaranteeType === 'perContract') && (
         <>
-          <TextField control={control} name="guarantor" label={t('sites.guarantor')} optional />
+          <TextField
+            control={control}
+            name="guarantor"
+            label={t('sites.guarantor')}
+            maxLength={MAX_LENGTHS.createSite.guarantor}
+            optional
+          />
           <TextField
             control={control}
             name="guaranteeNo"
             label={t('sites.guaranteeNo')}
+            maxLength={MAX_LENGTHS.createSite.guaranteeNo}
             autoCapitalize="characters"
             autoCorrect={false}
             optional
