@@ -6,18 +6,15 @@ const DEVELOPMENT_IMPORTS = { group: ['**/dev/*', '**/test/*'], message: 'Produc
 const MODULE_IMPORTS = { group: ['**/modules/*'], message: 'Infrastructure cannot depend on a module.' };
 
 export default defineConfig(
-  { ignores: ['dist', '.data', 'src/db/generated'] },
+  { ignores: ['dist', '.cache', '.data', 'src/db/generated'] },
   eslint.configs.recommended,
   typescriptEslint.configs.recommended,
   {
     files: ['{src,dev,scripts,bench}/**/*.ts'],
     extends: [typescriptEslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
-    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
-  },
-  {
-    files: ['{src,dev,scripts}/**/*.ts'],
     rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
