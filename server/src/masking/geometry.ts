@@ -38,6 +38,12 @@ export function sliceBox(box: OrientedBox, startOffset: number, endOffset: numbe
   return { ...box, center, width: endOffset - startOffset };
 }
 
+/** Moves `box` by `origin` and then enlarges it. `scale.x` and `scale.y` may differ only by rounding. */
+export function scaleBox(box: OrientedBox, scale: Point, origin: Point = { x: 0, y: 0 }): OrientedBox {
+  const center = { x: (origin.x + box.center.x) * scale.x, y: (origin.y + box.center.y) * scale.y };
+  return { center, width: box.width * scale.x, height: box.height * scale.x, angle: box.angle };
+}
+
 /** Returns the same rectangle, read from its other end. */
 export function reverseBox(box: OrientedBox): OrientedBox {
   return { ...box, angle: box.angle + Math.PI };

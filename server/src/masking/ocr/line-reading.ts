@@ -28,3 +28,8 @@ export function isRead({ line, korean }: LineReading): boolean {
     countConfidentDigits(line) >= MIN_SUSPECT_DIGIT_COUNT
   );
 }
+
+/** Stricter than `isRead`, which accepts every line that was not given to Tesseract. */
+export function isConfidentlyRead({ line, korean }: LineReading): boolean {
+  return (korean?.confidence ?? 0) >= MIN_KOREAN_CONFIDENCE || countConfidentDigits(line) >= MIN_SUSPECT_DIGIT_COUNT;
+}

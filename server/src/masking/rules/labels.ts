@@ -46,6 +46,11 @@ export function isNumberLabel(text: string): boolean {
   return LABEL.test(text) && !CARD_TITLE.test(text);
 }
 
+/** Whether a label in a later column of the form has `number` below it. */
+function belongsToLaterColumn(label: OrientedBox, number: OrientedBox, labels: OrientedBox[]): boolean {
+  return labels.some((other) => toBoxOffset(label, other.center).x > label.width && isBelow(other, number));
+}
+
 /** Returns the labels with no number beside or below them. A number beside one label cannot serve the label above. */
 export function findLabelsWithoutNumber(
   labels: OrientedBox[],
@@ -54,6 +59,8 @@ export function findLabelsWithoutNumber(
 ): OrientedBox[] {
   return labels.filter((label) => {
     const lineBelow = lines.find(({ box, text }) => isBelow(label, box) && !/\d{3}/.test(text));
-    return !numbers.some(({ box }) => isRightOf(label, box) || (isBelow(label, box) && !lineBelow));
+    const hasNumberBeside = numbers.some(({ box }) => isRightOf(label, box) && !belongsToLaterColumn(label, box, labels));
+    const hasNumberBelow = !lineBelow && numbers.some(({ box }) => isBelow(label, box));
+    return !hasNumberBeside && !hasNumberBelow;
   });
 }

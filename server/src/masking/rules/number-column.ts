@@ -1,5 +1,5 @@
 import { toBoxOffset, type OrientedBox } from '../geometry.js';
-import { MIN_KOREAN_CONFIDENCE, MIN_SUSPECT_DIGIT_COUNT, type LineReading } from '../ocr/line-reading.js';
+import { isConfidentlyRead, MIN_SUSPECT_DIGIT_COUNT, type LineReading } from '../ocr/line-reading.js';
 import { countConfidentDigits } from '../ocr/text-line.js';
 import type { ResidentNumber } from './numbers.js';
 
@@ -18,27 +18,25 @@ function isInColumn(number: OrientedBox, box: OrientedBox): boolean {
   return Math.abs(toBoxOffset(number, box.center).x) < Math.max(number.width, box.width) / 2;
 }
 
-/** Stricter than `isRead`, which accepts every line that was not given to Tesseract. */
-function isConfidentlyRead({ line, korean }: LineReading): boolean {
-  return (korean?.confidence ?? 0) >= MIN_KOREAN_CONFIDENCE || countConfidentDigits(line) >= MIN_SUSPECT_DIGIT_COUNT;
+/** Whether `box` is a cell in the row above or below `number`. */
+export function isAdjacentCell(number: OrientedBox, box: OrientedBox): boolean {
+  const rowDistance = Math.abs(getRowOffset(number, box));
+  return isInColumn(number, box) && rowDistance > ROW_TOLERANCE && rowDistance < MAX_ROW_PITCH + ROW_TOLERANCE;
 }
 
-/** A column heading shows that `number` is in a table. A seal can hide that too, so neighbouring digits also do. */
-function isInTable(
-  number: OrientedBox,
-  numbers: ResidentNumber[],
-  labels: OrientedBox[],
-  readings: LineReading[],
-): boolean {
+/** Whether `number` has a column heading, or is one of a list. */
+function isInNumberColumn(number: OrientedBox, numbers: ResidentNumber[], labels: OrientedBox[]): boolean {
   const hasHeading = labels.some((box) => isInColumn(number, box) && getRowOffset(number, box) < -ROW_TOLERANCE);
-  const isInList = numbers.filter(({ box }) => isInColumn(number, box)).length >= MIN_LIST_LENGTH;
-  const hasOtherDigitsInRow = readings.some(
+  return hasHeading || numbers.filter(({ box }) => isInColumn(number, box)).length >= MIN_LIST_LENGTH;
+}
+
+function hasDigitsInOtherColumn(number: OrientedBox, rowOffset: number, readings: LineReading[]): boolean {
+  return readings.some(
     ({ line }) =>
       countConfidentDigits(line) >= MIN_SUSPECT_DIGIT_COUNT &&
       !isInColumn(number, line.box) &&
-      Math.abs(getRowOffset(number, line.box)) < ROW_TOLERANCE,
+      Math.abs(getRowOffset(number, line.box) - rowOffset) < ROW_TOLERANCE,
   );
-  return hasHeading || isInList || hasOtherDigitsInRow;
 }
 
 /**
@@ -54,10 +52,15 @@ export function findNumbersBesideUnreadCell(
   const readBoxes = [...numbers.map(({ box }) => box), ...labels, ...readLines];
   return numbers.filter(({ box: number }) => {
     const cellOffsets = readBoxes.filter((box) => isInColumn(number, box)).map((box) => getRowOffset(number, box));
-    const hasUnreadCell = readings
+    const unreadRowOffsets = readings
       .map(({ line }) => getRowOffset(number, line.box))
       .filter((rowOffset) => Math.abs(rowOffset) < MAX_ROW_PITCH)
-      .some((rowOffset) => cellOffsets.every((cellOffset) => Math.abs(cellOffset - rowOffset) > ROW_TOLERANCE));
-    return hasUnreadCell && isInTable(number, numbers, labels, readings);
+      .filter((rowOffset) => cellOffsets.every((cellOffset) => Math.abs(cellOffset - rowOffset) > ROW_TOLERANCE));
+    // A seal can hide the heading too. Two rows that both have other digits also show a table.
+    return unreadRowOffsets.some(
+      (rowOffset) =>
+        isInNumberColumn(number, numbers, labels) ||
+        [0, rowOffset].every((offset) => hasDigitsInOtherColumn(number, offset, readings)),
+    );
   });
 }

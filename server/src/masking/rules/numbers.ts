@@ -13,6 +13,8 @@ const EXPOSED_NUMBER = new RegExp(String.raw`(?<![\dA-Z])${READABLE_PREFIX}\d{6}
 const PRE_MASKED_NUMBER = new RegExp(String.raw`(?<!\d)\d{6} ?(?:${DASH} ?)?\d? ?[*xX×●•#]{4,}(?![*xX×●•#]* ?\d)`, 'g');
 
 const MIN_MEAN_CONFIDENCE = 0.9;
+/** For each of the digits that position the mask. A seal's stroke that reads as a digit would shift it. */
+const MIN_DIGIT_CONFIDENCE = 0.6;
 const MASK_START_IN_PITCHES = 0.48;
 const MASK_END_IN_PITCHES = 6.9;
 
@@ -29,7 +31,8 @@ function computeMask({ line, glyphs }: LineMatch): OrientedBox {
 }
 
 function isConfident({ glyphs }: LineMatch): boolean {
-  return computeMean(glyphs.filter(isDigit).map(({ confidence }) => confidence)) >= MIN_MEAN_CONFIDENCE;
+  const confidences = glyphs.filter(isDigit).map(({ confidence }) => confidence);
+  return computeMean(confidences) >= MIN_MEAN_CONFIDENCE && Math.min(...confidences.slice(-7)) >= MIN_DIGIT_CONFIDENCE;
 }
 
 export function findNumbers(line: TextLine): ResidentNumber[] {

@@ -13,15 +13,18 @@ import { recognizeLine } from '../ocr/recognize-line.js';
 import { countConfidentDigits, type TextLine } from '../ocr/text-line.js';
 import { countDigits, countUnknownDigits } from '../rules/known-formats.js';
 import { isCaptionOfReadValue } from '../rules/labels.js';
-import { findNumbers } from '../rules/numbers.js';
+import { isAdjacentCell } from '../rules/number-column.js';
+import { findNumbers, type ResidentNumber } from '../rules/numbers.js';
 import { isSingleCardWithNumber } from '../rules/single-card.js';
 
 // These are measured in line heights.
 const MIN_LABEL_WIDTH = 2.9;
 const LABEL_SEARCH_WIDTH = 6;
 
-function needsKoreanReading(line: TextLine, lines: TextLine[]): boolean {
-  if (line.box.width < MIN_LABEL_WIDTH * line.box.height) return false;
+function needsKoreanReading(line: TextLine, lines: TextLine[], numbers: ResidentNumber[]): boolean {
+  // A short heading or name next to a number must be read, or it counts as a hidden cell of the number's column.
+  const isBesideNumber = numbers.some(({ box }) => isAdjacentCell(box, line.box));
+  if (line.box.width < MIN_LABEL_WIDTH * line.box.height && !isBesideNumber) return false;
   const holdsOnlyKnownFormats = countConfidentDigits(line) >= 6 && countUnknownDigits(line.text) <= 1;
   return (
     !isFullyRead(line) && !holdsOnlyKnownFormats && findNumbers(line).length === 0 && !isCaptionOfReadValue(line, lines)
@@ -56,10 +59,11 @@ async function readLine(models: OcrModels, page: GreyImage, surveyedLine: TextLi
 /** Adds a Korean reading to each line that the survey leaves open. */
 export async function completeReadings(models: OcrModels, page: GreyImage, lines: TextLine[]): Promise<LineReading[]> {
   const isSingleCard = isSingleCardWithNumber(lines);
+  const numbers = lines.flatMap(findNumbers);
   const readings: LineReading[] = [];
   for (const line of lines) {
     const isRelevant = !isSingleCard || countUnknownDigits(line.text) >= MIN_SUSPECT_DIGIT_COUNT;
-    const isOpen = isRelevant && needsKoreanReading(line, lines);
+    const isOpen = isRelevant && needsKoreanReading(line, lines, numbers);
     readings.push(isOpen ? await readLine(models, page, line) : { line, korean: null });
   }
   return readings;

@@ -26,16 +26,19 @@ function widenBox(box: OrientedBox, marginInHeights: number): OrientedBox {
   return sliceBox(box, -halfWidth, halfWidth);
 }
 
-/** `line` was read from `image`. */
-function findOverlappingNumbers(image: GreyImage, line: TextLine, box: OrientedBox): ResidentNumber[] {
-  return findNumbers(line)
-    .filter((number) => containsPoint(number.box, box.center) || containsPoint(box, number.box.center))
-    .map((number) => ({ ...number, mask: number.mask && snapMask(image, number.mask) }));
+function findOverlappingNumbers(line: TextLine, box: OrientedBox): ResidentNumber[] {
+  return findNumbers(line).filter(
+    (number) => containsPoint(number.box, box.center) || containsPoint(box, number.box.center),
+  );
 }
 
-/** Looks for the rest of a number on both sides of `box`. */
+function snapMasks(page: GreyImage, numbers: ResidentNumber[]): ResidentNumber[] {
+  return numbers.map(({ box, mask }) => ({ box, mask: mask && snapMask(page, mask) }));
+}
+
+/** Looks for the rest of a number on both sides of `box`. Its mask is not snapped, because a seal fills the gaps. */
 async function findNumbersAround(models: OcrModels, image: GreyImage, box: OrientedBox): Promise<ResidentNumber[]> {
-  const numbers = findOverlappingNumbers(image, await recognizeLine(models, image, widenBox(box, WIDE_MARGIN)), box);
+  const numbers = findOverlappingNumbers(await recognizeLine(models, image, widenBox(box, WIDE_MARGIN)), box);
   // The angle of a short box is a few degrees off, which displaces a mask that lies outside it.
   return numbers.map(({ box, mask }) => ({ box, mask: mask && { ...mask, height: WIDE_MASK_HEIGHT * mask.height } }));
 }
@@ -51,15 +54,15 @@ export async function resolveFragment(
 ): Promise<ResidentNumber[] | null> {
   const narrowBox = widenBox(box, NARROW_MARGIN);
   const line = await recognizeLine(models, grey, narrowBox);
-  const numbers = findOverlappingNumbers(grey, line, box);
-  if (numbers.length > 0) return numbers;
+  const numbers = findOverlappingNumbers(line, box);
+  if (numbers.length > 0) return snapMasks(grey, numbers);
   if (explainsDigits(line.text, digitCount)) return [];
   if (explainsDigits((await recognizeKorean(models, grey, narrowBox)).text, digitCount)) return [];
 
   // These readings can only find a number: a wide crop reaches neighbouring values, whose formats prove nothing.
   const attempts = [
     // A smaller crop makes soft edges sharper.
-    async () => findOverlappingNumbers(grey, await recognizeLine(models, grey, narrowBox, REDUCED_SCALE), box),
+    async () => snapMasks(grey, findOverlappingNumbers(await recognizeLine(models, grey, narrowBox, REDUCED_SCALE), box)),
     () => findNumbersAround(models, grey, box),
     // A red seal is invisible in the red channel.
     () => findNumbersAround(models, mixChannels(color, RED_ONLY), box),

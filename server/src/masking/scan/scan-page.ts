@@ -7,6 +7,7 @@ import { countConfidentDigits } from '../ocr/text-line.js';
 import { readLatestDates } from './read-dates.js';
 import { completeReadings } from './complete-readings.js';
 import { resolveFragment, type Page } from './resolve-fragment.js';
+import { countAreasWithDigits } from './sweep-areas.js';
 import { countCardsWithoutNumber } from '../rules/card-titles.js';
 import type { DocumentDate } from '../rules/dates.js';
 import { findFragments, type Fragment } from '../rules/fragments.js';
@@ -15,11 +16,12 @@ import { isLegible } from '../rules/legibility.js';
 import { findNumbersBesideUnreadCell } from '../rules/number-column.js';
 import type { ResidentNumber } from '../rules/numbers.js';
 import { findObscuredDigits } from '../rules/obscured-digits.js';
+import { isSingleCardWithNumber } from '../rules/single-card.js';
 import { computeSum } from '../statistics.js';
 
 export interface PageScan {
   numbers: ResidentNumber[];
-  /** Fragments, labels, table cells and cards that no entry of `numbers` accounts for. */
+  /** Fragments, labels, table cells, cards and inked areas that no entry of `numbers` accounts for. */
   unresolvedCount: number;
   lineCount: number;
   confidentDigitCount: number;
@@ -48,27 +50,32 @@ async function resolveFragments(
 
 export async function scanPage(models: OcrModels, color: ColorImage): Promise<PageScan> {
   const grey = mixChannels(color, LUMINANCE);
-  const surveyedLines = await surveyLines(models, grey, await locateLines(models, grey));
+  const { boxes, missedAreas } = await locateLines(models, grey);
+  const surveyedLines = await surveyLines(models, grey, boxes);
   // Short lines are searched for digits only. They say nothing about labels or the page's legibility.
   const shortLines = surveyedLines.filter(({ box }) => isShortBox(box));
   const longLines = surveyedLines.filter(({ box }) => !isShortBox(box));
   const readings = await completeReadings(models, grey, longLines);
 
   const lines = readings.map(({ line }) => line);
-  const fragments = [
-    ...readings.flatMap(findFragments),
-    ...shortLines.flatMap((line) => findFragments({ line, korean: null })),
-    ...[...lines, ...shortLines].flatMap((line) => findObscuredDigits(grey, line)),
-  ];
   const textAngle = lines.toSorted((a, b) => b.box.width - a.box.width)[0]?.box.angle ?? 0;
-  const { numbers, openFragments } = await resolveFragments(models, { color, grey, textAngle }, fragments);
+  const page = { color, grey, textAngle };
+  const allReadings = [...readings, ...shortLines.map((line) => ({ line, korean: null }))];
+  const fragments = [
+    ...allReadings.flatMap(findFragments),
+    ...allReadings.flatMap(({ line }) => findObscuredDigits(grey, line)),
+  ];
+  const { numbers, openFragments } = await resolveFragments(models, page, fragments);
   const labels = readings.flatMap(({ korean }) => (korean && isNumberLabel(korean.text) ? korean.box : []));
   const openLabels = findLabelsWithoutNumber(labels, numbers, lines);
   const openCellCount = findNumbersBesideUnreadCell(numbers, labels, readings).length;
   const openCardCount = countCardsWithoutNumber(readings, numbers.length);
+  const openAreaCount = isSingleCardWithNumber(longLines)
+    ? 0
+    : await countAreasWithDigits(models, page, { missedAreas, readings: allReadings, numbers });
   return {
     numbers,
-    unresolvedCount: openFragments.length + openLabels.length + openCellCount + openCardCount,
+    unresolvedCount: openFragments.length + openLabels.length + openCellCount + openCardCount + openAreaCount,
     lineCount: lines.length,
     confidentDigitCount: computeSum(lines.map(countConfidentDigits)),
     isLegible: isLegible(readings),

@@ -1,16 +1,16 @@
 import { expect, it } from 'vitest';
-import { extractTextBoxes } from '../../src/masking/ocr/text-regions.js';
+import { extractRegionBoxes } from '../../src/masking/ocr/region-boxes.js';
 
 const SIDE = 100;
 
 function extractFromMap(isText: (x: number, y: number) => boolean) {
   const map = Float32Array.from({ length: SIDE * SIDE }, (_, index) => +isText(index % SIDE, Math.floor(index / SIDE)));
-  return extractTextBoxes(map, SIDE);
+  return extractRegionBoxes(map, SIDE, 16);
 }
 
-it('centres the box on a line of text', () => {
+it('fits the box to a line of text', () => {
   const boxes = extractFromMap((x, y) => x >= 10 && x < 70 && y >= 20 && y < 26);
-  expect(boxes).toMatchObject([{ center: { x: 40, y: 23 }, angle: 0 }]);
+  expect(boxes).toMatchObject([{ center: { x: 40, y: 23 }, width: 60, height: 6, angle: 0 }]);
 });
 
 it('follows the slope of a skewed line', () => {

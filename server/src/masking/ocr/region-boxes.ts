@@ -10,9 +10,6 @@ interface PixelRun {
 }
 
 const TEXT_PROBABILITY_THRESHOLD = 0.2;
-const MIN_REGION_PIXEL_COUNT = 16;
-/** The model marks a shrunken core of each line; this is PaddleOCR's ratio for growing it back. */
-const UNCLIP_RATIO = 1.6;
 
 function isText(probabilities: Float32Array, index: number): boolean {
   return (probabilities[index] ?? 0) >= TEXT_PROBABILITY_THRESHOLD;
@@ -71,22 +68,21 @@ function fitBox(runs: PixelRun[]): OrientedBox {
   );
   const along = computeRange(endOffsets.map(({ x }) => x));
   const across = computeRange(endOffsets.map(({ y }) => y));
-  const growth = (UNCLIP_RATIO * along.length * across.length) / (along.length + across.length);
   return {
     center: toPagePoint(axes, { x: along.middle, y: across.middle }),
-    width: along.length + growth,
-    height: across.length + growth,
+    width: along.length,
+    height: across.length,
     angle: axes.angle,
   };
 }
 
-/** Fits a box, in the map's pixels, to each region of text in the detection model's map. Clears `probabilities`. */
-export function extractTextBoxes(probabilities: Float32Array, width: number): OrientedBox[] {
+/** Fits a box, in the map's pixels, to each region of a map of text probabilities. Clears `probabilities`. */
+export function extractRegionBoxes(probabilities: Float32Array, width: number, minPixelCount: number): OrientedBox[] {
   const boxes: OrientedBox[] = [];
   for (let index = 0; index < probabilities.length; index++) {
     if (!isText(probabilities, index)) continue;
     const runs = extractRegion(probabilities, width, index);
-    if (countPixels(runs) >= MIN_REGION_PIXEL_COUNT) boxes.push(fitBox(runs));
+    if (countPixels(runs) >= minPixelCount) boxes.push(fitBox(runs));
   }
   return boxes;
 }

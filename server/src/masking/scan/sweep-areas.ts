@@ -1,0 +1,88 @@
+import { containsPoint, getCorners, toBoxOffset, toPagePoint, type OrientedBox } from '../geometry.js';
+import { isConfidentlyRead, isFullyRead, type LineReading } from '../ocr/line-reading.js';
+import { isShortBox } from '../ocr/locate-lines.js';
+import type { OcrModels } from '../ocr/models.js';
+import { recognizeLine, REDUCED_SCALE } from '../ocr/recognize-line.js';
+import { isDigit, type TextLine } from '../ocr/text-line.js';
+import { explainsDigits } from '../rules/known-formats.js';
+import type { ResidentNumber } from '../rules/numbers.js';
+import { computeMedian } from '../statistics.js';
+import type { Page } from './resolve-fragment.js';
+
+// These are measured in line heights.
+const MIN_MERGED_HEIGHT = 1.8;
+const STRIP_STEP = 0.35;
+const STRIP_MARGIN = 1.5;
+/** A larger area is a picture, a pattern or the background. */
+const MAX_AREA_SIDE = 12;
+
+/** Bounds the time that a patterned page takes. */
+const MAX_AREA_COUNT = 6;
+const MIN_DIGIT_COUNT = 4;
+const MIN_DIGIT_CONFIDENCE = 0.8;
+
+/** Covers `area` with overlapping boxes of one line's height that run along `angle`. */
+function listStrips(area: OrientedBox, angle: number, lineHeight: number): OrientedBox[] {
+  const axes = { ...area, angle };
+  const corners = getCorners(area).map((corner) => toBoxOffset(axes, corner));
+  const width = 2 * (Math.max(...corners.map(({ x }) => x)) + STRIP_MARGIN * lineHeight);
+  const height = 2 * Math.max(...corners.map(({ y }) => y));
+  const step = STRIP_STEP * lineHeight;
+  const stripCount = Math.max(1, Math.ceil((height - lineHeight) / step) + 1);
+  return Array.from({ length: stripCount }, (_, index) => {
+    const center = toPagePoint(axes, { x: 0, y: (index - (stripCount - 1) / 2) * step });
+    return { center, width, height: lineHeight, angle };
+  });
+}
+
+/** The strip's confident digits that lie in none of `readBoxes`. */
+function countNewDigits({ box, glyphs }: TextLine, readBoxes: OrientedBox[]): number {
+  // The model also reads a line of which the strip shows only the upper or lower half.
+  const reaches = readBoxes.map((readBox) => ({ ...readBox, height: readBox.height + box.height / 2 }));
+  return glyphs
+    .filter((glyph) => isDigit(glyph) && glyph.confidence >= MIN_DIGIT_CONFIDENCE)
+    .map(({ offset }) => toPagePoint(box, { x: offset, y: 0 }))
+    .filter((position) => !reaches.some((reach) => containsPoint(reach, position))).length;
+}
+
+/** Judges by the strip with the most new digits, which is the best centred. A date under a seal is in no doubt. */
+function showsUnexplainedDigits(strips: TextLine[], readBoxes: OrientedBox[]): boolean {
+  const [best] = strips
+    .map((strip) => ({ text: strip.text, digitCount: countNewDigits(strip, readBoxes) }))
+    .sort((a, b) => b.digitCount - a.digitCount);
+  return best !== undefined && best.digitCount >= MIN_DIGIT_COUNT && !explainsDigits(best.text, best.digitCount);
+}
+
+/** The detector can also merge a seal and the text under it into one box, which is too tall to read. */
+function isMergedBox(reading: LineReading, lineHeight: number): boolean {
+  const { line } = reading;
+  return line.box.height > MIN_MERGED_HEIGHT * lineHeight && !isConfidentlyRead(reading) && !isFullyRead(line);
+}
+
+/**
+ * Counts the areas of ink that no line accounts for and that hold digits. Nothing shows at which height their text runs,
+ * so they are read strip by strip, which is too inexact to place a mask.
+ */
+export async function countAreasWithDigits(
+  models: OcrModels,
+  { grey, textAngle }: Page,
+  { missedAreas, readings, numbers }: { missedAreas: OrientedBox[]; readings: LineReading[]; numbers: ResidentNumber[] },
+): Promise<number> {
+  const lineBoxes = readings.map(({ line }) => line.box).filter((box) => !isShortBox(box));
+  const lineHeight = computeMedian(lineBoxes.map(({ height }) => height));
+  const mergedBoxes = readings.filter((reading) => isMergedBox(reading, lineHeight)).map(({ line }) => line.box);
+  const readBoxes = [...lineBoxes.filter((box) => !mergedBoxes.includes(box)), ...numbers.map(({ box }) => box)];
+  const areas = [...missedAreas, ...mergedBoxes]
+    .filter(({ width, height }) => Math.max(width, height) <= MAX_AREA_SIDE * lineHeight)
+    .sort((a, b) => b.width * b.height - a.width * a.height);
+
+  let areaCount = 0;
+  for (const area of areas.slice(0, MAX_AREA_COUNT)) {
+    const strips: TextLine[] = [];
+    for (const box of listStrips(area, textAngle, lineHeight)) {
+      strips.push(await recognizeLine(models, grey, box, REDUCED_SCALE));
+    }
+    if (showsUnexplainedDigits(strips, readBoxes)) areaCount++;
+  }
+  return areaCount;
+}
