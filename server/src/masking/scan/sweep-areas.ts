@@ -19,7 +19,7 @@ const MAX_AREA_SIDE = 12;
 /** Bounds the time that a patterned page takes. */
 const MAX_AREA_COUNT = 6;
 const MIN_DIGIT_COUNT = 4;
-const MIN_DIGIT_CONFIDENCE = 0.8;
+const MIN_DIGIT_CONFIDENCE = 0.4;
 
 /** Covers `area` with overlapping boxes of one line's height that run along `angle`. */
 function listStrips(area: OrientedBox, angle: number, lineHeight: number): OrientedBox[] {
@@ -35,7 +35,7 @@ function listStrips(area: OrientedBox, angle: number, lineHeight: number): Orien
   });
 }
 
-/** The strip's confident digits that lie in none of `readBoxes`. */
+/** The number of the strip's digits that lie in none of `readBoxes`. */
 function countNewDigits({ box, glyphs }: TextLine, readBoxes: OrientedBox[]): number {
   // The model also reads a line of which the strip shows only the upper or lower half.
   const reaches = readBoxes.map((readBox) => ({ ...readBox, height: readBox.height + box.height / 2 }));
