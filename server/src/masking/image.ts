@@ -36,20 +36,20 @@ export async function toGreyImage(pipeline: Sharp): Promise<GreyImage> {
   return { pixels: data, width: info.width, height: info.height, channels: 1 };
 }
 
-/** Integers that sum to 256. */
-type ChannelWeights = Record<'red' | 'green' | 'blue', number>;
-
-export const LUMINANCE: ChannelWeights = { red: 77, green: 151, blue: 28 };
-export const RED_ONLY: ChannelWeights = { red: 256, green: 0, blue: 0 };
-
 /** Several times faster than sharp's colour conversion, which works in linear light. */
-export function mixChannels({ pixels, width, height }: ColorImage, { red, green, blue }: ChannelWeights): GreyImage {
-  const pixelCount = width * height;
-  const greyPixels = new Uint8Array(pixelCount);
-  for (let index = 0; index < pixelCount; index++) {
-    const offset = 3 * index;
-    greyPixels[index] =
-      (red * (pixels[offset] ?? 0) + green * (pixels[offset + 1] ?? 0) + blue * (pixels[offset + 2] ?? 0)) >> 8;
+export function computeLuminance({ pixels, width, height }: ColorImage): GreyImage {
+  const greyPixels = new Uint8Array(width * height);
+  for (let index = 0, offset = 0; index < width * height; index++, offset += 3) {
+    greyPixels[index] = (77 * (pixels[offset] ?? 0) + 151 * (pixels[offset + 1] ?? 0) + 28 * (pixels[offset + 2] ?? 0)) >> 8;
+  }
+  return { pixels: greyPixels, width, height, channels: 1 };
+}
+
+/** Takes each pixel's brightest channel, in which black print stays dark and a red or blue seal fades. */
+export function fadeColoredInk({ pixels, width, height }: ColorImage): GreyImage {
+  const greyPixels = new Uint8Array(width * height);
+  for (let index = 0, offset = 0; index < width * height; index++, offset += 3) {
+    greyPixels[index] = Math.max(pixels[offset] ?? 0, pixels[offset + 1] ?? 0, pixels[offset + 2] ?? 0);
   }
   return { pixels: greyPixels, width, height, channels: 1 };
 }

@@ -12,3 +12,6 @@ export const BIRTH_DATE = String.raw`\d{2}(?:0[1-9]|1[0-2])(?:0[1-9]|[12]\d|3[01
 export const READABLE_PREFIX = String.raw`(?:\d{6}\s*${DASH}\s*\d|${BIRTH_DATE}\s*[1-8])`;
 
 export const MASK_TEXT = '******';
+
+/** The digit model sometimes reads a short run of digits as if it were upside down, with E, h and L for 3, 4 and 7. */
+export const INVERTED_DIGITS = String.raw`(?<![A-Za-z\d])(?=\d*[EhL])[\dEhL]{6,7}(?![A-Za-z\d])`;

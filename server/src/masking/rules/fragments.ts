@@ -1,5 +1,5 @@
 import type { OrientedBox } from '../geometry.js';
-import { BIRTH_DATE, DASH } from '../number-pattern.js';
+import { BIRTH_DATE, DASH, INVERTED_DIGITS } from '../number-pattern.js';
 import { countConfidentDigits, getMatchBox, matchLine, type LineMatch, type TextLine } from '../ocr/text-line.js';
 import { isFullyRead, isRead, MIN_SUSPECT_DIGIT_COUNT, type LineReading } from '../ocr/line-reading.js';
 import { blankKnownFormats, countDigits, countUnknownDigits, explainsDigits } from './known-formats.js';
@@ -22,6 +22,9 @@ const FRAGMENT_PATTERNS = [
   String.raw`(?<!\d)(?:\d?|\d{0,5}(?:0[1-9]|[12]\d|3[01]))[1-8]\d{6}(?!\d)`,
   // Most of either half, with the rest hidden or on another line.
   String.raw`(?<!\d)\d{5,7}(?!\d)`,
+  // The second half, split where a narrow digit leaves a wide gap.
+  String.raw`(?<!\d)(?:\d{3} \d{4}|\d{4} \d{3})(?!\d)`,
+  INVERTED_DIGITS,
 ].map((source) => new RegExp(source, 'g'));
 
 /** Seven digits or more, with at most two other characters between neighbours. */

@@ -42,6 +42,10 @@ export function isCaptionOfReadValue({ box, text }: TextLine, lines: TextLine[])
   });
 }
 
+export function hasLineToRight(line: TextLine, lines: TextLine[]): boolean {
+  return lines.some(({ box }) => box !== line.box && isRightOf(line.box, box));
+}
+
 export function isNumberLabel(text: string): boolean {
   return LABEL.test(text) && !CARD_TITLE.test(text);
 }

@@ -12,7 +12,7 @@ import { recognizeKorean } from '../ocr/recognize-korean.js';
 import { recognizeLine } from '../ocr/recognize-line.js';
 import { countConfidentDigits, type TextLine } from '../ocr/text-line.js';
 import { countDigits, countUnknownDigits } from '../rules/known-formats.js';
-import { isCaptionOfReadValue } from '../rules/labels.js';
+import { hasLineToRight, isCaptionOfReadValue } from '../rules/labels.js';
 import { isAdjacentCell } from '../rules/number-column.js';
 import { findNumbers, type ResidentNumber } from '../rules/numbers.js';
 import { isSingleCardWithNumber } from '../rules/single-card.js';
@@ -21,10 +21,18 @@ import { isSingleCardWithNumber } from '../rules/single-card.js';
 const MIN_LABEL_WIDTH = 2.9;
 const LABEL_SEARCH_WIDTH = 6;
 
-function needsKoreanReading(line: TextLine, lines: TextLine[], numbers: ResidentNumber[]): boolean {
-  // A short heading or name next to a number must be read, or it counts as a hidden cell of the number's column.
+/** A line of about three syllables matters only in these two positions. */
+function isNarrowLineRelevant(line: TextLine, lines: TextLine[], numbers: ResidentNumber[]): boolean {
+  // Unread, a heading or a name next to a number would count as a hidden cell of the number's column.
   const isBesideNumber = numbers.some(({ box }) => isAdjacentCell(box, line.box));
-  if (line.box.width < MIN_LABEL_WIDTH * line.box.height && !isBesideNumber) return false;
+  // A condensed font makes a label this narrow.
+  const mayBeLabelWithoutValue = countDigits(line.text) < 2 && !hasLineToRight(line, lines);
+  return isBesideNumber || mayBeLabelWithoutValue;
+}
+
+function needsKoreanReading(line: TextLine, lines: TextLine[], numbers: ResidentNumber[]): boolean {
+  const isNarrow = line.box.width < MIN_LABEL_WIDTH * line.box.height;
+  if (isNarrow && !isNarrowLineRelevant(line, lines, numbers)) return false;
   const holdsOnlyKnownFormats = countConfidentDigits(line) >= 6 && countUnknownDigits(line.text) <= 1;
   return (
     !isFullyRead(line) && !holdsOnlyKnownFormats && findNumbers(line).length === 0 && !isCaptionOfReadValue(line, lines)

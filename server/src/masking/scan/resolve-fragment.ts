@@ -1,5 +1,5 @@
 import { containsPoint, sliceBox, type OrientedBox } from '../geometry.js';
-import { mixChannels, RED_ONLY, type ColorImage, type GreyImage } from '../image.js';
+import { fadeColoredInk, type ColorImage, type GreyImage } from '../image.js';
 import type { OcrModels } from '../ocr/models.js';
 import { recognizeKorean } from '../ocr/recognize-korean.js';
 import { recognizeLine, REDUCED_SCALE } from '../ocr/recognize-line.js';
@@ -64,10 +64,9 @@ export async function resolveFragment(
     // A smaller crop makes soft edges sharper.
     async () => snapMasks(grey, findOverlappingNumbers(await recognizeLine(models, grey, narrowBox, REDUCED_SCALE), box)),
     () => findNumbersAround(models, grey, box),
-    // A red seal is invisible in the red channel.
-    () => findNumbersAround(models, mixChannels(color, RED_ONLY), box),
+    () => findNumbersAround(models, fadeColoredInk(color), box),
     // The digits beside a seal make a short line, along whose own angle a wide crop can miss the rest.
-    () => findNumbersAround(models, mixChannels(color, RED_ONLY), { ...box, angle: textAngle }),
+    () => findNumbersAround(models, fadeColoredInk(color), { ...box, angle: textAngle }),
   ];
   for (const attempt of attempts) {
     const foundNumbers = await attempt();

@@ -1,5 +1,5 @@
 import { containsPoint, type OrientedBox } from '../geometry.js';
-import { LUMINANCE, mixChannels, type ColorImage } from '../image.js';
+import { computeLuminance, type ColorImage } from '../image.js';
 import { isShortBox, locateLines } from '../ocr/locate-lines.js';
 import type { OcrModels } from '../ocr/models.js';
 import { surveyLines } from '../ocr/survey-lines.js';
@@ -49,7 +49,7 @@ async function resolveFragments(
 }
 
 export async function scanPage(models: OcrModels, color: ColorImage): Promise<PageScan> {
-  const grey = mixChannels(color, LUMINANCE);
+  const grey = computeLuminance(color);
   const { boxes, missedAreas } = await locateLines(models, grey);
   const surveyedLines = await surveyLines(models, grey, boxes);
   // Short lines are searched for digits only. They say nothing about labels or the page's legibility.

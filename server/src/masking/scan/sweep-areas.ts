@@ -1,4 +1,5 @@
 import { containsPoint, getCorners, toBoxOffset, toPagePoint, type OrientedBox } from '../geometry.js';
+import { fadeColoredInk } from '../image.js';
 import { isConfidentlyRead, isFullyRead, type LineReading } from '../ocr/line-reading.js';
 import { isShortBox } from '../ocr/locate-lines.js';
 import type { OcrModels } from '../ocr/models.js';
@@ -65,7 +66,7 @@ function isMergedBox(reading: LineReading, lineHeight: number): boolean {
  */
 export async function countAreasWithDigits(
   models: OcrModels,
-  { grey, textAngle }: Page,
+  { color, textAngle }: Page,
   { missedAreas, readings, numbers }: { missedAreas: OrientedBox[]; readings: LineReading[]; numbers: ResidentNumber[] },
 ): Promise<number> {
   const lineBoxes = readings.map(({ line }) => line.box).filter((box) => !isShortBox(box));
@@ -75,12 +76,14 @@ export async function countAreasWithDigits(
   const areas = [...missedAreas, ...mergedBoxes]
     .filter(({ width, height }) => Math.max(width, height) <= MAX_AREA_SIDE * lineHeight)
     .sort((a, b) => b.width * b.height - a.width * a.height);
+  if (areas.length === 0) return 0;
 
+  const image = fadeColoredInk(color);
   let areaCount = 0;
   for (const area of areas.slice(0, MAX_AREA_COUNT)) {
     const strips: TextLine[] = [];
     for (const box of listStrips(area, textAngle, lineHeight)) {
-      strips.push(await recognizeLine(models, grey, box, REDUCED_SCALE));
+      strips.push(await recognizeLine(models, image, box, REDUCED_SCALE));
     }
     if (showsUnexplainedDigits(strips, readBoxes)) areaCount++;
   }
