@@ -40,7 +40,8 @@ export async function toGreyImage(pipeline: Sharp): Promise<GreyImage> {
 export function computeLuminance({ pixels, width, height }: ColorImage): GreyImage {
   const greyPixels = new Uint8Array(width * height);
   for (let index = 0, offset = 0; index < width * height; index++, offset += 3) {
-    greyPixels[index] = (77 * (pixels[offset] ?? 0) + 151 * (pixels[offset + 1] ?? 0) + 28 * (pixels[offset + 2] ?? 0)) >> 8;
+    greyPixels[index] =
+      (77 * (pixels[offset] ?? 0) + 151 * (pixels[offset + 1] ?? 0) + 28 * (pixels[offset + 2] ?? 0)) >> 8;
   }
   return { pixels: greyPixels, width, height, channels: 1 };
 }

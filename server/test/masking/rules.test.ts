@@ -5,6 +5,7 @@ import { findDates, suggestExpiryDate } from '../../src/masking/rules/dates.js';
 import { findFragments } from '../../src/masking/rules/fragments.js';
 import { isNumberLabel } from '../../src/masking/rules/labels.js';
 import { findNumbers } from '../../src/masking/rules/numbers.js';
+import { isSingleCardWithNumber } from '../../src/masking/rules/single-card.js';
 
 const PITCH = 10;
 const TODAY = '2027-05-20';
@@ -24,16 +25,29 @@ describe('a line of digits', () => {
     expect(findNumbers(createLine(text))).toMatchObject([{ mask: { width: expect.closeTo(6.4 * PITCH, 0) } }]);
   });
 
+  it('gets no mask when one of its last digits is doubtful', () => {
+    const line = createLine('900101-1234567');
+    line.glyphs[7].confidence = 0.4;
+    expect(findNumbers(line)).toEqual([]);
+  });
+
   it('900101-1****** is a number that needs no mask', () => {
     expect(findNumbers(createLine('900101-1******'))).toMatchObject([{ mask: null }]);
   });
 
-  it.each(['1-1234567', '1234567', '900101-', '1011234567', '01041234567', '900101-123-4567', 'NO9001011234567'])(
-    '%s is a fragment',
-    (text) => {
-      expect(findFragments({ line: createLine(text), korean: null })).not.toEqual([]);
-    },
-  );
+  it.each([
+    '1-1234567',
+    '1234567',
+    '900101-',
+    '1011234567',
+    '01041234567',
+    '900101-123-4567',
+    'NO9001011234567',
+    '19-3374 121',
+    'ELE8599',
+  ])('%s is a fragment', (text) => {
+    expect(findFragments({ line: createLine(text), korean: null })).not.toEqual([]);
+  });
 
   it.each([
     '010-1234-5678',
@@ -42,12 +56,17 @@ describe('a line of digits', () => {
     '609322-01-218213',
     '2026-23461296',
     'VCEC263EK18131277',
+    'EC140DL',
     '18790kg',
     '2027 06 28',
   ])('%s is neither a number nor a fragment', (text) => {
     const line = createLine(text);
     expect([...findNumbers(line), ...findFragments({ line, korean: null })]).toEqual([]);
   });
+});
+
+it('a page with a line much wider than its number is not a single card', () => {
+  expect(isSingleCardWithNumber([createLine('900101-1234567'), createLine('가'.repeat(70))])).toBe(false);
 });
 
 it.each([

@@ -26,7 +26,11 @@ function computeTextAxis(boxes: OrientedBox[]): number {
 
 /** The detector misses vertical lines far more often than horizontal ones. */
 async function detectVerticalLines(models: OcrModels, page: GreyImage, longerSide: number): Promise<Detection> {
-  const { boxes, missedAreas } = await detectLines(models, await toGreyImage(openRawImage(page).rotate(90)), longerSide);
+  const { boxes, missedAreas } = await detectLines(
+    models,
+    await toGreyImage(openRawImage(page).rotate(90)),
+    longerSide,
+  );
   const rotateBack = (box: OrientedBox): OrientedBox => ({
     ...box,
     center: { x: box.center.y, y: page.height - box.center.x },

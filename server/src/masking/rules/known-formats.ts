@@ -23,7 +23,7 @@ const KNOWN_FORMATS = [
   String.raw`\d{1,4}[동호층]`,
   String.raw`(?<=[로길])\d{1,4}`,
   // Chassis and model numbers.
-  String.raw`(?![A-Z]*\d{13}|${INVERTED_DIGITS})[A-Z]{2}[A-Z\d]{3,17}`,
+  String.raw`(?<![A-Z])(?![A-Z]*\d{13}|${INVERTED_DIGITS})[A-Z]{2}[A-Z\d]{3,17}`,
 ].map((source) => new RegExp(String.raw`(?<!\d)${source}(?!(?<=\d)\d)`, 'g'));
 
 export function countDigits(text: string): number {

@@ -63,7 +63,9 @@ export function findLabelsWithoutNumber(
 ): OrientedBox[] {
   return labels.filter((label) => {
     const lineBelow = lines.find(({ box, text }) => isBelow(label, box) && !/\d{3}/.test(text));
-    const hasNumberBeside = numbers.some(({ box }) => isRightOf(label, box) && !belongsToLaterColumn(label, box, labels));
+    const hasNumberBeside = numbers.some(
+      ({ box }) => isRightOf(label, box) && !belongsToLaterColumn(label, box, labels),
+    );
     const hasNumberBelow = !lineBelow && numbers.some(({ box }) => isBelow(label, box));
     return !hasNumberBeside && !hasNumberBelow;
   });

@@ -3,7 +3,7 @@ import type { TextLine } from '../ocr/text-line.js';
 import { findNumbers } from './numbers.js';
 
 const MAX_CARD_LINE_COUNT = 16;
-/** One card's lines span about three widths of its number; two cards' lines span four or more. */
+/** One card's lines span two to four widths of its number; two cards' lines span about six. */
 const MAX_SPAN_IN_NUMBER_WIDTHS = 4.3;
 
 /** Whether the page shows one card whose number was read. A card has one number, so no label needs checking. */

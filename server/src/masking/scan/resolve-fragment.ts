@@ -62,7 +62,8 @@ export async function resolveFragment(
   // These readings can only find a number: a wide crop reaches neighbouring values, whose formats prove nothing.
   const attempts = [
     // A smaller crop makes soft edges sharper.
-    async () => snapMasks(grey, findOverlappingNumbers(await recognizeLine(models, grey, narrowBox, REDUCED_SCALE), box)),
+    async () =>
+      snapMasks(grey, findOverlappingNumbers(await recognizeLine(models, grey, narrowBox, REDUCED_SCALE), box)),
     () => findNumbersAround(models, grey, box),
     () => findNumbersAround(models, fadeColoredInk(color), box),
     // The digits beside a seal make a short line, along whose own angle a wide crop can miss the rest.

@@ -67,7 +67,11 @@ function isMergedBox(reading: LineReading, lineHeight: number): boolean {
 export async function countAreasWithDigits(
   models: OcrModels,
   { color, textAngle }: Page,
-  { missedAreas, readings, numbers }: { missedAreas: OrientedBox[]; readings: LineReading[]; numbers: ResidentNumber[] },
+  {
+    missedAreas,
+    readings,
+    numbers,
+  }: { missedAreas: OrientedBox[]; readings: LineReading[]; numbers: ResidentNumber[] },
 ): Promise<number> {
   const lineBoxes = readings.map(({ line }) => line.box).filter((box) => !isShortBox(box));
   const lineHeight = computeMedian(lineBoxes.map(({ height }) => height));
