@@ -25,9 +25,10 @@ describe('a line of digits', () => {
     expect(findNumbers(createLine(text))).toMatchObject([{ mask: { width: expect.closeTo(6.4 * PITCH, 0) } }]);
   });
 
-  it('gets no mask when one of its last digits is doubtful', () => {
-    const line = createLine('900101-1234567');
+  it('gets no mask when a digit and the glyph after the number are both doubtful', () => {
+    const line = createLine('900101-1234567}');
     line.glyphs[7].confidence = 0.4;
+    line.glyphs[14].confidence = 0.2;
     expect(findNumbers(line)).toEqual([]);
   });
 

@@ -13,8 +13,7 @@ const EXPOSED_NUMBER = new RegExp(String.raw`(?<![\dA-Z])${READABLE_PREFIX}\d{6}
 const PRE_MASKED_NUMBER = new RegExp(String.raw`(?<!\d)\d{6} ?(?:${DASH} ?)?\d? ?[*xX×●•#]{4,}(?![*xX×●•#]* ?\d)`, 'g');
 
 const MIN_MEAN_CONFIDENCE = 0.9;
-/** For each of the digits that position the mask. A seal's stroke that reads as a digit would shift it. */
-const MIN_DIGIT_CONFIDENCE = 0.6;
+const MIN_GLYPH_CONFIDENCE = 0.6;
 const MASK_START_IN_PITCHES = 0.48;
 const MASK_END_IN_PITCHES = 6.9;
 
@@ -31,12 +30,21 @@ function computeMask({ line, glyphs }: LineMatch): OrientedBox {
 }
 
 function isConfident({ glyphs }: LineMatch): boolean {
-  const confidences = glyphs.filter(isDigit).map(({ confidence }) => confidence);
-  return computeMean(confidences) >= MIN_MEAN_CONFIDENCE && Math.min(...confidences.slice(-7)) >= MIN_DIGIT_CONFIDENCE;
+  return computeMean(glyphs.filter(isDigit).map(({ confidence }) => confidence)) >= MIN_MEAN_CONFIDENCE;
+}
+
+/**
+ * A seal's stroke can read as a digit while the true last digit reads as something else, which would shift the mask.
+ * Both glyphs are then doubtful.
+ */
+function mayBeShifted({ line, glyphs }: LineMatch): boolean {
+  const endOffset = glyphs.at(-1)?.offset ?? 0;
+  const nextGlyphs = line.glyphs.filter(({ offset }) => offset > endOffset).slice(0, 1);
+  return [glyphs, nextGlyphs].every((group) => group.some(({ confidence }) => confidence < MIN_GLYPH_CONFIDENCE));
 }
 
 export function findNumbers(line: TextLine): ResidentNumber[] {
-  const exposed = matchLine(line, EXPOSED_NUMBER).filter(isConfident);
+  const exposed = matchLine(line, EXPOSED_NUMBER).filter((match) => isConfident(match) && !mayBeShifted(match));
   return [
     ...exposed.map((match) => ({ box: getMatchBox(match), mask: computeMask(match) })),
     ...matchLine(line, PRE_MASKED_NUMBER).map((match) => ({ box: getMatchBox(match), mask: null })),

@@ -10,8 +10,15 @@ import type { ResidentNumber } from '../rules/numbers.js';
 import { computeMedian } from '../statistics.js';
 import type { Page } from './resolve-fragment.js';
 
+/** What the scan knows of a page before the sweep. */
+interface Findings {
+  missedAreas: OrientedBox[];
+  readings: LineReading[];
+  numbers: ResidentNumber[];
+}
+
 // These are measured in line heights.
-const MIN_MERGED_HEIGHT = 1.8;
+const MIN_MERGED_HEIGHT = 1.4;
 const STRIP_STEP = 0.35;
 const STRIP_MARGIN = 1.5;
 /** A larger area is a picture, a pattern or the background. */
@@ -39,11 +46,11 @@ function listStrips(area: OrientedBox, angle: number, lineHeight: number): Orien
 /** The number of the strip's digits that lie in none of `readBoxes`. */
 function countNewDigits({ box, glyphs }: TextLine, readBoxes: OrientedBox[]): number {
   // The model also reads a line of which the strip shows only the upper or lower half.
-  const reaches = readBoxes.map((readBox) => ({ ...readBox, height: readBox.height + box.height / 2 }));
+  const tallerBoxes = readBoxes.map((readBox) => ({ ...readBox, height: readBox.height + box.height / 2 }));
   return glyphs
     .filter((glyph) => isDigit(glyph) && glyph.confidence >= MIN_DIGIT_CONFIDENCE)
     .map(({ offset }) => toPagePoint(box, { x: offset, y: 0 }))
-    .filter((position) => !reaches.some((reach) => containsPoint(reach, position))).length;
+    .filter((position) => !tallerBoxes.some((tallerBox) => containsPoint(tallerBox, position))).length;
 }
 
 /** Judges by the strip with the most new digits, which is the best centred. A date under a seal is in no doubt. */
@@ -67,14 +74,10 @@ function isMergedBox(reading: LineReading, lineHeight: number): boolean {
 export async function countAreasWithDigits(
   models: OcrModels,
   { color, textAngle }: Page,
-  {
-    missedAreas,
-    readings,
-    numbers,
-  }: { missedAreas: OrientedBox[]; readings: LineReading[]; numbers: ResidentNumber[] },
+  { missedAreas, readings, numbers }: Findings,
 ): Promise<number> {
   const lineBoxes = readings.map(({ line }) => line.box).filter((box) => !isShortBox(box));
-  const lineHeight = computeMedian(lineBoxes.map(({ height }) => height));
+  const lineHeight = computeMedian(readings.filter(isConfidentlyRead).map(({ line }) => line.box.height));
   const mergedBoxes = readings.filter((reading) => isMergedBox(reading, lineHeight)).map(({ line }) => line.box);
   const readBoxes = [...lineBoxes.filter((box) => !mergedBoxes.includes(box)), ...numbers.map(({ box }) => box)];
   const areas = [...missedAreas, ...mergedBoxes]
