@@ -1,11 +1,10 @@
 import { containsPoint, getCorners, toBoxOffset, toPagePoint, type OrientedBox } from '../geometry.js';
 import { fadeColoredInk } from '../image.js';
-import { isConfidentlyRead, isFullyRead, type LineReading } from '../ocr/line-reading.js';
-import { isShortBox } from '../ocr/locate-lines.js';
+import { isConfidentlyRead, isFullyRead, MIN_KOREAN_CONFIDENCE, type LineReading } from '../ocr/line-reading.js';
 import type { OcrModels } from '../ocr/models.js';
 import { recognizeLine, REDUCED_SCALE } from '../ocr/recognize-line.js';
 import { isDigit, type TextLine } from '../ocr/text-line.js';
-import { explainsDigits } from '../rules/known-formats.js';
+import { countDigits, explainsDigits } from '../rules/known-formats.js';
 import type { ResidentNumber } from '../rules/numbers.js';
 import { computeMedian } from '../statistics.js';
 import type { Page } from './resolve-fragment.js';
@@ -18,7 +17,7 @@ interface Findings {
 }
 
 // These are measured in line heights.
-const MIN_MERGED_HEIGHT = 1.4;
+const MIN_MERGED_HEIGHT = 1.7;
 const STRIP_STEP = 0.35;
 const STRIP_MARGIN = 1.5;
 /** A larger area is a picture, a pattern or the background. */
@@ -26,7 +25,8 @@ const MAX_AREA_SIDE = 12;
 
 /** Bounds the time that a patterned page takes. */
 const MAX_AREA_COUNT = 6;
-const MIN_DIGIT_COUNT = 4;
+/** Two syllables of a seal can read as four digits. */
+const MIN_DIGIT_COUNT = 5;
 const MIN_DIGIT_CONFIDENCE = 0.4;
 
 /** Covers `area` with overlapping boxes of one line's height that run along `angle`. */
@@ -61,6 +61,13 @@ function showsUnexplainedDigits(strips: TextLine[], readBoxes: OrientedBox[]): b
   return best !== undefined && best.digitCount >= MIN_DIGIT_COUNT && !explainsDigits(best.text, best.digitCount);
 }
 
+/** Whether the line's digits are known to be no part of a number that goes on outside it. */
+function isAccountedFor({ line, korean }: LineReading): boolean {
+  return (
+    (korean?.confidence ?? 0) >= MIN_KOREAN_CONFIDENCE || explainsDigits(line.text, Math.max(1, countDigits(line.text)))
+  );
+}
+
 /** The detector can also merge a seal and the text under it into one box, which is too tall to read. */
 function isMergedBox(reading: LineReading, lineHeight: number): boolean {
   const { line } = reading;
@@ -76,10 +83,9 @@ export async function countAreasWithDigits(
   { color, textAngle }: Page,
   { missedAreas, readings, numbers }: Findings,
 ): Promise<number> {
-  const lineBoxes = readings.map(({ line }) => line.box).filter((box) => !isShortBox(box));
   const lineHeight = computeMedian(readings.filter(isConfidentlyRead).map(({ line }) => line.box.height));
   const mergedBoxes = readings.filter((reading) => isMergedBox(reading, lineHeight)).map(({ line }) => line.box);
-  const readBoxes = [...lineBoxes.filter((box) => !mergedBoxes.includes(box)), ...numbers.map(({ box }) => box)];
+  const readBoxes = [...readings.filter(isAccountedFor).map(({ line }) => line), ...numbers].map(({ box }) => box);
   const areas = [...missedAreas, ...mergedBoxes]
     .filter(({ width, height }) => Math.max(width, height) <= MAX_AREA_SIDE * lineHeight)
     .sort((a, b) => b.width * b.height - a.width * a.height);
