@@ -7,6 +7,10 @@ export function computeMean(values: number[]): number {
 }
 
 /** Returns NaN for an empty list. */
+export function computeQuantile(values: number[], fraction: number): number {
+  return values.toSorted((a, b) => a - b)[Math.floor(fraction * values.length)] ?? NaN;
+}
+
 export function computeMedian(values: number[]): number {
-  return values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)] ?? NaN;
+  return computeQuantile(values, 1 / 2);
 }

@@ -6,7 +6,7 @@ import { recognizeLine, REDUCED_SCALE } from '../ocr/recognize-line.js';
 import { isDigit, type TextLine } from '../ocr/text-line.js';
 import { countDigits, explainsDigits } from '../rules/known-formats.js';
 import type { ResidentNumber } from '../rules/numbers.js';
-import { computeMedian } from '../statistics.js';
+import { computeQuantile } from '../statistics.js';
 import type { Page } from './resolve-fragment.js';
 
 /** What the scan knows of a page before the sweep. */
@@ -28,6 +28,12 @@ const MAX_AREA_COUNT = 6;
 /** Two syllables of a seal can read as four digits. */
 const MIN_DIGIT_COUNT = 5;
 const MIN_DIGIT_CONFIDENCE = 0.4;
+
+/** Less than the median, because half of a card's lines can be titles. */
+function estimateBodyLineHeight(readings: LineReading[]): number {
+  const heights = readings.filter(isConfidentlyRead).map(({ line }) => line.box.height);
+  return computeQuantile(heights, 1 / 3);
+}
 
 /** Covers `area` with overlapping boxes of one line's height that run along `angle`. */
 function listStrips(area: OrientedBox, angle: number, lineHeight: number): OrientedBox[] {
@@ -83,7 +89,7 @@ export async function countAreasWithDigits(
   { color, textAngle }: Page,
   { missedAreas, readings, numbers }: Findings,
 ): Promise<number> {
-  const lineHeight = computeMedian(readings.filter(isConfidentlyRead).map(({ line }) => line.box.height));
+  const lineHeight = estimateBodyLineHeight(readings);
   const mergedBoxes = readings.filter((reading) => isMergedBox(reading, lineHeight)).map(({ line }) => line.box);
   const readBoxes = [...readings.filter(isAccountedFor).map(({ line }) => line), ...numbers].map(({ box }) => box);
   const areas = [...missedAreas, ...mergedBoxes]
