@@ -19,6 +19,9 @@ export interface OcrModels {
   deadline: number;
 }
 
+/** The models' input for each grey value. */
+const INPUT_VALUES = Float32Array.from({ length: 256 }, (_, value) => value / 127.5 - 1);
+
 // The pool gives each page one thread, so the runtime must not start more.
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   intraOpNumThreads: 1,
@@ -58,15 +61,15 @@ export function assertBeforeDeadline({ deadline }: OcrModels): void {
 export async function runModel(
   models: OcrModels,
   name: 'detection' | 'direction' | 'recognition',
-  image: GreyImage,
+  { pixels, width, height }: GreyImage,
 ): Promise<Float32Array> {
   assertBeforeDeadline(models);
-  const pixelCount = image.pixels.length;
+  const pixelCount = width * height;
   const planes = new Float32Array(3 * pixelCount);
-  for (let index = 0; index < pixelCount; index++) planes[index] = (image.pixels[index] ?? 0) / 127.5 - 1;
+  for (let index = 0; index < pixelCount; index++) planes[index] = INPUT_VALUES[pixels[index] ?? 0] ?? 0;
   planes.copyWithin(pixelCount, 0, pixelCount).copyWithin(2 * pixelCount, 0, pixelCount);
 
-  const [output] = Object.values(await models[name].run({ x: new Tensor(planes, [1, 3, image.height, image.width]) }));
+  const [output] = Object.values(await models[name].run({ x: new Tensor(planes, [1, 3, height, width]) }));
   if (!(output?.data instanceof Float32Array)) throw new Error(`The ${name} model returned no float32 output.`);
   return output.data;
 }

@@ -64,8 +64,9 @@ export async function resolveFragment(
     // A smaller crop makes soft edges sharper.
     async () =>
       snapMasks(grey, findOverlappingNumbers(await recognizeLine(models, grey, narrowBox, REDUCED_SCALE), box)),
-    () => findNumbersAround(models, grey, box),
     () => findNumbersAround(models, fadeColoredInk(color), box),
+    // The number itself may be printed in colour.
+    () => findNumbersAround(models, grey, box),
     // The digits beside a seal make a short line, along whose own angle a wide crop can miss the rest.
     () => findNumbersAround(models, fadeColoredInk(color), { ...box, angle: textAngle }),
   ];

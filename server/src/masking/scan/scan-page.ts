@@ -70,15 +70,17 @@ export async function scanPage(models: OcrModels, color: ColorImage): Promise<Pa
   const openLabels = findLabelsWithoutNumber(labels, numbers, lines);
   const openCellCount = findNumbersBesideUnreadCell(numbers, labels, readings).length;
   const openCardCount = countCardsWithoutNumber(readings, numbers.length);
-  const openAreaCount = isSingleCardWithNumber(longLines)
-    ? 0
-    : await countAreasWithDigits(models, page, { missedAreas, readings: allReadings, numbers });
+  const openCount = openFragments.length + openLabels.length + openCellCount + openCardCount;
+  const isPageLegible = isLegible(readings);
+  // The sweep is slow, and can only add a reason for review.
+  const needsSweep = openCount === 0 && isPageLegible && !isSingleCardWithNumber(longLines);
+  const findings = { missedAreas, readings: allReadings, numbers };
   return {
     numbers,
-    unresolvedCount: openFragments.length + openLabels.length + openCellCount + openCardCount + openAreaCount,
+    unresolvedCount: needsSweep ? await countAreasWithDigits(models, page, findings) : openCount,
     lineCount: lines.length,
     confidentDigitCount: computeSum(lines.map(countConfidentDigits)),
-    isLegible: isLegible(readings),
+    isLegible: isPageLegible,
     dates: await readLatestDates(models, grey, readings),
   };
 }

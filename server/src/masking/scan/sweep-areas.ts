@@ -18,13 +18,13 @@ interface Findings {
 
 // These are measured in line heights.
 const MIN_MERGED_HEIGHT = 1.7;
-const STRIP_STEP = 0.35;
+const STRIP_STEP = 0.4;
 const STRIP_MARGIN = 1.5;
 /** A larger area is a picture, a pattern or the background. */
 const MAX_AREA_SIDE = 12;
 
-/** Bounds the time that a patterned page takes. */
-const MAX_AREA_COUNT = 6;
+/** The largest areas are swept. The limit bounds the time that a patterned page takes. */
+const MAX_AREA_COUNT = 3;
 /** Two syllables of a seal can read as four digits. */
 const MIN_DIGIT_COUNT = 5;
 const MIN_DIGIT_CONFIDENCE = 0.4;
@@ -42,7 +42,7 @@ function listStrips(area: OrientedBox, angle: number, lineHeight: number): Orien
   const width = 2 * (Math.max(...corners.map(({ x }) => x)) + STRIP_MARGIN * lineHeight);
   const height = 2 * Math.max(...corners.map(({ y }) => y));
   const step = STRIP_STEP * lineHeight;
-  const stripCount = Math.max(1, Math.ceil((height - lineHeight) / step) + 1);
+  const stripCount = Math.max(1, Math.round((height - lineHeight) / step) + 1);
   return Array.from({ length: stripCount }, (_, index) => {
     const center = toPagePoint(axes, { x: 0, y: (index - (stripCount - 1) / 2) * step });
     return { center, width, height: lineHeight, angle };
