@@ -9,8 +9,8 @@ import { maskResidentNumbers } from '../masking/mask-text.js';
 const MAX_TONNAGE = 2000;
 const MAX_WON = 100_000_000;
 
-/** Format characters are invisible, so one inside a resident number would defeat its mask. U+200D joins emoji. */
-const INVISIBLE_CHARACTERS = /(?![\n\u200d])[\p{Cc}\p{Cf}\p{Cs}]/gu;
+/** Format characters are invisible, so one inside a resident number would defeat its mask. U+200D stays inside emoji. */
+const INVISIBLE_CHARACTERS = /(?!\n|\u200d\p{Extended_Pictographic})[\p{Cc}\p{Cf}\p{Cs}]/gu;
 
 /** Composes Hangul, narrows full-width digits, drops invisible characters, and masks resident numbers. */
 function normalizeText(text: string): string {

@@ -48,6 +48,7 @@ test('a resident number in a note is masked', () => {
 
 test.each([
   ['zero-width space', '\u200b'],
+  ['zero-width joiner', '\u200d'],
   ['soft hyphen', '\u00ad'],
   ['direction mark', '\u202d'],
 ])('a resident number that was pasted with a %s is masked', (_name, character) => {
