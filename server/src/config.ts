@@ -21,7 +21,7 @@ const environmentSchema = z.object({
     .default(Math.max(1, Math.floor(availableParallelism() / 2))),
   OCR_QUEUE_LENGTH: z.coerce.number().int().min(1).default(20),
   PDF_THREAD_COUNT: z.coerce.number().int().min(1).default(1),
-  THREAD_NICE_INCREMENT: z.coerce.number().int().min(0).max(19).default(10),
+  THREAD_NICE_INCREMENT: z.coerce.number().int().min(0).max(19).default(19),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

@@ -1,4 +1,4 @@
-import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type AliasableExpression, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { getToday } from '../../clock.js';
 import type { AppContext } from '../../context.js';
 import type { DB, Equipment } from '../../db/generated/schema.js';
@@ -101,7 +101,7 @@ export function selectUnits(context: AppContext, distanceKm: RawBuilder<number>)
 export function selectUnitDetails(
   context: AppContext,
   criteria: MatchCriteria,
-  units: UnitQuery,
+  units: AliasableExpression<Unit>,
 ): SelectQueryBuilder<DB, 'companies', UnitRow> {
   return context.db
     .selectFrom(units.as('equipment'))

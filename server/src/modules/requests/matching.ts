@@ -65,11 +65,15 @@ export async function listCandidates(
   limit: number,
 ): Promise<Candidate[]> {
   const distanceKm = sql.ref<number>('equipment.distanceKm');
-  const rows = await selectUnitDetails(context, criteria, units)
+  const sortKey = getSortKey(criteria, distanceKm);
+  // A yard's units all tie on distance, so the limit comes before the supplier and operator lookups.
+  const pageUnits = context.db
+    .selectFrom(units.as('equipment'))
+    .selectAll()
     .where(distanceKm, '<=', criteria.radiusKm)
-    .orderBy(getSortKey(criteria, distanceKm))
-    .limit(limit)
-    .execute();
+    .orderBy(sortKey)
+    .limit(limit);
+  const rows = await selectUnitDetails(context, criteria, pageUnits).orderBy(sortKey).execute();
   return rows.map((row) => buildCandidate(row, criteria));
 }
 
