@@ -1,8 +1,10 @@
 /** The hyphen and the characters that keyboards, fonts and OCR substitute for it. */
 export const DASH = '[-‐‑‒–—―−－ㅡ一]';
 
+export const MONTH_AND_DAY = String.raw`(?:0[1-9]|1[0-2])(?:0[1-9]|[12]\d|3[01])`;
+
 /** A birth date as YYMMDD. */
-export const BIRTH_DATE = String.raw`\d{2}(?:0[1-9]|1[0-2])(?:0[1-9]|[12]\d|3[01])`;
+export const BIRTH_DATE = String.raw`\d{2}${MONTH_AND_DAY}`;
 
 /**
  * The seven digits that stay readable. Without a dash, a valid date and a seventh digit of 1 to 8

@@ -1,6 +1,5 @@
 import { toPagePoint, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
-import { computeMean } from '../statistics.js';
 
 /** The usual input height of the recognition model. */
 export const CROP_HEIGHT = 48;
@@ -28,7 +27,9 @@ function sampleBilinear({ pixels, width, height }: GreyImage, pageX: number, pag
 
 function findPercentile(histogram: Uint32Array, pixelCount: number, share: number): number {
   let cumulativeCount = 0;
-  return histogram.findIndex((count) => (cumulativeCount += count) >= share * pixelCount);
+  let value = -1;
+  while (cumulativeCount < share * pixelCount) cumulativeCount += histogram[++value] ?? 0;
+  return value;
 }
 
 /** Makes faded, shaded and light-on-dark text read like black print on white, in place. */
@@ -43,7 +44,8 @@ function normalizeContrast(pixels: Uint8Array): void {
   const ink = getPercentile(isLightOnDark ? 0.98 : 0.02);
   const paper = getPercentile(isLightOnDark ? 0.1 : 0.9);
   const gain = (isLightOnDark ? -255 : 255) / Math.max(Math.abs(paper - ink), MIN_CONTRAST);
-  const levels = Uint8ClampedArray.from(histogram, (_, value) => (value - ink) * gain);
+  const levels = new Uint8ClampedArray(256);
+  for (let value = 0; value < 256; value++) levels[value] = (value - ink) * gain;
   for (let index = 0; index < pixels.length; index++) pixels[index] = levels[pixels[index] ?? 0] ?? 0;
 }
 
@@ -74,21 +76,15 @@ export function getNaturalCropWidth(box: OrientedBox): number {
 /** The least result of `measureColumnContrasts` for a column that crosses a glyph. */
 export const MIN_INK_CONTRAST = 110;
 
-function getGlyphColumn({ pixels, width }: GreyImage, column: number): number[] {
-  const values: number[] = [];
-  for (let row = GLYPH_MARGIN; row < CROP_HEIGHT - GLYPH_MARGIN; row++) values.push(pixels[row * width + column] ?? 0);
-  return values;
-}
-
 /** For each column, the difference between its lightest and darkest pixel within the height of the glyphs. */
-export function measureColumnContrasts(crop: GreyImage): number[] {
-  return Array.from({ length: crop.width }, (_, column) => {
-    const values = getGlyphColumn(crop, column);
-    return Math.max(...values) - Math.min(...values);
+export function measureColumnContrasts({ pixels, width }: GreyImage): number[] {
+  return Array.from({ length: width }, (_, column) => {
+    let lightest = 0;
+    let darkest = 255;
+    for (let row = GLYPH_MARGIN; row < CROP_HEIGHT - GLYPH_MARGIN; row++) {
+      lightest = Math.max(lightest, pixels[row * width + column] ?? 0);
+      darkest = Math.min(darkest, pixels[row * width + column] ?? 0);
+    }
+    return lightest - darkest;
   });
-}
-
-/** For each column, its mean value within the height of the glyphs. */
-export function measureColumnBrightness(crop: GreyImage): number[] {
-  return Array.from({ length: crop.width }, (_, column) => computeMean(getGlyphColumn(crop, column)));
 }

@@ -36,7 +36,7 @@ export async function detectLines(models: OcrModels, page: GreyImage, longerSide
   const blocks = measureBlocks(scaled);
   const area = findInkArea(scaled, blocks);
   if (!area) return { boxes: [], missedAreas: [] };
-  const enhanced = await enhancePage(scaled, blocks.brightest);
+  const enhanced = await enhancePage(scaled, blocks);
   const padding = { right: getPadding(area.width), bottom: getPadding(area.height), background: 'white' };
   const input = await toGreyImage(openRawImage(enhanced).extract(area).extend(padding));
 

@@ -53,10 +53,12 @@ function refineBoxes(page: GreyImage, { boxes, missedAreas }: Detection): Detect
  */
 export async function locateLines(models: OcrModels, page: GreyImage): Promise<Detection> {
   const detection = refineBoxes(page, await detectLines(models, page, COARSE_SIDE));
-  const { boxes } = detection;
+  const { boxes, missedAreas } = detection;
   const lineHeights = boxes.filter((box) => !isShortBox(box)).map(({ height }) => height);
   const lineHeight = (computeMedian(lineHeights) * COARSE_SIDE) / Math.max(page.width, page.height);
-  const isReliable = lineHeights.length >= MIN_RELIABLE_LINE_COUNT && lineHeight >= MIN_RELIABLE_LINE_HEIGHT;
+  // Small text that the detector missed leaves missed areas. A blurred page leaves none, and has no more to show.
+  const mayHaveMissedLines = lineHeights.length < MIN_RELIABLE_LINE_COUNT && missedAreas.length > 0;
+  const isReliable = !mayHaveMissedLines && lineHeight >= MIN_RELIABLE_LINE_HEIGHT;
   const isSideways = Math.abs(computeTextAxis(boxes)) > Math.PI / 4;
   if (isReliable && !isSideways) return detection;
 

@@ -3,30 +3,39 @@ import type { GreyImage } from '../image.js';
 /** Wider than a stroke, so that every block shows some paper. */
 export const BLOCK_SIDE = 12;
 
-/** Two images with one pixel for each block of a page. */
-export interface BlockExtremes {
+/** Images with one pixel for each block of a page. */
+export interface BlockStatistics {
   brightest: GreyImage;
-  darkest: GreyImage;
+  mean: GreyImage;
+  /** The brightest value minus the darkest. */
+  range: GreyImage;
 }
 
-export function measureBlocks(page: GreyImage): BlockExtremes {
-  const width = Math.ceil(page.width / BLOCK_SIDE);
-  const height = Math.ceil(page.height / BLOCK_SIDE);
-  const brightest = new Uint8Array(width * height);
-  const darkest = new Uint8Array(width * height).fill(255);
-  for (let y = 0; y < page.height; y++) {
-    for (let column = 0; column < width; column++) {
-      const blockIndex = Math.floor(y / BLOCK_SIDE) * width + column;
-      const endIndex = y * page.width + Math.min((column + 1) * BLOCK_SIDE, page.width);
-      for (let index = y * page.width + column * BLOCK_SIDE; index < endIndex; index++) {
-        const value = page.pixels[index] ?? 0;
-        if (value > (brightest[blockIndex] ?? 0)) brightest[blockIndex] = value;
-        if (value < (darkest[blockIndex] ?? 0)) darkest[blockIndex] = value;
-      }
+function measureBlock(page: GreyImage, left: number, top: number): Record<keyof BlockStatistics, number> {
+  const width = Math.min(BLOCK_SIDE, page.width - left);
+  const height = Math.min(BLOCK_SIDE, page.height - top);
+  let brightest = 0;
+  let darkest = 255;
+  let sum = 0;
+  for (let y = top; y < top + height; y++) {
+    for (let x = left; x < left + width; x++) {
+      const value = page.pixels[y * page.width + x] ?? 0;
+      brightest = Math.max(brightest, value);
+      darkest = Math.min(darkest, value);
+      sum += value;
     }
   }
-  return {
-    brightest: { pixels: brightest, width, height, channels: 1 },
-    darkest: { pixels: darkest, width, height, channels: 1 },
+  return { brightest, mean: Math.round(sum / (width * height)), range: brightest - darkest };
+}
+
+export function measureBlocks(page: GreyImage): BlockStatistics {
+  const width = Math.ceil(page.width / BLOCK_SIDE);
+  const height = Math.ceil(page.height / BLOCK_SIDE);
+  const blocks = Array.from({ length: width * height }, (_, index) =>
+    measureBlock(page, (index % width) * BLOCK_SIDE, Math.floor(index / width) * BLOCK_SIDE),
+  );
+  const toImage = (name: keyof BlockStatistics): GreyImage => {
+    return { pixels: new Uint8Array(blocks.map((block) => block[name])), width, height, channels: 1 };
   };
+  return { brightest: toImage('brightest'), mean: toImage('mean'), range: toImage('range') };
 }

@@ -1,8 +1,9 @@
-import type { OrientedBox } from '../geometry.js';
+import { toBoxOffset, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
 import { createTextLine, type Glyph, type TextLine } from './text-line.js';
 import { CROP_HEIGHT, cropLine, getNaturalCropWidth } from './crop-line.js';
 import { runModel, type OcrModels } from './models.js';
+import { splitBox } from './split-box.js';
 import { parseStepSummaries, type StepSummary } from './step-summary.js';
 
 /** A crop 32 pixels high, which takes less than half the time. The model was also trained at that height. */
@@ -37,6 +38,12 @@ function decodeGlyphs(steps: StepSummary[], alphabet: string[], lineWidth: numbe
   return glyphs;
 }
 
+async function recognizeGlyphs(models: OcrModels, page: GreyImage, box: OrientedBox, scale: number): Promise<Glyph[]> {
+  const stepCount = Math.ceil(Math.min(scale * getNaturalCropWidth(box), MAX_CROP_WIDTH) / PIXELS_PER_TIME_STEP);
+  const crop = cropLine(page, box, stepCount * PIXELS_PER_TIME_STEP, Math.round(scale * CROP_HEIGHT));
+  return decodeGlyphs(parseStepSummaries(await runModel(models, 'recognition', crop)), models.alphabet, box.width);
+}
+
 /**
  * Reads digits and Latin text with their positions. The model has no Hangul: it skips or misreads it. CPU time and
  * accuracy both fall with `scale`, the crop's size relative to the model's usual input.
@@ -47,8 +54,21 @@ export async function recognizeLine(
   box: OrientedBox,
   scale = 1,
 ): Promise<TextLine> {
-  const stepCount = Math.ceil(Math.min(scale * getNaturalCropWidth(box), MAX_CROP_WIDTH) / PIXELS_PER_TIME_STEP);
-  const crop = cropLine(page, box, stepCount * PIXELS_PER_TIME_STEP, Math.round(scale * CROP_HEIGHT));
-  const steps = parseStepSummaries(await runModel(models, 'recognition', crop));
-  return createTextLine(box, decodeGlyphs(steps, models.alphabet, box.width));
+  return createTextLine(box, await recognizeGlyphs(models, page, box, scale));
+}
+
+/** Like `recognizeLine`, piece by piece. Given a whole sentence of Hangul, the model often skips its digits too. */
+export async function recognizeLongLine(
+  models: OcrModels,
+  page: GreyImage,
+  box: OrientedBox,
+  scale = 1,
+): Promise<TextLine> {
+  const glyphs: Glyph[] = [];
+  for (const piece of splitBox(page, box)) {
+    const pieceOffset = toBoxOffset(box, piece.center).x;
+    const pieceGlyphs = await recognizeGlyphs(models, page, piece, scale);
+    glyphs.push(...pieceGlyphs.map((glyph) => ({ ...glyph, offset: pieceOffset + glyph.offset })));
+  }
+  return createTextLine(box, glyphs);
 }

@@ -1,4 +1,4 @@
-import { sliceBox, type OrientedBox } from '../geometry.js';
+import { containsPoint, sliceBox, toPagePoint, type OrientedBox } from '../geometry.js';
 import { computeMedian } from '../statistics.js';
 
 export interface Glyph {
@@ -51,6 +51,12 @@ export function createTextLine(box: OrientedBox, recognizedGlyphs: Glyph[]): Tex
     return gap > MIN_GAP_IN_PITCHES * digitPitch ? [space, glyph] : [glyph];
   });
   return { box, glyphs, digitPitch, text: glyphs.map(({ character }) => character).join('') };
+}
+
+/** Leaves out the glyphs that lie outside `box`. */
+export function sliceLine(line: TextLine, box: OrientedBox): TextLine {
+  const isInside = ({ offset }: Glyph): boolean => containsPoint(box, toPagePoint(line.box, { x: offset, y: 0 }));
+  return createTextLine(line.box, line.glyphs.filter(isInside));
 }
 
 /** `pattern` needs the global flag. */

@@ -1,6 +1,13 @@
 import type { OrientedBox } from '../geometry.js';
 import { BIRTH_DATE, DASH, INVERTED_DIGITS } from '../number-pattern.js';
-import { countConfidentDigits, getMatchBox, matchLine, type LineMatch, type TextLine } from '../ocr/text-line.js';
+import {
+  countConfidentDigits,
+  getMatchBox,
+  matchLine,
+  sliceLine,
+  type LineMatch,
+  type TextLine,
+} from '../ocr/text-line.js';
 import { isFullyRead, isRead, MIN_SUSPECT_DIGIT_COUNT, type LineReading } from '../ocr/line-reading.js';
 import { blankKnownFormats, countDigits, countUnknownDigits, explainsDigits } from './known-formats.js';
 
@@ -27,18 +34,25 @@ const FRAGMENT_PATTERNS = [
   INVERTED_DIGITS,
 ].map((source) => new RegExp(source, 'g'));
 
-/** Seven digits or more, with at most two other characters between neighbours. */
-const DIGIT_CLUSTER = /\d(?:[^\d_]{0,2}\d){6,}/g;
+/** Seven digits or more, with a spaced dash or at most two other characters between neighbours. */
+const DIGIT_CLUSTER = new RegExp(String.raw`\d(?:(?: ${DASH} |[^\d_]{0,2})\d){6,}`, 'g');
 const MIN_UNREAD_DIGIT_COUNT = 4;
+const MIN_LATIN_LETTER_COUNT = 4;
+const MIN_DIGIT_RUN_CONFIDENCE = 0.7;
 const MIN_CLEAR_KOREAN_CONFIDENCE = 0.85;
 const MIN_GLYPH_CONFIDENCE = 0.9;
 
-function isDoubtful({ glyphs }: LineMatch): boolean {
-  return glyphs.some(({ confidence }) => confidence < MIN_GLYPH_CONFIDENCE);
+/** A gap between two digits can be a digit that the model skipped, however confident it is of the others. */
+function isDoubtful({ text, glyphs }: LineMatch): boolean {
+  return /\d \d/.test(text) || glyphs.some(({ confidence }) => confidence < MIN_GLYPH_CONFIDENCE);
+}
+
+function countConfidentLetters({ glyphs }: TextLine): number {
+  return glyphs.filter(({ character, confidence }) => /[A-Za-z]/.test(character) && confidence >= 0.6).length;
 }
 
 function matchFragments(line: TextLine): Fragment[] {
-  const remainder = { ...line, text: blankKnownFormats(line.text) };
+  const remainder = { ...line, text: blankKnownFormats(line) };
   return [
     ...matchLine(remainder, DIGIT_CLUSTER).filter(isDoubtful),
     ...FRAGMENT_PATTERNS.flatMap((pattern) => matchLine(remainder, pattern)),
@@ -52,19 +66,21 @@ export function findFragments(reading: LineReading): Fragment[] {
   if (fragments.length > 0) {
     // The digit model reads some syllables as doubtful digits, such as 기 as 71.
     const isKoreanClear = korean.confidence >= MIN_CLEAR_KOREAN_CONFIDENCE;
-    return explainsDigits(korean.text, isKoreanClear ? countConfidentDigits(line) : countDigits(line.text))
-      ? []
-      : fragments;
+    const readPart = sliceLine(line, korean.box);
+    const digitCount = isKoreanClear ? countConfidentDigits(readPart) : countDigits(readPart.text);
+    return explainsDigits(korean, digitCount) ? [] : fragments;
   }
 
-  const unreadDigitCount = isRead(reading) ? 0 : countUnknownDigits(line.text);
+  const unreadDigitCount = isRead(reading) ? 0 : countUnknownDigits(line);
   if (unreadDigitCount >= MIN_UNREAD_DIGIT_COUNT) return [{ box: line.box, digitCount: unreadDigitCount }];
 
   // Only Tesseract saw these digits. It also reads Latin letters as digits, and drops dashes.
-  const digitCount = countUnknownDigits(korean.text);
-  const isExplained = isFullyRead(line) || /[A-Za-z]{4}/.test(line.text) || explainsDigits(line.text, digitCount);
+  const digitCount = countUnknownDigits(korean);
+  const isExplained =
+    isFullyRead(line) || countConfidentLetters(line) >= MIN_LATIN_LETTER_COUNT || explainsDigits(line, digitCount);
   // Alone, Tesseract also finds digits in noise, so it needs one more unless something else is amiss.
-  const isCorroborated = !isRead(reading) || countUnknownDigits(line.text) >= 2;
+  const hasDigitRun = korean.confidence >= MIN_DIGIT_RUN_CONFIDENCE && /\d{5}/.test(blankKnownFormats(korean));
+  const isCorroborated = hasDigitRun || !isRead(reading) || countUnknownDigits(line) >= 2;
   const minDigitCount = MIN_SUSPECT_DIGIT_COUNT + (isCorroborated ? 0 : 1);
   return digitCount >= minDigitCount && !isExplained ? [{ box: line.box, digitCount }] : [];
 }

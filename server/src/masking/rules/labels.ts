@@ -1,11 +1,12 @@
 import { toBoxOffset, type OrientedBox } from '../geometry.js';
 import { countConfidentDigits, type TextLine } from '../ocr/text-line.js';
-import type { ResidentNumber } from './numbers.js';
+import { countUnknownDigits } from './known-formats.js';
+import { findNumbers, type ResidentNumber } from './numbers.js';
 
 /** 주민등록번호, 주민(법인)등록번호, 주민번호, 외국인등록번호 and 법인등록번호, allowing for a misread or hidden syllable. */
 const LABEL = /주민.{0,5}[등록번]|[주수추].등록|주..록번|민등.번|민.록|민번호|(?:국인|법인).{0,2}(?:[등록]번|번호)/;
 const CARD_TITLE = /등록증/;
-const MIN_VALUE_DIGIT_COUNT = 7;
+const MIN_VALUE_DIGIT_COUNT = 4;
 
 // These are measured in line heights.
 const MAX_CAPTION_WIDTH = 6;
@@ -28,17 +29,18 @@ function isBelow(label: OrientedBox, value: OrientedBox): boolean {
   return Math.abs(x) < value.width / 2 && y > 0 && y < MAX_VALUE_DISTANCE_BELOW * label.height;
 }
 
-/** Whether `line` is a short caption with read digits right after it. The digit rules then decide, whatever it says. */
+function isReadValue(line: TextLine): boolean {
+  // Without its glyphs no serial counts as known, so that a label still catches a number that was misread as one.
+  const isKnownFormat = countUnknownDigits({ text: line.text }) <= 1;
+  return findNumbers(line).length > 0 || (isKnownFormat && countConfidentDigits(line) >= MIN_VALUE_DIGIT_COUNT);
+}
+
+/** Whether `line` is a short caption with a number or a known format right after it, whatever the caption says. */
 export function isCaptionOfReadValue({ box, text }: TextLine, lines: TextLine[]): boolean {
   if (box.width > MAX_CAPTION_WIDTH * box.height || /\d\d/.test(text)) return false;
   return lines.some((value) => {
     const gap = toBoxOffset(box, value.box.center).x - (box.width + value.box.width) / 2;
-    return (
-      value.box !== box &&
-      isRightOf(box, value.box) &&
-      gap < MAX_CAPTION_GAP * box.height &&
-      countConfidentDigits(value) >= MIN_VALUE_DIGIT_COUNT
-    );
+    return value.box !== box && isRightOf(box, value.box) && gap < MAX_CAPTION_GAP * box.height && isReadValue(value);
   });
 }
 

@@ -16,14 +16,22 @@ const MIN_MEAN_CONFIDENCE = 0.9;
 const MIN_GLYPH_CONFIDENCE = 0.6;
 const MASK_START_IN_PITCHES = 0.48;
 const MASK_END_IN_PITCHES = 6.9;
+/** The detector's box for faint digits can be lower than they are. */
+const MIN_MASK_HEIGHT_IN_PITCHES = 2;
+/** Digits in boxes have a wide pitch, for which the mask would reach the neighbouring lines. */
+const MAX_MASK_GROWTH = 1.3;
 
 /** Fits a line through the last seven digits' positions, which averages out their rounding to time steps. */
 function computeMask({ line, glyphs }: LineMatch): OrientedBox {
   const offsets = glyphs.slice(-7).map(({ offset }) => offset);
   const pitch = computeMean(offsets.map((offset, index) => offset * (index - 3))) / 4;
   const seventhDigitOffset = computeMean(offsets) - 3 * pitch;
+  const height = Math.max(
+    line.box.height,
+    Math.min(MIN_MASK_HEIGHT_IN_PITCHES * pitch, MAX_MASK_GROWTH * line.box.height),
+  );
   return sliceBox(
-    line.box,
+    { ...line.box, height },
     seventhDigitOffset + MASK_START_IN_PITCHES * pitch,
     seventhDigitOffset + MASK_END_IN_PITCHES * pitch,
   );

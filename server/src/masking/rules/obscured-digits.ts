@@ -1,9 +1,9 @@
 import { sliceBox, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
 import { cropLine, measureColumnContrasts, MIN_INK_CONTRAST } from '../ocr/crop-line.js';
-import { getMatchBox, matchLine, type TextLine } from '../ocr/text-line.js';
+import { getMatchBox, type TextLine } from '../ocr/text-line.js';
 import type { Fragment } from './fragments.js';
-import { blankKnownFormats } from './known-formats.js';
+import { matchUnknownText } from './known-formats.js';
 
 /** In line heights. */
 const PROBE_WIDTH = 1.5;
@@ -28,7 +28,7 @@ function hasInkAfterEnd(page: GreyImage, box: OrientedBox, direction: number): b
 /** The detector ends a line at a seal. Finds digits at a line's end after which the ink goes on. */
 export function findObscuredDigits(page: GreyImage, line: TextLine): Fragment[] {
   const { box } = line;
-  return matchLine({ ...line, text: blankKnownFormats(line.text) }, /\d{3,}/g)
+  return matchUnknownText(line, /\d{3,}/g)
     .filter(({ glyphs }) =>
       [-1, 1].some(
         (direction) =>

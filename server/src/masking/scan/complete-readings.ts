@@ -1,4 +1,4 @@
-import { reverseBox, sliceBox, type OrientedBox } from '../geometry.js';
+import { reverseBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
 import {
   isFullyRead,
@@ -9,17 +9,17 @@ import {
 } from '../ocr/line-reading.js';
 import type { OcrModels } from '../ocr/models.js';
 import { recognizeKorean } from '../ocr/recognize-korean.js';
-import { recognizeLine } from '../ocr/recognize-line.js';
+import { recognizeLongLine } from '../ocr/recognize-line.js';
 import { countConfidentDigits, type TextLine } from '../ocr/text-line.js';
 import { countDigits, countUnknownDigits } from '../rules/known-formats.js';
 import { hasLineToRight, isCaptionOfReadValue } from '../rules/labels.js';
 import { isAdjacentCell } from '../rules/number-column.js';
 import { findNumbers, type ResidentNumber } from '../rules/numbers.js';
 import { isSingleCardWithNumber } from '../rules/single-card.js';
+import { getKoreanCrop } from './korean-crop.js';
 
-// These are measured in line heights.
+/** In line heights. */
 const MIN_LABEL_WIDTH = 2.9;
-const LABEL_SEARCH_WIDTH = 6;
 
 /** A line of about three syllables matters only in these two positions. */
 function isNarrowLineRelevant(line: TextLine, lines: TextLine[], numbers: ResidentNumber[]): boolean {
@@ -33,16 +33,10 @@ function isNarrowLineRelevant(line: TextLine, lines: TextLine[], numbers: Reside
 function needsKoreanReading(line: TextLine, lines: TextLine[], numbers: ResidentNumber[]): boolean {
   const isNarrow = line.box.width < MIN_LABEL_WIDTH * line.box.height;
   if (isNarrow && !isNarrowLineRelevant(line, lines, numbers)) return false;
-  const holdsOnlyKnownFormats = countConfidentDigits(line) >= 6 && countUnknownDigits(line.text) <= 1;
+  const holdsOnlyKnownFormats = countConfidentDigits(line) >= 6 && countUnknownDigits(line) <= 1;
   return (
     !isFullyRead(line) && !holdsOnlyKnownFormats && findNumbers(line).length === 0 && !isCaptionOfReadValue(line, lines)
   );
-}
-
-/** The start of a line without digits is enough to show a label, or that the line is upside down. */
-function getKoreanCrop({ box, text }: TextLine): OrientedBox {
-  const width = LABEL_SEARCH_WIDTH * box.height;
-  return countDigits(text) >= 2 || box.width < 1.2 * width ? box : sliceBox(box, -box.width / 2, width - box.width / 2);
 }
 
 /**
@@ -51,15 +45,15 @@ function getKoreanCrop({ box, text }: TextLine): OrientedBox {
  */
 async function readLine(models: OcrModels, page: GreyImage, surveyedLine: TextLine): Promise<LineReading> {
   const korean = await recognizeKorean(models, page, getKoreanCrop(surveyedLine));
-  if (korean.confidence >= MIN_KOREAN_CONFIDENCE && countUnknownDigits(korean.text) < MIN_SUSPECT_DIGIT_COUNT)
+  if (korean.confidence >= MIN_KOREAN_CONFIDENCE && countUnknownDigits(korean) < MIN_SUSPECT_DIGIT_COUNT)
     return { line: surveyedLine, korean };
 
-  const fullSizeLine = await recognizeLine(models, page, surveyedLine.box);
+  const fullSizeLine = await recognizeLongLine(models, page, surveyedLine.box);
   // Amid Hangul, the digit model can skip at one size the digits that it reads at another.
   const line = countConfidentDigits(fullSizeLine) < countConfidentDigits(surveyedLine) ? surveyedLine : fullSizeLine;
   if (isRead({ line, korean })) return { line, korean };
 
-  const reversedLine = await recognizeLine(models, page, reverseBox(line.box));
+  const reversedLine = await recognizeLongLine(models, page, reverseBox(line.box));
   const reversed = { line: reversedLine, korean: await recognizeKorean(models, page, getKoreanCrop(reversedLine)) };
   return isRead(reversed) ? reversed : { line, korean };
 }
@@ -70,7 +64,7 @@ export async function completeReadings(models: OcrModels, page: GreyImage, lines
   const numbers = lines.flatMap(findNumbers);
   const readings: LineReading[] = [];
   for (const line of lines) {
-    const isRelevant = !isSingleCard || countUnknownDigits(line.text) >= MIN_SUSPECT_DIGIT_COUNT;
+    const isRelevant = !isSingleCard || countUnknownDigits(line) >= MIN_SUSPECT_DIGIT_COUNT;
     const isOpen = isRelevant && needsKoreanReading(line, lines, numbers);
     readings.push(isOpen ? await readLine(models, page, line) : { line, korean: null });
   }

@@ -1,5 +1,5 @@
 import { containsPoint, sliceBox, type OrientedBox } from '../geometry.js';
-import { fadeColoredInk, type ColorImage, type GreyImage } from '../image.js';
+import type { GreyImage } from '../image.js';
 import type { OcrModels } from '../ocr/models.js';
 import { recognizeKorean } from '../ocr/recognize-korean.js';
 import { recognizeLine, REDUCED_SCALE } from '../ocr/recognize-line.js';
@@ -7,14 +7,8 @@ import type { TextLine } from '../ocr/text-line.js';
 import type { Fragment } from '../rules/fragments.js';
 import { explainsDigits } from '../rules/known-formats.js';
 import { findNumbers, type ResidentNumber } from '../rules/numbers.js';
+import type { Page } from './page.js';
 import { snapMask } from './snap-mask.js';
-
-export interface Page {
-  color: ColorImage;
-  grey: GreyImage;
-  /** The angle of the page's widest line, in radians. */
-  textAngle: number;
-}
 
 // These are measured in line heights.
 const NARROW_MARGIN = 0.8;
@@ -49,26 +43,26 @@ async function findNumbersAround(models: OcrModels, image: GreyImage, box: Orien
  */
 export async function resolveFragment(
   models: OcrModels,
-  { color, grey, textAngle }: Page,
+  { grey, getFadedImage, textAngle }: Page,
   { box, digitCount }: Fragment,
 ): Promise<ResidentNumber[] | null> {
   const narrowBox = widenBox(box, NARROW_MARGIN);
   const line = await recognizeLine(models, grey, narrowBox);
   const numbers = findOverlappingNumbers(line, box);
   if (numbers.length > 0) return snapMasks(grey, numbers);
-  if (explainsDigits(line.text, digitCount)) return [];
-  if (explainsDigits((await recognizeKorean(models, grey, narrowBox)).text, digitCount)) return [];
+  if (explainsDigits(line, digitCount)) return [];
+  if (explainsDigits(await recognizeKorean(models, grey, narrowBox), digitCount)) return [];
 
   // These readings can only find a number: a wide crop reaches neighbouring values, whose formats prove nothing.
   const attempts = [
     // A smaller crop makes soft edges sharper.
     async () =>
       snapMasks(grey, findOverlappingNumbers(await recognizeLine(models, grey, narrowBox, REDUCED_SCALE), box)),
-    () => findNumbersAround(models, fadeColoredInk(color), box),
+    () => findNumbersAround(models, getFadedImage(), box),
     // The number itself may be printed in colour.
     () => findNumbersAround(models, grey, box),
     // The digits beside a seal make a short line, along whose own angle a wide crop can miss the rest.
-    () => findNumbersAround(models, fadeColoredInk(color), { ...box, angle: textAngle }),
+    () => findNumbersAround(models, getFadedImage(), { ...box, angle: textAngle }),
   ];
   for (const attempt of attempts) {
     const foundNumbers = await attempt();

@@ -6,7 +6,8 @@ import { surveyLines } from '../ocr/survey-lines.js';
 import { countConfidentDigits } from '../ocr/text-line.js';
 import { readLatestDates } from './read-dates.js';
 import { completeReadings } from './complete-readings.js';
-import { resolveFragment, type Page } from './resolve-fragment.js';
+import { createPage, type Page } from './page.js';
+import { resolveFragment } from './resolve-fragment.js';
 import { countAreasWithDigits } from './sweep-areas.js';
 import { countCardsWithoutNumber } from '../rules/card-titles.js';
 import type { DocumentDate } from '../rules/dates.js';
@@ -58,8 +59,7 @@ export async function scanPage(models: OcrModels, color: ColorImage): Promise<Pa
   const readings = await completeReadings(models, grey, longLines);
 
   const lines = readings.map(({ line }) => line);
-  const textAngle = lines.toSorted((a, b) => b.box.width - a.box.width)[0]?.box.angle ?? 0;
-  const page = { color, grey, textAngle };
+  const page = createPage(color, grey, lines);
   const allReadings = [...readings, ...shortLines.map((line) => ({ line, korean: null }))];
   const fragments = [
     ...allReadings.flatMap(findFragments),

@@ -1,21 +1,30 @@
 import { sliceBox, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
-import { cropLine, measureColumnBrightness } from '../ocr/crop-line.js';
+import { cropLine, measureColumnContrasts } from '../ocr/crop-line.js';
 
-const MASK_WIDTH_IN_PITCHES = 6.4;
-const SEARCH_RADIUS_IN_PITCHES = 0.3;
-const SEARCH_COLUMN_COUNT = 16;
-/** Breaks ties between equally blank columns in favour of the estimate. */
-const PENALTY_PER_COLUMN = 5;
+// These are measured in digit pitches.
+const MASK_WIDTH = 6.4;
+/** The estimate leans towards the seventh digit, for masks that are not snapped. */
+const EXPECTED_SHIFT = 0.075;
+const MIN_SHIFT = -0.1;
+const MAX_SHIFT = 0.2;
+
+const COLUMNS_PER_PITCH = 26;
+/** In grey levels per pitch. It keeps a seal's stroke or a box's rule in the gap from pushing the mask onto a digit. */
+const SHIFT_PENALTY = 400;
 
 /** Moves the start of `mask` into the gap after the seventh digit, which the model's positions only approximate. */
 export function snapMask(page: GreyImage, mask: OrientedBox): OrientedBox {
   const start = -mask.width / 2;
-  const radius = (SEARCH_RADIUS_IN_PITCHES * mask.width) / MASK_WIDTH_IN_PITCHES;
-  const crop = cropLine(page, sliceBox(mask, start - radius, start + radius), SEARCH_COLUMN_COUNT);
-  const costs = measureColumnBrightness(crop).map(
-    (brightness, column) => PENALTY_PER_COLUMN * Math.abs(column - SEARCH_COLUMN_COUNT / 2) - brightness,
-  );
-  const gapColumn = costs.indexOf(Math.min(...costs));
-  return sliceBox(mask, start - radius + (2 * radius * (gapColumn + 0.5)) / SEARCH_COLUMN_COUNT, mask.width / 2);
+  const pitch = mask.width / MASK_WIDTH;
+  // The crop includes both digits, which set the scale of its contrast.
+  const crop = cropLine(page, sliceBox(mask, start - pitch, start + pitch), 2 * COLUMNS_PER_PITCH);
+  const [best] = measureColumnContrasts(crop)
+    .map((contrast, column) => {
+      const shift = (column + 0.5) / COLUMNS_PER_PITCH - 1;
+      return { shift, cost: contrast + SHIFT_PENALTY * Math.abs(shift - EXPECTED_SHIFT) };
+    })
+    .filter(({ shift }) => shift >= MIN_SHIFT && shift <= MAX_SHIFT)
+    .sort((a, b) => a.cost - b.cost);
+  return sliceBox(mask, start + (best?.shift ?? 0) * pitch, mask.width / 2);
 }

@@ -1,13 +1,12 @@
 import { containsPoint, getCorners, toBoxOffset, toPagePoint, type OrientedBox } from '../geometry.js';
-import { fadeColoredInk } from '../image.js';
 import { isConfidentlyRead, isFullyRead, MIN_KOREAN_CONFIDENCE, type LineReading } from '../ocr/line-reading.js';
 import type { OcrModels } from '../ocr/models.js';
-import { recognizeLine, REDUCED_SCALE } from '../ocr/recognize-line.js';
+import { recognizeLongLine, REDUCED_SCALE } from '../ocr/recognize-line.js';
 import { isDigit, type TextLine } from '../ocr/text-line.js';
 import { countDigits, explainsDigits } from '../rules/known-formats.js';
 import type { ResidentNumber } from '../rules/numbers.js';
 import { computeQuantile } from '../statistics.js';
-import type { Page } from './resolve-fragment.js';
+import type { Page } from './page.js';
 
 /** What the scan knows of a page before the sweep. */
 interface Findings {
@@ -18,15 +17,19 @@ interface Findings {
 
 // These are measured in line heights.
 const MIN_MERGED_HEIGHT = 1.7;
+const MIN_PARAGRAPH_WIDTH = 12;
 const STRIP_STEP = 0.4;
 const STRIP_MARGIN = 1.5;
-/** A larger area is a picture, a pattern or the background. */
-const MAX_AREA_SIDE = 12;
+
+/** In squared line heights. A larger area is a picture, a pattern or the background. */
+const MAX_AREA_SIZE = 144;
 
 /** The largest areas are swept. The limit bounds the time that a patterned page takes. */
 const MAX_AREA_COUNT = 3;
 /** Two syllables of a seal can read as four digits. */
 const MIN_DIGIT_COUNT = 5;
+/** In a paragraph, the neighbouring lines and the seal leave the model fewer. */
+const MIN_PARAGRAPH_DIGIT_COUNT = 3;
 const MIN_DIGIT_CONFIDENCE = 0.4;
 
 /** Less than the median, because half of a card's lines can be titles. */
@@ -60,17 +63,17 @@ function countNewDigits({ box, glyphs }: TextLine, readBoxes: OrientedBox[]): nu
 }
 
 /** Judges by the strip with the most new digits, which is the best centred. A date under a seal is in no doubt. */
-function showsUnexplainedDigits(strips: TextLine[], readBoxes: OrientedBox[]): boolean {
+function showsUnexplainedDigits(strips: TextLine[], readBoxes: OrientedBox[], minDigitCount: number): boolean {
   const [best] = strips
-    .map((strip) => ({ text: strip.text, digitCount: countNewDigits(strip, readBoxes) }))
+    .map((strip) => ({ strip, digitCount: countNewDigits(strip, readBoxes) }))
     .sort((a, b) => b.digitCount - a.digitCount);
-  return best !== undefined && best.digitCount >= MIN_DIGIT_COUNT && !explainsDigits(best.text, best.digitCount);
+  return best !== undefined && best.digitCount >= minDigitCount && !explainsDigits(best.strip, best.digitCount);
 }
 
 /** Whether the line's digits are known to be no part of a number that goes on outside it. */
 function isAccountedFor({ line, korean }: LineReading): boolean {
   return (
-    (korean?.confidence ?? 0) >= MIN_KOREAN_CONFIDENCE || explainsDigits(line.text, Math.max(1, countDigits(line.text)))
+    (korean?.confidence ?? 0) >= MIN_KOREAN_CONFIDENCE || explainsDigits(line, Math.max(1, countDigits(line.text)))
   );
 }
 
@@ -86,25 +89,25 @@ function isMergedBox(reading: LineReading, lineHeight: number): boolean {
  */
 export async function countAreasWithDigits(
   models: OcrModels,
-  { color, textAngle }: Page,
+  { getFadedImage, textAngle }: Page,
   { missedAreas, readings, numbers }: Findings,
 ): Promise<number> {
   const lineHeight = estimateBodyLineHeight(readings);
   const mergedBoxes = readings.filter((reading) => isMergedBox(reading, lineHeight)).map(({ line }) => line.box);
   const readBoxes = [...readings.filter(isAccountedFor).map(({ line }) => line), ...numbers].map(({ box }) => box);
   const areas = [...missedAreas, ...mergedBoxes]
-    .filter(({ width, height }) => Math.max(width, height) <= MAX_AREA_SIDE * lineHeight)
+    .filter(({ width, height }) => width * height <= MAX_AREA_SIZE * lineHeight ** 2)
     .sort((a, b) => b.width * b.height - a.width * a.height);
-  if (areas.length === 0) return 0;
 
-  const image = fadeColoredInk(color);
   let areaCount = 0;
   for (const area of areas.slice(0, MAX_AREA_COUNT)) {
     const strips: TextLine[] = [];
     for (const box of listStrips(area, textAngle, lineHeight)) {
-      strips.push(await recognizeLine(models, image, box, REDUCED_SCALE));
+      strips.push(await recognizeLongLine(models, getFadedImage(), box, REDUCED_SCALE));
     }
-    if (showsUnexplainedDigits(strips, readBoxes)) areaCount++;
+    const isParagraph = mergedBoxes.includes(area) && area.width >= MIN_PARAGRAPH_WIDTH * lineHeight;
+    if (showsUnexplainedDigits(strips, readBoxes, isParagraph ? MIN_PARAGRAPH_DIGIT_COUNT : MIN_DIGIT_COUNT))
+      areaCount++;
   }
   return areaCount;
 }

@@ -1,0 +1,26 @@
+import { BIRTH_DATE, DASH, MONTH_AND_DAY } from '../number-pattern.js';
+import type { Glyph } from '../ocr/text-line.js';
+
+const JOINED_GROUPS = new RegExp(String.raw`[A-Z\d]+(?:${DASH} ?[A-Z\d]+)+`, 'g');
+/** No resident number has a letter, or four digits before its dash that are no month and day. */
+const SERIAL_TRAIT = new RegExp(String.raw`[A-Z]|^(?!${MONTH_AND_DAY})\d{4}${DASH}\d`);
+const HALF_OF_NUMBER = new RegExp(String.raw`(?:^\d{5,7}|${BIRTH_DATE}) ?${DASH}|${DASH} ?\d{7}(?!\d)|\d{9}`);
+const MIN_GLYPH_CONFIDENCE = 0.9;
+
+function isSerial(text: string, glyphs: Glyph[]): boolean {
+  // The trait can be a misreading, such as a seal's stroke for a letter.
+  const isConfident = glyphs.every(
+    ({ character, confidence }) => /\W/.test(character) || confidence >= MIN_GLYPH_CONFIDENCE,
+  );
+  return isConfident && SERIAL_TRAIT.test(text) && !HALF_OF_NUMBER.test(text);
+}
+
+/**
+ * Each issuer has its own format for certificate, policy and chassis numbers, such as `26-KR05-V7-42849`. Returns
+ * `text` with each of them replaced by as many underscores.
+ */
+export function blankSerials(text: string, glyphs: Glyph[]): string {
+  return text.replace(JOINED_GROUPS, (match, index: number) =>
+    isSerial(match, glyphs.slice(index, index + match.length)) ? '_'.repeat(match.length) : match,
+  );
+}
