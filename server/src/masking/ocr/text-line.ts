@@ -76,3 +76,7 @@ export function getMatchBox({ line, glyphs }: LineMatch): OrientedBox {
 export function countConfidentDigits(line: TextLine): number {
   return line.glyphs.filter((glyph) => isDigit(glyph) && glyph.confidence >= 0.95).length;
 }
+
+export function countConfidentLetters(glyphs: Glyph[]): number {
+  return glyphs.filter(({ character, confidence }) => /[A-Za-z]/.test(character) && confidence >= 0.75).length;
+}

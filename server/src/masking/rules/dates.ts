@@ -9,7 +9,7 @@ export interface DocumentDate {
 
 const DATE = /(20[0-4]\d)(?:\D{1,3}(\d{1,2})\D{1,3}(\d{1,2})|\D{0,3}(\d{2})\D{0,3}(\d{2}))/g;
 /** More digits after a date, unless they are a time or the year of a second date. */
-const IDENTIFIER_TAIL = /^(?!24:|-?20[23]\d)-?\d/;
+const IDENTIFIER_TAIL = /^(?![0-2]\d:|-?20[23]\d)-?\d/;
 const PERIOD_MARKER = /~|까지|기간|만료|유효/;
 
 export function findDates(recognizedText: string): DocumentDate[] {

@@ -2,14 +2,20 @@ import type { OrientedBox } from '../geometry.js';
 import { BIRTH_DATE, DASH, INVERTED_DIGITS } from '../number-pattern.js';
 import {
   countConfidentDigits,
+  countConfidentLetters,
   getMatchBox,
-  matchLine,
   sliceLine,
   type LineMatch,
   type TextLine,
 } from '../ocr/text-line.js';
 import { isFullyRead, isRead, MIN_SUSPECT_DIGIT_COUNT, type LineReading } from '../ocr/line-reading.js';
-import { blankKnownFormats, countDigits, countUnknownDigits, explainsDigits } from './known-formats.js';
+import {
+  blankKnownFormats,
+  countDigits,
+  countUnknownDigits,
+  explainsDigits,
+  matchUnknownText,
+} from './known-formats.js';
 
 /** Text that could be a resident number or part of one. */
 export interface Fragment {
@@ -47,15 +53,10 @@ function isDoubtful({ text, glyphs }: LineMatch): boolean {
   return /\d \d/.test(text) || glyphs.some(({ confidence }) => confidence < MIN_GLYPH_CONFIDENCE);
 }
 
-function countConfidentLetters({ glyphs }: TextLine): number {
-  return glyphs.filter(({ character, confidence }) => /[A-Za-z]/.test(character) && confidence >= 0.6).length;
-}
-
 function matchFragments(line: TextLine): Fragment[] {
-  const remainder = { ...line, text: blankKnownFormats(line) };
   return [
-    ...matchLine(remainder, DIGIT_CLUSTER).filter(isDoubtful),
-    ...FRAGMENT_PATTERNS.flatMap((pattern) => matchLine(remainder, pattern)),
+    ...matchUnknownText(line, DIGIT_CLUSTER).filter(isDoubtful),
+    ...FRAGMENT_PATTERNS.flatMap((pattern) => matchUnknownText(line, pattern)),
   ].map((match) => ({ box: getMatchBox(match), digitCount: countDigits(match.text) }));
 }
 
@@ -77,7 +78,9 @@ export function findFragments(reading: LineReading): Fragment[] {
   // Only Tesseract saw these digits. It also reads Latin letters as digits, and drops dashes.
   const digitCount = countUnknownDigits(korean);
   const isExplained =
-    isFullyRead(line) || countConfidentLetters(line) >= MIN_LATIN_LETTER_COUNT || explainsDigits(line, digitCount);
+    isFullyRead(line) ||
+    countConfidentLetters(line.glyphs) >= MIN_LATIN_LETTER_COUNT ||
+    explainsDigits(line, digitCount);
   // Alone, Tesseract also finds digits in noise, so it needs one more unless something else is amiss.
   const hasDigitRun = korean.confidence >= MIN_DIGIT_RUN_CONFIDENCE && /\d{5}/.test(blankKnownFormats(korean));
   const isCorroborated = hasDigitRun || !isRead(reading) || countUnknownDigits(line) >= 2;

@@ -1,5 +1,5 @@
 import { DASH, INVERTED_DIGITS } from '../number-pattern.js';
-import { matchLine, type Glyph, type LineMatch, type TextLine } from '../ocr/text-line.js';
+import { countConfidentLetters, matchLine, type Glyph, type LineMatch, type TextLine } from '../ocr/text-line.js';
 import { blankSerials } from './serials.js';
 
 /** The text of either model. Only the digit model gives glyphs. */
@@ -8,13 +8,15 @@ interface Reading {
   glyphs?: Glyph[];
 }
 
+const TIME_AFTER_DATE = String.raw`(?:\D{0,2}(?:24:?00|[0-2]\d:\d\d))`;
+
 /** Digits that documents hold besides resident numbers, in spellings that no part of a resident number has. */
 const KNOWN_FORMATS = [
   // Dates, with separators or Hangul units.
-  String.raw`(?:19|20)\d\d[년.,/\s-]{1,2}[01]?\d[월.,/\s-]{1,2}[0-3]?\d(?:\D{0,2}24:?00)?`,
+  String.raw`(?:19|20)\d\d[년.,/\s-]{1,2}[01]?\d[월.,/\s-]{1,2}[0-3]?\d${TIME_AFTER_DATE}?`,
   String.raw`\d{4}[년넌][^일]{2,6}일`,
   // Dates whose Hangul units the digit model skipped.
-  String.raw`(?:19|20)\d\d\D{0,3}(?:0[1-9]|1[0-2])\D{0,3}(?:0[1-9]|[12]\d|3[01])(?:\D{0,2}24:?00)?`,
+  String.raw`(?:19|20)\d\d\D{0,3}(?:0[1-9]|1[0-2])\D{0,3}(?:0[1-9]|[12]\d|3[01])${TIME_AFTER_DATE}?`,
   // Phone, business, licence and account numbers, but not a resident number in which a scratch reads as a second dash.
   String.raw`(?!\d{6}${DASH}(?:\d${DASH}?){7}(?!${DASH}?\d))\d{1,6}(?:${DASH}\d{2,6}){2,3}`,
   // Mobile numbers that lost a dash, but not a resident number of early January whose year is covered.
@@ -24,12 +26,14 @@ const KNOWN_FORMATS = [
   String.raw`[0-2]\d[:;][0-5]\d`,
   // Document and policy numbers that start with a year.
   String.raw`20\d\d${DASH}(?:\d{8}|\d{3,6})`,
+  // A registration's number starts with its year and month, which from 2013 on cannot be read as a birth date.
+  String.raw`20(?:1[3-9]|[23]\d)(?:0[1-9]|1[0-2])${DASH}\d{6}`,
   // Plates, and plates whose syllable the digit model misread.
   String.raw`\d{2,3}[가-힣]\d{4}`,
   String.raw`^0\d{1,2}[^\d\s-][^\s-]?\d{4}$`,
   // Amounts and measurements.
   String.raw`\d{1,2}(?:일|개월|시간)`,
-  String.raw`\d{1,6}(?:kg|mm|cc|rpm|원)`,
+  String.raw`\d{1,6} ?(?:kg|mm|cc|rpm|원)`,
   String.raw`\d{1,3}(?:[,.]\d{3})+`,
   // The paper's size and weight, at the foot of every statutory form.
   String.raw`(?:210|297)(?= ?[mx×])|(?<=[x×] ?)297|\d{2,3} ?g(?= ?/)`,
@@ -44,10 +48,17 @@ export function countDigits(text: string): number {
   return text.replaceAll(/\D/g, '').length;
 }
 
+/** A seal's strokes read as doubtful letters, which would make the digits after them a chassis number. */
+function isFalseChassisNumber(match: string, glyphs: Glyph[]): boolean {
+  return /^[A-Z]{2}/.test(match) && countConfidentLetters(glyphs) < 2;
+}
+
 /** Replaces each known format with as many underscores, so that indexes into `text` stay valid. */
 export function blankKnownFormats({ text, glyphs }: Reading): string {
+  const blankMatch = (match: string, index: number): string =>
+    glyphs && isFalseChassisNumber(match, glyphs.slice(index, index + match.length)) ? match : '_'.repeat(match.length);
   return KNOWN_FORMATS.reduce(
-    (remainder, format) => remainder.replace(format, (match) => '_'.repeat(match.length)),
+    (remainder, format) => remainder.replace(format, blankMatch),
     glyphs ? blankSerials(text, glyphs) : text,
   );
 }

@@ -26,12 +26,12 @@ function isRightOf(label: OrientedBox, value: OrientedBox): boolean {
 
 function isBelow(label: OrientedBox, value: OrientedBox): boolean {
   const { x, y } = toBoxOffset(label, value.center);
-  return Math.abs(x) < value.width / 2 && y > 0 && y < MAX_VALUE_DISTANCE_BELOW * label.height;
+  return Math.abs(x) < (label.width + value.width) / 2 && y > 0 && y < MAX_VALUE_DISTANCE_BELOW * label.height;
 }
 
 function isReadValue(line: TextLine): boolean {
   // Without its glyphs no serial counts as known, so that a label still catches a number that was misread as one.
-  const isKnownFormat = countUnknownDigits({ text: line.text }) <= 1;
+  const isKnownFormat = [line, { text: line.text }].every((reading) => countUnknownDigits(reading) <= 1);
   return findNumbers(line).length > 0 || (isKnownFormat && countConfidentDigits(line) >= MIN_VALUE_DIGIT_COUNT);
 }
 

@@ -18,6 +18,11 @@ function isInColumn(number: OrientedBox, box: OrientedBox): boolean {
   return Math.abs(toBoxOffset(number, box.center).x) < Math.max(number.width, box.width) / 2;
 }
 
+/** A heading can be centred above cells that are not, so any overlap counts. */
+function isLabelInColumn(number: OrientedBox, label: OrientedBox): boolean {
+  return Math.abs(toBoxOffset(number, label.center).x) < (number.width + label.width) / 2;
+}
+
 /** Whether `box` is a cell in the row above or below `number`. */
 export function isAdjacentCell(number: OrientedBox, box: OrientedBox): boolean {
   const rowDistance = Math.abs(getRowOffset(number, box));
@@ -26,7 +31,7 @@ export function isAdjacentCell(number: OrientedBox, box: OrientedBox): boolean {
 
 /** Whether `number` has a column heading, or is one of a list. */
 function isInNumberColumn(number: OrientedBox, numbers: ResidentNumber[], labels: OrientedBox[]): boolean {
-  const hasHeading = labels.some((box) => isInColumn(number, box) && getRowOffset(number, box) < -ROW_TOLERANCE);
+  const hasHeading = labels.some((box) => isLabelInColumn(number, box) && getRowOffset(number, box) < -ROW_TOLERANCE);
   return hasHeading || numbers.filter(({ box }) => isInColumn(number, box)).length >= MIN_LIST_LENGTH;
 }
 
@@ -49,9 +54,12 @@ export function findNumbersBesideUnreadCell(
   readings: LineReading[],
 ): ResidentNumber[] {
   const readLines = readings.filter(isConfidentlyRead).map(({ line }) => line.box);
-  const readBoxes = [...numbers.map(({ box }) => box), ...labels, ...readLines];
+  const readBoxes = [...numbers.map(({ box }) => box), ...readLines];
   return numbers.filter(({ box: number }) => {
-    const cellOffsets = readBoxes.filter((box) => isInColumn(number, box)).map((box) => getRowOffset(number, box));
+    const cellOffsets = [
+      ...readBoxes.filter((box) => isInColumn(number, box)),
+      ...labels.filter((label) => isLabelInColumn(number, label)),
+    ].map((box) => getRowOffset(number, box));
     const unreadRowOffsets = readings
       .map(({ line }) => getRowOffset(number, line.box))
       .filter((rowOffset) => Math.abs(rowOffset) < MAX_ROW_PITCH)

@@ -2,10 +2,12 @@ import { BIRTH_DATE, DASH, MONTH_AND_DAY } from '../number-pattern.js';
 import type { Glyph } from '../ocr/text-line.js';
 
 const JOINED_GROUPS = new RegExp(String.raw`[A-Z\d]+(?:${DASH} ?[A-Z\d]+)+`, 'g');
-/** No resident number has a letter, or four digits before its dash that are no month and day. */
-const SERIAL_TRAIT = new RegExp(String.raw`[A-Z]|^(?!${MONTH_AND_DAY})\d{4}${DASH}\d`);
-const HALF_OF_NUMBER = new RegExp(String.raw`(?:^\d{5,7}|${BIRTH_DATE}) ?${DASH}|${DASH} ?\d{7}(?!\d)|\d{9}`);
-const MIN_GLYPH_CONFIDENCE = 0.9;
+/** No resident number has a letter, or digits before its dash that are too many or no month and day. */
+const SERIAL_TRAIT = new RegExp(String.raw`[A-Z]|^(?:(?!${MONTH_AND_DAY})\d{4}|\d{8,})${DASH}\d`);
+const HALF_OF_NUMBER = new RegExp(
+  String.raw`(?:^\d{5,7}|${BIRTH_DATE}) ?${DASH}|${DASH} ?\d{7}(?!\d)|${BIRTH_DATE}[1-8]\d\d`,
+);
+const MIN_GLYPH_CONFIDENCE = 0.8;
 
 function isSerial(text: string, glyphs: Glyph[]): boolean {
   // The trait can be a misreading, such as a seal's stroke for a letter.

@@ -5,13 +5,11 @@ import { cropLine, measureColumnContrasts } from '../ocr/crop-line.js';
 // These are measured in digit pitches.
 const MASK_WIDTH = 6.4;
 /** The estimate leans towards the seventh digit, for masks that are not snapped. */
-const EXPECTED_SHIFT = 0.075;
-const MIN_SHIFT = -0.1;
-const MAX_SHIFT = 0.2;
+const EXPECTED_SHIFT = 0.04;
 
 const COLUMNS_PER_PITCH = 26;
 /** In grey levels per pitch. It keeps a seal's stroke or a box's rule in the gap from pushing the mask onto a digit. */
-const SHIFT_PENALTY = 400;
+const SHIFT_PENALTY = 700;
 
 /** Moves the start of `mask` into the gap after the seventh digit, which the model's positions only approximate. */
 export function snapMask(page: GreyImage, mask: OrientedBox): OrientedBox {
@@ -19,12 +17,9 @@ export function snapMask(page: GreyImage, mask: OrientedBox): OrientedBox {
   const pitch = mask.width / MASK_WIDTH;
   // The crop includes both digits, which set the scale of its contrast.
   const crop = cropLine(page, sliceBox(mask, start - pitch, start + pitch), 2 * COLUMNS_PER_PITCH);
-  const [best] = measureColumnContrasts(crop)
-    .map((contrast, column) => {
-      const shift = (column + 0.5) / COLUMNS_PER_PITCH - 1;
-      return { shift, cost: contrast + SHIFT_PENALTY * Math.abs(shift - EXPECTED_SHIFT) };
-    })
-    .filter(({ shift }) => shift >= MIN_SHIFT && shift <= MAX_SHIFT)
-    .sort((a, b) => a.cost - b.cost);
-  return sliceBox(mask, start + (best?.shift ?? 0) * pitch, mask.width / 2);
+  const getShift = (column: number): number => (column + 0.5) / COLUMNS_PER_PITCH - 1;
+  const costs = measureColumnContrasts(crop).map(
+    (contrast, column) => contrast + SHIFT_PENALTY * Math.abs(getShift(column) - EXPECTED_SHIFT),
+  );
+  return sliceBox(mask, start + getShift(costs.indexOf(Math.min(...costs))) * pitch, mask.width / 2);
 }

@@ -18,6 +18,7 @@ interface Findings {
 // These are measured in line heights.
 const MIN_MERGED_HEIGHT = 1.7;
 const MIN_PARAGRAPH_WIDTH = 12;
+const MIN_PARAGRAPH_HEIGHT = 3;
 const STRIP_STEP = 0.4;
 const STRIP_MARGIN = 1.5;
 
@@ -105,7 +106,10 @@ export async function countAreasWithDigits(
     for (const box of listStrips(area, textAngle, lineHeight)) {
       strips.push(await recognizeLongLine(models, getFadedImage(), box, REDUCED_SCALE));
     }
-    const isParagraph = mergedBoxes.includes(area) && area.width >= MIN_PARAGRAPH_WIDTH * lineHeight;
+    const isParagraph =
+      mergedBoxes.includes(area) &&
+      area.width >= MIN_PARAGRAPH_WIDTH * lineHeight &&
+      area.height >= MIN_PARAGRAPH_HEIGHT * lineHeight;
     if (showsUnexplainedDigits(strips, readBoxes, isParagraph ? MIN_PARAGRAPH_DIGIT_COUNT : MIN_DIGIT_COUNT))
       areaCount++;
   }
