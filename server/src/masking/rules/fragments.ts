@@ -1,4 +1,4 @@
-import type { OrientedBox } from '../geometry.js';
+import { containsPoint, type OrientedBox } from '../geometry.js';
 import { BIRTH_DATE, DASH, INVERTED_DIGITS } from '../number-pattern.js';
 import {
   countConfidentDigits,
@@ -69,7 +69,8 @@ export function findFragments(reading: LineReading): Fragment[] {
     const isKoreanClear = korean.confidence >= MIN_CLEAR_KOREAN_CONFIDENCE;
     const readPart = sliceLine(line, korean.box);
     const digitCount = isKoreanClear ? countConfidentDigits(readPart) : countDigits(readPart.text);
-    return explainsDigits(korean, digitCount) ? [] : fragments;
+    const isExplained = explainsDigits(korean, digitCount);
+    return fragments.filter(({ box }) => !(isExplained && containsPoint(korean.box, box.center)));
   }
 
   const unreadDigitCount = isRead(reading) ? 0 : countUnknownDigits(line);

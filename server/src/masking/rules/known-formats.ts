@@ -8,7 +8,7 @@ interface Reading {
   glyphs?: Glyph[];
 }
 
-const TIME_AFTER_DATE = String.raw`(?:\D{0,2}(?:24:?00|[0-2]\d:\d\d))`;
+const TIME_AFTER_DATE = String.raw`(?:\D{0,2}(?:24:?00|[0-2]\d(?::\d\d){1,2}))`;
 
 /** Digits that documents hold besides resident numbers, in spellings that no part of a resident number has. */
 const KNOWN_FORMATS = [

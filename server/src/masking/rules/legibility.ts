@@ -3,10 +3,15 @@ import { isRead, type LineReading } from '../ocr/line-reading.js';
 import { computeMedian } from '../statistics.js';
 import { findNumbers } from './numbers.js';
 
-const MIN_READ_LINE_SHARE = 0.65;
+const MAX_UNREAD_LINE_SHARE = 0.35;
 const MIN_MEDIAN_DIGIT_CONFIDENCE = 0.9;
 const MIN_DIGIT_PITCH = 5;
 const MIN_CLEAR_KOREAN_CONFIDENCE = 0.75;
+
+/** `readings` may be only the first of the page's `lineCount` lines. */
+export function hasTooManyUnreadLines(readings: LineReading[], lineCount: number): boolean {
+  return readings.filter((reading) => !isRead(reading)).length > MAX_UNREAD_LINE_SHARE * lineCount;
+}
 
 /** Whether the page reads well enough that finding nothing more on it is evidence. */
 export function isLegible(readings: LineReading[]): boolean {
@@ -19,5 +24,5 @@ export function isLegible(readings: LineReading[]): boolean {
   const confidences = digitRuns.flatMap(({ glyphs }) => glyphs.map(({ confidence }) => confidence));
   const isBlurred = computeMedian(confidences) < MIN_MEDIAN_DIGIT_CONFIDENCE;
   const isTooSmall = computeMedian(digitRuns.map(({ line }) => line.digitPitch)) < MIN_DIGIT_PITCH;
-  return !isBlurred && !isTooSmall && readings.filter(isRead).length >= MIN_READ_LINE_SHARE * readings.length;
+  return !isBlurred && !isTooSmall && !hasTooManyUnreadLines(readings, readings.length);
 }

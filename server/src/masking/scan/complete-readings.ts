@@ -13,6 +13,7 @@ import { recognizeLongLine } from '../ocr/recognize-line.js';
 import { countConfidentDigits, type TextLine } from '../ocr/text-line.js';
 import { countDigits, countUnknownDigits } from '../rules/known-formats.js';
 import { hasLineToRight, isCaptionOfReadValue } from '../rules/labels.js';
+import { hasTooManyUnreadLines } from '../rules/legibility.js';
 import { isAdjacentCell } from '../rules/number-column.js';
 import { findNumbers, type ResidentNumber } from '../rules/numbers.js';
 import { isSingleCardWithNumber } from '../rules/single-card.js';
@@ -43,10 +44,15 @@ function needsKoreanReading(line: TextLine, lines: TextLine[], numbers: Resident
  * The digit model returns nothing for text that it cannot read, so an empty reading proves nothing. A line counts as
  * read only when one of the models is confident; until then it is tried at full size, and then upside down.
  */
-async function readLine(models: OcrModels, page: GreyImage, surveyedLine: TextLine): Promise<LineReading> {
+async function readLine(
+  models: OcrModels,
+  page: GreyImage,
+  surveyedLine: TextLine,
+  shouldRetry: boolean,
+): Promise<LineReading> {
   const korean = await recognizeKorean(models, page, getKoreanCrop(surveyedLine));
-  if (korean.confidence >= MIN_KOREAN_CONFIDENCE && countUnknownDigits(korean) < MIN_SUSPECT_DIGIT_COUNT)
-    return { line: surveyedLine, korean };
+  const isSettled = korean.confidence >= MIN_KOREAN_CONFIDENCE && countUnknownDigits(korean) < MIN_SUSPECT_DIGIT_COUNT;
+  if (isSettled || !shouldRetry) return { line: surveyedLine, korean };
 
   const fullSizeLine = await recognizeLongLine(models, page, surveyedLine.box);
   // Amid Hangul, the digit model can skip at one size the digits that it reads at another.
@@ -66,7 +72,9 @@ export async function completeReadings(models: OcrModels, page: GreyImage, lines
   for (const line of lines) {
     const isRelevant = !isSingleCard || countUnknownDigits(line) >= MIN_SUSPECT_DIGIT_COUNT;
     const isOpen = isRelevant && needsKoreanReading(line, lines, numbers);
-    readings.push(isOpen ? await readLine(models, page, line) : { line, korean: null });
+    // A page with too many unread lines goes to review whatever the retries find.
+    const shouldRetry = !hasTooManyUnreadLines(readings, lines.length);
+    readings.push(isOpen ? await readLine(models, page, line, shouldRetry) : { line, korean: null });
   }
   return readings;
 }

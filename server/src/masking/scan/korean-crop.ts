@@ -1,5 +1,5 @@
 import { sliceBox, type OrientedBox } from '../geometry.js';
-import type { TextLine } from '../ocr/text-line.js';
+import type { LineMatch, TextLine } from '../ocr/text-line.js';
 import { countDigits, matchUnknownText } from '../rules/known-formats.js';
 
 // These are measured in line heights.
@@ -9,6 +9,12 @@ const DIGIT_SEARCH_MARGIN = 4;
 
 /** In pixels. The digit model can read smaller digits as Chinese characters. */
 const MIN_RELIABLE_LINE_HEIGHT = 18;
+const MIN_DIGIT_CONFIDENCE = 0.7;
+
+/** The digit model reads a syllable as two doubtful digits, such as 이 as 01. */
+function isLikelyDigits({ text, glyphs }: LineMatch): boolean {
+  return countDigits(text) > 2 || glyphs.every(({ confidence }) => confidence >= MIN_DIGIT_CONFIDENCE);
+}
 
 /** The start of a line is enough to show a label, or that the line is upside down. */
 function cropStart(box: OrientedBox): OrientedBox {
@@ -27,6 +33,8 @@ export function getKoreanCrop(line: TextLine): OrientedBox {
   const { box } = line;
   if (box.height < MIN_RELIABLE_LINE_HEIGHT) return box;
   if (countDigits(line.text) >= 2 && box.width <= MAX_WIDTH_WITH_DIGITS * box.height) return box;
-  const digitOffsets = matchUnknownText(line, /\d ?\d/g).flatMap(({ glyphs }) => glyphs.map(({ offset }) => offset));
+  const digitOffsets = matchUnknownText(line, /\d(?: ?\d)+/g)
+    .filter(isLikelyDigits)
+    .flatMap(({ glyphs }) => glyphs.map(({ offset }) => offset));
   return digitOffsets.length > 0 ? cropAround(box, digitOffsets) : cropStart(box);
 }
