@@ -13,6 +13,9 @@ export const BIRTH_DATE = String.raw`\d{2}${MONTH_AND_DAY}`;
  */
 export const READABLE_PREFIX = String.raw`(?:\d{6}\s*${DASH}\s*\d|${BIRTH_DATE}\s*[1-8])`;
 
+/** A whole number inside a longer run. The models drop the spaces between it and the digits before or after it. */
+export const EMBEDDED_NUMBER = String.raw`${BIRTH_DATE} ?${DASH}? ?[1-8]\d{6}`;
+
 export const MASK_TEXT = '******';
 
 /** The digit model sometimes reads a short run of digits as if it were upside down, with E, h and L for 3, 4 and 7. */

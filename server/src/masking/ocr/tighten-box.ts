@@ -1,11 +1,12 @@
 import { toPagePoint, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
-import { computeMedian } from '../statistics.js';
+import { computeMean, computeMedian } from '../statistics.js';
 import { CROP_HEIGHT, cropLine, getNaturalCropWidth } from './crop-line.js';
 
 const SEARCH_HEIGHT_RATIO = 1.2;
 const INK_ROW_THRESHOLD = 0.3;
 const MIN_INK_ROW_COUNT = CROP_HEIGHT / 5;
+const MIN_PAPER_BRIGHTNESS = 100;
 const BOX_TO_INK_HEIGHT_RATIO = 1.5;
 
 /** Sums each row's horizontal gradient, which is high across glyphs and zero along a table's rule. */
@@ -19,16 +20,23 @@ function measureRowActivity({ pixels, width, height }: GreyImage): number[] {
   });
 }
 
+/** A line that strikes the text out has no activity either, but is dark. */
+function isLightRow({ pixels, width }: GreyImage, row: number): boolean {
+  return computeMean([...pixels.subarray(row * width, (row + 1) * width)]) >= MIN_PAPER_BRIGHTNESS;
+}
+
 /** The detector's margin varies with text size. This gives every line the same margin above and below its ink. */
 export function tightenBox(page: GreyImage, box: OrientedBox): OrientedBox {
   const searchBox = { ...box, height: SEARCH_HEIGHT_RATIO * box.height };
-  const activities = measureRowActivity(cropLine(page, searchBox, Math.ceil(getNaturalCropWidth(searchBox) / 2)));
+  const crop = cropLine(page, searchBox, Math.ceil(getNaturalCropWidth(searchBox) / 2));
+  const activities = measureRowActivity(crop);
   const middleRow = CROP_HEIGHT / 2;
   const noise = Math.min(...activities);
   const threshold = noise + INK_ROW_THRESHOLD * (computeMedian(activities.slice(middleRow - 6, middleRow + 6)) - noise);
 
-  const topRow = activities.findLastIndex((activity, row) => row < middleRow && activity < threshold) + 1;
-  const bottomRow = activities.findIndex((activity, row) => row >= middleRow && activity < threshold);
+  const isBlank = (activity: number, row: number): boolean => activity < threshold && isLightRow(crop, row);
+  const topRow = activities.findLastIndex((activity, row) => row < middleRow && isBlank(activity, row)) + 1;
+  const bottomRow = activities.findIndex((activity, row) => row >= middleRow && isBlank(activity, row));
   const rowHeight = searchBox.height / CROP_HEIGHT;
   if (topRow === 0 || bottomRow - topRow < MIN_INK_ROW_COUNT) return box;
   return {

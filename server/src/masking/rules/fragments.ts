@@ -1,9 +1,10 @@
 import { containsPoint, type OrientedBox } from '../geometry.js';
-import { BIRTH_DATE, DASH, INVERTED_DIGITS } from '../number-pattern.js';
+import { BIRTH_DATE, DASH, EMBEDDED_NUMBER, INVERTED_DIGITS } from '../number-pattern.js';
 import {
   countConfidentDigits,
   countConfidentLetters,
   getMatchBox,
+  matchLine,
   sliceLine,
   type LineMatch,
   type TextLine,
@@ -55,6 +56,8 @@ function isDoubtful({ text, glyphs }: LineMatch): boolean {
 
 function matchFragments(line: TextLine): Fragment[] {
   return [
+    // A known format can claim the first or last digits of this one.
+    ...matchLine(line, new RegExp(EMBEDDED_NUMBER, 'g')),
     ...matchUnknownText(line, DIGIT_CLUSTER).filter(isDoubtful),
     ...FRAGMENT_PATTERNS.flatMap((pattern) => matchUnknownText(line, pattern)),
   ].map((match) => ({ box: getMatchBox(match), digitCount: countDigits(match.text) }));

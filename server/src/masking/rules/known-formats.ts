@@ -1,4 +1,4 @@
-import { DASH, INVERTED_DIGITS } from '../number-pattern.js';
+import { DASH, EMBEDDED_NUMBER, INVERTED_DIGITS } from '../number-pattern.js';
 import { countConfidentLetters, matchLine, type Glyph, type LineMatch, type TextLine } from '../ocr/text-line.js';
 import { blankSerials } from './serials.js';
 
@@ -75,5 +75,9 @@ export function countUnknownDigits(reading: Reading): number {
 /** Whether a second reading of a fragment with `digitCount` digits shows that they belong to known formats. */
 export function explainsDigits(reading: Reading, digitCount: number): boolean {
   const unknownDigitCount = countUnknownDigits(reading);
-  return unknownDigitCount <= 3 && countDigits(reading.text) - unknownDigitCount >= 0.6 * digitCount;
+  return (
+    !new RegExp(EMBEDDED_NUMBER).test(reading.text) &&
+    unknownDigitCount <= 3 &&
+    countDigits(reading.text) - unknownDigitCount >= 0.6 * digitCount
+  );
 }

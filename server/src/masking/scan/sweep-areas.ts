@@ -1,4 +1,4 @@
-import { containsPoint, getCorners, toBoxOffset, toPagePoint, type OrientedBox } from '../geometry.js';
+import { containsPoint, toPagePoint, type OrientedBox } from '../geometry.js';
 import { isConfidentlyRead, isFullyRead, MIN_KOREAN_CONFIDENCE, type LineReading } from '../ocr/line-reading.js';
 import type { OcrModels } from '../ocr/models.js';
 import { recognizeLongLine, REDUCED_SCALE } from '../ocr/recognize-line.js';
@@ -6,6 +6,7 @@ import { isDigit, type TextLine } from '../ocr/text-line.js';
 import { countDigits, explainsDigits } from '../rules/known-formats.js';
 import type { ResidentNumber } from '../rules/numbers.js';
 import { computeQuantile } from '../statistics.js';
+import { listStrips } from './area-strips.js';
 import type { Page } from './page.js';
 
 /** What the scan knows of a page before the sweep. */
@@ -19,8 +20,6 @@ interface Findings {
 const MIN_MERGED_HEIGHT = 1.7;
 const MIN_PARAGRAPH_WIDTH = 12;
 const MIN_PARAGRAPH_HEIGHT = 3;
-const STRIP_STEP = 0.4;
-const STRIP_MARGIN = 1.5;
 
 /** In squared line heights. A larger area is a picture, a pattern or the background. */
 const MAX_AREA_SIZE = 144;
@@ -37,20 +36,6 @@ const MIN_DIGIT_CONFIDENCE = 0.4;
 function estimateBodyLineHeight(readings: LineReading[]): number {
   const heights = readings.filter(isConfidentlyRead).map(({ line }) => line.box.height);
   return computeQuantile(heights, 1 / 3);
-}
-
-/** Covers `area` with overlapping boxes of one line's height that run along `angle`. */
-function listStrips(area: OrientedBox, angle: number, lineHeight: number): OrientedBox[] {
-  const axes = { ...area, angle };
-  const corners = getCorners(area).map((corner) => toBoxOffset(axes, corner));
-  const width = 2 * (Math.max(...corners.map(({ x }) => x)) + STRIP_MARGIN * lineHeight);
-  const height = 2 * Math.max(...corners.map(({ y }) => y));
-  const step = STRIP_STEP * lineHeight;
-  const stripCount = Math.max(1, Math.round((height - lineHeight) / step) + 1);
-  return Array.from({ length: stripCount }, (_, index) => {
-    const center = toPagePoint(axes, { x: 0, y: (index - (stripCount - 1) / 2) * step });
-    return { center, width, height: lineHeight, angle };
-  });
 }
 
 /** The number of the strip's digits that lie in none of `readBoxes`. */

@@ -1,0 +1,31 @@
+import { getCorners, toBoxOffset, toPagePoint, type OrientedBox } from '../geometry.js';
+
+// These are measured in line heights.
+const STRIP_STEP = 0.4;
+const STRIP_MARGIN = 1.5;
+
+const MIN_LINE_ASPECT_RATIO = 2;
+/** In radians. The angle of a small area is less exact than this. */
+const MIN_OWN_ANGLE = 0.25;
+
+/** Covers `area` with overlapping boxes of one line's height that run along `angle`. */
+function listStripsAlong(area: OrientedBox, angle: number, lineHeight: number): OrientedBox[] {
+  const axes = { ...area, angle };
+  const corners = getCorners(area).map((corner) => toBoxOffset(axes, corner));
+  const width = 2 * (Math.max(...corners.map(({ x }) => x)) + STRIP_MARGIN * lineHeight);
+  const height = 2 * Math.max(...corners.map(({ y }) => y));
+  const step = STRIP_STEP * lineHeight;
+  const stripCount = Math.max(1, Math.round((height - lineHeight) / step) + 1);
+  return Array.from({ length: stripCount }, (_, index) => {
+    const center = toPagePoint(axes, { x: 0, y: (index - (stripCount - 1) / 2) * step });
+    return { center, width, height: lineHeight, angle };
+  });
+}
+
+/** The boxes in which to look for text in `area`: along the page's text, and both ways along a line that crosses it. */
+export function listStrips(area: OrientedBox, textAngle: number, lineHeight: number): OrientedBox[] {
+  const isLine = area.width >= MIN_LINE_ASPECT_RATIO * area.height;
+  const crossesText = Math.abs(Math.sin(area.angle - textAngle)) > Math.sin(MIN_OWN_ANGLE);
+  const angles = isLine && crossesText ? [textAngle, area.angle, area.angle + Math.PI] : [textAngle];
+  return angles.flatMap((angle) => listStripsAlong(area, angle, lineHeight));
+}
