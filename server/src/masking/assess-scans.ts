@@ -1,5 +1,6 @@
 import { qualDocTypeSchema } from '../domain/equipment.js';
 import { suggestExpiryDate } from './rules/dates.js';
+import { MAX_INCIDENTAL_LINE_COUNT } from './rules/legibility.js';
 import type { PageScan } from './scan/scan-page.js';
 
 export const MASK_STATUSES = ['masked', 'needsReview', 'notApplicable'] as const;
@@ -20,8 +21,6 @@ const PURPOSES_WITH_NUMBER: UploadPurpose[] = ['idCard', 'license'];
 const PURPOSES_WITH_EXPIRY: UploadPurpose[] = ['registration', 'inspection', 'insurance', 'license'];
 /** Every qualification document has at least a date. */
 const MIN_DOCUMENT_DIGIT_COUNT = 6;
-/** A site photo's few lines are signs and logos at any angle, not a document that failed to read. */
-const MAX_INCIDENTAL_LINE_COUNT = 4;
 
 function isPageInDoubt(scan: PageScan | null, purpose: UploadPurpose): boolean {
   if (!scan || scan.unresolvedCount > 0) return true;

@@ -16,6 +16,10 @@ export const READABLE_PREFIX = String.raw`(?:\d{6}\s*${DASH}\s*\d|${BIRTH_DATE}\
 /** A whole number inside a longer run. The models drop the spaces between it and the digits before or after it. */
 export const EMBEDDED_NUMBER = String.raw`${BIRTH_DATE} ?${DASH}? ?[1-8]\d{6}`;
 
+export function hasEmbeddedNumber(text: string): boolean {
+  return new RegExp(EMBEDDED_NUMBER).test(text);
+}
+
 export const MASK_TEXT = '******';
 
 /** The digit model sometimes reads a short run of digits as if it were upside down, with E, h and L for 3, 4 and 7. */

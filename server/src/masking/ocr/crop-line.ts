@@ -3,6 +3,8 @@ import type { GreyImage } from '../image.js';
 
 /** The usual input height of the recognition model. */
 export const CROP_HEIGHT = 48;
+/** Bounds the time of one model call, which cannot be interrupted. */
+const MAX_CROP_WIDTH = 3600;
 const GLYPH_MARGIN = CROP_HEIGHT / 8;
 const MIN_CONTRAST = 8;
 
@@ -68,9 +70,9 @@ export function cropLine(page: GreyImage, box: OrientedBox, width: number, heigh
   return { pixels, width, height, channels: 1 };
 }
 
-/** The crop width that keeps the box's proportions. */
+/** The crop width that keeps the box's proportions, up to `MAX_CROP_WIDTH`. */
 export function getNaturalCropWidth(box: OrientedBox): number {
-  return Math.round((CROP_HEIGHT * box.width) / box.height);
+  return Math.min(Math.round((CROP_HEIGHT * box.width) / box.height), MAX_CROP_WIDTH);
 }
 
 /** The least result of `measureColumnContrasts` for a column that crosses a glyph. */

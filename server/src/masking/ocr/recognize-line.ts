@@ -11,7 +11,6 @@ export const REDUCED_SCALE = 0.66;
 
 const BLANK_INDEX = 0;
 const PIXELS_PER_TIME_STEP = 8;
-const MAX_CROP_WIDTH = 2400;
 /** A thin dash often loses narrowly to the blank class, which would join the groups of a phone number. */
 const MIN_DASH_PROBABILITY = 0.2;
 
@@ -39,7 +38,7 @@ function decodeGlyphs(steps: StepSummary[], alphabet: string[], lineWidth: numbe
 }
 
 async function recognizeGlyphs(models: OcrModels, page: GreyImage, box: OrientedBox, scale: number): Promise<Glyph[]> {
-  const stepCount = Math.ceil(Math.min(scale * getNaturalCropWidth(box), MAX_CROP_WIDTH) / PIXELS_PER_TIME_STEP);
+  const stepCount = Math.ceil((scale * getNaturalCropWidth(box)) / PIXELS_PER_TIME_STEP);
   const crop = cropLine(page, box, stepCount * PIXELS_PER_TIME_STEP, Math.round(scale * CROP_HEIGHT));
   return decodeGlyphs(parseStepSummaries(await runModel(models, 'recognition', crop)), models.alphabet, box.width);
 }

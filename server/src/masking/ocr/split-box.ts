@@ -11,8 +11,8 @@ const COLUMNS_PER_HEIGHT = 16;
 /** About the width of a space. */
 const GAP_COLUMN_COUNT = 4;
 
-/** The offset from the centre of `box` to the middle of its blankest stretch. */
-function findWidestGap(page: GreyImage, box: OrientedBox): number {
+/** The offset from the centre of `box` to the middle of its space-wide window with the least contrast. */
+function findGapOffset(page: GreyImage, box: OrientedBox): number {
   const crop = cropLine(page, box, Math.ceil((COLUMNS_PER_HEIGHT * box.width) / box.height));
   const columns = measureColumnContrasts(crop);
   const contrasts = columns
@@ -27,6 +27,6 @@ export function splitBox(page: GreyImage, box: OrientedBox): OrientedBox[] {
   if (box.width <= MAX_PIECE_WIDTH * box.height) return [box];
   const end = box.width / 2;
   const margin = MIN_PIECE_WIDTH * box.height;
-  const gap = findWidestGap(page, sliceBox(box, margin - end, end - margin));
+  const gap = findGapOffset(page, sliceBox(box, margin - end, end - margin));
   return [sliceBox(box, -end, gap), sliceBox(box, gap, end)].flatMap((piece) => splitBox(page, piece));
 }

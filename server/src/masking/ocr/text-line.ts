@@ -31,6 +31,10 @@ export function isDigit(glyph: Glyph): boolean {
   return /\d/.test(glyph.character);
 }
 
+export function isConfidentDigit(glyph: Glyph): boolean {
+  return isDigit(glyph) && glyph.confidence >= 0.95;
+}
+
 function estimateDigitPitch(box: OrientedBox, glyphs: Glyph[]): number {
   // Spanning two digits halves the error of positions that are rounded to a time step.
   const pitches = glyphs.flatMap((glyph, index) => {
@@ -74,7 +78,7 @@ export function getMatchBox({ line, glyphs }: LineMatch): OrientedBox {
 }
 
 export function countConfidentDigits(line: TextLine): number {
-  return line.glyphs.filter((glyph) => isDigit(glyph) && glyph.confidence >= 0.95).length;
+  return line.glyphs.filter(isConfidentDigit).length;
 }
 
 export function countConfidentLetters(glyphs: Glyph[]): number {

@@ -1,21 +1,24 @@
 import { containsPoint, type OrientedBox } from '../geometry.js';
-import { BIRTH_DATE, DASH, EMBEDDED_NUMBER, INVERTED_DIGITS } from '../number-pattern.js';
+import { BIRTH_DATE, DASH, EMBEDDED_NUMBER, hasEmbeddedNumber, INVERTED_DIGITS } from '../number-pattern.js';
 import {
-  countConfidentDigits,
   countConfidentLetters,
   getMatchBox,
+  isConfidentDigit,
   matchLine,
   sliceLine,
   type LineMatch,
   type TextLine,
 } from '../ocr/text-line.js';
+import type { KoreanReading } from '../ocr/recognize-korean.js';
 import { isFullyRead, isRead, MIN_SUSPECT_DIGIT_COUNT, type LineReading } from '../ocr/line-reading.js';
 import {
   blankKnownFormats,
   countDigits,
+  countKnownDigits,
   countUnknownDigits,
   explainsDigits,
   matchUnknownText,
+  MIN_EXPLAINED_SHARE,
 } from './known-formats.js';
 
 /** Text that could be a resident number or part of one. */
@@ -46,21 +49,46 @@ const DIGIT_CLUSTER = new RegExp(String.raw`\d(?:(?: ${DASH} |[^\d_]{0,2})\d){6,
 const MIN_UNREAD_DIGIT_COUNT = 4;
 const MIN_LATIN_LETTER_COUNT = 4;
 const MIN_DIGIT_RUN_CONFIDENCE = 0.7;
-const MIN_CLEAR_KOREAN_CONFIDENCE = 0.85;
-const MIN_GLYPH_CONFIDENCE = 0.9;
+const MIN_OVERRULING_CONFIDENCE = 0.85;
+const MIN_CLUSTER_CONFIDENCE = 0.9;
 
 /** A gap between two digits can be a digit that the model skipped, however confident it is of the others. */
 function isDoubtful({ text, glyphs }: LineMatch): boolean {
-  return /\d \d/.test(text) || glyphs.some(({ confidence }) => confidence < MIN_GLYPH_CONFIDENCE);
+  return /\d \d/.test(text) || glyphs.some(({ confidence }) => confidence < MIN_CLUSTER_CONFIDENCE);
 }
 
 function matchFragments(line: TextLine): Fragment[] {
   return [
-    // A known format can claim the first or last digits of this one.
+    // A known format can claim the first or last digits of an embedded number.
     ...matchLine(line, new RegExp(EMBEDDED_NUMBER, 'g')),
     ...matchUnknownText(line, DIGIT_CLUSTER).filter(isDoubtful),
     ...FRAGMENT_PATTERNS.flatMap((pattern) => matchUnknownText(line, pattern)),
   ].map((match) => ({ box: getMatchBox(match), digitCount: countDigits(match.text) }));
+}
+
+/** The digit model reads some syllables as doubtful digits, such as 기 as 71, and skips the units of dates and addresses. */
+function isExplainedByKorean(line: TextLine, korean: KoreanReading): boolean {
+  const readPart = sliceLine(line, korean.box);
+  if (hasEmbeddedNumber(readPart.text) || !explainsDigits(korean, 0)) return false;
+  const unknownDigits = matchUnknownText(readPart, /\d/g).flatMap(({ glyphs }) => glyphs);
+  const isKoreanClear = korean.confidence >= MIN_OVERRULING_CONFIDENCE;
+  const openDigitCount = isKoreanClear ? unknownDigits.filter(isConfidentDigit).length : unknownDigits.length;
+  // The formats that both models read say nothing about the other digits.
+  const newlyKnownCount = Math.max(countKnownDigits(korean) - countKnownDigits(readPart), 0);
+  return newlyKnownCount >= MIN_EXPLAINED_SHARE * openDigitCount;
+}
+
+/** Whether Tesseract read suspect digits where the digit model found no fragment. */
+function hasDigitsOnlyInKorean(line: TextLine, korean: KoreanReading): boolean {
+  if (hasEmbeddedNumber(korean.text)) return true;
+  const digitCount = countUnknownDigits(korean);
+  // Tesseract reads Latin letters as digits, and drops dashes.
+  const isLatin = isFullyRead(line) || countConfidentLetters(line.glyphs) >= MIN_LATIN_LETTER_COUNT;
+  if (isLatin || explainsDigits(line, digitCount)) return false;
+  // It also finds scattered digits in noise, so it needs one more unless there is a second sign of a number.
+  const hasDigitRun = korean.confidence >= MIN_DIGIT_RUN_CONFIDENCE && /\d{5}/.test(blankKnownFormats(korean));
+  const isCorroborated = hasDigitRun || !isRead({ line, korean }) || countUnknownDigits(line) >= 2;
+  return digitCount >= MIN_SUSPECT_DIGIT_COUNT + (isCorroborated ? 0 : 1);
 }
 
 export function findFragments(reading: LineReading): Fragment[] {
@@ -68,26 +96,11 @@ export function findFragments(reading: LineReading): Fragment[] {
   const fragments = matchFragments(line);
   if (!korean) return fragments;
   if (fragments.length > 0) {
-    // The digit model reads some syllables as doubtful digits, such as 기 as 71.
-    const isKoreanClear = korean.confidence >= MIN_CLEAR_KOREAN_CONFIDENCE;
-    const readPart = sliceLine(line, korean.box);
-    const digitCount = isKoreanClear ? countConfidentDigits(readPart) : countDigits(readPart.text);
-    const isExplained = explainsDigits(korean, digitCount);
+    const isExplained = isExplainedByKorean(line, korean);
     return fragments.filter(({ box }) => !(isExplained && containsPoint(korean.box, box.center)));
   }
 
   const unreadDigitCount = isRead(reading) ? 0 : countUnknownDigits(line);
   if (unreadDigitCount >= MIN_UNREAD_DIGIT_COUNT) return [{ box: line.box, digitCount: unreadDigitCount }];
-
-  // Only Tesseract saw these digits. It also reads Latin letters as digits, and drops dashes.
-  const digitCount = countUnknownDigits(korean);
-  const isExplained =
-    isFullyRead(line) ||
-    countConfidentLetters(line.glyphs) >= MIN_LATIN_LETTER_COUNT ||
-    explainsDigits(line, digitCount);
-  // Alone, Tesseract also finds digits in noise, so it needs one more unless something else is amiss.
-  const hasDigitRun = korean.confidence >= MIN_DIGIT_RUN_CONFIDENCE && /\d{5}/.test(blankKnownFormats(korean));
-  const isCorroborated = hasDigitRun || !isRead(reading) || countUnknownDigits(line) >= 2;
-  const minDigitCount = MIN_SUSPECT_DIGIT_COUNT + (isCorroborated ? 0 : 1);
-  return digitCount >= minDigitCount && !isExplained ? [{ box: line.box, digitCount }] : [];
+  return hasDigitsOnlyInKorean(line, korean) ? [{ box: line.box, digitCount: countUnknownDigits(korean) }] : [];
 }

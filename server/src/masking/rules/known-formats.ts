@@ -1,4 +1,4 @@
-import { DASH, EMBEDDED_NUMBER, INVERTED_DIGITS } from '../number-pattern.js';
+import { DASH, hasEmbeddedNumber, INVERTED_DIGITS } from '../number-pattern.js';
 import { countConfidentLetters, matchLine, type Glyph, type LineMatch, type TextLine } from '../ocr/text-line.js';
 import { blankSerials } from './serials.js';
 
@@ -8,9 +8,13 @@ interface Reading {
   glyphs?: Glyph[];
 }
 
+const MAX_STRAY_DIGIT_COUNT = 3;
+/** Two readings of the same text rarely have the same number of digits. */
+export const MIN_EXPLAINED_SHARE = 0.6;
+
 const TIME_AFTER_DATE = String.raw`(?:\D{0,2}(?:24:?00|[0-2]\d(?::\d\d){1,2}))`;
 
-/** Digits that documents hold besides resident numbers, in spellings that no part of a resident number has. */
+/** Digits that documents hold besides resident numbers, each in a spelling that a misread number is unlikely to have. */
 const KNOWN_FORMATS = [
   // Dates, with separators or Hangul units.
   String.raw`(?:19|20)\d\d[년.,/\s-]{1,2}[01]?\d[월.,/\s-]{1,2}[0-3]?\d${TIME_AFTER_DATE}?`,
@@ -41,7 +45,7 @@ const KNOWN_FORMATS = [
   String.raw`\d{1,4}[동호층조항]`,
   String.raw`(?<=[로길])(?:\d{5,7}동|\d{1,4})`,
   // Chassis and model numbers.
-  String.raw`(?<![A-Z])(?![A-Z]*\d{13}|${INVERTED_DIGITS})[A-Z]{2}[A-Z\d]{3,17}`,
+  String.raw`(?<![A-Z])(?![A-Z]*\d{13}|NO\d{7}|${INVERTED_DIGITS})[A-Z]{2}[A-Z\d]{3,17}`,
 ].map((source) => new RegExp(String.raw`(?<!\d)(?:${source})(?!(?<=\d)\d)`, 'g'));
 
 export function countDigits(text: string): number {
@@ -72,12 +76,15 @@ export function countUnknownDigits(reading: Reading): number {
   return countDigits(blankKnownFormats(reading));
 }
 
+export function countKnownDigits(reading: Reading): number {
+  return countDigits(reading.text) - countUnknownDigits(reading);
+}
+
 /** Whether a second reading of a fragment with `digitCount` digits shows that they belong to known formats. */
 export function explainsDigits(reading: Reading, digitCount: number): boolean {
-  const unknownDigitCount = countUnknownDigits(reading);
   return (
-    !new RegExp(EMBEDDED_NUMBER).test(reading.text) &&
-    unknownDigitCount <= 3 &&
-    countDigits(reading.text) - unknownDigitCount >= 0.6 * digitCount
+    !hasEmbeddedNumber(reading.text) &&
+    countUnknownDigits(reading) <= MAX_STRAY_DIGIT_COUNT &&
+    countKnownDigits(reading) >= MIN_EXPLAINED_SHARE * digitCount
   );
 }

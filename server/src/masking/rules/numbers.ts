@@ -16,7 +16,7 @@ const MIN_MEAN_CONFIDENCE = 0.9;
 const MIN_GLYPH_CONFIDENCE = 0.6;
 const MASK_START_IN_PITCHES = 0.48;
 const MASK_END_IN_PITCHES = 6.9;
-/** The detector's box for faint digits can be lower than they are. */
+/** The detector's box for faint digits can be shorter than they are. */
 const MIN_MASK_HEIGHT_IN_PITCHES = 2;
 /** Digits in boxes have a wide pitch, for which the mask would reach the neighbouring lines. */
 const MAX_MASK_GROWTH = 1.3;

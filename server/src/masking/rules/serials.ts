@@ -8,13 +8,15 @@ const HALF_OF_NUMBER = new RegExp(
   String.raw`(?:^\d{5,7}|${BIRTH_DATE}) ?${DASH}|${DASH} ?\d{7}(?!\d)|${BIRTH_DATE}[1-8]\d\d`,
 );
 /** Under a pen's stroke, the model can confidently read a 7 as Z or an 8 as B. */
-const MISREAD_NUMBER = new RegExp(String.raw`^\w{5,7}${DASH} ?\w{6,8}$|${DASH} ?\w{7}$`);
-const MIN_GLYPH_CONFIDENCE = 0.8;
+const MISREAD_NUMBER = new RegExp(
+  String.raw`^\w{5,7}${DASH} ?\w{6,8}$|^(?=\w{6}${DASH})\d*[A-Z]\d*${DASH}|${DASH} ?\w{7}$`,
+);
+const MIN_SERIAL_CONFIDENCE = 0.8;
 
 function isSerial(text: string, glyphs: Glyph[]): boolean {
   // The trait can be a misreading, such as a seal's stroke for a letter.
   const isConfident = glyphs.every(
-    ({ character, confidence }) => /\W/.test(character) || confidence >= MIN_GLYPH_CONFIDENCE,
+    ({ character, confidence }) => /\W/.test(character) || confidence >= MIN_SERIAL_CONFIDENCE,
   );
   return isConfident && SERIAL_TRAIT.test(text) && !HALF_OF_NUMBER.test(text) && !MISREAD_NUMBER.test(text);
 }

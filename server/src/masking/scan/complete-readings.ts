@@ -13,7 +13,7 @@ import { recognizeLongLine } from '../ocr/recognize-line.js';
 import { countConfidentDigits, type TextLine } from '../ocr/text-line.js';
 import { countDigits, countUnknownDigits } from '../rules/known-formats.js';
 import { hasLineToRight, isCaptionOfReadValue } from '../rules/labels.js';
-import { hasTooManyUnreadLines } from '../rules/legibility.js';
+import { hasTooManyUnreadLines, MAX_INCIDENTAL_LINE_COUNT } from '../rules/legibility.js';
 import { isAdjacentCell } from '../rules/number-column.js';
 import { findNumbers, type ResidentNumber } from '../rules/numbers.js';
 import { isSingleCardWithNumber } from '../rules/single-card.js';
@@ -73,7 +73,7 @@ export async function completeReadings(models: OcrModels, page: GreyImage, lines
     const isRelevant = !isSingleCard || countUnknownDigits(line) >= MIN_SUSPECT_DIGIT_COUNT;
     const isOpen = isRelevant && needsKoreanReading(line, lines, numbers);
     // A page with too many unread lines goes to review whatever the retries find.
-    const shouldRetry = !hasTooManyUnreadLines(readings, lines.length);
+    const shouldRetry = lines.length <= MAX_INCIDENTAL_LINE_COUNT || !hasTooManyUnreadLines(readings, lines.length);
     readings.push(isOpen ? await readLine(models, page, line, shouldRetry) : { line, korean: null });
   }
   return readings;

@@ -24,7 +24,10 @@ function cropStart(box: OrientedBox): OrientedBox {
 
 function cropAround(box: OrientedBox, offsets: number[]): OrientedBox {
   const margin = DIGIT_SEARCH_MARGIN * box.height;
-  const start = Math.max(Math.min(...offsets) - margin, -box.width / 2);
+  const firstOffset = Math.min(...offsets);
+  // The digits may be the value of a label at the line's start.
+  const isNearStart = firstOffset + box.width / 2 < 2 * margin;
+  const start = isNearStart ? -box.width / 2 : firstOffset - margin;
   return sliceBox(box, start, Math.min(Math.max(...offsets) + margin, box.width / 2));
 }
 

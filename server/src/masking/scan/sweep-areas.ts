@@ -56,11 +56,10 @@ function showsUnexplainedDigits(strips: TextLine[], readBoxes: OrientedBox[], mi
   return best !== undefined && best.digitCount >= minDigitCount && !explainsDigits(best.strip, best.digitCount);
 }
 
-/** Whether the line's digits are known to be no part of a number that goes on outside it. */
-function isAccountedFor({ line, korean }: LineReading): boolean {
-  return (
-    (korean?.confidence ?? 0) >= MIN_KOREAN_CONFIDENCE || explainsDigits(line, Math.max(1, countDigits(line.text)))
-  );
+/** The part of the line, if any, whose digits are known to be no part of a number that goes on outside it. */
+function listAccountedBoxes({ line, korean }: LineReading): OrientedBox[] {
+  if (explainsDigits(line, Math.max(1, countDigits(line.text)))) return [line.box];
+  return korean && korean.confidence >= MIN_KOREAN_CONFIDENCE ? [korean.box] : [];
 }
 
 /** The detector can also merge a seal and the text under it into one box, which is too tall to read. */
@@ -80,7 +79,7 @@ export async function countAreasWithDigits(
 ): Promise<number> {
   const lineHeight = estimateBodyLineHeight(readings);
   const mergedBoxes = readings.filter((reading) => isMergedBox(reading, lineHeight)).map(({ line }) => line.box);
-  const readBoxes = [...readings.filter(isAccountedFor).map(({ line }) => line), ...numbers].map(({ box }) => box);
+  const readBoxes = [...readings.flatMap(listAccountedBoxes), ...numbers.map(({ box }) => box)];
   const areas = [...missedAreas, ...mergedBoxes]
     .filter(({ width, height }) => width * height <= MAX_AREA_SIZE * lineHeight ** 2)
     .sort((a, b) => b.width * b.height - a.width * a.height);
