@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { assessScans } from '../../src/masking/assess-scans.js';
+import { sliceBox } from '../../src/masking/geometry.js';
 import { createTextLine } from '../../src/masking/ocr/text-line.js';
 import { findDates, suggestExpiryDate } from '../../src/masking/rules/dates.js';
 import { findFragments } from '../../src/masking/rules/fragments.js';
-import { isNumberLabel } from '../../src/masking/rules/labels.js';
+import { findLabelsWithoutNumber, isNumberLabel } from '../../src/masking/rules/labels.js';
 import { findNumbers } from '../../src/masking/rules/numbers.js';
 import { isSingleCardWithNumber } from '../../src/masking/rules/single-card.js';
 
@@ -46,6 +47,12 @@ describe('a line of digits', () => {
     'NO9001011234567',
     '19-3374 121',
     'ELE8599',
+    'NO1234567',
+    '2001 - 0 0413',
+    '0101-123456',
+    'Z80405-66B2539',
+    '9O0101-123 4567',
+    '2026.03.049001011234567',
   ])('%s is a fragment', (text) => {
     expect(findFragments({ line: createLine(text), korean: null })).not.toEqual([]);
   });
@@ -60,9 +67,48 @@ describe('a line of digits', () => {
     'EC140DL',
     '18790kg',
     '2027 06 28',
+    '2027/11/0516:00',
+    '210mm×297mm[ 120g/m]',
+    '1588-1234',
+    '201907-137745',
+    '26-KR05-V7-42849',
+    '1533-870145',
   ])('%s is neither a number nor a fragment', (text) => {
     const line = createLine(text);
     expect([...findNumbers(line), ...findFragments({ line, korean: null })]).toEqual([]);
+  });
+});
+
+describe('doubtful letters', () => {
+  it.each(['TQ1011683275', 'KJ160-75312'])('do not make %s a serial', (text) => {
+    const line = createLine(text);
+    line.glyphs[0].confidence = line.glyphs[1].confidence = 0.5;
+    expect(findFragments({ line, korean: null })).not.toEqual([]);
+  });
+});
+
+describe('a Korean reading', () => {
+  function findFragmentsIn(text: string, koreanText: string) {
+    const line = createLine(text);
+    return findFragments({ line, korean: { box: line.box, text: koreanText, confidence: 0.9 } });
+  }
+
+  it('explains a street number that joins a block number', () => {
+    expect(findFragmentsIn('143118 206', '다온대로143118동206호')).toEqual([]);
+  });
+
+  it('does not explain digits by the dates beside them', () => {
+    expect(findFragmentsIn('2026.01.01~2027.01.01  1234567', '2026.01.01~2027.01.01')).not.toEqual([]);
+  });
+
+  it('does not explain digits outside its crop', () => {
+    const line = createLine(`${' '.repeat(20)}1234567`);
+    const korean = { box: sliceBox(line.box, -line.box.width / 2, 0), text: '소유자', confidence: 0.9 };
+    expect(findFragments({ line, korean })).not.toEqual([]);
+  });
+
+  it('shows a number that the digit model skipped amid Latin letters', () => {
+    expect(findFragmentsIn('NAME', '900101-1234567')).not.toEqual([]);
   });
 });
 
@@ -82,9 +128,16 @@ it.each([
   expect(isNumberLabel(text)).toBe(expected);
 });
 
+it('a heading that is centred above a left-aligned number has its number', () => {
+  const [number] = findNumbers(createLine('900101-1234567'));
+  const heading = { center: { x: 9 * PITCH, y: -40 }, width: 10 * PITCH, height: 20, angle: 0 };
+  expect(findLabelsWithoutNumber([heading], [number], [])).toEqual([]);
+});
+
 it.each([
   ['2025년3월2일~2026년3월1일', '2026-03-01'],
   ['2027.12.14.~2028.12.14.24:00까지', '2028-12-14'],
+  ['2028/11/0516:00', '2028-11-05'],
   ['2029.8.7.', '2029-08-07'],
   ['발급일2026.01.04', null],
   ['2028-0101-1234', null],

@@ -23,6 +23,11 @@ it.each([
   ['two-cards-one-reversed.webp', 'masked'],
   ['sideways-already-masked.webp', 'masked'],
   ['red-seal-in-list.jpg', 'masked'],
+  ['red-seal-beside-seventh-digit.jpg', 'masked'],
+  ['amid-long-sentence.webp', 'masked'],
+  ['faint-unlabelled.jpg', 'masked'],
+  ['struck-out.jpg', 'masked'],
+  ['statutory-form.webp', 'masked'],
   ['no-number.webp', 'notApplicable'],
 ])('%s is released as %s, with masks on the last six digits only', async (file, maskStatus) => {
   expect(await maskSample(file)).toMatchObject({
@@ -42,7 +47,9 @@ it.each([
   'grey-seal-unlabelled.jpg',
   'grey-seal-amid-hangul.jpg',
   'grey-seal-undetected.jpg',
+  'grey-seal-in-paragraph.webp',
   'red-seal-in-sentence.jpg',
+  'across-the-text.webp',
   'faded.webp',
   'faded-beside-other-number.jpg',
   'faded-after-narrow-label.jpg',

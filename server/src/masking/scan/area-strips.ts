@@ -6,7 +6,7 @@ const STRIP_MARGIN = 1.5;
 
 const MIN_LINE_ASPECT_RATIO = 2;
 /** In radians. The angle of a small area is less exact than this. */
-const MIN_OWN_ANGLE = 0.25;
+const MIN_CROSSING_ANGLE = 0.25;
 
 /** Covers `area` with overlapping boxes of one line's height that run along `angle`. */
 function listStripsAlong(area: OrientedBox, angle: number, lineHeight: number): OrientedBox[] {
@@ -22,10 +22,13 @@ function listStripsAlong(area: OrientedBox, angle: number, lineHeight: number): 
   });
 }
 
+export function crossesText(area: OrientedBox, textAngle: number): boolean {
+  return Math.abs(Math.sin(area.angle - textAngle)) > Math.sin(MIN_CROSSING_ANGLE);
+}
+
 /** The boxes in which to look for text in `area`: along the page's text, and both ways along a line that crosses it. */
 export function listStrips(area: OrientedBox, textAngle: number, lineHeight: number): OrientedBox[] {
   const isLine = area.width >= MIN_LINE_ASPECT_RATIO * area.height;
-  const crossesText = Math.abs(Math.sin(area.angle - textAngle)) > Math.sin(MIN_OWN_ANGLE);
-  const angles = isLine && crossesText ? [textAngle, area.angle, area.angle + Math.PI] : [textAngle];
+  const angles = isLine && crossesText(area, textAngle) ? [textAngle, area.angle, area.angle + Math.PI] : [textAngle];
   return angles.flatMap((angle) => listStripsAlong(area, angle, lineHeight));
 }

@@ -6,7 +6,7 @@ import { isDigit, type TextLine } from '../ocr/text-line.js';
 import { countDigits, explainsDigits } from '../rules/known-formats.js';
 import type { ResidentNumber } from '../rules/numbers.js';
 import { computeQuantile } from '../statistics.js';
-import { listStrips } from './area-strips.js';
+import { crossesText, listStrips } from './area-strips.js';
 import type { Page } from './page.js';
 
 /** What the scan knows of a page before the sweep. */
@@ -28,8 +28,6 @@ const MAX_AREA_SIZE = 144;
 const MAX_AREA_COUNT = 3;
 /** Two syllables of a seal can read as four digits. */
 const MIN_DIGIT_COUNT = 5;
-/** In a paragraph, the neighbouring lines and the seal leave the model fewer. */
-const MIN_PARAGRAPH_DIGIT_COUNT = 3;
 const MIN_DIGIT_CONFIDENCE = 0.4;
 
 /** Less than the median, because half of a card's lines can be titles. */
@@ -49,11 +47,11 @@ function countNewDigits({ box, glyphs }: TextLine, readBoxes: OrientedBox[]): nu
 }
 
 /** Judges by the strip with the most new digits, which is the best centred. A date under a seal is in no doubt. */
-function showsUnexplainedDigits(strips: TextLine[], readBoxes: OrientedBox[], minDigitCount: number): boolean {
+function showsUnexplainedDigits(strips: TextLine[], readBoxes: OrientedBox[]): boolean {
   const [best] = strips
     .map((strip) => ({ strip, digitCount: countNewDigits(strip, readBoxes) }))
     .sort((a, b) => b.digitCount - a.digitCount);
-  return best !== undefined && best.digitCount >= minDigitCount && !explainsDigits(best.strip, best.digitCount);
+  return best !== undefined && best.digitCount >= MIN_DIGIT_COUNT && !explainsDigits(best.strip, best.digitCount);
 }
 
 /** The part of the line, if any, whose digits are known to be no part of a number that goes on outside it. */
@@ -68,9 +66,15 @@ function isMergedBox(reading: LineReading, lineHeight: number): boolean {
   return line.box.height > MIN_MERGED_HEIGHT * lineHeight && !isConfidentlyRead(reading) && !isFullyRead(line);
 }
 
+/** Several lines that a seal joined. Strips of these read too poorly to show that they hold no number. */
+function isParagraph(box: OrientedBox, textAngle: number, lineHeight: number): boolean {
+  const isLarge = box.width >= MIN_PARAGRAPH_WIDTH * lineHeight && box.height >= MIN_PARAGRAPH_HEIGHT * lineHeight;
+  return isLarge && !crossesText(box, textAngle);
+}
+
 /**
- * Counts the areas of ink that no line accounts for and that hold digits. Nothing shows at which height their text runs,
- * so they are read strip by strip, which is too inexact to place a mask.
+ * Counts the areas of ink that no line accounts for and that may hold digits. Nothing shows at which height their text
+ * runs, so they are read strip by strip, which is too inexact to place a mask.
  */
 export async function countAreasWithDigits(
   models: OcrModels,
@@ -79,6 +83,9 @@ export async function countAreasWithDigits(
 ): Promise<number> {
   const lineHeight = estimateBodyLineHeight(readings);
   const mergedBoxes = readings.filter((reading) => isMergedBox(reading, lineHeight)).map(({ line }) => line.box);
+  const paragraphs = mergedBoxes.filter((box) => isParagraph(box, textAngle, lineHeight));
+  if (paragraphs.length > 0) return paragraphs.length;
+
   const readBoxes = [...readings.flatMap(listAccountedBoxes), ...numbers.map(({ box }) => box)];
   const areas = [...missedAreas, ...mergedBoxes]
     .filter(({ width, height }) => width * height <= MAX_AREA_SIZE * lineHeight ** 2)
@@ -90,12 +97,7 @@ export async function countAreasWithDigits(
     for (const box of listStrips(area, textAngle, lineHeight)) {
       strips.push(await recognizeLongLine(models, getFadedImage(), box, REDUCED_SCALE));
     }
-    const isParagraph =
-      mergedBoxes.includes(area) &&
-      area.width >= MIN_PARAGRAPH_WIDTH * lineHeight &&
-      area.height >= MIN_PARAGRAPH_HEIGHT * lineHeight;
-    if (showsUnexplainedDigits(strips, readBoxes, isParagraph ? MIN_PARAGRAPH_DIGIT_COUNT : MIN_DIGIT_COUNT))
-      areaCount++;
+    if (showsUnexplainedDigits(strips, readBoxes)) areaCount++;
   }
   return areaCount;
 }
