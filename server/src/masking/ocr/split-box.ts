@@ -1,32 +1,53 @@
 import { sliceBox, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
 import { computeSum } from '../statistics.js';
-import { cropLine, measureColumnContrasts } from './crop-line.js';
+import { cropLine, measureColumnContrasts, MIN_INK_CONTRAST } from './crop-line.js';
 
-// These are measured in line heights.
-const MAX_PIECE_WIDTH = 9;
-const MIN_PIECE_WIDTH = 2.5;
-
-const COLUMNS_PER_HEIGHT = 16;
-/** About the width of a space. */
-const GAP_COLUMN_COUNT = 4;
-
-/** The offset from the centre of `box` to the middle of its space-wide window with the least contrast. */
-function findGapOffset(page: GreyImage, box: OrientedBox): number {
-  const crop = cropLine(page, box, Math.ceil((COLUMNS_PER_HEIGHT * box.width) / box.height));
-  const columns = measureColumnContrasts(crop);
-  const contrasts = columns
-    .slice(GAP_COLUMN_COUNT - 1)
-    .map((_, index) => computeSum(columns.slice(index, index + GAP_COLUMN_COUNT)));
-  const gapIndex = contrasts.indexOf(Math.min(...contrasts));
-  return ((gapIndex + GAP_COLUMN_COUNT / 2) / crop.width - 0.5) * box.width;
+/** A range of a line's columns. `end` is exclusive. */
+interface Span {
+  start: number;
+  end: number;
 }
 
-/** Cuts a long line between its words, into pieces in reading order. */
+const COLUMNS_PER_LINE_HEIGHT = 16;
+
+// These are measured in columns.
+const MAX_PIECE_WIDTH = 9 * COLUMNS_PER_LINE_HEIGHT;
+const MIN_PIECE_WIDTH = 2.5 * COLUMNS_PER_LINE_HEIGHT;
+const SPACE_WIDTH = COLUMNS_PER_LINE_HEIGHT / 4;
+
+/** Faded digits are invisible beside dark text, because a crop's contrast follows its darkest ink. */
+function splitAroundFaintInk(contrasts: number[]): Span[] {
+  const edges = [0];
+  let faintStart = 0;
+  for (const [column, contrast] of [...contrasts, MIN_INK_CONTRAST].entries()) {
+    if (contrast < MIN_INK_CONTRAST) continue;
+    // Half a space keeps the edges of the dark glyphs out of the faint piece.
+    if (column - faintStart >= MIN_PIECE_WIDTH) edges.push(faintStart + SPACE_WIDTH / 2, column - SPACE_WIDTH / 2);
+    faintStart = column + 1;
+  }
+  return edges
+    .map((start, index) => ({ start, end: edges[index + 1] ?? contrasts.length }))
+    .filter(({ start, end }) => end - start > SPACE_WIDTH / 2);
+}
+
+function splitAtSpaces(contrasts: number[], { start, end }: Span): Span[] {
+  if (end - start <= MAX_PIECE_WIDTH) return [{ start, end }];
+  const firstCut = start + MIN_PIECE_WIDTH;
+  const inkAtCuts = Array.from({ length: end - MIN_PIECE_WIDTH - firstCut }, (_, index) =>
+    computeSum(contrasts.slice(firstCut + index - SPACE_WIDTH / 2, firstCut + index + SPACE_WIDTH / 2)),
+  );
+  const cut = firstCut + inkAtCuts.indexOf(Math.min(...inkAtCuts));
+  return [...splitAtSpaces(contrasts, { start, end: cut }), ...splitAtSpaces(contrasts, { start: cut, end })];
+}
+
+/** Cuts a line around its faint parts and between its words, into pieces in reading order. */
 export function splitBox(page: GreyImage, box: OrientedBox): OrientedBox[] {
-  if (box.width <= MAX_PIECE_WIDTH * box.height) return [box];
-  const end = box.width / 2;
-  const margin = MIN_PIECE_WIDTH * box.height;
-  const gap = findGapOffset(page, sliceBox(box, margin - end, end - margin));
-  return [sliceBox(box, -end, gap), sliceBox(box, gap, end)].flatMap((piece) => splitBox(page, piece));
+  const columnCount = Math.ceil((COLUMNS_PER_LINE_HEIGHT * box.width) / box.height);
+  if (columnCount < 2 * MIN_PIECE_WIDTH) return [box];
+  const contrasts = measureColumnContrasts(cropLine(page, box, columnCount));
+  const toOffset = (column: number): number => (column / columnCount - 0.5) * box.width;
+  return splitAroundFaintInk(contrasts)
+    .flatMap((span) => splitAtSpaces(contrasts, span))
+    .map(({ start, end }) => sliceBox(box, toOffset(start), toOffset(end)));
 }

@@ -1,9 +1,10 @@
-import { sliceBox, type OrientedBox } from '../geometry.js';
+import { containsPoint, sliceBox, toPagePoint, type OrientedBox } from '../geometry.js';
 import type { GreyImage } from '../image.js';
 import { cropLine, measureColumnContrasts, MIN_INK_CONTRAST } from '../ocr/crop-line.js';
+import { MIN_KOREAN_CONFIDENCE, type LineReading } from '../ocr/line-reading.js';
 import { getMatchBox, type TextLine } from '../ocr/text-line.js';
 import type { Fragment } from './fragments.js';
-import { matchUnknownText } from './known-formats.js';
+import { blankKnownFormats, matchUnknownText } from './known-formats.js';
 
 /** In line heights. */
 const PROBE_WIDTH = 1.5;
@@ -25,16 +26,28 @@ function hasInkAfterEnd(page: GreyImage, box: OrientedBox, direction: number): b
   return outside.filter((contrast) => contrast >= MIN_INK_CONTRAST).length >= MIN_INK_COLUMN_SHARE * PROBE_COLUMN_COUNT;
 }
 
-/** The detector ends a line at a seal. Finds digits at a line's end after which the ink goes on. */
-export function findObscuredDigits(page: GreyImage, line: TextLine): Fragment[] {
+function findEdgeDigits(line: TextLine, direction: number): Fragment[] {
   const { box } = line;
   return matchUnknownText(line, /\d{3,}/g)
     .filter(({ glyphs }) =>
-      [-1, 1].some(
-        (direction) =>
-          glyphs.some(({ offset }) => box.width / 2 - direction * offset <= MAX_EDGE_DISTANCE * box.height) &&
-          hasInkAfterEnd(page, box, direction),
-      ),
+      glyphs.some(({ offset }) => box.width / 2 - direction * offset <= MAX_EDGE_DISTANCE * box.height),
     )
     .map((match) => ({ box: getMatchBox(match), digitCount: match.text.length }));
+}
+
+/** Amid Hangul, the digit model can skip a few digits that Tesseract reads. */
+function findKoreanEdgeDigits({ line: { box }, korean }: LineReading, direction: number): Fragment[] {
+  if (!korean || korean.confidence < MIN_KOREAN_CONFIDENCE) return [];
+  const digits = blankKnownFormats(korean).match(direction < 0 ? /^\d{3,}/ : /\d{3,}$/)?.[0] ?? '';
+  const width = PROBE_WIDTH * box.height;
+  const edgeBox = { ...box, center: toPagePoint(box, { x: (direction * (box.width - width)) / 2, y: 0 }), width };
+  return digits && containsPoint(korean.box, edgeBox.center) ? [{ box: edgeBox, digitCount: digits.length }] : [];
+}
+
+/** The detector ends a line at a seal. Finds digits at a line's end after which the ink goes on. */
+export function findObscuredDigits(page: GreyImage, reading: LineReading): Fragment[] {
+  return [-1, 1].flatMap((direction) => {
+    const fragments = [...findEdgeDigits(reading.line, direction), ...findKoreanEdgeDigits(reading, direction)];
+    return fragments.length > 0 && hasInkAfterEnd(page, reading.line.box, direction) ? fragments : [];
+  });
 }

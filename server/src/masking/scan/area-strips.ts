@@ -3,8 +3,9 @@ import { getCorners, toBoxOffset, toPagePoint, type OrientedBox } from '../geome
 // These are measured in line heights.
 const STRIP_STEP = 0.4;
 const STRIP_MARGIN = 1.5;
+const MIN_LINE_WIDTH = 3;
 
-const MIN_LINE_ASPECT_RATIO = 2;
+const MIN_LINE_ASPECT_RATIO = 1.5;
 /** In radians. The angle of a small area is less exact than this. */
 const MIN_CROSSING_ANGLE = 0.25;
 
@@ -28,7 +29,7 @@ export function crossesText(area: OrientedBox, textAngle: number): boolean {
 
 /** The boxes in which to look for text in `area`: along the page's text, and both ways along a line that crosses it. */
 export function listStrips(area: OrientedBox, textAngle: number, lineHeight: number): OrientedBox[] {
-  const isLine = area.width >= MIN_LINE_ASPECT_RATIO * area.height;
+  const isLine = area.width >= Math.max(MIN_LINE_ASPECT_RATIO * area.height, MIN_LINE_WIDTH * lineHeight);
   const angles = isLine && crossesText(area, textAngle) ? [textAngle, area.angle, area.angle + Math.PI] : [textAngle];
   return angles.flatMap((angle) => listStripsAlong(area, angle, lineHeight));
 }

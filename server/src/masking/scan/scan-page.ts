@@ -63,7 +63,7 @@ export async function scanPage(models: OcrModels, color: ColorImage): Promise<Pa
   const allReadings = [...readings, ...shortLines.map((line) => ({ line, korean: null }))];
   const fragments = [
     ...allReadings.flatMap(findFragments),
-    ...allReadings.flatMap(({ line }) => findObscuredDigits(grey, line)),
+    ...allReadings.flatMap((reading) => findObscuredDigits(grey, reading)),
   ];
   const { numbers, openFragments } = await resolveFragments(models, page, fragments);
   const labels = readings.flatMap(({ korean }) => (korean && isNumberLabel(korean.text) ? korean.box : []));
