@@ -4,6 +4,7 @@ import { getCorners, toBoxOffset, toPagePoint, type OrientedBox } from '../geome
 const STRIP_STEP = 0.4;
 const STRIP_MARGIN = 1.5;
 const MIN_LINE_WIDTH = 3;
+const MAX_SEAL_WIDTH = 12;
 
 const MIN_LINE_ASPECT_RATIO = 1.5;
 /** In radians. The angle of a small area is less exact than this. */
@@ -27,9 +28,16 @@ export function crossesText(area: OrientedBox, textAngle: number): boolean {
   return Math.abs(Math.sin(area.angle - textAngle)) > Math.sin(MIN_CROSSING_ANGLE);
 }
 
+function listAngles(area: OrientedBox, textAngle: number, lineHeight: number): number[] {
+  const ownAngles = [area.angle, area.angle + Math.PI];
+  // At any other angle, the strips of a long area would cover much of the page.
+  if (area.width > MAX_SEAL_WIDTH * lineHeight)
+    return ownAngles.filter((angle) => crossesText(area, textAngle) || Math.cos(angle - textAngle) > 0);
+  const isLine = area.width >= Math.max(MIN_LINE_ASPECT_RATIO * area.height, MIN_LINE_WIDTH * lineHeight);
+  return isLine && crossesText(area, textAngle) ? [textAngle, ...ownAngles] : [textAngle];
+}
+
 /** The boxes in which to look for text in `area`: along the page's text, and both ways along a line that crosses it. */
 export function listStrips(area: OrientedBox, textAngle: number, lineHeight: number): OrientedBox[] {
-  const isLine = area.width >= Math.max(MIN_LINE_ASPECT_RATIO * area.height, MIN_LINE_WIDTH * lineHeight);
-  const angles = isLine && crossesText(area, textAngle) ? [textAngle, area.angle, area.angle + Math.PI] : [textAngle];
-  return angles.flatMap((angle) => listStripsAlong(area, angle, lineHeight));
+  return listAngles(area, textAngle, lineHeight).flatMap((angle) => listStripsAlong(area, angle, lineHeight));
 }

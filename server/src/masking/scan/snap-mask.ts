@@ -10,6 +10,8 @@ const EXPECTED_SHIFT = 0.04;
 const COLUMNS_PER_PITCH = 26;
 /** In grey levels per pitch. It keeps a seal's stroke or a box's rule in the gap from pushing the mask onto a digit. */
 const SHIFT_PENALTY = 700;
+/** In pixels. The mask's anti-aliased edge matters where a digit is only a few pixels wide. */
+const EDGE_BLUR = 0.4;
 
 /** Moves the start of `mask` into the gap after the seventh digit, which the model's positions only approximate. */
 export function snapMask(page: GreyImage, mask: OrientedBox): OrientedBox {
@@ -21,5 +23,6 @@ export function snapMask(page: GreyImage, mask: OrientedBox): OrientedBox {
   const costs = measureColumnContrasts(crop).map(
     (contrast, column) => contrast + SHIFT_PENALTY * Math.abs(getShift(column) - EXPECTED_SHIFT),
   );
-  return sliceBox(mask, start + getShift(costs.indexOf(Math.min(...costs))) * pitch, mask.width / 2);
+  const gap = start + getShift(costs.indexOf(Math.min(...costs))) * pitch;
+  return sliceBox(mask, gap - EDGE_BLUR, mask.width / 2);
 }
