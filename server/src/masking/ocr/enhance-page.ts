@@ -6,16 +6,17 @@ import type { BlockStatistics } from './measure-blocks.js';
 const NOISE_CONTRAST = 0.035;
 const FULL_CONTRAST = 0.6;
 const MIN_PAPER_BRIGHTNESS = 40;
-/** Enough for the detector. More would turn a card's security pattern into lines. */
-const FAINT_INK_DARKNESS = 70;
+/** In grey levels. It keeps faint ink, such as a card's security pattern, lighter than print. */
+const MAX_FAINT_INK_DARKNESS = 130;
+const DARKNESS_PER_NOISE_LEVEL = 35;
 
-function clampToUnit(value: number): number {
-  return Math.min(Math.max(value, 0), 1);
+function clampToRange(value: number, max: number): number {
+  return Math.min(Math.max(value, 0), max);
 }
 
 function enhanceValue(value: number, paperValue: number): number {
   const contrast = (paperValue - value) / Math.max(paperValue, MIN_PAPER_BRIGHTNESS);
-  const ink = clampToUnit((contrast - NOISE_CONTRAST) / FULL_CONTRAST);
+  const ink = clampToRange((contrast - NOISE_CONTRAST) / FULL_CONTRAST, 1);
   // The square root lifts faint ink; averaging it with the linear value keeps blurred edges thin.
   return 255 * (1 - (ink + Math.sqrt(ink)) / 2);
 }
@@ -25,14 +26,12 @@ const ENHANCED_VALUES = Uint8Array.from({ length: 256 * 256 }, (_, index) => enh
 
 /**
  * Ink below `NOISE_CONTRAST` is readable on a clean page. Indexed by how much darker a pixel is than its surroundings,
- * this table darkens it from one to three times the page's own noise.
+ * this table darkens it in proportion to how far that exceeds the page's own noise.
  */
 function buildFaintInkValues(blockRanges: GreyImage): Uint8Array {
   const noise = Math.max(computeMedian([...blockRanges.pixels]) / 2, 1);
-  return Uint8Array.from(
-    { length: 256 },
-    (_, depth) => 255 - FAINT_INK_DARKNESS * clampToUnit((depth / noise - 1) / 2),
-  );
+  const getDarkness = (depth: number): number => DARKNESS_PER_NOISE_LEVEL * (depth / noise - 1);
+  return Uint8Array.from({ length: 256 }, (_, depth) => 255 - clampToRange(getDarkness(depth), MAX_FAINT_INK_DARKNESS));
 }
 
 function upscaleBlocks(blocks: GreyImage, { width, height }: GreyImage): Promise<GreyImage> {
