@@ -48,6 +48,7 @@ const FRAGMENT_PATTERNS = [
 const DIGIT_CLUSTER = new RegExp(String.raw`\d(?:(?: ${DASH} |[^\d_]{0,2})\d){6,}`, 'g');
 const MIN_UNREAD_DIGIT_COUNT = 4;
 const MIN_LATIN_LETTER_COUNT = 4;
+const MIN_MODEL_LETTER_COUNT = 3;
 const MIN_DIGIT_RUN_CONFIDENCE = 0.7;
 const MIN_OVERRULING_CONFIDENCE = 0.85;
 const MIN_CLUSTER_CONFIDENCE = 0.9;
@@ -78,13 +79,18 @@ function isExplainedByKorean(line: TextLine, korean: KoreanReading): boolean {
   return newlyKnownCount >= MIN_EXPLAINED_SHARE * openDigitCount;
 }
 
+/** Tesseract reads Latin letters as digits, such as the model name BB-072P as 88-0720. */
+function hasLettersFor(line: TextLine, koreanDigitCount: number): boolean {
+  const letterCount = countConfidentLetters(line.glyphs);
+  const isModelName = letterCount >= MIN_MODEL_LETTER_COUNT && letterCount + countDigits(line.text) >= koreanDigitCount;
+  return isModelName || letterCount >= MIN_LATIN_LETTER_COUNT;
+}
+
 /** Whether Tesseract read suspect digits where the digit model found no fragment. */
 function hasDigitsOnlyInKorean(line: TextLine, korean: KoreanReading): boolean {
   if (hasEmbeddedNumber(korean.text)) return true;
   const digitCount = countUnknownDigits(korean);
-  // Tesseract reads Latin letters as digits, and drops dashes.
-  const isLatin = isFullyRead(line) || countConfidentLetters(line.glyphs) >= MIN_LATIN_LETTER_COUNT;
-  if (isLatin || explainsDigits(line, digitCount)) return false;
+  if (isFullyRead(line) || hasLettersFor(line, digitCount) || explainsDigits(line, digitCount)) return false;
   // It also finds scattered digits in noise, so it needs one more unless there is a second sign of a number.
   const hasDigitRun = korean.confidence >= MIN_DIGIT_RUN_CONFIDENCE && /\d{5}/.test(blankKnownFormats(korean));
   const isCorroborated = hasDigitRun || !isRead({ line, korean }) || countUnknownDigits(line) >= 2;
