@@ -4,7 +4,7 @@ import { computeMedian } from '../statistics.js';
 import { findNumbers } from './numbers.js';
 
 /** A site photo's few lines are signs and logos at any angle, not a document that failed to read. */
-export const MAX_INCIDENTAL_LINE_COUNT = 4;
+export const MAX_INCIDENTAL_LINE_COUNT = 3;
 
 const MAX_UNREAD_LINE_SHARE = 0.35;
 const MIN_MEDIAN_DIGIT_CONFIDENCE = 0.9;
